@@ -1,0 +1,35 @@
+import { defineConfig } from 'vitest/config';
+
+const EMULATOR_TESTS = '__tests__/**/*.emulator.test.js';
+
+// Server code runs under Vitest as native ES modules, as it does when deployed.
+// App code needs the React Native presets: see jest.config.js.
+export default defineConfig({
+  test: {
+    globals: true,
+    testTimeout: 120_000,
+    hookTimeout: 180_000,
+    projects: [
+      {
+        extends: true,
+        test: {
+          name: 'unit',
+          include: ['__tests__/{functions,dev}/**/*.test.js'],
+          exclude: [EMULATOR_TESTS],
+          isolate: false,
+        },
+      },
+      {
+        extends: true,
+        test: {
+          name: 'emulator',
+          include: [EMULATOR_TESTS, '__tests__/rules/**/*.test.js'],
+        },
+      },
+      {
+        extends: true,
+        test: { name: 'browser', include: ['__tests__/browser/**/*.test.js'] },
+      },
+    ],
+  },
+});
