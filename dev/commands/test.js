@@ -1,0 +1,25 @@
+// Starts an empty backend and runs every test against it. Arguments filter test files by path.
+import { startBackend } from '../environment/backend.js';
+import { findChromium } from '../environment/prerequisites.js';
+import { runCommand, runProgram } from '../environment/processes.js';
+
+process.env.ATTESTA_INSTANCE ??= '1';
+
+await runCommand(async () => {
+  const pathFilters = process.argv.slice(2);
+  const filterArgs =
+    pathFilters.length > 0 ? [...pathFilters, '--passWithNoTests'] : [];
+  findChromium();
+  await startBackend();
+  const serverExitCode = await runProgram('npx', [
+    'vitest',
+    'run',
+    ...filterArgs,
+  ]);
+  const appExitCode = await runProgram('npx', [
+    'jest',
+    ...filterArgs,
+    '--forceExit',
+  ]);
+  return serverExitCode || appExitCode;
+});

@@ -1,0 +1,83 @@
+import { existsSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { getInstance } from './instance.js';
+import { writeLocalSettings } from './local-settings.js';
+import { startMailCatcher } from './mail-catcher.js';
+import { requireEmulatorPrograms, requireFreePorts } from './prerequisites.js';
+import { startService } from './processes.js';
+
+const EMULATOR_NAMES = [
+  'auth',
+  'firestore',
+  'functions',
+  'hub',
+  'logging',
+  'tasks',
+  'eventarc',
+];
+
+// These keep the Firebase CLI from waiting on the network for a demo project.
+const OFFLINE_ENV = {
+  METADATA_SERVER_DETECTION: 'none',
+  NO_UPDATE_NOTIFIER: '1',
+  npm_config_offline: 'true',
+  FUNCTIONS_DISCOVERY_TIMEOUT: '120',
+};
+
+/** Writes firebase.json with the instance's emulator addresses added, and returns the file name. */
+function writeFirebaseConfig({ projectId, ports }, host) {
+  const emulators = Object.fromEntries(
+    EMULATOR_NAMES.map(name => [name, { host, port: ports[name] }]),
+  );
+  emulators.firestore.websocketPort = ports.firestoreWebsocket;
+  const config = {
+    ...JSON.parse(readFileSync('firebase.json', 'utf8')),
+    emulators: {
+      ...emulators,
+      ui: { enabled: false },
+      singleProjectMode: false,
+    },
+  };
+  const configFile = `firebase.${projectId}.json`;
+  writeFileSync(configFile, JSON.stringify(config));
+  return configFile;
+}
+
+function listPersistenceArgs(dataDirectory) {
+  if (!dataDirectory) {
+    return [];
+  }
+  return [
+    '--export-on-exit',
+    dataDirectory,
+    ...(existsSync(dataDirectory) ? ['--import', dataDirectory] : []),
+  ];
+}
+
+/** Starts the mail catcher and the Auth, Firestore and Functions emulators. Data is kept only with `dataDirectory`. */
+export async function startBackend({
+  host = '127.0.0.1',
+  dataDirectory,
+  onEmail,
+} = {}) {
+  const instance = getInstance();
+  const { web, native, ...backendPorts } = instance.ports;
+  requireEmulatorPrograms();
+  await requireFreePorts(backendPorts);
+  writeLocalSettings(instance);
+  rmSync(instance.mailDirectory, { recursive: true, force: true });
+  startMailCatcher({ port: instance.ports.smtp, onEmail });
+  await startService({
+    name: 'The Firebase emulator suite',
+    command: 'firebase',
+    args: [
+      'emulators:start',
+      '--only=auth,firestore,functions',
+      `--project=${instance.projectId}`,
+      `--config=${writeFirebaseConfig(instance, host)}`,
+      ...listPersistenceArgs(dataDirectory),
+    ],
+    env: OFFLINE_ENV,
+    logFile: instance.emulatorLogFile,
+    readyPattern: /All emulators ready/,
+  });
+}

@@ -1,0 +1,34 @@
+import { randomBytes } from 'node:crypto';
+import { existsSync, readFileSync, writeFileSync } from 'node:fs';
+import { parseEnv } from 'node:util';
+
+const SECRETS_FILE = 'functions/.secret.local';
+
+const generateKey = () => randomBytes(32).toString('base64');
+
+function writeEnvFile(file, variables) {
+  const lines = Object.entries(variables).map(
+    ([name, value]) => `${name}="${value}"\n`,
+  );
+  writeFileSync(file, lines.join(''), { mode: 0o600 });
+}
+
+/** Writes the settings that the Functions emulator loads. Secrets are generated once, since stored files depend on them. */
+export function writeLocalSettings({ projectId, ports }) {
+  if (!existsSync(SECRETS_FILE)) {
+    writeEnvFile(SECRETS_FILE, {
+      FILE_MASTER_KEYS: `local1:${generateKey()}`,
+      SIGN_IN_SECRET: generateKey(),
+      PLAN_WEBHOOK_SECRET: generateKey(),
+      SMTP_PASSWORD: generateKey(),
+    });
+  }
+  writeEnvFile(`functions/.env.${projectId}`, {
+    SMTP_URL: `smtp://attesta@127.0.0.1:${ports.smtp}`,
+    MAIL_FROM: 'Attesta <no-reply@attesta.example>',
+  });
+}
+
+export function readLocalSecrets() {
+  return parseEnv(readFileSync(SECRETS_FILE, 'utf8'));
+}
