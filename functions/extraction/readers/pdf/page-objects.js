@@ -1,0 +1,194 @@
+import {
+  intersectRectangles,
+  multiplyMatrices,
+  transformRectangle,
+  uniteRectangles,
+} from '../geometry.js';
+import {
+  OUTPUT,
+  pdfium,
+  readOutputFloat,
+  readOutputInteger,
+} from './pdfium.js';
+
+const OBJECT_TYPES = [null, 'text', 'path', 'image', 'shading', 'form'];
+const FPDF_FILLMODE_NONE = 0;
+const FPDF_TEXTRENDERMODE_INVISIBLE = 3;
+// A thinner stroke is a rule or a border, which cannot cover a character.
+const MIN_COVERING_STROKE_POINTS = 4;
+
+/**
+ * Lists what a page draws, including the content of nested form XObjects.
+ * Coordinates are the viewport's, and `zIndex` is the painting order.
+ * @returns {{ texts: Map<number, object>, graphics: object[] }} Text objects by
+ *   PDFium handle, and the images, shadings and paths that paint an area.
+ */
+export function listPageObjects(pageHandle, viewport) {
+  const objects = { texts: new Map(), graphics: [] };
+  const clip = {
+    left: 0,
+    top: 0,
+    right: viewport.width,
+    bottom: viewport.height,
+  };
+  const parent = { matrix: viewport.matrix, clip };
+  const objectCount = pdfium.FPDFPage_CountObjects(pageHandle);
+  for (let index = 0; index < objectCount; index += 1) {
+    collectObject(
+      pdfium.FPDFPage_GetObject(pageHandle, index),
+      parent,
+      objects,
+    );
+  }
+  return objects;
+}
+
+/** Calls `callback` while `objects` are left out of rendering and text extraction. */
+export function withoutObjects(objects, callback) {
+  for (const { handle } of objects) pdfium.FPDFPageObj_SetIsActive(handle, 0);
+  try {
+    return callback();
+  } finally {
+    for (const { handle } of objects) pdfium.FPDFPageObj_SetIsActive(handle, 1);
+  }
+}
+
+function collectObject(handle, parent, objects) {
+  const type = OBJECT_TYPES[pdfium.FPDFPageObj_GetType(handle)];
+  const zIndex = objects.texts.size + objects.graphics.length;
+  if (type === 'text') {
+    objects.texts.set(handle, describeText(handle, parent, zIndex));
+  } else if (type === 'form') {
+    const form = {
+      matrix: readMatrix(handle, parent),
+      clip: readClip(handle, parent),
+    };
+    const childCount = pdfium.FPDFFormObj_CountObjects(handle);
+    for (let index = 0; index < childCount; index += 1) {
+      collectObject(pdfium.FPDFFormObj_GetObject(handle, index), form, objects);
+    }
+  } else if (type !== 'path' || paintsArea(handle)) {
+    objects.graphics.push(describeGraphic(handle, type, parent, zIndex));
+  }
+}
+
+function describeText(handle, parent, zIndex) {
+  const matrix = readMatrix(handle, parent);
+  pdfium.FPDFTextObj_GetFontSize(handle, OUTPUT);
+  // A negative font size turns the text by 180 degrees.
+  const size = readOutputFloat(0);
+  return {
+    handle,
+    zIndex,
+    fontSize: Math.abs(size) * Math.sqrt(matrix[2] ** 2 + matrix[3] ** 2),
+    angleDegrees:
+      (Math.atan2(matrix[1] * size, matrix[0] * size) * 180) / Math.PI,
+    isPainted:
+      pdfium.FPDFTextObj_GetTextRenderMode(handle) !==
+      FPDF_TEXTRENDERMODE_INVISIBLE,
+    fill: readFill(handle),
+    bounds: readBounds(handle, parent),
+    clip: readClip(handle, parent),
+  };
+}
+
+function describeGraphic(handle, type, parent, zIndex) {
+  return {
+    handle,
+    type,
+    zIndex,
+    bounds: intersectRectangles(
+      readBounds(handle, parent),
+      readClip(handle, parent),
+    ),
+    fill: type === 'path' ? readFill(handle) : null,
+    segmentCount: type === 'path' ? pdfium.FPDFPath_CountSegments(handle) : 0,
+    pixelCount: type === 'image' ? readPixelCount(handle) : 0,
+  };
+}
+
+function paintsArea(pathHandle) {
+  pdfium.FPDFPath_GetDrawMode(pathHandle, OUTPUT, OUTPUT + 4);
+  if (readOutputInteger(0) !== FPDF_FILLMODE_NONE) return true;
+  pdfium.FPDFPageObj_GetStrokeWidth(pathHandle, OUTPUT);
+  return readOutputFloat(0) >= MIN_COVERING_STROKE_POINTS;
+}
+
+function readMatrix(handle, parent) {
+  pdfium.FPDFPageObj_GetMatrix(handle, OUTPUT);
+  return multiplyMatrices(
+    [0, 1, 2, 3, 4, 5].map(readOutputFloat),
+    parent.matrix,
+  );
+}
+
+function readBounds(handle, parent) {
+  pdfium.FPDFPageObj_GetBounds(
+    handle,
+    OUTPUT,
+    OUTPUT + 4,
+    OUTPUT + 8,
+    OUTPUT + 12,
+  );
+  return transformRectangle(
+    parent.matrix,
+    readOutputFloat(0),
+    readOutputFloat(1),
+    readOutputFloat(2),
+    readOutputFloat(3),
+  );
+}
+
+/** Returns luminance and alpha from 0 to 255. An unset colour is opaque black. */
+function readFill(handle) {
+  const isSet = pdfium.FPDFPageObj_GetFillColor(
+    handle,
+    OUTPUT,
+    OUTPUT + 4,
+    OUTPUT + 8,
+    OUTPUT + 12,
+  );
+  if (!isSet) return { luminance: 0, alpha: 255 };
+  const luminance =
+    0.3 * readOutputInteger(0) +
+    0.59 * readOutputInteger(1) +
+    0.11 * readOutputInteger(2);
+  return { luminance, alpha: readOutputInteger(3) };
+}
+
+function readPixelCount(imageHandle) {
+  const isSet = pdfium.FPDFImageObj_GetImagePixelSize(
+    imageHandle,
+    OUTPUT,
+    OUTPUT + 4,
+  );
+  return isSet ? readOutputInteger(0) * readOutputInteger(1) : 0;
+}
+
+/** Returns the rectangle that encloses the object's clipping region. */
+function readClip(handle, parent) {
+  const clipPath = pdfium.FPDFPageObj_GetClipPath(handle);
+  const pathCount = pdfium.FPDFClipPath_CountPaths(clipPath);
+  let { clip } = parent;
+  for (let pathIndex = 0; pathIndex < pathCount; pathIndex += 1) {
+    const points = [];
+    const segmentCount = pdfium.FPDFClipPath_CountPathSegments(
+      clipPath,
+      pathIndex,
+    );
+    for (let index = 0; index < segmentCount; index += 1) {
+      const segment = pdfium.FPDFClipPath_GetPathSegment(
+        clipPath,
+        pathIndex,
+        index,
+      );
+      pdfium.FPDFPathSegment_GetPoint(segment, OUTPUT, OUTPUT + 4);
+      const x = readOutputFloat(0);
+      const y = readOutputFloat(1);
+      points.push(transformRectangle(parent.matrix, x, y, x, y));
+    }
+    if (points.length > 0)
+      clip = intersectRectangles(clip, uniteRectangles(points));
+  }
+  return clip;
+}

@@ -1,0 +1,78 @@
+import { readCharacters } from './characters.js';
+import { getViewport } from './document.js';
+import { listPageObjects, withoutObjects } from './page-objects.js';
+import { findHiddenCharacters } from './visibility.js';
+import { buildWords } from './words.js';
+
+// Steeper text is a watermark or a margin note, which belongs to no row.
+const MAX_TEXT_ANGLE_DEGREES = 10;
+
+/**
+ * Reads a page's text layer, turned so that most of its text is upright.
+ * @returns {{ viewport, words, hiddenWords, graphics }} `words` are the visible ones.
+ */
+export function readTextLayer(pageHandle) {
+  const { viewport, texts, graphics } = listUprightObjects(pageHandle);
+  const readByVisibility = () => {
+    const characters = readCharacters(pageHandle, viewport, texts).filter(
+      ({ object }) => Math.abs(object.angleDegrees) <= MAX_TEXT_ANGLE_DEGREES,
+    );
+    const hidden = findHiddenCharacters(
+      pageHandle,
+      viewport,
+      characters,
+      graphics,
+    );
+    if (hidden.size === 0) return { visible: characters, hidden: [] };
+    return {
+      visible: characters.filter(character => !hidden.has(character)),
+      hidden: characters.filter(character => hidden.has(character)),
+    };
+  };
+
+  const characters = readByVisibility();
+  // PDFium drops a character that repeats an earlier one at the same position, even
+  // when the earlier one is hidden. Reading again without hidden objects restores it.
+  const hiddenObjects = listFullyHiddenObjects(characters);
+  const { visible } =
+    hiddenObjects.length > 0
+      ? withoutObjects(hiddenObjects, readByVisibility)
+      : characters;
+  return {
+    viewport,
+    words: buildWords(visible, viewport),
+    hiddenWords: buildWords(characters.hidden, viewport),
+    graphics,
+  };
+}
+
+function listUprightObjects(pageHandle) {
+  const displayedViewport = getViewport(pageHandle, 0);
+  const objects = listPageObjects(pageHandle, displayedViewport);
+  const rotation = findUprightRotation(objects.texts);
+  if (rotation === 0) return { viewport: displayedViewport, ...objects };
+  const viewport = getViewport(pageHandle, rotation);
+  return { viewport, ...listPageObjects(pageHandle, viewport) };
+}
+
+/** Returns the clockwise rotation that makes the greatest length of text upright. */
+function findUprightRotation(texts) {
+  const lengthsByQuarterTurn = [0, 0, 0, 0];
+  for (const { angleDegrees, bounds, fontSize, isPainted } of texts.values()) {
+    if (!isPainted || fontSize === 0) continue;
+    const quarterTurns = (4 - Math.round(angleDegrees / 90)) % 4;
+    const length = Math.max(
+      bounds.right - bounds.left,
+      bounds.bottom - bounds.top,
+    );
+    lengthsByQuarterTurn[quarterTurns] += length / fontSize;
+  }
+  return lengthsByQuarterTurn.indexOf(Math.max(...lengthsByQuarterTurn)) * 90;
+}
+
+function listFullyHiddenObjects({ visible, hidden }) {
+  if (hidden.length === 0) return [];
+  const objects = new Set(hidden.map(character => character.object));
+  for (const character of visible) objects.delete(character.object);
+  return [...objects];
+}
