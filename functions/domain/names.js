@@ -1,0 +1,121 @@
+import { listUnique } from './collections.js';
+
+// Letters that Unicode decomposition does not reduce to ASCII.
+const TRANSLITERATIONS = { đ: 'd', ł: 'l', ø: 'o', ı: 'i', ß: 'ss', æ: 'ae' };
+const HOLDER_SEPARATOR =
+  /[&+/;\n]|\b(?:and|or|mr|mrs|ms|miss|mx|dr|prof|rev|sir)\b/;
+const ORGANISATION_NAME_SEPARATOR =
+  /\b(?:trading as|t\/as?|atf|(?:as |the )?trustees? for)\b/;
+const LEGAL_FORM_WORDS = new Set([
+  'the',
+  'and',
+  'pty',
+  'ltd',
+  'proprietary',
+  'limited',
+  'inc',
+  'incorporated',
+]);
+
+function foldText(text) {
+  return text
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(/[\u0300-\u036f'’`]/g, '')
+    .replace(/[đłøıßæ]/g, letter => TRANSLITERATIONS[letter]);
+}
+
+function splitWords(foldedText) {
+  return foldedText.match(/[\p{L}\p{M}\d]+/gu) ?? [];
+}
+
+/**
+ * The comparison keys of an employer or business: one for its legal name and
+ * one for each trading name, without case, punctuation, spaces or "Pty Ltd".
+ */
+export function listOrganisationKeys(name) {
+  const keys = foldText(name ?? '')
+    .replace(/\bp\/l\b/g, '')
+    .split(ORGANISATION_NAME_SEPARATOR)
+    .map(part =>
+      splitWords(part)
+        .filter(word => !LEGAL_FORM_WORDS.has(word))
+        .join('')
+        // OCR can drop the spaces around the legal form.
+        .replace(/ptyltd$|ptylimited$/, ''),
+    );
+  return listUnique(keys.filter(Boolean));
+}
+
+/** Splits `words` around each run of words that spells `target`. One segment means no occurrence. */
+function splitAround(words, target) {
+  for (let start = 0; start < words.length; start += 1) {
+    for (let end = start + 1; end <= words.length; end += 1) {
+      if (words.slice(start, end).join('') === target) {
+        return [
+          words.slice(0, start),
+          ...splitAround(words.slice(end), target),
+        ];
+      }
+    }
+  }
+  return [words];
+}
+
+/** True for "j", and for initials printed without spaces, such as "jm". */
+function isInitials(word) {
+  return /^[a-z][^aeiouy]{0,2}$/.test(word);
+}
+
+function hasGivenName(words, givenWords) {
+  if (words.length === 0 || givenWords.length === 0) return false;
+  const [firstName] = givenWords;
+  const isSpelledOut = [firstName, givenWords.join('')].some(
+    name => splitAround(words, name).length > 1,
+  );
+  // Only the leading initial counts: "D A Zhou" is not April Zhou.
+  const isAbbreviated =
+    (isInitials(words[0]) || firstName.length === 1) &&
+    words[0][0] === firstName[0];
+  const allInitials = givenWords.map(word => word[0]).join('');
+  return isSpelledOut || isAbbreviated || words[0] === allInitials;
+}
+
+function countFullWords(words) {
+  return words.filter(word => !isInitials(word)).length;
+}
+
+/**
+ * True when `printedName` names the person, alone or as a joint holder. Order,
+ * case, accents, titles, initials and middle names make no difference.
+ */
+export function isSamePerson(printedName, { givenName, familyName }) {
+  const givenWords = splitWords(foldText(givenName));
+  const givenKey = givenWords.join('');
+  const familyKey = splitWords(foldText(familyName)).join('');
+  const foldedName = foldText(printedName);
+  const holders = foldedName.split(HOLDER_SEPARATOR).map(splitWords);
+
+  const fullNameKeys = [givenKey + familyKey, familyKey + givenKey];
+  const isExactName = [splitWords(foldedName), ...holders].some(words =>
+    fullNameKeys.includes(words.join('')),
+  );
+  if (isExactName) return true;
+
+  const familyHolder = holders.find(
+    words => splitAround(words, familyKey).length > 1,
+  );
+  if (!familyHolder) return false;
+
+  return holders.some(words => {
+    const segments = splitAround(words, familyKey);
+    // "April & Daniel Zhou" prints the family name once for both holders.
+    const hasFamilyName =
+      segments.length > 1 ||
+      countFullWords(words) < Math.max(2, countFullWords(familyHolder));
+    return (
+      hasFamilyName &&
+      segments.some(segment => hasGivenName(segment, givenWords))
+    );
+  });
+}
