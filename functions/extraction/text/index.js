@@ -1,0 +1,13 @@
+export { findAbns } from './abns.js';
+export { parseAmount, parseNumber } from './amounts.js';
+export { findDateRange, findMonthRange } from './date-ranges.js';
+export { buildDate, findDates, inferDate, parseDate } from './dates.js';
+export { findFinancialYears } from './financial-years.js';
+export {
+  cleanName,
+  hasLegalSuffix,
+  isAddressLine,
+  scoreBusinessName,
+  scorePersonName,
+} from './names.js';
+export { createVocabulary } from './vocabulary.js';

@@ -1,0 +1,16 @@
+const DIGIT_BY_LETTER = { O: 0, o: 0, I: 1, l: 1, '|': 1, S: 5, B: 8 };
+
+// A lookalike counts as a digit only beside a digit and with no other letter
+// adjacent, so "2O26" is repaired and "12Oct" is not.
+const LOOKALIKE_RUN =
+  /(?<=\d[.,/-]?)[OoIl|SB]{1,2}(?![A-Za-z])|(?<![A-Za-z])[OoIl]{1,2}(?=[.,/-]?\d)/g;
+
+/**
+ * Replaces the letters that OCR confuses with digits, inside numbers only.
+ * The result has the length of `text`, so character offsets remain valid.
+ */
+export function repairDigits(text) {
+  return text.replace(LOOKALIKE_RUN, run =>
+    [...run].map(letter => DIGIT_BY_LETTER[letter]).join(''),
+  );
+}
