@@ -1,0 +1,110 @@
+import {
+  createSpan,
+  getAlignmentError,
+  getHorizontalOverlap,
+  getLineGap,
+  joinSpans,
+} from './spans.js';
+
+// A right-aligned figure under a left-aligned heading can miss it by most of a column's width.
+const MAX_COLUMN_OFFSET_POINTS = 45;
+const MAX_WRAP_GAP_LINES = 0.7;
+const MAX_GROUP_GAP_LINES = 1.6;
+const FIGURE_PATTERN = /\d[.,]\d\d(?![\d%])|\$ ?\d/;
+
+/**
+ * Finds every row that holds a heading which `getKey(text)` recognises.
+ * @returns {{ rowIndex: number, columns: (Span & { key, groupKey })[] }[]} `key` is null for an
+ *   unrecognised cell. `groupKey` is that of a heading over several columns, such as "Year to date".
+ */
+export function findHeaders(page, getKey) {
+  const listTextCells = row =>
+    row?.cells.filter(cell => !FIGURE_PATTERN.test(cell.text)) ?? [];
+  return page.rows
+    .map(row => ({
+      rowIndex: row.index,
+      columns: readColumns(
+        listTextCells(row),
+        listTextCells(page.rows[row.index - 1]),
+        getKey,
+      ),
+    }))
+    .filter(({ columns }) => columns.some(column => column.key));
+}
+
+/** Reads the text `cells` of one row as column headings. `upperCells` are those above them. */
+export function readColumns(cells, upperCells, getKey) {
+  const columns = cells
+    .flatMap(cell => splitHeadings(cell, getKey))
+    .map(heading => joinWrappedHeading(heading, upperCells, getKey));
+  const groups = upperCells
+    .filter(
+      cell =>
+        cells.length > 0 && getLineGap(cell, cells[0]) < MAX_GROUP_GAP_LINES,
+    )
+    .map(cell => ({ ...cell, key: getKey(cell.text) }))
+    .filter(group => group.key);
+  return columns.map(column => ({
+    ...column,
+    groupKey: findGroup(column, columns, groups)?.key ?? null,
+  }));
+}
+
+/** Returns the column that `span` stands under, or null. */
+export function findColumn(columns, span) {
+  let bestColumn = null;
+  let bestCost = Infinity;
+  for (const column of columns) {
+    const gap = Math.max(0, -getHorizontalOverlap(column, span));
+    // Figures are right-aligned, so one between two headings belongs to the heading on its left.
+    const weightedGap = column.left > span.left ? 3 * gap : gap;
+    const cost = 2 * weightedGap + getAlignmentError(column, span);
+    if (weightedGap <= MAX_COLUMN_OFFSET_POINTS && cost < bestCost) {
+      bestColumn = column;
+      bestCost = cost;
+    }
+  }
+  return bestColumn;
+}
+
+// Narrow columns put their headings a mere space apart: "Units Rate Amount" is one cell.
+function splitHeadings(cell, getKey) {
+  const headings = [];
+  let words = cell.words;
+  while (words.length > 0) {
+    let length = words.length;
+    while (
+      length > 0 &&
+      !getKey(createSpan(words.slice(0, length), cell).text)
+    ) {
+      length -= 1;
+    }
+    if (length === 0) {
+      return cell;
+    }
+    headings.push(createSpan(words.slice(0, length), cell));
+    words = words.slice(length);
+  }
+  return headings;
+}
+
+function joinWrappedHeading(heading, upperCells, getKey) {
+  const upperCell = upperCells.findLast(
+    cell =>
+      getHorizontalOverlap(cell, heading) > 0 &&
+      getLineGap(cell, heading) < MAX_WRAP_GAP_LINES,
+  );
+  const joinedKey = upperCell && getKey(`${upperCell.text} ${heading.text}`);
+  return joinedKey
+    ? { ...joinSpans([upperCell, heading]), key: joinedKey }
+    : { ...heading, key: getKey(heading.text) ?? null };
+}
+
+// "Amount" twice under "This pay" and "Year to date" pairs up in order, wherever those are aligned.
+function findGroup(column, columns, groups) {
+  const twins = columns.filter(other => other.key && other.key === column.key);
+  if (twins.length > 1 && twins.length <= groups.length) {
+    return groups.slice(-twins.length)[twins.indexOf(column)];
+  }
+  return groups.find(group => getHorizontalOverlap(group, column) > 0);
+}

@@ -1,0 +1,176 @@
+import { findColumn, readColumns } from './columns.js';
+import { findNeighbour, findSection } from './sections.js';
+import { getHorizontalOverlap, getLineGap, joinSpans } from './spans.js';
+import { splitRow } from './tokens.js';
+
+const MAX_LABEL_OFFSET_POINTS = 8;
+const MAX_CAPTION_GAP_LINES = 1.6;
+const MAX_LOOKBACK_ROWS = 4;
+// Text that stands between the figures of one entry: "76.00 hours @ $35.35 per hour = $2,686.60".
+const UNIT_PATTERN =
+  /^(?:[^a-z]|hours?|hourly|hrs?|h|days?|units?|weeks?|wks?|shifts?|kms?|each|ea|per|an|at|ph?|x)*$/i;
+
+/**
+ * A label and the figures that follow it in one table.
+ * @typedef {object} Entry
+ * @property {Span|null} label All of `labelCells`.
+ * @property {Span[]} labelCells
+ * @property {Span|null} caption Free text directly above: a tile's title or a wrapped label.
+ * @property {(Span & { value, cents, isMoney, isRepaired, isInline, column, suffix })[]} figures
+ *   `suffix` is the text that follows the figure in its row.
+ * @property {import('./sections.js').Section} section
+ */
+
+/**
+ * Reads every figure of a page with its label, column and section.
+ * `getColumnKey(text)` and `getSectionKey(text)` recognise the caller's headings, or return null.
+ * @returns {(Span & Entry)[]} In reading order.
+ */
+export function readEntries(page, { getColumnKey, getSectionKey }) {
+  const upperRows = [];
+  for (const row of page.rows) {
+    const tokens = splitRow(row);
+    const entries = groupTokens(tokens, upperRows).map(group =>
+      buildEntry(group, upperRows),
+    );
+    for (const entry of entries) {
+      entry.section = findSection(entry, upperRows, getSectionKey);
+    }
+    const freeCells = tokens.filter(
+      token =>
+        !token.isInline &&
+        entries.every(entry => getHorizontalOverlap(entry, token) <= 0),
+    );
+    // A heading that wraps beside single-line ones puts a row between its two lines.
+    const upperCells = upperRows
+      .slice(0, 2)
+      .reverse()
+      .flatMap(upper => upper.freeCells);
+    const headings = readColumns(freeCells, upperCells, getColumnKey);
+    upperRows.unshift({ entries, freeCells, headings });
+  }
+  return upperRows.reverse().flatMap(row => row.entries);
+}
+
+function groupTokens(tokens, upperRows) {
+  const groups = [{ cells: [], figures: [] }];
+  tokens.forEach((token, index) => {
+    const group = groups.at(-1);
+    const next = tokens[index + 1];
+    const suffix = next && !next.figure ? next.text : '';
+    if (token.figure && !isCode(token, suffix)) {
+      const { figure, ...span } = token;
+      group.figures.push({
+        ...span,
+        ...figure,
+        suffix,
+        column: findFigureColumn(token, upperRows),
+      });
+    } else if (group.figures.length === 0) {
+      group.cells.push(token);
+    } else if (isLabelContinued(group.figures, token)) {
+      group.cells.push(group.figures.pop(), token);
+    } else if (!isInsideEntry(token, group.figures.at(-1))) {
+      groups.push({ cells: [token], figures: [] });
+    }
+  });
+  return groups.filter(group => group.figures.length > 0);
+}
+
+// A whole number that text follows is a pay code or an item number.
+function isCode({ figure }, suffix) {
+  return (
+    !figure.isMoney &&
+    Number.isInteger(figure.value) &&
+    !UNIT_PATTERN.test(suffix)
+  );
+}
+
+// "Overtime 1.50 weekday" is one label: a multiplier is no amount.
+function isLabelContinued(figures, token) {
+  return (
+    figures.length === 1 &&
+    figures[0].isInline &&
+    token.isInline &&
+    /^[0-3]\.\d+$/.test(figures[0].text) &&
+    !UNIT_PATTERN.test(token.text)
+  );
+}
+
+function isInsideEntry(token, lastFigure) {
+  return (
+    (!token.figure && UNIT_PATTERN.test(token.text)) || lastFigure.isPrecise
+  );
+}
+
+// A column stays in force down the page, across section headings, until a header row replaces it.
+function findFigureColumn(figure, upperRows) {
+  for (const { headings, entries } of upperRows) {
+    const keyCount = headings.filter(heading => heading.key).length;
+    const column = keyCount > 0 ? findColumn(headings, figure) : null;
+    const isHeaderRow =
+      keyCount > 1 || (entries.length === 0 && headings.length > 2);
+    if (column?.key || (column && isHeaderRow)) {
+      return column;
+    }
+  }
+  return null;
+}
+
+function buildEntry({ cells, figures }, upperRows) {
+  const nearRows = upperRows.slice(0, MAX_LOOKBACK_ROWS);
+  const labelCells = dropForeignCells(cells, figures, nearRows);
+  const span = joinSpans([...labelCells, ...figures]);
+  return {
+    ...span,
+    rowIndex: figures[0].rowIndex,
+    label: labelCells.length > 0 ? joinSpans(labelCells) : null,
+    labelCells,
+    caption: findCaption(span, nearRows),
+    figures,
+  };
+}
+
+// Text from a panel on the left can share the row. The table above shows where this one begins.
+function dropForeignCells(cells, figures, nearRows) {
+  if (cells.length < 2) {
+    return cells;
+  }
+  const extent = { left: cells.at(-1).left, right: figures.at(-1).right };
+  for (const { entries, headings } of nearRows) {
+    const neighbour =
+      findNeighbour(entries, extent) ?? findTitle(headings, extent);
+    if (neighbour) {
+      const startIndex = cells.findIndex(
+        cell => Math.abs(cell.left - neighbour.left) <= MAX_LABEL_OFFSET_POINTS,
+      );
+      return cells.slice(Math.max(startIndex, 0));
+    }
+  }
+  return cells;
+}
+
+function findTitle(headings, extent) {
+  const title = headings.find(
+    heading => getHorizontalOverlap(heading, extent) > 0,
+  );
+  const isHeaderRow = headings.some(
+    heading => heading !== title && heading.key,
+  );
+  return title && isHeaderRow ? headings[0] : title;
+}
+
+function findCaption(span, nearRows) {
+  for (const { entries, headings } of nearRows) {
+    if (findNeighbour(entries, span)) {
+      return null;
+    }
+    const caption = findNeighbour(headings, span);
+    if (caption) {
+      return getLineGap(caption, span) <= MAX_CAPTION_GAP_LINES
+        ? caption
+        : null;
+    }
+  }
+  return null;
+}

@@ -1,0 +1,22 @@
+export { findColumn, findHeaders } from './columns.js';
+export { CONFIDENCE, getReadingConfidence } from './confidence.js';
+export { readEntries } from './entries.js';
+export { findCellAbove, findCellBelow, findPairs } from './pairs.js';
+export {
+  buildLines,
+  buildMoneyField,
+  buildTextField,
+  getBoundingBox,
+  indexFields,
+} from './records.js';
+export { buildLayoutPages } from './rows.js';
+export {
+  createSpan,
+  getAlignmentError,
+  getHeight,
+  getHorizontalOverlap,
+  getLineGap,
+  joinSpans,
+  sliceSpan,
+} from './spans.js';
+export { splitRow } from './tokens.js';

@@ -1,0 +1,110 @@
+import { parseAmount, parseNumber } from '../text/index.js';
+import { createSpan, sliceWord } from './spans.js';
+
+const AMOUNT_PREFIX = /^[-−–+(]?(?:AUD|AU?\$|\$)[-−–(]?$/;
+const AMOUNT_SUFFIX = /^(?:CR|DR|AUD)$/i;
+const SIGN = /^[-−–+]$/;
+// "Gross:$1,200.00": OCR and some PDF writers drop the space between a label and its amount.
+const LABEL_BEFORE_AMOUNT =
+  /^[a-z][a-z./()-]*[a-z.)][:=]?(?=-?\$?\d[\d,.]*\d\.\d\d$)/i;
+const SURROUNDING_PUNCTUATION = /^[=:*[@×]+|[.,;:*#^!\]]+$/g;
+
+/**
+ * Splits a row into text tokens and figure tokens. A number is a figure when it fills a cell, or
+ * when it is written as money, so "Overtime 1.5" and "Level 4" remain text.
+ * @returns {(Span & { figure: { value, cents, isMoney, isRepaired } | null, isInline: boolean })[]}
+ *   `isInline` is true for a token that continues the cell of the token before it.
+ */
+export function splitRow(row) {
+  return row.cells.flatMap(splitCell);
+}
+
+function splitCell(cell) {
+  const groups = groupAmountWords(cell.words.flatMap(separateLabel));
+  const figures = groups.map(parseFigure);
+  const isNumeric = figures.every(Boolean);
+  const runs = [];
+  groups.forEach((words, index) => {
+    const figure = figures[index];
+    const isFigure =
+      figure?.isMoney ||
+      figure?.isPrecise ||
+      (isNumeric && (groups.length === 1 || figures.at(-1).isMoney));
+    if (isFigure || runs.length === 0 || runs.at(-1).figure) {
+      runs.push({ words: [...words], figure: isFigure ? figure : null });
+    } else {
+      runs.at(-1).words.push(...words);
+    }
+  });
+  return runs.map(({ words, figure }, index) => ({
+    ...createSpan(words, cell),
+    rowIndex: cell.rowIndex,
+    figure,
+    isInline: index > 0,
+  }));
+}
+
+function separateLabel(word) {
+  const length = LABEL_BEFORE_AMOUNT.exec(word.text)?.[0].length;
+  return length
+    ? [sliceWord(word, 0, length), sliceWord(word, length, word.text.length)]
+    : word;
+}
+
+// One amount can be several words: "$ 1,200.00", "- 45.00", "13, 883.85", "52796. 50".
+function groupAmountWords(words) {
+  const groups = [];
+  words.forEach((word, index) => {
+    const isSigned =
+      index === 1 && SIGN.test(words[0].text) && /^[$\d]/.test(word.text);
+    if (
+      isSigned ||
+      (index > 0 && isAmountContinued(words[index - 1].text, word.text))
+    ) {
+      groups.at(-1).push(word);
+    } else {
+      groups.push([word]);
+    }
+  });
+  return groups;
+}
+
+function isAmountContinued(previous, next) {
+  return (
+    (AMOUNT_PREFIX.test(previous) && /^[-−–($]?\d/.test(next)) ||
+    (/\.\d\d$/.test(previous) && AMOUNT_SUFFIX.test(next)) ||
+    (/^-?\$?\d{1,3},$/.test(previous) && /^\d{3}\./.test(next)) ||
+    (/^-?\$?\d{1,3}$/.test(previous) && /^,\d{3}\./.test(next)) ||
+    (/^-?\$?[\d,]+\.$/.test(previous) && /^\d\d-?$/.test(next)) ||
+    (/^-?\$?[\d,]+$/.test(previous) && /^\.\d\d-?$/.test(next))
+  );
+}
+
+function parseFigure(words) {
+  const joinedText = words.map(word => word.text).join('');
+  if (!/\d/.test(joinedText)) {
+    return null;
+  }
+  const text = removeUnpairedBracket(
+    joinedText.replace(SURROUNDING_PUNCTUATION, ''),
+  );
+  const isPrecise = /^[^.]*\d\.\d{3,}[-)]?$/.test(text);
+  const amount = isPrecise ? null : parseAmount(text);
+  const value = amount ? amount.cents / 100 : parseNumber(text);
+  if (value === null || text.endsWith('%')) {
+    return null;
+  }
+  return {
+    value,
+    cents: amount?.cents ?? null,
+    isMoney: Boolean(amount?.hasDecimals || amount?.hasCurrencySymbol),
+    isPrecise,
+    isRepaired: Boolean(amount?.isRepaired),
+  };
+}
+
+function removeUnpairedBracket(text) {
+  return text.includes('(') && text.includes(')')
+    ? text
+    : text.replace(/^\(|\)$/, '');
+}
