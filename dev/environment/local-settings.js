@@ -1,6 +1,8 @@
 import { randomBytes } from 'node:crypto';
-import { existsSync, readFileSync, writeFileSync } from 'node:fs';
+import { existsSync, mkdirSync, readFileSync, writeFileSync } from 'node:fs';
+import path from 'node:path';
 import { parseEnv } from 'node:util';
+import { getFunctionUrl } from '../client/function-url.js';
 
 const SECRETS_FILE = 'functions/.secret.local';
 
@@ -10,11 +12,12 @@ function writeEnvFile(file, variables) {
   const lines = Object.entries(variables).map(
     ([name, value]) => `${name}="${value}"\n`,
   );
+  mkdirSync(path.dirname(file), { recursive: true });
   writeFileSync(file, lines.join(''), { mode: 0o600 });
 }
 
-/** Writes the settings that the Functions emulator loads. Secrets are generated once, since stored files depend on them. */
-export function writeLocalSettings({ projectId, ports }) {
+/** Writes the settings that the Functions emulator and `npm run set-plan` load. Secrets are generated once, since stored files depend on them. */
+export function writeLocalSettings({ projectId, ports, directory }) {
   if (!existsSync(SECRETS_FILE)) {
     writeEnvFile(SECRETS_FILE, {
       FILE_MASTER_KEYS: `local1:${generateKey()}`,
@@ -26,6 +29,10 @@ export function writeLocalSettings({ projectId, ports }) {
   writeEnvFile(`functions/.env.${projectId}`, {
     SMTP_URL: `smtp://attesta@127.0.0.1:${ports.smtp}`,
     MAIL_FROM: 'Attesta <no-reply@attesta.example>',
+  });
+  writeEnvFile(path.join(directory, 'portal.env'), {
+    PLAN_WEBHOOK_URL: getFunctionUrl('writePlanStatus'),
+    PLAN_WEBHOOK_SECRET: readLocalSecrets().PLAN_WEBHOOK_SECRET,
   });
 }
 

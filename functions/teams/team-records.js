@@ -1,0 +1,72 @@
+import { FieldValue } from 'firebase-admin/firestore';
+import { HttpsError } from 'firebase-functions/https';
+import {
+  createAccessDeniedError,
+  getTeamRef,
+  requireUser,
+} from '../platform/caller.js';
+import { database, readRecords } from '../platform/database.js';
+
+export const invitationsCollection = database.collection('invitations');
+
+export function readMembers(teamId, transaction) {
+  return readRecords(
+    database.collection('users').where('teamId', '==', teamId),
+    transaction,
+  );
+}
+
+export function readInvitations(teamId, transaction) {
+  return readRecords(
+    invitationsCollection.where('teamId', '==', teamId),
+    transaction,
+  );
+}
+
+/** Runs `update(transaction, admin)`. The role is read inside the transaction, so a concurrent handover cannot be missed. */
+export function runAdminTransaction(userId, update) {
+  return database.runTransaction(async transaction => {
+    const user = await requireUser(userId, transaction);
+    if (user.role !== 'admin') {
+      throw createAccessDeniedError();
+    }
+    return update(transaction, user);
+  });
+}
+
+/** Returns the members who remain when `user` leaves. Refuses when they would have no admin. */
+export async function requireCanLeaveTeam(user, transaction) {
+  const members = await readMembers(user.teamId, transaction);
+  const remainingMembers = members.filter(member => member.id !== user.id);
+  if (user.role === 'admin' && remainingMembers.length > 0) {
+    throw new HttpsError(
+      'failed-precondition',
+      'Make one of your team’s members the admin first.',
+      { reason: 'adminHasMembers' },
+    );
+  }
+  return remainingMembers;
+}
+
+/** Deletes a team whose last member has left, with its invitations, policies and audit events. */
+export async function deleteEmptyTeam(teamId) {
+  const invitations = await readInvitations(teamId);
+  await Promise.all(
+    invitations.map(({ id }) => invitationsCollection.doc(id).delete()),
+  );
+  await database.recursiveDelete(getTeamRef(teamId));
+}
+
+export function writeTeamAuditEvent(
+  transaction,
+  { teamId, actor, action, detail = {} },
+) {
+  transaction.create(getTeamRef(teamId).collection('auditEvents').doc(), {
+    applicantId: null,
+    actorId: actor.id,
+    actorName: actor.displayName,
+    action,
+    detail,
+    at: FieldValue.serverTimestamp(),
+  });
+}
