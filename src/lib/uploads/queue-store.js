@@ -1,0 +1,88 @@
+import { createTaskChain } from '../task-chain';
+
+/**
+ * Keeps one user's upload records and file copies on the device.
+ *
+ * Files are written before their record and deleted after it. Wherever the app is
+ * killed, each record has its files, and `load` deletes the files that have no record.
+ * Every method resolves to the records after the change.
+ */
+export function createQueueStore({ storage, files, createUuid }, userId) {
+  const storageName = `upload-queue:${userId}`;
+  const runInOrder = createTaskChain();
+
+  async function readRecords() {
+    return JSON.parse(await storage.getItem(storageName)) ?? [];
+  }
+
+  async function deleteUnreferencedFiles(records) {
+    const referencedPaths = new Set(
+      records.flatMap(record => record.parts.map(part => part.path)),
+    );
+    for (const path of await files.listQueueFiles(userId)) {
+      if (!referencedPaths.has(path)) {
+        await files.deleteQueueFile(path);
+      }
+    }
+  }
+
+  async function load() {
+    const records = await readRecords();
+    await deleteUnreferencedFiles(records);
+    return records;
+  }
+
+  function changeRecords(change) {
+    return runInOrder(async () => {
+      const records = await change(await readRecords());
+      await storage.setItem(storageName, JSON.stringify(records));
+      await deleteUnreferencedFiles(records);
+      return records;
+    });
+  }
+
+  // The record's id becomes the Document's id, which makes a repeated upload harmless.
+  async function createRecord(
+    applicantId,
+    { kind, fileName, mimeType, parts },
+  ) {
+    const id = createUuid();
+    const copiedParts = [];
+    for (const { uri, sizeBytes } of parts) {
+      const path = `${userId}/${id}-${copiedParts.length}`;
+      await files.saveQueueFile(path, uri);
+      copiedParts.push({ path, sizeBytes });
+    }
+    const sizeBytes = parts.reduce((total, part) => total + part.sizeBytes, 0);
+    return {
+      id,
+      applicantId,
+      kind,
+      fileName,
+      mimeType,
+      sizeBytes,
+      parts: copiedParts,
+      failureReason: null,
+    };
+  }
+
+  return {
+    load: () => runInOrder(load),
+    add: (applicantId, drafts) =>
+      changeRecords(async records => {
+        const newRecords = [];
+        for (const draft of drafts) {
+          newRecords.push(await createRecord(applicantId, draft));
+        }
+        return [...records, ...newRecords];
+      }),
+    setFailureReason: (id, failureReason) =>
+      changeRecords(records =>
+        records.map(record =>
+          record.id === id ? { ...record, failureReason } : record,
+        ),
+      ),
+    remove: id =>
+      changeRecords(records => records.filter(record => record.id !== id)),
+  };
+}
