@@ -1,0 +1,41 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import PencilOff from 'lucide-react-native/icons/pencil-off';
+import { useState } from 'react';
+import { Keyboard } from 'react-native';
+import { ConfirmSheet } from '../ui/ConfirmSheet';
+
+/**
+ * Asks before the screen is left by any means while it `hasUnsavedChanges`.
+ * To leave after a save, navigate in an effect, once that prop is false.
+ */
+export function UnsavedChangesGuard({
+  hasUnsavedChanges,
+  message = 'What you entered on this screen hasn’t been saved.',
+}) {
+  const navigation = useNavigation();
+  const [blockedAction, setBlockedAction] = useState(null);
+
+  usePreventRemove(hasUnsavedChanges, ({ data }) => {
+    Keyboard.dismiss();
+    setBlockedAction(data.action);
+  });
+
+  function discardChanges() {
+    setBlockedAction(null);
+    navigation.dispatch(blockedAction);
+  }
+
+  return (
+    <ConfirmSheet
+      visible={blockedAction !== null}
+      icon={PencilOff}
+      tone="danger"
+      title="Discard your changes?"
+      message={message}
+      confirmLabel="Discard changes"
+      cancelLabel="Keep editing"
+      onConfirm={discardChanges}
+      onClose={() => setBlockedAction(null)}
+    />
+  );
+}

@@ -1,0 +1,142 @@
+import X from 'lucide-react-native/icons/x';
+import { useState } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { Portal } from 'react-native-paper';
+import { spacing } from '../../theme';
+import { Banner } from './Banner';
+import { Button } from './Button';
+import { IconButton } from './IconButton';
+import { IconTile } from './IconTile';
+import { SheetSurface } from './SheetSurface';
+import { Text } from './Text';
+
+/**
+ * A modal sheet: an `icon` tile or any `header` element, the title and
+ * `message`, scrolling `children`, and a `footer` that stays above the keyboard.
+ * It cannot be dismissed while `isSubmitting`, and asks first when it
+ * `hasUnsavedChanges`.
+ *
+ * It is a portal and not a native Modal, so that the app lock covers it and a
+ * system picker can open as it closes. A portal receives new props one commit
+ * late, which moves a controlled input's caret: use FormTextField, or keep the
+ * text in the state of a child.
+ */
+export function BottomSheet({ visible, ...contentProps }) {
+  if (!visible) return null;
+  return (
+    <Portal>
+      <SheetContent {...contentProps} />
+    </Portal>
+  );
+}
+
+function SheetContent({
+  onClose,
+  title,
+  message,
+  icon,
+  tone,
+  header,
+  footer,
+  isSubmitting = false,
+  hasUnsavedChanges = false,
+  children,
+}) {
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+
+  function requestClose() {
+    if (isSubmitting) return;
+    if (hasUnsavedChanges) setIsConfirmingDiscard(true);
+    else onClose();
+  }
+
+  return (
+    <SheetSurface label={title} onDismiss={requestClose}>
+      <ScrollView
+        alwaysBounceVertical={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+      >
+        <View style={styles.heading}>
+          {icon && (
+            <IconTile
+              icon={icon}
+              tone={tone}
+              size="large"
+              style={styles.icon}
+            />
+          )}
+          {header && <View style={styles.header}>{header}</View>}
+          <Text role="heading" variant="title" style={!icon && styles.title}>
+            {title}
+          </Text>
+          {message ? (
+            <Text
+              variant={icon ? 'paragraph' : 'bodySmall'}
+              color="textSecondary"
+            >
+              {message}
+            </Text>
+          ) : null}
+        </View>
+        <IconButton
+          icon={X}
+          label="Close"
+          color="textSecondary"
+          disabled={isSubmitting}
+          onPress={requestClose}
+          style={styles.closeButton}
+        />
+        {children}
+      </ScrollView>
+      <View style={styles.footer}>
+        {isConfirmingDiscard ? (
+          <DiscardPrompt
+            onKeep={() => setIsConfirmingDiscard(false)}
+            onDiscard={onClose}
+          />
+        ) : (
+          footer
+        )}
+      </View>
+    </SheetSurface>
+  );
+}
+
+function DiscardPrompt({ onKeep, onDiscard }) {
+  return (
+    <>
+      <Banner role="alert" tone="warning" title="Discard your changes?" />
+      <View style={styles.discardButtons}>
+        <Button
+          label="Keep editing"
+          variant="secondary"
+          onPress={onKeep}
+          style={styles.discardButton}
+        />
+        <Button
+          label="Discard"
+          variant="destructive"
+          onPress={onDiscard}
+          style={styles.discardButton}
+        />
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    gap: spacing.lg,
+    paddingHorizontal: spacing.xl,
+    paddingBottom: spacing.lg,
+  },
+  heading: { gap: spacing.xs, paddingTop: 2 },
+  icon: { marginBottom: spacing.md },
+  header: { alignItems: 'flex-start', marginBottom: spacing.xs },
+  title: { marginRight: 36 },
+  closeButton: { position: 'absolute', top: -6, right: spacing.sm },
+  footer: { gap: spacing.sm, paddingHorizontal: spacing.xl },
+  discardButtons: { flexDirection: 'row', gap: spacing.sm },
+  discardButton: { flex: 1 },
+});

@@ -1,0 +1,51 @@
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../../theme';
+import { Button } from './Button';
+import { DocumentIllustration } from './DocumentIllustration';
+import { Text } from './Text';
+
+/**
+ * An illustration, a title, a short explanation and one `action` (Button
+ * props). `children` follow at full width. `isCentered` fills the free height.
+ */
+export function EmptyState({
+  icon,
+  tone,
+  title,
+  titleVariant = 'title',
+  message,
+  action,
+  isCentered = false,
+  style,
+  children,
+}) {
+  return (
+    <View style={[styles.container, isCentered && styles.centered, style]}>
+      <DocumentIllustration icon={icon} tone={tone} />
+      <View style={styles.texts}>
+        <Text role="heading" variant={titleVariant} align="center">
+          {title}
+        </Text>
+        {message ? (
+          <Text variant="paragraph" color="textSecondary" align="center">
+            {message}
+          </Text>
+        ) : null}
+      </View>
+      {action && <Button style={styles.action} {...action} />}
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { gap: spacing.xl, paddingTop: spacing.xxl },
+  centered: { flexGrow: 1, justifyContent: 'center', paddingBottom: 96 },
+  texts: {
+    alignSelf: 'center',
+    maxWidth: 360,
+    gap: spacing.sm,
+    paddingHorizontal: spacing.md,
+  },
+  action: { alignSelf: 'center', minWidth: 210, maxWidth: '100%' },
+});
