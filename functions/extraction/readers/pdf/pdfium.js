@@ -42,3 +42,18 @@ export function copyToMemory(bytes) {
   viewMemory(pointer, bytes.length).set(bytes);
   return pointer;
 }
+
+/**
+ * Copies out the result of a C function that takes (buffer, length), fills the
+ * buffer if it is large enough, and returns the length that it needs.
+ */
+export function readOutputBuffer(fillBuffer) {
+  const byteCount = fillBuffer(0, 0);
+  const pointer = pdfium.malloc(byteCount);
+  try {
+    fillBuffer(pointer, byteCount);
+    return Buffer.from(viewMemory(pointer, byteCount));
+  } finally {
+    pdfium.free(pointer);
+  }
+}

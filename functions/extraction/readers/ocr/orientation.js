@@ -1,0 +1,62 @@
+import { recogniseSegment } from './recognition.js';
+
+const SAMPLE_COUNT = 6;
+// Long enough to hold a word or two, and short enough to read cheaply.
+const IDEAL_SAMPLE_ASPECT_RATIO = 6;
+const MIN_LINE_ASPECT_RATIO = 2;
+// Digits and capitals are partly legible upside down, so a tie keeps the page as it is.
+const MIN_INVERTED_SCORE_RATIO = 1.2;
+
+/** Returns the clockwise rotation, 0, 90, 180 or 270, that makes the text upright. */
+export async function findRotation(bitmap, segments) {
+  const horizontalLines = segments.filter(isLine);
+  const verticalLines = segments.map(readFromBottomToTop).filter(isLine);
+  const isSideways = sumWidths(verticalLines) > sumWidths(horizontalLines);
+  const samples = (isSideways ? verticalLines : horizontalLines)
+    .sort((first, second) => getSampleCost(first) - getSampleCost(second))
+    .slice(0, SAMPLE_COUNT);
+  const score = await scoreLegibility(bitmap, samples);
+  const invertedScore = await scoreLegibility(
+    bitmap,
+    samples.map(invertSegment),
+  );
+  if (Math.max(score, invertedScore) < 1) return 0;
+  const isInverted = invertedScore > score * MIN_INVERTED_SCORE_RATIO;
+  return (isSideways ? 90 : 0) + (isInverted ? 180 : 0);
+}
+
+/** Estimates how many characters of `segments` are read correctly. */
+async function scoreLegibility(bitmap, segments) {
+  let score = 0;
+  for (const segment of segments) {
+    for (const word of await recogniseSegment(bitmap, segment)) {
+      score += word.text.length * word.confidence;
+    }
+  }
+  return score;
+}
+
+function readFromBottomToTop(segment) {
+  return {
+    ...segment,
+    width: segment.height,
+    height: segment.width,
+    angle: segment.angle - Math.PI / 2,
+  };
+}
+
+function invertSegment(segment) {
+  return { ...segment, angle: segment.angle + Math.PI };
+}
+
+function isLine({ width, height }) {
+  return width >= height * MIN_LINE_ASPECT_RATIO;
+}
+
+function getSampleCost({ width, height }) {
+  return Math.abs(width / height - IDEAL_SAMPLE_ASPECT_RATIO);
+}
+
+function sumWidths(segments) {
+  return segments.reduce((total, segment) => total + segment.width, 0);
+}
