@@ -1,8 +1,5 @@
 import { useMemo } from 'react';
-import {
-  CONSERVATIVE_POLICY,
-  STANDARD_POLICY,
-} from '../../functions/domain/policies';
+import { BUILT_IN_POLICIES } from '../../functions/domain/policies';
 import { useSession } from '../contexts/session-context';
 import { describePoliciesQuery } from '../lib/firebase/live-queries';
 import { useLiveQuery } from './use-live-query';
@@ -12,7 +9,7 @@ export function usePolicies() {
   const { user } = useSession();
   const query = useLiveQuery(describePoliciesQuery, user?.teamId);
   const data = useMemo(
-    () => query.data && [STANDARD_POLICY, CONSERVATIVE_POLICY, ...query.data],
+    () => query.data && [...BUILT_IN_POLICIES, ...query.data],
     [query.data],
   );
   return { ...query, data };

@@ -1,12 +1,12 @@
 import { httpsCallable } from 'firebase/functions';
 import { getFunctionName } from '../../../functions/domain/actions';
+import { getLocalDate } from '../../../functions/domain/dates';
 import {
   AppError,
   createUnexpectedError,
   createUnreachableError,
   toAppError,
 } from '../app-error';
-import { getToday } from '../today';
 
 const DEFAULT_TIMEOUT_MS = 70_000;
 const LONG_TIMEOUT_MS = 540_000;
@@ -52,7 +52,7 @@ export async function callAction({ functions }, action, payload = {}) {
     const { data } = await callFunction({
       action,
       payload: payload.applicantId
-        ? { assessedOn: getToday(), ...payload }
+        ? { assessedOn: getLocalDate(), ...payload }
         : payload,
     });
     return data;

@@ -5,6 +5,7 @@
 //   onData       optional; removes cached data that the new result makes obsolete
 //   onDenied     optional; removes cached data that depends on the refused result
 import { collection, doc, query, where } from 'firebase/firestore';
+import { sortBy } from '../../../functions/domain/collections';
 import {
   evictApplicant,
   evictTeamData,
@@ -13,11 +14,7 @@ import {
 import { queryKeys } from '../cache/query-keys';
 
 function sortAscending(records, fieldName) {
-  return [...records].sort(
-    (first, second) =>
-      Number(first[fieldName] > second[fieldName]) -
-      Number(first[fieldName] < second[fieldName]),
-  );
+  return sortBy(records, record => record[fieldName]);
 }
 
 function sortDescending(records, fieldName) {

@@ -1,3 +1,4 @@
+import { sumBy } from '../../../functions/domain/collections';
 import { createTaskChain } from '../task-chain';
 
 /**
@@ -53,7 +54,7 @@ export function createQueueStore({ storage, files, createUuid }, userId) {
       await files.saveQueueFile(path, uri);
       copiedParts.push({ path, sizeBytes });
     }
-    const sizeBytes = parts.reduce((total, part) => total + part.sizeBytes, 0);
+    const sizeBytes = sumBy(parts, part => part.sizeBytes);
     return {
       id,
       applicantId,

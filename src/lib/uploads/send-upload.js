@@ -1,10 +1,10 @@
+import { getLocalDate } from '../../../functions/domain/dates';
 import {
   AppError,
   createUnexpectedError,
   createUnreachableError,
 } from '../app-error';
 import { buildRequest, parseHttpError, parseJsonBody } from '../firebase/http';
-import { getToday } from '../today';
 
 const PERMANENT_ERROR_CODES = [
   'invalid-argument',
@@ -38,15 +38,19 @@ async function sendPart(
     applicantId: record.applicantId,
     documentId: record.id,
     kind: record.kind,
-    fileName: record.fileName,
-    assessedOn: getToday(),
+    assessedOn: getLocalDate(),
     partIndex,
     partCount: record.parts.length,
   });
   const response = await files
     .uploadQueueFile(path, {
       url,
-      headers: { ...headers, 'Content-Type': 'application/octet-stream' },
+      headers: {
+        ...headers,
+        'Content-Type': 'application/octet-stream',
+        // A file name can hold the client's name, and URLs are logged.
+        'X-File-Name': encodeURIComponent(record.fileName),
+      },
       signal,
       onBytesSent,
     })
