@@ -12,3 +12,6 @@ export const getDocumentRef = ({ applicantId, documentId }) =>
 /** The upload record lists a capture's pages so far, and outlives its document. */
 export const getUploadRef = ({ applicantId, documentId }) =>
   getSubcollection(applicantId, 'uploads').doc(documentId);
+
+export const getReportRef = ({ applicantId, reportId }) =>
+  getSubcollection(applicantId, 'reports').doc(reportId);

@@ -1,0 +1,128 @@
+import { HttpsError } from 'firebase-functions/https';
+import { isVerified } from '../domain/documents/index.js';
+import {
+  assessIncome,
+  findComponentById,
+  updateInclusionOverrides,
+} from '../domain/income/index.js';
+import { readPolicy } from './applicant-records.js';
+import { getUserName } from './audit-events.js';
+import { createConflictError } from './commit-change.js';
+import { pickFormFields } from './form-changes.js';
+import { buildFlagDetail, stageReassessment } from './reassessment.js';
+
+const DECISION_ACTIONS = {
+  resolved: 'flagResolved',
+  dismissed: 'flagDismissed',
+};
+
+/** `fingerprint` identifies the values that the user saw, so a decision never covers values that changed meanwhile. */
+export async function decideFlag(change, payload) {
+  const { flagId, state, note, fingerprint, assessedOn } = payload;
+  const editRecords = ({ flags }) => {
+    const flag = flags.find(({ id }) => id === flagId);
+    if (flag?.fingerprint !== fingerprint) {
+      throw createConflictError(
+        'This flag has changed since you opened it. Check it again.',
+      );
+    }
+    if (flag.state === state && flag.note === note) {
+      return {};
+    }
+    change.addAuditEvent(DECISION_ACTIONS[state], {
+      ...buildFlagDetail(flag),
+      note,
+    });
+    const decided = {
+      ...flag,
+      state,
+      note,
+      resolvedBy: change.user.id,
+      resolvedByName: getUserName(change.user),
+      resolvedAt: new Date().toISOString(),
+    };
+    return { flags: flags.with(flags.indexOf(flag), decided) };
+  };
+  await stageReassessment(change, { assessedOn, editRecords });
+}
+
+// The report preview counts verified documents only, so it can show a component
+// that the Income tab does not, such as a letter's salary before any payslip is verified.
+function requireComponent(input, componentId) {
+  const components = [
+    input.documents,
+    input.documents.filter(isVerified),
+  ].flatMap(documents => assessIncome({ ...input, documents }).components);
+  const component = findComponentById(components, componentId);
+  if (!component) {
+    throw createConflictError('This income is no longer in the assessment.');
+  }
+  return component;
+}
+
+function stageInclusion(change, component, includePct) {
+  const overridePct = component.isOverridden ? component.includePct : null;
+  if (includePct === overridePct) {
+    return;
+  }
+  const { inclusionOverrides = {} } = change.applicant;
+  change.updateApplicant({
+    inclusionOverrides: updateInclusionOverrides(
+      inclusionOverrides,
+      component,
+      includePct,
+    ),
+  });
+  change.addAuditEvent('inclusionChanged', {
+    componentId: component.id,
+    label: component.label,
+    sourceName: component.sourceName,
+    fromPct: component.includePct,
+    toPct: includePct ?? component.defaultPct,
+    isDefault: includePct === null,
+  });
+}
+
+/** Overrides the percentage of one income component. A null `includePct` restores the default. */
+export async function setInclusion(change, payload) {
+  const { componentId, includePct, assessedOn } = payload;
+  const editRecords = ({ documents }, settings) => {
+    const input = { ...settings, applicant: change.applicant, documents };
+    stageInclusion(change, requireComponent(input, componentId), includePct);
+  };
+  await stageReassessment(change, { assessedOn, editRecords });
+}
+
+export async function choosePolicy(change, { policyId, assessedOn }) {
+  const { applicant } = change;
+  const [currentPolicy, policy] = await Promise.all([
+    readPolicy(applicant),
+    readPolicy({ teamId: applicant.teamId, policyId }),
+  ]);
+  if (policy.id !== policyId) {
+    throw new HttpsError('not-found', 'This policy no longer exists.');
+  }
+  if (policy.id !== currentPolicy.id) {
+    change.updateApplicant({ policyId });
+    change.addAuditEvent('policyChosen', {
+      policyId,
+      fromName: currentPolicy.name,
+      toName: policy.name,
+    });
+  }
+  await stageReassessment(change, { assessedOn });
+}
+
+/** Brings the date-dependent flags up to the user's `assessedOn`. */
+export async function refreshAssessment(change, { assessedOn }) {
+  await stageReassessment(change, { assessedOn });
+}
+
+export function withdrawConsent(change) {
+  if (!change.applicant.consentGiven) {
+    return;
+  }
+  change.updateApplicant({ consentGiven: false });
+  change.updateApplicant({ auditedForm: pickFormFields(change.applicant) });
+  change.addAuditEvent('consentWithdrawn');
+}
