@@ -1,0 +1,74 @@
+import { HttpsError } from 'firebase-functions/https';
+import { requirePlanAndConsent } from '../applicants/access.js';
+import { commitChange } from '../applicants/commit-change.js';
+import { getReportRef, getSubcollection } from '../applicants/references.js';
+import { getFullName } from '../domain/applicants/index.js';
+import { readRecord, readRecords } from '../platform/database.js';
+import { readFile } from '../storage/files.js';
+import { createAuditedDownload } from './audited-download.js';
+import { requireEvidence } from './evidence.js';
+
+async function readPackRecords(applicant, reportId) {
+  const [report, documents] = await Promise.all([
+    readRecord(getReportRef({ applicantId: applicant.id, reportId })),
+    readRecords(getSubcollection(applicant.id, 'documents')),
+  ]);
+  if (!report) {
+    throw new HttpsError('not-found', 'This report doesn’t exist.');
+  }
+  return { applicant, report, evidence: requireEvidence(report, documents) };
+}
+
+const isOnDocument = (box, document) =>
+  box.documentId === document.id &&
+  document.pages.some(page => page.pageNumber === box.pageNumber);
+
+// Ignoring such a box would share what the user meant to remove.
+function requireBoxesOnEvidence(extraBoxes, evidence) {
+  const strayBox = extraBoxes.find(
+    box => !evidence.some(({ document }) => isOnDocument(box, document)),
+  );
+  if (strayBox) {
+    throw new HttpsError(
+      'invalid-argument',
+      'A box is on a page that isn’t in this report. Remove it and try again.',
+    );
+  }
+}
+
+/** Builds one PDF of a report version and its evidence, with tax file numbers and `extraBoxes` removed. */
+export async function createLenderPack(payload, { user }) {
+  const { applicantId, reportId, extraBoxes } = payload;
+  const request = { applicantId, user, precondition: requirePlanAndConsent };
+  const { applicant, report, evidence } = await commitChange(request, change =>
+    readPackRecords(change.applicant, reportId),
+  );
+  requireBoxesOnEvidence(extraBoxes, evidence);
+  const { buildLenderPack } = await import('../redaction/index.js');
+  const content = await buildLenderPack({
+    reportPdf: await readFile({ applicantId, fileKey: report.pdfKey }),
+    evidence: evidence.map(({ title, document }) => ({
+      title,
+      loadBytes: () => readFile(document),
+      pages: document.pages,
+      boxes: [
+        ...document.taxFileNumberBoxes,
+        ...extraBoxes.filter(box => isOnDocument(box, document)),
+      ],
+    })),
+  });
+  const { version } = report;
+  return createAuditedDownload(request, {
+    title: `Lender pack v${version} ${getFullName(applicant)}`,
+    mimeType: 'application/pdf',
+    content,
+    auditEvent: {
+      action: 'lenderPackCreated',
+      detail: {
+        version,
+        documentCount: evidence.length,
+        extraBoxCount: extraBoxes.length,
+      },
+    },
+  });
+}
