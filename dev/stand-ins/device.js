@@ -44,6 +44,8 @@ export const haptics = { playSelection() {}, playSuccess() {}, playError() {} };
 
 export const screenPrivacy = { async enable() {}, async disable() {} };
 
+export const splashScreen = { hide() {} };
+
 export const diagnostics = {
   start() {},
   stop() {},

@@ -21,6 +21,7 @@ import {
   screenPrivacy,
   secureStore,
   sharing,
+  splashScreen,
 } from '../stand-ins/device';
 import { connectToEmulators, getEmulatorOptions } from '../stand-ins/emulators';
 import { files } from '../stand-ins/files';
@@ -54,6 +55,7 @@ const services = {
     isCameraDenied: parameters.get('camera') === 'denied',
   }),
   sharing,
+  splashScreen,
   network,
   appState,
   haptics,

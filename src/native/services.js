@@ -19,6 +19,7 @@ import { PdfView } from './PdfView';
 import { screenPrivacy } from './screen-privacy';
 import { secureStore } from './secure-store';
 import { sharing } from './sharing';
+import { splashScreen } from './splash-screen';
 
 /** Builds the `services` prop of App from the phone's native modules. */
 export function createNativeServices({ firebaseOptions, sentryDsn }) {
@@ -46,6 +47,7 @@ export function createNativeServices({ firebaseOptions, sentryDsn }) {
     haptics,
     biometrics,
     screenPrivacy,
+    splashScreen,
     PdfView,
     DatePicker,
   };
