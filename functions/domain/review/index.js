@@ -4,6 +4,7 @@ export { findEarningsMismatch } from './earnings-mismatch.js';
 export { listLineTypes } from './line-types.js';
 export {
   changesSchema,
+  flagNoteSchema,
   lineFormSchema,
   transactionFormSchema,
 } from './schemas.js';

@@ -12,6 +12,8 @@ import { acceptValue, rejectInput } from '../parse-result.js';
 const MAX_TEXT_LENGTH = 500;
 const MAX_CENTS = 100_000_000_000;
 const MAX_CHANGED_ROW_COUNT = 200;
+const MAX_NOTE_LENGTH = 2000;
+const NOTE_REQUIRED_MESSAGE = 'Add a note that explains your decision';
 
 const rowIdSchema = z.string().min(1).max(MAX_TEXT_LENGTH);
 const centsSchema = z.int().min(-MAX_CENTS).max(MAX_CENTS);
@@ -29,7 +31,7 @@ const descriptionSchema = z
 const lineShape = {
   id: rowIdSchema,
   type: z.enum(Object.keys(LINE_TYPE_LABELS)),
-  label: descriptionSchema,
+  label: z.string().trim().max(MAX_TEXT_LENGTH),
   category: createOptionalSchema(z.string()),
   amountCents: centsSchema,
   ytdCents: createOptionalSchema(centsSchema),
@@ -121,6 +123,7 @@ const optionalAmountSchema = createTypedSchema(parseTypedAmount, {
 export const lineFormSchema = z
   .object({
     ...lineShape,
+    label: descriptionSchema,
     amountCents: typedAmountSchema,
     ytdCents: optionalAmountSchema,
     hours: createTypedSchema(parseTypedDecimal, { isOptional: true }),
@@ -145,3 +148,10 @@ export const transactionFormSchema = z
     ...transaction,
     amountCents: direction === 'debit' ? 0 - amountCents : amountCents,
   }));
+
+/** The note that resolving or dismissing a flag requires. */
+export const flagNoteSchema = z
+  .string(NOTE_REQUIRED_MESSAGE)
+  .trim()
+  .min(1, NOTE_REQUIRED_MESSAGE)
+  .max(MAX_NOTE_LENGTH, `Use ${MAX_NOTE_LENGTH} characters or fewer`);
