@@ -28,3 +28,27 @@ export function sortBy(items, ...keyGetters) {
     return 0;
   });
 }
+
+export function hasOverlap(leftValues, rightValues) {
+  return leftValues.some(value => rightValues.includes(value));
+}
+
+/** Groups items that share any key, directly or through other items (connected components). */
+export function groupBySharedKeys(items, listKeys) {
+  let groups = [];
+  for (const item of items) {
+    const keys = listKeys(item);
+    const linked = groups.filter(group => hasOverlap(group.keys, keys));
+    groups = [
+      ...groups.filter(group => !linked.includes(group)),
+      {
+        keys: listUnique([
+          ...linked.flatMap(group => group.keys),
+          ...keys,
+        ]).sort(),
+        items: [...linked.flatMap(group => group.items), item],
+      },
+    ];
+  }
+  return groups;
+}

@@ -47,6 +47,11 @@ export function listOrganisationKeys(name) {
   return listUnique(keys.filter(Boolean));
 }
 
+/** The lower-case words of `text`, without accents or punctuation. */
+export function listWords(text) {
+  return splitWords(foldText(text));
+}
+
 /** Splits `words` around each run of words that spells `target`. One segment means no occurrence. */
 function splitAround(words, target) {
   for (let start = 0; start < words.length; start += 1) {
@@ -90,9 +95,9 @@ function countFullWords(words) {
  * case, accents, titles, initials and middle names make no difference.
  */
 export function isSamePerson(printedName, { givenName, familyName }) {
-  const givenWords = splitWords(foldText(givenName));
+  const givenWords = listWords(givenName);
   const givenKey = givenWords.join('');
-  const familyKey = splitWords(foldText(familyName)).join('');
+  const familyKey = listWords(familyName).join('');
   const foldedName = foldText(printedName);
   const holders = foldedName.split(HOLDER_SEPARATOR).map(splitWords);
 

@@ -126,7 +126,12 @@ const FIELD_NAMES_BY_TYPE = {
     'startDate',
     'employmentBasis',
   ],
-  profitAndLoss: ['financialYear', ...PERIOD_FIELDS, ...BUSINESS_FIELDS],
+  profitAndLoss: [
+    'financialYear',
+    ...PERIOD_FIELDS,
+    ...BUSINESS_FIELDS,
+    'ownershipPct',
+  ],
   otherEvidence: [],
 };
 

@@ -1,0 +1,145 @@
+import { formatFinancialYear } from '../dates.js';
+import {
+  getCents,
+  getNumber,
+  isEntityReturn,
+  isIndividualReturn,
+} from '../documents/index.js';
+import {
+  createEvidence,
+  createFieldEvidence,
+  createFinding,
+} from '../findings.js';
+import { formatDollars, formatPercentOf, roundToCents } from '../money.js';
+import { MAX_AVERAGED_CHANGE_PCT, getTrend } from './business-years.js';
+import { getBusinessYear, isProfitAndLoss } from './businesses.js';
+
+function describeYear(year) {
+  return `${formatDollars(year.total)} in ${formatFinancialYear(year.financialYear)}`;
+}
+
+function createYearsFinding(business, years, content) {
+  return createFinding({
+    document: years.at(-1).document,
+    subjects: business.sourceKeys,
+    fieldNames: ['businessNet'],
+    values: years.map(year => [year.financialYear, year.total.toString()]),
+    evidence: years.map(({ document, financialYear, total }) =>
+      createEvidence(document, {
+        label: `${formatFinancialYear(financialYear)} total`,
+        valueCents: roundToCents(total),
+        location: document.fields.businessNet,
+      }),
+    ),
+    ...content,
+  });
+}
+
+function findTrend(business, years) {
+  if (years.length === 1) {
+    return createYearsFinding(business, years, {
+      code: 'singleTaxYear',
+      severity: 'warning',
+      title: 'Only one tax year',
+      message: `${business.name} shows ${describeYear(years[0])}, and lenders usually ask for two years. The business may be new, or the earlier return not yet supplied.`,
+    });
+  }
+
+  const [prior, latest] = years.slice(-2);
+  const trend = getTrend(prior, latest);
+  if (trend === 'steady') return null;
+
+  const change = latest.total.minus(prior.total);
+  const size = prior.total.eq(0)
+    ? formatDollars(change.abs())
+    : formatPercentOf(change, prior.total);
+  const comparison = `from ${describeYear(prior)} to ${describeYear(latest)}`;
+  const content =
+    trend === 'declined'
+      ? {
+          code: 'incomeDeclined',
+          severity: 'warning',
+          title: `Latest year is ${size} lower`,
+          message: `Business income fell ${comparison}. The fall is over ${MAX_AVERAGED_CHANGE_PCT}%, so only the latest year is used. A one-off cost or time away from work often explains this.`,
+        }
+      : {
+          code: 'incomeIncreased',
+          severity: 'info',
+          title: `Latest year is ${size} higher`,
+          message: `Business income rose ${comparison}. This is common in a young or growing business; a lender may ask whether it will last.`,
+        };
+  return createYearsFinding(business, [prior, latest], {
+    ...content,
+    differenceCents: roundToCents(change),
+  });
+}
+
+function findInactivity(business, latest, documents) {
+  const laterReturn = documents.find(
+    document =>
+      isIndividualReturn(document) &&
+      getBusinessYear(document) > latest.financialYear,
+  );
+  if (business.isActive && !(business.isSoleTrader && laterReturn)) return null;
+
+  const missingYear = business.isActive
+    ? getBusinessYear(laterReturn)
+    : business.latestYearOnFile;
+  const effect = business.isActive
+    ? 'It is still counted: set it to 0% if so'
+    : 'It is listed at 0%: include it if it still trades';
+  return createYearsFinding(business, [latest], {
+    code: 'businessInactive',
+    severity: 'info',
+    title: 'Business may have ceased',
+    message: `${business.name} shows ${describeYear(latest)} and no figure for ${formatFinancialYear(missingYear)}. It may have closed or changed its structure. ${effect}.`,
+  });
+}
+
+function createUnauditedFinding(business, year) {
+  return createYearsFinding(business, [year], {
+    code: 'unauditedFigures',
+    severity: 'info',
+    title: 'Unaudited figures used',
+    message: `The ${describeYear(year)} comes from a profit and loss statement, as there is no tax return for that year. The return may not be lodged yet.`,
+    subjects: [year.document.id],
+  });
+}
+
+function createOwnershipFinding(business, document) {
+  const netCents = getCents(document, 'businessNet');
+  return createFinding({
+    code: 'ownershipUnconfirmed',
+    severity: 'warning',
+    title: 'Ownership share not entered',
+    message: `All of the ${formatDollars(netCents)} that ${business.name} made is shown as the applicant’s, but it may have other owners. Enter the applicant’s share to confirm this return.`,
+    document,
+    fieldNames: ['ownershipPct'],
+    values: [netCents],
+    evidence: [createFieldEvidence(document, 'businessNet')],
+  });
+}
+
+/** The findings of one business. The trend of a business that adds nothing to the income is not reported. */
+export function listBusinessFindings({
+  business,
+  years,
+  isCounted,
+  documents,
+}) {
+  return [
+    findInactivity(business, years.at(-1), documents),
+    isCounted && findTrend(business, years),
+    ...years
+      .slice(-2)
+      .filter(year => isProfitAndLoss(year.document))
+      .map(year => createUnauditedFinding(business, year)),
+    ...business.documents
+      .filter(
+        document =>
+          isEntityReturn(document) &&
+          getNumber(document, 'ownershipPct') === null,
+      )
+      .map(document => createOwnershipFinding(business, document)),
+  ].filter(Boolean);
+}

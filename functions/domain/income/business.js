@@ -1,0 +1,130 @@
+import { formatFinancialYear, getFinancialYearRange } from '../dates.js';
+import { describeDocument } from '../documents/index.js';
+import {
+  applyPercent,
+  formatDollars,
+  roundToCents,
+  sumExact,
+} from '../money.js';
+import { formatCount, lowerFirst } from '../text.js';
+import { appendStep, createAnnualCalculation } from './annualise.js';
+import { listBusinessFindings } from './business-findings.js';
+import {
+  ADD_BACK_KEYS,
+  findGrowthExcess,
+  getBusinessCents,
+  listBusinessYears,
+  selectYears,
+} from './business-years.js';
+import { resolveInclusion } from './components.js';
+
+const STRUCTURE_LABELS = {
+  companyReturn: 'Company',
+  trustReturn: 'Trust',
+  partnershipReturn: 'Partnership',
+  profitAndLoss: 'Business',
+};
+
+function formatTerm({ document, sharePct, financialYear }, key) {
+  const term = `${formatDollars(getBusinessCents(document, key))} in ${formatFinancialYear(financialYear)}`;
+  return sharePct === 100 ? term : `${term} × ${sharePct}% share`;
+}
+
+function averageYears(usedYears, key) {
+  const annual = sumExact(
+    usedYears.map(year =>
+      applyPercent(getBusinessCents(year.document, key), year.sharePct),
+    ),
+  ).div(usedYears.length);
+  const terms = usedYears.map(year => formatTerm(year, key)).join(' + ');
+  if (usedYears.length > 1) {
+    return createAnnualCalculation(annual, 'Two-year average', [
+      `(${terms}) ÷ 2 = ${formatDollars(annual)}`,
+    ]);
+  }
+
+  const [{ document, financialYear, sharePct }] = usedYears;
+  return createAnnualCalculation(
+    annual,
+    `${formatFinancialYear(financialYear)} ${lowerFirst(describeDocument(document).title)}`,
+    [sharePct === 100 ? terms : `${terms} = ${formatDollars(annual)}`],
+  );
+}
+
+/** The growth cap limits the business's total. All of the reduction is taken from its net figure. */
+function calculateNet(years, { usedYears, reason }, policy) {
+  const average = averageYears(usedYears, 'businessNet');
+  const calculation = reason ? appendStep(average, reason) : average;
+  const growth = findGrowthExcess(years, usedYears, policy);
+  if (!growth) return calculation;
+
+  const annual = calculation.annual.minus(growth.excess);
+  return createAnnualCalculation(
+    annual,
+    `Growth capped at ${policy.growthCapPct}%`,
+    [
+      ...calculation.steps,
+      growth.description,
+      `${formatDollars(calculation.annual)} − ${formatDollars(growth.excess)} above the cap = ${formatDollars(annual)}`,
+    ],
+  );
+}
+
+/** Assesses one business. Returns `{ source, drafts, findings }`. */
+export function assessBusiness(context, business, documents) {
+  const { sourceKeys } = business;
+  const years = listBusinessYears(context, business);
+  const selection = selectYears(years, context.policy);
+  const { usedYears } = selection;
+  const exclusionReason = business.isActive
+    ? null
+    : 'This business may have ceased';
+  const netInclusion = resolveInclusion(context, {
+    sourceKeys,
+    key: 'businessNet',
+    exclusionReason,
+  });
+  const calculations = [
+    {
+      key: 'businessNet',
+      calculation: calculateNet(years, selection, context.policy),
+    },
+    // An add-back of the prior year alone still moves the trend, so the user must be able to change it.
+    ...ADD_BACK_KEYS.filter(key =>
+      years.slice(-2).some(year => getBusinessCents(year.document, key) !== 0),
+    ).map(key => ({ key, calculation: averageYears(usedYears, key) })),
+  ];
+  const structure =
+    STRUCTURE_LABELS[business.documents[0].subtype] ?? 'Sole trader';
+
+  return {
+    source: {
+      type: 'business',
+      sourceKeys,
+      name: business.name,
+      abn: business.abn,
+      summary: `${structure} · ${formatCount(years.length, 'tax year')}`,
+      years: years.map(year => ({
+        financialYear: year.financialYear,
+        netCents: roundToCents(year.net),
+        addBackCents: roundToCents(year.includedAddBacks),
+        totalCents: roundToCents(year.total),
+        isUsed: usedYears.includes(year),
+        documentId: year.document.id,
+      })),
+    },
+    drafts: calculations.map(draft => ({
+      ...draft,
+      periodEnd: getFinancialYearRange(usedYears.at(-1).financialYear)
+        .periodEnd,
+      documentIds: years.slice(-2).map(year => year.document.id),
+      exclusionReason,
+    })),
+    findings: listBusinessFindings({
+      business,
+      years,
+      isCounted: business.isActive || netInclusion.includePct > 0,
+      documents,
+    }),
+  };
+}

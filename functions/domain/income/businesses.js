@@ -1,0 +1,178 @@
+import { isValidAbn } from '../abn.js';
+import {
+  groupBy,
+  groupBySharedKeys,
+  hasOverlap,
+  listUnique,
+  sortBy,
+} from '../collections.js';
+import {
+  countDaysBetween,
+  getFinancialYear,
+  getFinancialYearRange,
+} from '../dates.js';
+import {
+  getCents,
+  getDocumentPeriod,
+  getNumber,
+  getText,
+  isEntityReturn,
+  isIndividualReturn,
+} from '../documents/index.js';
+import { UNNAMED_KEY, listIdentityKeys } from './source-keys.js';
+
+// Accounts kept by the week close after 52 or 53 weeks.
+const FULL_YEAR_DAYS = { min: 364, max: 371 };
+const SOLE_TRADER_KEY = 'sole-trader';
+
+export function isProfitAndLoss(document) {
+  return document.subtype === 'profitAndLoss';
+}
+
+export function getBusinessYear(document) {
+  const periodEnd = getText(document, 'periodEnd');
+  return (
+    getNumber(document, 'financialYear') ??
+    (periodEnd && getFinancialYear(periodEnd))
+  );
+}
+
+/** True when a dated document covers twelve months. With no start date, it starts on 1 July. */
+export function isFullYear(document) {
+  const { periodStart, periodEnd } = getDocumentPeriod(document);
+  const startDate =
+    periodStart ?? getFinancialYearRange(getBusinessYear(document)).periodStart;
+  const dayCount = countDaysBetween(startDate, periodEnd) + 1;
+  return dayCount >= FULL_YEAR_DAYS.min && dayCount <= FULL_YEAR_DAYS.max;
+}
+
+/** The names under which a document's business trades or is registered, legal name first. */
+export function listBusinessNames(document) {
+  return [
+    isEntityReturn(document) && getText(document, 'taxpayerName'),
+    getText(document, 'businessName'),
+  ].filter(Boolean);
+}
+
+function listBusinessKeys(document) {
+  const keys = listIdentityKeys(
+    getText(document, 'abn'),
+    listBusinessNames(document),
+  );
+  return keys.length > 0 ? keys : [UNNAMED_KEY];
+}
+
+function listValidAbns(documents) {
+  return documents
+    .map(document => getText(document, 'abn'))
+    .filter(abn => abn && isValidAbn(abn));
+}
+
+/** A person has one ABN and reports all sole trading in one figure, so their own returns are one business. */
+function groupReturns(documents) {
+  const entityGroups = groupBy(
+    documents.filter(isEntityReturn),
+    document => document.subtype,
+  ).flatMap(returns => {
+    const groups = groupBySharedKeys(returns, listBusinessKeys);
+    const namedGroups = groups.filter(group => group.keys[0] !== UNNAMED_KEY);
+    return namedGroups.length <= 1
+      ? [returns]
+      : groups.map(group => group.items);
+  });
+  const individualReturns = documents.filter(isIndividualReturn);
+  // An employee's return can print 0 in the business boxes.
+  const isTrading = individualReturns.some(
+    document =>
+      getCents(document, 'businessNet') || getCents(document, 'businessIncome'),
+  );
+  return isTrading ? [individualReturns, ...entityGroups] : entityGroups;
+}
+
+/**
+ * A profit and loss statement often prints a trading name that no return shows.
+ * As its own source it would count the same profit twice, so only a different
+ * ABN separates it from a business that is already on file.
+ */
+function addProfitAndLoss(groups, statement) {
+  const [abn] = listValidAbns([statement]);
+  const match = sortBy(
+    groups.filter(
+      group => !abn || listValidAbns(group).every(groupAbn => groupAbn === abn),
+    ),
+    group => listValidAbns(group).includes(abn),
+    group =>
+      hasOverlap(group.flatMap(listBusinessKeys), listBusinessKeys(statement)),
+    group => Math.max(...group.map(getBusinessYear)),
+  ).at(-1);
+  return match
+    ? groups.map(group => (group === match ? [...group, statement] : group))
+    : [...groups, [statement]];
+}
+
+function listGroupKeys(documents) {
+  const keys = listUnique(documents.flatMap(listBusinessKeys)).sort();
+  return documents.some(isIndividualReturn) ? [SOLE_TRADER_KEY, ...keys] : keys;
+}
+
+/** A sole trader and their later company can share a name. A shared key would share their overrides. */
+function listSourceKeys(documents, groups) {
+  const keys = listGroupKeys(documents);
+  const otherKeys = groups
+    .filter(group => group !== documents)
+    .flatMap(listGroupKeys);
+  const entityKeys = isEntityReturn(documents[0])
+    ? keys.map(key => `${documents[0].subtype}-${key}`)
+    : [];
+  return [...entityKeys, ...keys.filter(key => !otherKeys.includes(key))].map(
+    key => `business-${key}`,
+  );
+}
+
+/**
+ * Groups the returns and full-year profit and loss statements that give a
+ * business figure. `isActive` is false for a business with no figure for the
+ * latest business year on file.
+ *
+ * @param allDocuments The output of `listDistinctDocuments`.
+ */
+export function listBusinesses(allDocuments) {
+  const figureDocuments = sortBy(
+    allDocuments.filter(
+      document =>
+        getCents(document, 'businessNet') !== null && getBusinessYear(document),
+    ),
+    getBusinessYear,
+  );
+  const statements = sortBy(
+    figureDocuments.filter(
+      document => isProfitAndLoss(document) && isFullYear(document),
+    ),
+    statement => listBusinessKeys(statement)[0],
+  );
+  const groups = statements.reduce(
+    addProfitAndLoss,
+    groupReturns(figureDocuments),
+  );
+  const latestYear = Math.max(...groups.flat().map(getBusinessYear));
+
+  return groups.map(documents => {
+    const returns = documents.filter(document => !isProfitAndLoss(document));
+    const [name] = [...returns.reverse(), ...documents].flatMap(
+      listBusinessNames,
+    );
+    const isSoleTrader = documents.some(isIndividualReturn);
+    return {
+      sourceKeys: listSourceKeys(documents, groups),
+      name:
+        name ?? (isSoleTrader ? 'Sole trader business' : 'Unnamed business'),
+      abn: listValidAbns(documents).at(-1) ?? null,
+      documents,
+      isSoleTrader,
+      isActive: documents.some(
+        document => getBusinessYear(document) === latestYear,
+      ),
+      latestYearOnFile: latestYear,
+    };
+  });
+}

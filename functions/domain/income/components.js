@@ -1,0 +1,111 @@
+import { applyPercent, formatDollars, roundToCents } from '../money.js';
+import { POLICY_CATEGORY_LABELS } from '../policies/index.js';
+
+// Policy keys are finer than the stored IncomeComponent categories.
+const CATEGORY_BY_KEY = {
+  depreciation: 'addBack',
+  interest: 'addBack',
+  otherAddBack: 'addBack',
+  rent: 'other',
+  pension: 'other',
+  otherIncome: 'other',
+};
+
+/**
+ * Decides the percentage of one component.
+ *
+ * A source has one key per ABN and name, and later uploads add keys. A
+ * component therefore has one alias id per key, and an override stored under
+ * any of them applies. If sources with different overrides merge, the lowest wins.
+ *
+ * @param exclusionReason Why the default is 0% whatever the policy says, or null.
+ */
+export function resolveInclusion(
+  { applicant, policy },
+  { sourceKeys, key, exclusionReason = null },
+) {
+  const aliasIds = sourceKeys.map(sourceKey => `${sourceKey}_${key}`);
+  const overridePcts = aliasIds
+    .map(id => applicant.inclusionOverrides?.[id])
+    .filter(pct => pct != null);
+  const defaultPct = exclusionReason ? 0 : policy.defaultPcts[key];
+  const isOverridden = overridePcts.length > 0;
+  return {
+    id: aliasIds[0],
+    aliasIds,
+    defaultPct,
+    defaultReason: exclusionReason
+      ? `${exclusionReason}, so the default is 0%`
+      : `The ${policy.name} policy’s default is ${defaultPct}%`,
+    includePct: isOverridden ? Math.min(...overridePcts) : defaultPct,
+    isOverridden,
+  };
+}
+
+function listInclusionSteps(inclusion, annual, included) {
+  const { includePct, defaultPct, defaultReason, isOverridden } = inclusion;
+  const isPartial = includePct > 0 && includePct < 100;
+  return [
+    defaultPct !== 100 && defaultReason,
+    isOverridden &&
+      includePct !== defaultPct &&
+      `Inclusion changed from ${defaultPct}% to ${includePct}% by the preparer`,
+    isPartial &&
+      `${formatDollars(annual)} × ${includePct}% = ${formatDollars(included)}`,
+  ].filter(Boolean);
+}
+
+/**
+ * Builds a component from a draft `{ key, calculation, periodEnd, documentIds, exclusionReason? }`.
+ * The exact `annual` and `included` amounts are returned beside it, so that totals round once.
+ */
+export function buildComponent(context, source, draft) {
+  const { key, calculation, exclusionReason } = draft;
+  const inclusion = resolveInclusion(context, {
+    sourceKeys: source.sourceKeys,
+    key,
+    exclusionReason,
+  });
+  const included = applyPercent(calculation.annual, inclusion.includePct);
+  const isExcluded = Boolean(exclusionReason) && inclusion.includePct === 0;
+
+  return {
+    annual: calculation.annual,
+    included,
+    component: {
+      ...inclusion,
+      sourceKey: source.sourceKeys[0],
+      sourceName: source.name,
+      key,
+      category: CATEGORY_BY_KEY[key] ?? key,
+      label: POLICY_CATEGORY_LABELS[key],
+      amountCents: roundToCents(calculation.amount),
+      frequency: calculation.frequency,
+      periodEnd: draft.periodEnd,
+      annualCents: roundToCents(calculation.annual),
+      includedCents: roundToCents(included),
+      summary: isExcluded ? exclusionReason : calculation.summary,
+      calculationSteps: [
+        ...calculation.steps,
+        ...listInclusionSteps(inclusion, calculation.annual, included),
+      ],
+      documentId: draft.documentIds.at(-1),
+      documentIds: draft.documentIds,
+    },
+  };
+}
+
+/** Finds a component by its current id or by one that it had before an upload. */
+export function findComponentById(components, componentId) {
+  return components.find(component => component.aliasIds.includes(componentId));
+}
+
+/** The applicant's new `inclusionOverrides`. An `includePct` of null restores the default. */
+export function updateInclusionOverrides(overrides, component, includePct) {
+  const otherEntries = Object.entries(overrides ?? {}).filter(
+    ([id]) => !component.aliasIds.includes(id),
+  );
+  const newEntries =
+    includePct === null ? [] : component.aliasIds.map(id => [id, includePct]);
+  return Object.fromEntries([...otherEntries, ...newEntries]);
+}

@@ -1,0 +1,138 @@
+import { isValidAbn } from '../abn.js';
+import { groupBySharedKeys, hasOverlap, sortBy } from '../collections.js';
+import { addCalendarMonths, countDaysBetween } from '../dates.js';
+import { getText } from '../documents/index.js';
+import { listPayPeriods } from './pay-periods.js';
+import { getPaidOn, hasEarnings } from './payslip.js';
+import { UNNAMED_KEY, listIdentityKeys } from './source-keys.js';
+
+const MAX_PAYSLIP_AGE_MONTHS = 12;
+export const MIN_CONCURRENT_DAYS = 14;
+
+function isEmploymentDocument({ kind, subtype }) {
+  return (
+    kind === 'payslip' ||
+    subtype === 'employmentLetter' ||
+    subtype === 'incomeStatement'
+  );
+}
+
+export function listEmployerKeys(document) {
+  return listIdentityKeys(getText(document, 'employerAbn'), [
+    getText(document, 'employerName'),
+  ]);
+}
+
+/** A document that names no employer joins the only employer: as a second source it could double the income. */
+function groupByEmployer(documents) {
+  const unnamed = documents.filter(
+    document => listEmployerKeys(document).length === 0,
+  );
+  const groups = groupBySharedKeys(
+    documents.filter(document => !unnamed.includes(document)),
+    listEmployerKeys,
+  );
+  if (unnamed.length === 0) return groups;
+  return groups.length === 1
+    ? [{ keys: [...groups[0].keys, UNNAMED_KEY], items: documents }]
+    : [...groups, { keys: [UNNAMED_KEY], items: unnamed }];
+}
+
+function listValues(documents, fieldName) {
+  return documents
+    .map(document => getText(document, fieldName))
+    .filter(Boolean);
+}
+
+function buildEmployer({ keys, items: documents }, applicant) {
+  const payslips = sortBy(
+    documents.filter(
+      document =>
+        document.kind === 'payslip' &&
+        getPaidOn(document) &&
+        hasEarnings(document),
+    ),
+    getPaidOn,
+  );
+  const letters = sortBy(
+    documents.filter(document => document.subtype === 'employmentLetter'),
+    letter => getText(letter, 'startDate') ?? '',
+  );
+  const cutoffDate =
+    payslips.length > 0
+      ? addCalendarMonths(getPaidOn(payslips.at(-1)), -MAX_PAYSLIP_AGE_MONTHS)
+      : null;
+  const periods = listPayPeriods(
+    payslips.filter(payslip => getPaidOn(payslip) >= cutoffDate),
+  );
+  // The last value wins, so the latest payslip takes precedence over a letter.
+  const byPrecedence = [...documents, ...letters, ...payslips];
+
+  return {
+    sourceKeys: keys.map(key => `employment-${key}`),
+    name: listValues(byPrecedence, 'employerName').at(-1) ?? 'Unnamed employer',
+    abn:
+      sortBy(listValues(byPrecedence, 'employerAbn'), isValidAbn).at(-1) ??
+      null,
+    isUnnamed: keys[0] === UNNAMED_KEY,
+    isRecorded: hasOverlap(
+      keys,
+      listIdentityKeys(applicant.abn, [applicant.employerName]),
+    ),
+    isCasual: listValues(byPrecedence, 'employmentBasis').at(-1) === 'casual',
+    documents,
+    letters,
+    periods,
+    countedPeriods: periods.filter(period => period.frequency),
+    outdatedPayslips: payslips.filter(
+      payslip => getPaidOn(payslip) < cutoffDate,
+    ),
+  };
+}
+
+function countOverlappingDays(leftPeriods, rightPeriods) {
+  const [, startDate] = [
+    leftPeriods[0].periodStart,
+    rightPeriods[0].periodStart,
+  ].sort();
+  const [endDate] = [
+    leftPeriods.at(-1).periodEnd,
+    rightPeriods.at(-1).periodEnd,
+  ].sort();
+  return countDaysBetween(startDate, endDate) + 1;
+}
+
+function isConcurrent(employer, primary) {
+  return (
+    employer.periods.length > 0 &&
+    !employer.isUnnamed &&
+    countOverlappingDays(employer.periods, primary.periods) >=
+      MIN_CONCURRENT_DAYS
+  );
+}
+
+/**
+ * Groups payslips, letters and income statements by employer, primary first.
+ * `countedPeriods` are the `periods` whose frequency is known. `isCurrent` is
+ * true for the primary employer and for a job held at the same time.
+ *
+ * @param documents The output of `listDistinctDocuments`.
+ */
+export function listEmployers(applicant, documents) {
+  const employers = sortBy(
+    groupByEmployer(documents.filter(isEmploymentDocument)).map(group =>
+      buildEmployer(group, applicant),
+    ),
+    employer => employer.periods.length > 0,
+    employer => employer.isRecorded,
+    employer => !employer.isUnnamed,
+    employer => employer.periods.at(-1)?.payDate ?? '',
+    employer => employer.periods.at(-1)?.grossCents ?? 0,
+    employer => employer.sourceKeys[0],
+  ).reverse();
+
+  return employers.map((employer, index) => ({
+    ...employer,
+    isCurrent: index === 0 || isConcurrent(employer, employers[0]),
+  }));
+}

@@ -1,0 +1,137 @@
+import { groupBy, groupBySharedKeys, sortBy, sumBy } from '../collections.js';
+import { addCalendarDays, countDaysBetween } from '../dates.js';
+import { PERIODS_PER_YEAR, getText, isVerified } from '../documents/index.js';
+import {
+  EARNING_CATEGORIES,
+  getEarningCents,
+  getGrossCents,
+  getPaidOn,
+  getTotalEarningCents,
+} from './payslip.js';
+
+const DAYS_PER_YEAR = 365;
+// Month lengths and moved pay days vary the distance between periods; a skipped period doubles it.
+const MAX_CONSECUTIVE_DISTANCE_RATIO = 1.5;
+
+function getPeriodDayCount(frequency) {
+  return Math.round(DAYS_PER_YEAR / PERIODS_PER_YEAR[frequency]);
+}
+
+function hasBase(payslip) {
+  return getEarningCents(payslip, 'base') !== 0;
+}
+
+/** The end date of the pay period that `payslip` belongs to. */
+function getPeriodKey(payslip, regularPayslips) {
+  const periodEnd = getText(payslip, 'periodEnd');
+  if (periodEnd && hasBase(payslip)) return periodEnd;
+
+  const date = periodEnd ?? getPaidOn(payslip);
+  const paidSameDay = periodEnd
+    ? null
+    : regularPayslips.find(other => getPaidOn(other) === date);
+  // An off-cycle payslip often prints only its own day as the period.
+  const enclosing = hasBase(payslip)
+    ? null
+    : regularPayslips.find(
+        other =>
+          getText(other, 'periodStart') <= date &&
+          date <= getText(other, 'periodEnd'),
+      );
+  const match = paidSameDay ?? enclosing;
+  return match ? getText(match, 'periodEnd') : date;
+}
+
+/** Payslips with no base repeat each other when the amount, or the pay date and categories, are equal. */
+function groupOffCycleVersions(payslips) {
+  return groupBySharedKeys(payslips, payslip => [
+    `${getTotalEarningCents(payslip)}`,
+    `${getPaidOn(payslip)}/${EARNING_CATEGORIES.filter(category => getEarningCents(payslip, category) !== 0)}`,
+  ]).map(group => group.items);
+}
+
+function sortByLowestGross(versions) {
+  return sortBy(
+    versions,
+    getTotalEarningCents,
+    getGrossCents,
+    payslip => getEarningCents(payslip, 'base'),
+    payslip => !isVerified(payslip),
+  );
+}
+
+function buildPayPeriod(periodEnd, suppliedPayslips) {
+  const versionGroups = [
+    suppliedPayslips.filter(hasBase),
+    ...groupOffCycleVersions(
+      suppliedPayslips.filter(payslip => !hasBase(payslip)),
+    ),
+  ]
+    .filter(versions => versions.length > 0)
+    .map(sortByLowestGross);
+  const payslips = versionGroups.map(versions => versions[0]);
+  const [payslip] = payslips;
+  const frequency =
+    versionGroups
+      .flat()
+      .map(version => getText(version, 'payFrequency'))
+      .find(Boolean) ?? null;
+  const impliedStart = frequency
+    ? addCalendarDays(periodEnd, 1 - getPeriodDayCount(frequency))
+    : periodEnd;
+
+  return {
+    periodStart: getText(payslip, 'periodStart') ?? impliedStart,
+    periodEnd,
+    payDate: getPaidOn(payslip),
+    frequency,
+    amounts: Object.fromEntries(
+      EARNING_CATEGORIES.map(category => [
+        category,
+        sumBy(payslips, counted => getEarningCents(counted, category)),
+      ]),
+    ),
+    grossCents: sumBy(payslips, getTotalEarningCents),
+    payslip,
+    payslips,
+    duplicates: versionGroups.flatMap(([counted, ...others]) =>
+      others.map(duplicate => ({ duplicate, counted })),
+    ),
+  };
+}
+
+/**
+ * Groups one employer's dated payslips into pay periods, oldest first. In each,
+ * `payslip` is the regular payslip, `payslips` adds its off-cycle pays, and
+ * `duplicates` are the versions that do not count.
+ */
+export function listPayPeriods(payslips) {
+  const regularPayslips = payslips.filter(
+    payslip => hasBase(payslip) && getText(payslip, 'periodEnd'),
+  );
+  const getKey = payslip => getPeriodKey(payslip, regularPayslips);
+  const periods = groupBy(payslips, getKey).map(group =>
+    buildPayPeriod(getKey(group[0]), group),
+  );
+  return sortBy(periods, period => period.periodEnd);
+}
+
+/** True when no pay period is missing between the two. */
+export function isNextPeriod(earlier, later) {
+  if (!later.frequency)
+    return countDaysBetween(earlier.periodEnd, later.periodStart) === 1;
+  return (
+    countDaysBetween(earlier.periodEnd, later.periodEnd) <
+    getPeriodDayCount(later.frequency) * MAX_CONSECUTIVE_DISTANCE_RATIO
+  );
+}
+
+export function hasGaps(periods) {
+  return periods
+    .slice(1)
+    .some((period, index) => !isNextPeriod(periods[index], period));
+}
+
+export function listPayslipIds(periods) {
+  return periods.flatMap(period => period.payslips.map(payslip => payslip.id));
+}

@@ -1,0 +1,65 @@
+import { sumBy } from '../collections.js';
+import {
+  LINE_CATEGORY_LABELS,
+  getCents,
+  getLines,
+  getText,
+  sumAmounts,
+} from '../documents/index.js';
+
+export const EARNING_CATEGORIES = Object.keys(LINE_CATEGORY_LABELS.earning);
+
+/** The pay date, else the period end. It decides a payslip's age and financial year. */
+export function getPaidOn(payslip) {
+  return getText(payslip, 'payDate') ?? getText(payslip, 'periodEnd');
+}
+
+export function getEarningLines(document, category) {
+  return getLines(document, 'earning').filter(
+    line => line.category === category,
+  );
+}
+
+/** The earnings lines of one category, summed. With no lines at all, gross pay is base. */
+export function getEarningCents(payslip, category) {
+  if (getLines(payslip, 'earning').length > 0) {
+    return sumAmounts(getEarningLines(payslip, category));
+  }
+  return category === 'base' ? (getCents(payslip, 'grossPay') ?? 0) : 0;
+}
+
+/** What the payslip counts as income, which on a flagged payslip may differ from its printed gross. */
+export function getTotalEarningCents(payslip) {
+  return sumBy(EARNING_CATEGORIES, category =>
+    getEarningCents(payslip, category),
+  );
+}
+
+/** The printed gross, else the sum of the earnings lines. */
+export function getGrossCents(payslip) {
+  return getCents(payslip, 'grossPay') ?? getTotalEarningCents(payslip);
+}
+
+export function hasEarnings(payslip) {
+  return (
+    getLines(payslip, 'earning').length > 0 ||
+    getCents(payslip, 'grossPay') !== null
+  );
+}
+
+/** The printed tax total, else the sum of the tax lines, else null. */
+export function getTaxCents(payslip) {
+  const taxLines = getLines(payslip, 'tax');
+  return (
+    getCents(payslip, 'taxWithheld') ??
+    (taxLines.length > 0 ? sumAmounts(taxLines) : null)
+  );
+}
+
+export function getPreTaxDeductionCents(payslip) {
+  return sumAmounts(
+    getLines(payslip, 'deduction').filter(
+      line => line.isPreTax || line.category === 'salarySacrifice',
+    ),
+  );
+}

@@ -1,0 +1,96 @@
+import Big from 'big.js';
+import { sumBy } from '../collections.js';
+import { getFinancialYear } from '../dates.js';
+import { PERIODS_PER_YEAR } from '../documents/index.js';
+import { formatCents, formatDollars } from '../money.js';
+import {
+  annualiseAverage,
+  appendStep,
+  sumWithoutAnnualising,
+} from './annualise.js';
+import { hasGaps } from './pay-periods.js';
+import { getEarningLines, getPaidOn } from './payslip.js';
+import { countPaysElapsed } from './year-to-date.js';
+
+export const VARIABLE_CATEGORIES = [
+  'overtime',
+  'allowance',
+  'commission',
+  'bonus',
+];
+const MIN_YTD_MONTHS = 3;
+
+/** The category's latest printed year-to-date amount in the current financial year, or null. */
+function findYtdCents(periods, category) {
+  const financialYear = getFinancialYear(periods.at(-1).payDate);
+  const lines = periods
+    .flatMap(period => period.payslips)
+    .filter(payslip => getFinancialYear(getPaidOn(payslip)) === financialYear)
+    .map(payslip => getEarningLines(payslip, category))
+    .filter(categoryLines => categoryLines.length > 0)
+    .at(-1);
+  return lines?.every(line => line.ytdCents !== null)
+    ? sumBy(lines, line => line.ytdCents)
+    : null;
+}
+
+function annualiseYtd(employer, category) {
+  const latest = employer.countedPeriods.at(-1);
+  const multiplier = PERIODS_PER_YEAR[latest.frequency];
+  const ytdCents = findYtdCents(employer.countedPeriods, category);
+  const { payCount } = countPaysElapsed(employer, latest);
+  const hasEnoughMonths =
+    payCount * PERIODS_PER_YEAR.monthly >= MIN_YTD_MONTHS * multiplier;
+  if (ytdCents === null || !hasEnoughMonths) return null;
+
+  const annual = Big(ytdCents).times(multiplier).div(payCount);
+  return {
+    amount: Big(ytdCents).div(payCount),
+    frequency: latest.frequency,
+    annual,
+    summary: `${formatCents(ytdCents)} YTD ÷ ${payCount} × ${multiplier}`,
+    steps: [
+      `${formatCents(ytdCents)} year to date ÷ ${payCount} pays × ${multiplier} = ${formatDollars(annual)}`,
+    ],
+  };
+}
+
+function isPaidEveryPeriod(periods, getCents) {
+  return (
+    periods.length >= 2 &&
+    !hasGaps(periods) &&
+    periods.every(period => getCents(period) !== 0)
+  );
+}
+
+/**
+ * Annualises one earnings category other than base.
+ *
+ * @returns {import('./annualise.js').Calculation}
+ */
+export function calculateVariablePay(employer, category, policy) {
+  const periods = employer.countedPeriods;
+  const getCents = period => period.amounts[category];
+  if (
+    category === 'other' ||
+    (category === 'bonus' && !isPaidEveryPeriod(periods, getCents))
+  ) {
+    return sumWithoutAnnualising(periods, getCents);
+  }
+
+  const fromPayslips =
+    category === 'commission' && hasGaps(periods)
+      ? appendStep(
+          sumWithoutAnnualising(periods, getCents),
+          'Not multiplied, as there are gaps between the payslips',
+        )
+      : annualiseAverage(periods, getCents);
+  if (policy.variablePayMethod === 'payslips') return fromPayslips;
+  return (
+    annualiseYtd(employer, category) ??
+    appendStep(
+      fromPayslips,
+      `Taken from the payslips, as they show less than ${MIN_YTD_MONTHS} months of year to date`,
+    )
+  );
+}

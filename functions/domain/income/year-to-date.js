@@ -1,0 +1,77 @@
+import { listUnique, sortBy } from '../collections.js';
+import {
+  countDaysBetween,
+  getFinancialYear,
+  getFinancialYearRange,
+  splitDate,
+} from '../dates.js';
+import { getCents, getText } from '../documents/index.js';
+
+const DAYS_BETWEEN_PAYS = { weekly: 7, fortnightly: 14, fourWeekly: 28 };
+const LAST_DAY_OF_FIRST_HALF = 15;
+
+/** Counts the dates from `firstDate` to `cycleDate` in the pay cycle that includes `cycleDate`. */
+function countCycleDates(firstDate, cycleDate, frequency) {
+  if (frequency in DAYS_BETWEEN_PAYS) {
+    return (
+      Math.floor(
+        countDaysBetween(firstDate, cycleDate) / DAYS_BETWEEN_PAYS[frequency],
+      ) + 1
+    );
+  }
+  const first = splitDate(firstDate);
+  const last = splitDate(cycleDate);
+  const monthCount = (last.year - first.year) * 12 + last.month - first.month;
+  if (frequency === 'monthly')
+    return monthCount + Number(last.day >= first.day);
+
+  const getHalfIndex = ({ day }) => Number(day > LAST_DAY_OF_FIRST_HALF);
+  return monthCount * 2 + getHalfIndex(last) - getHalfIndex(first) + 1;
+}
+
+function findStartDate(employer, period) {
+  return [
+    period.payslip,
+    ...employer.periods.map(other => other.payslip),
+    ...employer.letters,
+  ]
+    .map(document => getText(document, 'startDate'))
+    .find(startDate => startDate && startDate <= period.periodEnd);
+}
+
+/** The period's payslip with the highest printed year-to-date gross, or undefined. */
+export function findYtdPayslip(period) {
+  return sortBy(
+    period.payslips.filter(payslip => getCents(payslip, 'ytdGross') !== null),
+    payslip => getCents(payslip, 'ytdGross'),
+  ).at(-1);
+}
+
+/**
+ * Counts pay dates up to `period` since 1 July, or since a later known start date.
+ *
+ * Pay in arrears skips the first pay date after a start, so `payCount` is the
+ * number of periods worked. `acceptedPayCounts` also holds the plain count of
+ * pay dates, which is right for a payroll that does not skip it.
+ */
+export function countPaysElapsed(employer, period) {
+  const { payDate, periodEnd, frequency } = period;
+  const yearStart = getFinancialYearRange(
+    getFinancialYear(payDate),
+  ).periodStart;
+  const yearPayCount = countCycleDates(yearStart, payDate, frequency);
+  const startDate = findStartDate(employer, period);
+  const payCounts = startDate
+    ? [periodEnd, payDate].map(date =>
+        Math.max(
+          1,
+          Math.min(yearPayCount, countCycleDates(startDate, date, frequency)),
+        ),
+      )
+    : [yearPayCount];
+  return {
+    sinceDate: startDate > yearStart ? startDate : yearStart,
+    payCount: payCounts[0],
+    acceptedPayCounts: listUnique(payCounts),
+  };
+}
