@@ -53,8 +53,8 @@ export async function detectSegments(bitmap) {
     new Image(width, height, input.channels, input.data),
   );
   const toBitmapPoint = ({ x, y }) => ({
-    x: ((x + 0.5) * bitmap.width) / width,
-    y: ((y + 0.5) * bitmap.height) / height,
+    x: (x * bitmap.width) / width,
+    y: (y * bitmap.height) / height,
   });
   return boxes
     .map(box => toSegment(box.points.map(toBitmapPoint)))

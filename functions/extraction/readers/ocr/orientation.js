@@ -1,4 +1,4 @@
-import { recogniseSegment } from './recognition.js';
+import { recogniseOnce } from './recognition.js';
 
 const SAMPLE_COUNT = 6;
 // Long enough to hold a word or two, and short enough to read cheaply.
@@ -29,7 +29,7 @@ export async function findRotation(bitmap, segments) {
 async function scoreLegibility(bitmap, segments) {
   let score = 0;
   for (const segment of segments) {
-    for (const word of await recogniseSegment(bitmap, segment)) {
+    for (const word of await recogniseOnce(bitmap, segment)) {
       score += word.text.length * word.confidence;
     }
   }

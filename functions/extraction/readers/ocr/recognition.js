@@ -10,20 +10,42 @@ const MAX_INPUT_WIDTH = 4000;
 // Added at each end, in segment heights: the detector often clips a minus sign.
 const CROP_MARGIN = 0.25;
 
+const TYPICAL_CHARACTER_WIDTH = 0.4;
+// Narrow figures get too few frames, so a doubtful one is read again, stretched.
+const MIN_FIRST_READING_CONFIDENCE = 0.9;
+const SECOND_READING_STRETCH = 1.35;
+
 const session = await createSession(models.recognitionPath);
 
 /**
- * Reads one segment of a greyscale bitmap. This runs the model directly because
- * paddleocr's RecognitionService reports no position or confidence per word.
- * @returns {Promise<(Segment & { text: string, confidence: number })[]>} Its words,
- *   each as certain as its least certain character.
+ * Reads one segment of a greyscale bitmap, twice if a figure in it is uncertain.
+ * @returns {Promise<(Segment & { text: string, confidence: number })[]>} Its words.
  */
 export async function recogniseSegment(bitmap, segment) {
+  const words = await recogniseOnce(bitmap, segment);
+  if (getFigureConfidence(words) >= MIN_FIRST_READING_CONFIDENCE) return words;
+  const stretchedWords = await recogniseOnce(
+    bitmap,
+    segment,
+    SECOND_READING_STRETCH,
+  );
+  // Leaving out the doubtful digit raises confidence too, so that reading is refused.
+  const isBetter =
+    getFigureConfidence(stretchedWords) > getFigureConfidence(words) &&
+    countDigits(stretchedWords) >= countDigits(words);
+  return isBetter ? stretchedWords : words;
+}
+
+/**
+ * Runs the recognition model on a segment, widened by `stretch`. paddleocr's
+ * RecognitionService is not used, as it reports no position or confidence per word.
+ */
+export async function recogniseOnce(bitmap, segment, stretch = 1) {
   const crop = {
     ...segment,
     width: segment.width + 2 * CROP_MARGIN * segment.height,
   };
-  const proportionalWidth = (INPUT_HEIGHT * crop.width) / crop.height;
+  const proportionalWidth = (stretch * INPUT_HEIGHT * crop.width) / crop.height;
   const frameCount = Math.ceil(
     Math.min(MAX_INPUT_WIDTH, proportionalWidth) / FRAME_WIDTH,
   );
@@ -31,26 +53,35 @@ export async function recogniseSegment(bitmap, segment) {
   const outputs = await session.run({ [session.inputNames[0]]: input });
   const getOffset = frame => ((frame + 0.5) / frameCount - 0.5) * crop.width;
 
-  return decodeWords(outputs[session.outputNames[0]]).map(characters => {
-    const start = getOffset(characters[0].frame);
-    const end = getOffset(characters.at(-1).frame);
-    const characterWidth =
-      characters.length > 1
-        ? (end - start) / (characters.length - 1)
-        : segment.height * 0.4;
-    return {
-      text: characters.map(character => character.text).join(''),
-      confidence: Math.min(
-        1,
-        ...characters.map(character => character.confidence),
-      ),
-      x: segment.x + ((start + end) / 2) * Math.cos(segment.angle),
-      y: segment.y + ((start + end) / 2) * Math.sin(segment.angle),
-      width: end - start + characterWidth,
-      height: segment.height,
-      angle: segment.angle,
-    };
-  });
+  return decodeWords(outputs[session.outputNames[0]]).map(
+    ({ text, confidence, firstFrame, lastFrame }) => {
+      const start = getOffset(firstFrame);
+      const end = getOffset(lastFrame);
+      const characterWidth =
+        text.length > 1
+          ? (end - start) / (text.length - 1)
+          : segment.height * TYPICAL_CHARACTER_WIDTH;
+      return {
+        ...segment,
+        text,
+        confidence,
+        x: segment.x + ((start + end) / 2) * Math.cos(segment.angle),
+        y: segment.y + ((start + end) / 2) * Math.sin(segment.angle),
+        width: end - start + characterWidth,
+      };
+    },
+  );
+}
+
+function getFigureConfidence(words) {
+  return Math.min(
+    1,
+    ...words.filter(word => /\d/.test(word.text)).map(word => word.confidence),
+  );
+}
+
+function countDigits(words) {
+  return words.map(word => word.text.replace(/\D/g, '')).join('').length;
 }
 
 /** Resamples the rotated `crop` to the model's input, with values from -1 to 1. */
