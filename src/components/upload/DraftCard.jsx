@@ -1,0 +1,88 @@
+import Camera from 'lucide-react-native/icons/camera';
+import FileText from 'lucide-react-native/icons/file-text';
+import X from 'lucide-react-native/icons/x';
+import { Image, StyleSheet } from 'react-native';
+import { sumBy } from '../../../functions/domain/collections';
+import { KIND_LABELS } from '../../../functions/domain/documents';
+import { createThemedStyles, radii, spacing } from '../../theme';
+import { Card } from '../ui/Card';
+import { IconButton } from '../ui/IconButton';
+import { IconTile } from '../ui/IconTile';
+import { ListRow } from '../ui/ListRow';
+import { SegmentedControl } from '../ui/SegmentedControl';
+import { formatFileSize, formatFileType } from './file-labels';
+
+const KIND_OPTIONS = Object.entries(KIND_LABELS).map(([value, label]) => ({
+  value,
+  label,
+}));
+
+function DraftThumbnail({ draft }) {
+  const styles = useStyles();
+  if (draft.isFromCamera) {
+    return <IconTile icon={Camera} />;
+  }
+  if (draft.mimeType === 'application/pdf') {
+    return <IconTile icon={FileText} />;
+  }
+  return (
+    <Image
+      aria-hidden
+      source={{ uri: draft.parts[0].uri }}
+      resizeMethod="resize"
+      style={styles.thumbnail}
+    />
+  );
+}
+
+/** A chosen file and its document type. `children` are the pages of a camera draft. */
+export function DraftCard({
+  draft,
+  disabled,
+  onKindChange,
+  onRemove,
+  children,
+}) {
+  const styles = useStyles();
+  const size = formatFileSize(sumBy(draft.parts, part => part.sizeBytes));
+  return (
+    <Card padded={false}>
+      <ListRow
+        leading={<DraftThumbnail draft={draft} />}
+        title={draft.title}
+        subtitle={`${formatFileType(draft)} · ${draft.isCompressed ? `compressed to ${size}` : size}`}
+        action={
+          <IconButton
+            icon={X}
+            label={`Remove ${draft.title}`}
+            color="textSecondary"
+            disabled={disabled}
+            onPress={onRemove}
+          />
+        }
+      />
+      {children}
+      <SegmentedControl
+        label={`Type of ${draft.title}`}
+        options={KIND_OPTIONS}
+        value={draft.kind}
+        onChange={onKindChange}
+        style={styles.kinds}
+      />
+    </Card>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) =>
+  StyleSheet.create({
+    thumbnail: {
+      width: 40,
+      height: 40,
+      borderRadius: radii.control,
+      borderWidth: 1,
+      borderColor: colors.border,
+      backgroundColor: colors.surfaceMuted,
+    },
+    kinds: { marginHorizontal: spacing.md, marginBottom: spacing.md },
+  }),
+);
