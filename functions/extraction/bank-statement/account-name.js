@@ -1,0 +1,96 @@
+import { findAddressees } from '../forms/addressees.js';
+import { chooseNameField } from '../forms/name-choice.js';
+import {
+  findCellBelow,
+  findPairs,
+  getLineGap,
+  joinSpans,
+} from '../layout/index.js';
+import {
+  cleanName,
+  scoreBusinessName,
+  scorePersonName,
+} from '../text/index.js';
+import { HOLDER_LABELS } from './vocabulary.js';
+
+const LABEL_SCORE = 0.7;
+const ADDRESS_SCORE = 0.5;
+const MIN_NAME_SCORE = 0.4;
+const MAX_WRAP_GAP_LINES = 0.7;
+const HOLDER_SEPARATOR = /\s*(?:&|\band\b|;|\/)\s*/i;
+const BANK_NAME =
+  /\bbank(?:ing)?\b|credit union|building society|\bmutual\b|\bafsl\b/i;
+// "Account name" can also label the product.
+const PRODUCT_NAME =
+  /\b(?:account|everyday|saver|savings|access|offset|freedom|choice|advantage|plus|complete|spend(?:ing)?|essentials?|cheque|visa)\b/i;
+
+function scoreHolderName(text) {
+  if (BANK_NAME.test(text)) {
+    return 0;
+  }
+  const businessScore = scoreBusinessName(text);
+  if (businessScore === 1) {
+    return 0.8;
+  }
+  if (PRODUCT_NAME.test(text) || /\d/.test(text)) {
+    return 0;
+  }
+  return Math.max(
+    ...text.split(HOLDER_SEPARATOR).map(scorePersonName),
+    ...text.split(', ').map(scorePersonName),
+    businessScore - 0.2,
+  );
+}
+
+function isHolderName(text) {
+  return scoreHolderName(cleanName(text)) >= MIN_NAME_SCORE;
+}
+
+// Joint holders are printed one to a line, with or without a conjunction.
+function buildCandidate(lines, positionScore) {
+  const names = lines.map(line => cleanName(line.text));
+  const areWholeNames = names.every(name => scorePersonName(name) > 0);
+  const isJoined = names.some(name => /^and\b|\band$/i.test(name));
+  return {
+    text: names.join(areWholeNames && !isJoined ? ' & ' : ' '),
+    span: joinSpans(lines),
+    // A title shows that a line is a name, not that it is the fullest one.
+    score: Math.min(scoreHolderName(names[0]), 0.75) + positionScore,
+  };
+}
+
+function findLabelledLines(page) {
+  return findPairs(page, HOLDER_LABELS)
+    .filter(pair => pair.key === 'holder')
+    .flatMap(({ label, values }) => {
+      const value = values.find(({ text }) => isHolderName(text));
+      if (!value) {
+        return [];
+      }
+      const below = findCellBelow(page, { rowIndex: label.rowIndex, ...value });
+      const isContinued =
+        below &&
+        getLineGap(value, below) <= MAX_WRAP_GAP_LINES &&
+        isHolderName(below.text) &&
+        !page.rows[below.rowIndex].cells.some(
+          cell =>
+            cell !== below && cell.right > label.left && cell.left < below.left,
+        );
+      return [isContinued ? [value, below] : [value]];
+    });
+}
+
+/** Finds the account holders by their label, above their address or, failing those, alone. */
+export function findAccountName(pages) {
+  const candidates = pages.flatMap(page => [
+    ...findLabelledLines(page).map(lines => buildCandidate(lines, LABEL_SCORE)),
+    ...findAddressees(page, isHolderName).map(lines =>
+      buildCandidate(lines, ADDRESS_SCORE),
+    ),
+    ...page.rows
+      .flatMap(row => row.cells)
+      .filter(cell => isHolderName(cell.text))
+      .map(cell => buildCandidate([cell], -0.2)),
+  ]);
+  return chooseNameField('accountName', candidates);
+}

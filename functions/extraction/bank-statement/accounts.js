@@ -1,0 +1,160 @@
+import { sumBy } from '../../domain/collections.js';
+import { inferColumns } from './columns.js';
+import { groupEntries } from './entries.js';
+import { maskRows } from './pages.js';
+import { reconcileEntries, solveMovement } from './reconciliation.js';
+import { applySigns } from './signs.js';
+import {
+  chooseBalances,
+  findSummaryValues,
+  listBalanceCandidates,
+} from './summary.js';
+import { readTable } from './table.js';
+import { areDatesDescending } from './transaction-dates.js';
+
+const INFERRED_WEIGHT = 0.9;
+
+/**
+ * The ledger of one account.
+ * @typedef {object} Account
+ * @property {object[]} transactions Reconciled entries, oldest first.
+ * @property {boolean} isNewestFirst The printed order.
+ * @property {SummaryValue|null} opening
+ * @property {SummaryValue|null} closing
+ * @property {number} breakCount Printed balances that do not follow from the rows before them.
+ */
+
+/**
+ * Reads the accounts of one statement. The printed headings are tried first,
+ * then columns inferred from alignment, and the reading that the balances
+ * confirm best is kept.
+ * @returns {{ accounts: Account[], summaryPages: object[] }} `summaryPages` are
+ *   the outer pages without their transactions.
+ */
+export function readAccounts({ pages, rowParts, headers }) {
+  let best = readLayout(pages, rowParts, { headers });
+  if (best.accounts.every(isFullyConfirmed)) {
+    return best;
+  }
+  const firstDatedIndex = rowParts.findIndex(({ dates }) => dates.length > 0);
+  const columns = inferColumns(rowParts.slice(firstDatedIndex));
+  for (const isStacked of columns ? [false, true] : []) {
+    const reading = readLayout(pages, rowParts, { columns, isStacked });
+    const isBestEmpty = best.accounts[0].transactions.length === 0;
+    if (isBestEmpty || scoreReading(reading) > scoreReading(best)) {
+      best = reading;
+    }
+  }
+  return best;
+}
+
+function countConfirmed({ transactions }) {
+  return transactions.filter(entry => entry.outcome === 'confirmed').length;
+}
+
+function isFullyConfirmed(account) {
+  const { length } = account.transactions;
+  return length > 0 && countConfirmed(account) === length;
+}
+
+// Inferred columns leave signs open, so they could explain away an altered row.
+// They must therefore do clearly better than the printed headings.
+function scoreReading({ accounts, isInferred }) {
+  return sumBy(accounts, countConfirmed) * (isInferred ? INFERRED_WEIGHT : 1);
+}
+
+function isPosted(entry) {
+  return !entry.balanceKey && entry.standing === 'regular';
+}
+
+function readLayout(pages, rowParts, layout) {
+  const entries = groupEntries(readTable(rowParts, layout)).filter(
+    entry => entry.balanceKey || entry.dates.length > 0,
+  );
+  applySigns(entries);
+  const tableRows = new Set(
+    entries
+      .filter(isPosted)
+      .flatMap(({ lines }) => lines.map(({ row }) => row)),
+  );
+  const summaryPages = pages
+    .filter((_, index) => index < 2 || index >= pages.length - 2)
+    .map(page => maskRows(page, row => tableRows.has(row)));
+  const summaryValues = summaryPages.flatMap(findSummaryValues);
+  const accounts = splitAccounts(entries).map(accountEntries =>
+    readAccount(accountEntries, summaryValues),
+  );
+  return { accounts, summaryPages, isInferred: !layout.headers };
+}
+
+// An opening balance that does not continue the rows above starts another account.
+function splitAccounts(entries) {
+  const lastPostedIndex = entries.findLastIndex(isPosted);
+  const accounts = [[]];
+  let hasPosted = false;
+  let balanceCents = null;
+  entries.forEach((entry, index) => {
+    if (
+      entry.balanceKey === 'opening' &&
+      entry.balanceCents !== balanceCents &&
+      entry.standing !== 'detached' &&
+      hasPosted &&
+      index < lastPostedIndex
+    ) {
+      accounts.push([]);
+      hasPosted = false;
+    }
+    accounts.at(-1).push(entry);
+    hasPosted ||= isPosted(entry);
+    balanceCents = entry.balanceCents ?? balanceCents;
+  });
+  return accounts;
+}
+
+// The dates suggest the order, and the balances overrule them.
+function readAccount(entries, summaryValues) {
+  const isNewestFirst = areDatesDescending(entries.filter(isPosted));
+  const account = reconcileAccount(entries, summaryValues, isNewestFirst);
+  if (account.breakCount === 0) {
+    return account;
+  }
+  const reversed = reconcileAccount(entries, summaryValues, !isNewestFirst);
+  return countConfirmed(reversed) > countConfirmed(account)
+    ? reversed
+    : account;
+}
+
+function reconcileAccount(printedEntries, summaryValues, isNewestFirst) {
+  const entries = isNewestFirst ? printedEntries.toReversed() : printedEntries;
+  const candidates = listBalanceCandidates(entries, summaryValues);
+  const { opening, closing } = chooseBalances(
+    candidates,
+    entries.filter(isPosted),
+  );
+  const { transactions, breakCount } = reconcileEntries(entries, {
+    openingCents: opening?.cents ?? null,
+    closingCents: closing?.cents ?? null,
+  });
+  return {
+    ...chooseBalances(candidates, transactions),
+    transactions: testAgainstTotals(transactions, summaryValues),
+    isNewestFirst,
+    breakCount,
+  };
+}
+
+// A listing without balances can still print the totals of its debits and credits.
+function testAgainstTotals(transactions, summaryValues) {
+  const [debits, credits] = ['totalDebits', 'totalCredits'].map(key =>
+    summaryValues.find(value => value.key === key),
+  );
+  const isUntested = transactions.every(entry => entry.outcome === 'untested');
+  if (!isUntested || !debits || !credits) {
+    return transactions;
+  }
+  const movementCents = Math.abs(credits.cents) - Math.abs(debits.cents);
+  return (
+    solveMovement(transactions, movementCents) ??
+    transactions.map(entry => ({ ...entry, outcome: 'contradicted' }))
+  );
+}

@@ -1,0 +1,192 @@
+import { getLineGap } from '../layout/index.js';
+import { getPrintedCents } from './row-parts.js';
+
+const MAX_WRAP_GAP_LINES = 1.2;
+// A gap this much wider than its neighbours is the padding between two table rows.
+const MIN_PADDING_LINES = 0.25;
+
+/**
+ * A transaction, or a row that only states a balance, with all of its lines.
+ * @typedef {object} Entry
+ * @property {TableLine[]} lines
+ * @property {object[]} dates Its own, or those of the nearest dated line above.
+ * @property {boolean} hasOwnDate
+ * @property {string} description
+ * @property {Figure|null} amount Null on a balance row, or when it was not legible.
+ * @property {number|null} amountCents Set, with `signBasis`, by `applySigns`.
+ * @property {Figure|null} balance
+ * @property {number|null} balanceCents
+ * @property {string|null} balanceKey Which balance a balance row states.
+ * @property {'regular'|'detached'|'excluded'} standing
+ * @property {string|null} sectionKey
+ * @property {string} outcome Set by `reconcileEntries`.
+ */
+
+/**
+ * Groups table lines into entries, in printed order. Every line with an amount
+ * anchors one entry, so identical transactions all remain.
+ * @returns {Entry[]}
+ */
+export function groupEntries(tableLines) {
+  const lines = clearDayTotals(tableLines);
+  const anchorIndexes = listAnchorIndexes(lines);
+  const style = detectStyle(lines, anchorIndexes);
+  const boundaries = [...anchorIndexes, lines.length].map((next, index) =>
+    findBoundary(lines, anchorIndexes[index - 1] ?? -1, next, style),
+  );
+  const inheritedDates = [];
+  lines.forEach(({ dates }, index) => {
+    inheritedDates.push(dates.length > 0 ? dates : inheritedDates[index - 1]);
+  });
+  return anchorIndexes.map((anchorIndex, index) => {
+    let start = anchorIndex;
+    while (start > boundaries[index] && isWrapped(lines, start)) {
+      start -= 1;
+    }
+    let end = anchorIndex + 1;
+    while (end < boundaries[index + 1] && isWrapped(lines, end)) {
+      end += 1;
+    }
+    return buildEntry(
+      lines[anchorIndex],
+      lines.slice(start, end),
+      inheritedDates[anchorIndex] ?? [],
+    );
+  });
+}
+
+function isDated(line) {
+  return line?.dates.length > 0;
+}
+
+function getGapAbove(lines, index) {
+  const upper = lines[index - 1]?.row;
+  const lower = lines[index]?.row;
+  const isAdjacent =
+    upper &&
+    upper.pageNumber === lower?.pageNumber &&
+    upper.index + 1 === lower.index;
+  return isAdjacent ? getLineGap(upper, lower) : Infinity;
+}
+
+function isWrapped(lines, index) {
+  return getGapAbove(lines, index) <= MAX_WRAP_GAP_LINES;
+}
+
+// Where dates head groups of rows, a figure beside the date sums up that day.
+function clearDayTotals(lines) {
+  const describedLines = lines.filter(line => line.amount && line.text);
+  const isGrouped =
+    describedLines.filter(isDated).length * 4 < describedLines.length;
+  const isDayHeading = (line, index) =>
+    isDated(line) &&
+    (!line.text || line.labelKey === 'interim') &&
+    // A date and a balance can also be the second line of a transaction.
+    !(
+      line.balance &&
+      getGapAbove(lines, index) <
+        getGapAbove(lines, index + 1) - MIN_PADDING_LINES
+    );
+  const dayHeadingCount = lines.filter(isDayHeading).length;
+  if (!isGrouped || dayHeadingCount > 2 * describedLines.length) {
+    return lines;
+  }
+  return lines.map((line, index) =>
+    isDayHeading(line, index)
+      ? { ...line, text: null, amount: null, balance: null, labelKey: null }
+      : line,
+  );
+}
+
+// A balance without an amount completes the transaction above, unless that has its own.
+function listAnchorIndexes(lines) {
+  const indexes = [];
+  let isBalanceAwaited = false;
+  lines.forEach((line, index) => {
+    if (line.amount || line.labelKey || (line.balance && !isBalanceAwaited)) {
+      indexes.push(index);
+    }
+    if (line.amount || line.balance) {
+      isBalanceAwaited = !line.balance;
+    }
+  });
+  return indexes;
+}
+
+function detectStyle(lines, anchorIndexes) {
+  const amountIndexes = anchorIndexes.filter(index => lines[index].amount);
+  const isDatedText = line => isDated(line) && !line.amount && !line.labelKey;
+  const dateBelowCount = amountIndexes.filter(
+    index =>
+      !isDated(lines[index]) &&
+      isDatedText(lines[index + 1]) &&
+      getGapAbove(lines, index + 1) + MIN_PADDING_LINES <
+        getGapAbove(lines, index + 2),
+  ).length;
+  const amountFirstCount = amountIndexes.filter(
+    index => isDated(lines[index]) && isPlainText(lines[index + 1]),
+  ).length;
+  const amountLastCount = lines.filter(
+    line => isDatedText(line) && line.text,
+  ).length;
+  return {
+    isDateBelow: dateBelowCount > 0.8 * amountIndexes.length,
+    isAmountLast: amountLastCount * 2 > amountFirstCount,
+  };
+}
+
+function isPlainText(line) {
+  return Boolean(line?.text) && !isDated(line) && !line.amount && !line.balance;
+}
+
+// Returns the index of the first line that can belong to the anchor at `next`, not `previous`.
+function findBoundary(lines, previous, next, style) {
+  const indexes = Array.from(
+    { length: next - previous },
+    (_, offset) => previous + 1 + offset,
+  );
+  const datedIndex = indexes.findLast(index => isDated(lines[index]));
+  const startsAtDate =
+    !style.isDateBelow &&
+    datedIndex !== undefined &&
+    (datedIndex < next || (lines[next].text && lines[next].row.isOcr));
+  if (startsAtDate) {
+    return datedIndex;
+  }
+  const gaps = indexes.map(index => getGapAbove(lines, index));
+  const widestGap = gaps.reduce((widest, gap) => Math.max(widest, gap));
+  const wideIndexes = indexes.filter(
+    (_, offset) => gaps[offset] >= widestGap - MIN_PADDING_LINES,
+  );
+  return style.isAmountLast && !isDated(lines[next])
+    ? wideIndexes[0]
+    : wideIndexes.at(-1);
+}
+
+function buildEntry(anchor, lines, inheritedDates) {
+  const balanceKey = anchor.labelKey === 'total' ? null : anchor.labelKey;
+  const balance = balanceKey
+    ? (anchor.balance ?? anchor.amount)
+    : (lines.find(line => line.balance)?.balance ?? null);
+  const ownDates = [anchor, ...lines].find(isDated)?.dates;
+  return {
+    lines,
+    dates: ownDates ?? inheritedDates,
+    hasOwnDate: Boolean(ownDates),
+    description: lines
+      .filter(line => line.text)
+      .map(line => line.text.text)
+      .join(' '),
+    amount: balanceKey ? null : anchor.amount,
+    amountCents: null,
+    signBasis: null,
+    balance,
+    balanceCents: balance && getPrintedCents(balance),
+    balanceKey,
+    standing: lines.some(line => line.standing === 'excluded')
+      ? 'excluded'
+      : anchor.standing,
+    sectionKey: anchor.sectionKey,
+    outcome: 'untested',
+  };
+}

@@ -1,0 +1,78 @@
+import { buildTextField, CONFIDENCE, indexFields } from '../layout/index.js';
+import { findAccountName } from './account-name.js';
+import { readAccounts } from './accounts.js';
+import { splitStatements } from './pages.js';
+import {
+  buildPeriods,
+  choosePeriod,
+  findLatestDate,
+  findPeriods,
+} from './period.js';
+import { buildBalanceFields, buildTransactions } from './records.js';
+import { resolveDates } from './transaction-dates.js';
+
+/**
+ * Extracts one document for each account of each statement in `pages`.
+ * @returns {{ subtype, firstPage, lastPage, fields, lines, transactions }[]}
+ */
+export function extractBankStatements(pages) {
+  return splitStatements(pages).flatMap(extractStatement);
+}
+
+function extractStatement(statement) {
+  const { accounts, summaryPages } = readAccounts(statement);
+  const accountName = findAccountName(summaryPages.slice(0, 2));
+  const printedPeriods = summaryPages.flatMap(findPeriods);
+  return accounts.map(account => {
+    const listDates = period => resolveDates(account.transactions, period);
+    const period = choosePeriod(
+      [
+        ...printedPeriods.filter(({ isWholeMonths }) => !isWholeMonths),
+        ...buildPeriods(account.opening?.date, account.closing?.date),
+        ...printedPeriods.filter(({ isWholeMonths }) => isWholeMonths),
+      ],
+      listDates,
+    );
+    const dates = listDates(
+      period ?? { startDate: null, endDate: findLatestDate(statement.pages) },
+    );
+    const isIncomplete =
+      dates.includes(null) ||
+      (statement.isPageMissing && !account.closing?.isConfirmed);
+    return {
+      subtype: null,
+      firstPage: statement.pages[0].pageNumber,
+      lastPage: statement.pages.at(-1).pageNumber,
+      fields: indexFields([
+        accountName,
+        ...buildPeriodFields(period ?? derivePeriod(dates), isIncomplete),
+        ...buildBalanceFields(account, { isIncomplete }),
+      ]),
+      lines: [],
+      transactions: buildTransactions(account, dates, period),
+    };
+  });
+}
+
+// With no period printed, the transactions show the least that the statement covers.
+function derivePeriod(dates) {
+  const sortedDates = dates.filter(Boolean).sort();
+  return {
+    startDate: sortedDates[0],
+    endDate: sortedDates.at(-1),
+    confidence: CONFIDENCE.uncertain,
+  };
+}
+
+// The deposit check trusts the period to be covered, so missing rows put its end in doubt.
+function buildPeriodFields(period, isIncomplete) {
+  const { startDate, endDate, startSpan, endSpan, confidence } = period;
+  if (!startDate) {
+    return [];
+  }
+  const endConfidence = isIncomplete ? CONFIDENCE.uncertain : confidence;
+  return [
+    buildTextField('periodStart', startDate, confidence, startSpan),
+    buildTextField('periodEnd', endDate, endConfidence, endSpan),
+  ];
+}

@@ -1,0 +1,103 @@
+import { findDateRange } from '../text/index.js';
+import { findTableHeaders } from './columns.js';
+import { findPeriods } from './period.js';
+import { splitRowParts } from './row-parts.js';
+
+const MAX_PREAMBLE_ROW_COUNT = 30;
+const MARGIN_ROW_COUNT = 4;
+const PAGE_NUMBER =
+  /\bpage:? ?(\d+) ?(?:of|\/) ?(\d+)|^([1-9]\d*) ?(?:of|\/) ?([1-9]\d?)$/i;
+
+/** Returns `page` with the rows that `isMasked` selects emptied, so that row indexes stay valid. */
+export function maskRows(page, isMasked) {
+  const rows = page.rows.map(row =>
+    isMasked(row) ? { index: row.index, text: '', words: [], cells: [] } : row,
+  );
+  return { ...page, rows };
+}
+
+/**
+ * Splits the pages of a file into statements. Another statement begins, after
+ * some transactions, on a page that is numbered 1 or that heads itself with a
+ * period outside the current one.
+ * @returns {{ pages, rowParts, headers, isPageMissing: boolean }[]}
+ */
+export function splitStatements(pages) {
+  const groups = [];
+  for (const survey of pages.map(surveyPage)) {
+    const group = groups.at(-1);
+    if (!group || (group.hasTable && startsStatement(survey, group))) {
+      groups.push({ surveys: [], period: null, hasTable: false });
+    }
+    const current = groups.at(-1);
+    current.surveys.push(survey);
+    current.period ??= survey.period;
+    current.hasTable ||= survey.hasTable;
+  }
+  return groups.map(({ surveys }) => ({
+    pages: surveys.map(survey => survey.page),
+    rowParts: surveys.flatMap(survey => survey.rowParts),
+    headers: new Map(surveys.flatMap(survey => [...survey.headers])),
+    isPageMissing: surveys.some(
+      survey => survey.numbering?.pageCount > surveys.length,
+    ),
+  }));
+}
+
+function surveyPage(page) {
+  const rowParts = page.rows.map(splitRowParts);
+  const headers = findTableHeaders(rowParts);
+  const tableIndex = rowParts.findIndex(
+    (parts, index) =>
+      headers.has(parts) || startsTransaction(parts, rowParts[index + 1]),
+  );
+  const preambleRowCount =
+    tableIndex === -1 ? MAX_PREAMBLE_ROW_COUNT : tableIndex;
+  const preamble = maskRows(page, row => row.index >= preambleRowCount);
+  return {
+    page,
+    rowParts,
+    headers,
+    hasTable: tableIndex !== -1,
+    period: findPeriods(preamble).find(
+      period => period.isLabelled || !period.isWholeMonths,
+    ),
+    numbering: findNumbering([
+      ...preamble.rows,
+      ...page.rows.slice(-MARGIN_ROW_COUNT),
+    ]),
+  };
+}
+
+function startsTransaction({ row, dates, figures, texts }, nextParts) {
+  const isDateFirst = dates[0]?.span.left === row.left;
+  const isDateHeading = texts.length === 0 && nextParts?.figures.length > 0;
+  return (
+    isDateFirst &&
+    (isDateHeading || figures.some(figure => !figure.isPlain)) &&
+    !findDateRange(row.cells[0].text)
+  );
+}
+
+function findNumbering(rows) {
+  const match = rows
+    .flatMap(row => row.cells)
+    .map(cell => PAGE_NUMBER.exec(cell.text))
+    .find(Boolean);
+  if (!match) {
+    return null;
+  }
+  const [pageNumber, pageCount] = match.slice(1).filter(Boolean).map(Number);
+  return { pageNumber, pageCount };
+}
+
+function startsStatement({ period, numbering }, group) {
+  if (numbering?.pageNumber === 1) {
+    return true;
+  }
+  return (
+    Boolean(period && group.period) &&
+    (period.startDate >= group.period.endDate ||
+      period.endDate <= group.period.startDate)
+  );
+}

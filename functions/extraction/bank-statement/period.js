@@ -1,0 +1,156 @@
+import {
+  CONFIDENCE,
+  findCellAbove,
+  findCellBelow,
+  findPairs,
+  getReadingConfidence,
+  joinSpans,
+  sliceSpan,
+} from '../layout/index.js';
+import { findDateRange, findDates, findMonthRange } from '../text/index.js';
+import { PERIOD_LABELS } from './vocabulary.js';
+
+const MAX_DATE_OFFSET_CHARACTERS = 12;
+const MAX_TITLE_WORD_COUNT = 8;
+const MIN_INSIDE_SHARE = 0.85;
+
+/**
+ * A candidate for the statement period.
+ * @typedef {object} Period
+ * @property {string|null} startDate
+ * @property {string} endDate
+ * @property {Span|null} startSpan
+ * @property {Span} endSpan
+ * @property {boolean} isLabelled
+ * @property {number} confidence
+ */
+
+/**
+ * Lists the periods that `page` prints, the most credible first.
+ * @returns {Period[]}
+ */
+export function findPeriods(page) {
+  const cells = page.rows.flatMap(row => row.cells);
+  const ranges = [
+    ...page.rows.map(row => readRange(row, findDateRange, page)),
+    ...cells.map(cell => readWrappedRange(cell, page)),
+  ].filter(Boolean);
+  const monthRanges = cells
+    .filter(cell => cell.words.length <= MAX_TITLE_WORD_COUNT)
+    .map(cell => readRange(cell, findMonthRange, page))
+    .filter(Boolean);
+  return [
+    ...ranges.filter(range => range.isLabelled),
+    ...findLabelledEnds(page),
+    ...ranges.filter(range => !range.isLabelled),
+    ...monthRanges.map(range => ({ ...range, isWholeMonths: true })),
+  ];
+}
+
+function readRange(span, findRange, page) {
+  const range = findRange(span.text);
+  if (!range) {
+    return null;
+  }
+  const rangeSpan = sliceSpan(span, range.start, range.end);
+  const rowIndex = span.rowIndex ?? span.index;
+  const labelKey = [
+    page.rows[rowIndex].text,
+    findCellAbove(page, { ...rangeSpan, rowIndex })?.text ?? '',
+  ]
+    .map(text => PERIOD_LABELS.matchWithin(text)?.key)
+    .find(key => key && key !== 'end');
+  if (labelKey === 'unrelated') {
+    return null;
+  }
+  return {
+    startDate: range.startDate,
+    endDate: range.endDate,
+    startSpan: rangeSpan,
+    endSpan: rangeSpan,
+    isLabelled: Boolean(labelKey),
+    confidence: getReadingConfidence(rangeSpan),
+  };
+}
+
+function readWrappedRange(cell, page) {
+  const below = findDates(cell.text).length > 0 && findCellBelow(page, cell);
+  if (!below) {
+    return null;
+  }
+  const span = { ...joinSpans([cell, below]), rowIndex: cell.rowIndex };
+  return readRange(span, findDateRange, page);
+}
+
+function findLabelledDate(pairs, key) {
+  for (const pair of pairs.filter(other => other.key === key)) {
+    for (const value of pair.values) {
+      const [found] = findDates(value.text);
+      if (found?.date && found.start <= MAX_DATE_OFFSET_CHARACTERS) {
+        const span = sliceSpan(value, found.start, found.end);
+        return { date: found.date, span };
+      }
+    }
+  }
+  return null;
+}
+
+function findLabelledEnds(page) {
+  const pairs = findPairs(page, PERIOD_LABELS);
+  const start = findLabelledDate(pairs, 'start');
+  const end =
+    findLabelledDate(pairs, 'end') ?? findLabelledDate(pairs, 'issued');
+  return buildPeriods(start, end);
+}
+
+/** Returns the period between two `{ date, span }` as a list of one, or of none. */
+export function buildPeriods(start, end) {
+  if (!start?.date || !end?.date || start.date > end.date) {
+    return [];
+  }
+  return [
+    {
+      startDate: start.date,
+      endDate: end.date,
+      startSpan: start.span,
+      endSpan: end.span,
+      isLabelled: true,
+      confidence: Math.min(
+        getReadingConfidence(start.span),
+        getReadingConfidence(end.span),
+      ),
+    },
+  ];
+}
+
+/**
+ * Chooses the first of `periods` that holds most of the transactions, whose
+ * dates in a given period `listDates` returns. When none does, the first is
+ * returned as uncertain; when there is none, null.
+ */
+export function choosePeriod(periods, listDates) {
+  const period = periods.find(candidate => {
+    const dates = listDates(candidate);
+    const insideCount = dates.filter(
+      date => date >= candidate.startDate && date <= candidate.endDate,
+    ).length;
+    return insideCount >= MIN_INSIDE_SHARE * dates.length;
+  });
+  const fallback = periods.find(candidate => candidate.isLabelled);
+  return (
+    period ??
+    (fallback ? { ...fallback, confidence: CONFIDENCE.uncertain } : null)
+  );
+}
+
+/** Returns the latest date or month end on `pages`: a reference for year-less dates. */
+export function findLatestDate(pages) {
+  const dates = pages
+    .flatMap(page => page.rows)
+    .flatMap(row => [
+      ...findDates(row.text).map(({ date }) => date),
+      findMonthRange(row.text)?.endDate,
+      /^20\d\d$/.test(row.text) ? `${row.text}-12-31` : null,
+    ]);
+  return dates.filter(Boolean).sort().at(-1) ?? null;
+}

@@ -1,0 +1,158 @@
+import { sumBy } from '../../domain/collections.js';
+
+// Bounds the search for signs, and with it the chance of a coincidental total.
+const MAX_SIGN_COMBINATIONS = 1024;
+const STANDING_TIERS = [
+  ['regular'],
+  ['regular', 'detached'],
+  ['regular', 'detached', 'excluded'],
+];
+
+/**
+ * Tests signed entries, oldest first, against each printed balance. The
+ * balances settle what the print leaves open: unclear signs, and whether a
+ * row outside the table is a transaction. No printed figure is changed.
+ *
+ * @param {{ openingCents: number|null, closingCents: number|null }} balances
+ * @returns {{ transactions: object[], breakCount: number }} Each transaction
+ *   has an `outcome`: 'confirmed', 'contradicted', 'untested', or 'derived'
+ *   when its amount was not legible and follows from the balances.
+ */
+export function reconcileEntries(entries, { openingCents, closingCents }) {
+  const closingEntry = {
+    balanceKey: 'closing',
+    balanceCents: closingCents,
+    standing: 'regular',
+  };
+  const segments = [];
+  let previousCents = openingCents;
+  let pending = [];
+  let breakCount = 0;
+  for (const printed of [...entries, closingEntry]) {
+    // Undated figures after the closing balance is reached belong to a summary.
+    const isAfterEnd =
+      previousCents !== null &&
+      previousCents === closingCents &&
+      !printed.balanceKey &&
+      !printed.hasOwnDate;
+    const entry = isAfterEnd ? { ...printed, standing: 'excluded' } : printed;
+    if (!entry.balanceKey) {
+      pending.push(entry);
+    }
+    if (entry.balanceCents === null) {
+      continue;
+    }
+    const solution =
+      previousCents === null
+        ? null
+        : solveBalance(pending, previousCents, entry);
+    if (solution || entry.standing === 'regular') {
+      const isBreak = !solution && previousCents !== null;
+      segments.push(
+        solution?.transactions ??
+          settleUnsolved(pending, previousCents, entry.balanceCents),
+      );
+      breakCount += isBreak ? 1 : 0;
+      previousCents = solution?.balanceCents ?? entry.balanceCents;
+      pending = [];
+    } else if (!entry.balanceKey) {
+      pending.pop();
+    }
+  }
+  const hasBalances = segments.some(segment => segment.length > 0);
+  const unsettled = pending.filter(
+    entry =>
+      entry.standing === 'regular' ||
+      (entry.standing === 'detached' && !hasBalances),
+  );
+  segments.push(setOutcome(unsettled, 'untested'));
+  return { transactions: segments.flat(), breakCount };
+}
+
+function setOutcome(entries, outcome) {
+  return entries
+    .filter(entry => entry.amountCents !== null)
+    .map(entry => ({ ...entry, outcome }));
+}
+
+function solveBalance(entries, previousCents, balanceEntry) {
+  const { balance, balanceCents } = balanceEntry;
+  const mayHaveLostSign = balance?.span.isOcr && !balance.signMarker;
+  const readings = mayHaveLostSign
+    ? [balanceCents, -balanceCents]
+    : [balanceCents];
+  for (const cents of readings) {
+    const transactions = solveMovement(entries, cents - previousCents);
+    if (transactions) {
+      const last = transactions.at(-1);
+      if (last && last.balance === balance) {
+        last.balanceCents = cents;
+      }
+      return { transactions, balanceCents: cents };
+    }
+  }
+  return null;
+}
+
+/** Returns those of `entries` that sum to `movementCents`, confirmed, or null. */
+export function solveMovement(entries, movementCents) {
+  for (const standings of STANDING_TIERS) {
+    const transactions = setOutcome(
+      entries.filter(entry => standings.includes(entry.standing)),
+      'confirmed',
+    );
+    const excessCents =
+      sumBy(transactions, entry => entry.amountCents) - movementCents;
+    const reversed = findSubset(
+      transactions.filter(entry => entry.signBasis !== 'printed'),
+      excessCents / 2,
+    );
+    if (reversed) {
+      for (const transaction of reversed) {
+        transaction.amountCents *= -1;
+      }
+      return transactions;
+    }
+  }
+  return null;
+}
+
+// Searches breadth first, so the subset that sums to `targetCents` is the smallest.
+function findSubset(entries, targetCents) {
+  const queue = [{ subset: [], cents: 0, nextIndex: 0 }];
+  for (const { subset, cents, nextIndex } of queue) {
+    if (cents === targetCents) {
+      return subset;
+    }
+    for (
+      let index = nextIndex;
+      index < entries.length && queue.length < MAX_SIGN_COMBINATIONS;
+      index++
+    ) {
+      queue.push({
+        subset: [...subset, entries[index]],
+        cents: cents + entries[index].amountCents,
+        nextIndex: index + 1,
+      });
+    }
+  }
+  return null;
+}
+
+function settleUnsolved(entries, previousCents, balanceCents) {
+  if (previousCents === null) {
+    const regular = entries.filter(entry => entry.standing === 'regular');
+    return setOutcome(regular, 'untested');
+  }
+  const listed = entries.filter(entry => entry.standing !== 'excluded');
+  const transactions = setOutcome(listed, 'contradicted');
+  const last = listed.at(-1);
+  if (last?.amountCents !== null) {
+    return transactions;
+  }
+  const amountCents =
+    balanceCents -
+    previousCents -
+    sumBy(transactions, entry => entry.amountCents);
+  return [...transactions, { ...last, amountCents, outcome: 'derived' }];
+}

@@ -1,0 +1,158 @@
+import { addCalendarDays } from '../../domain/dates.js';
+import {
+  buildMoneyField,
+  CONFIDENCE,
+  getBoundingBox,
+  getReadingConfidence,
+} from '../layout/index.js';
+import { findHintedSign } from './signs.js';
+import { deriveBalances } from './summary.js';
+
+// A card purchase can be dated a few days before the period in which it posts.
+const MAX_POSTING_DELAY_DAYS = 7;
+const MAX_ISOLATED_BREAK_COUNT = 2;
+const MAX_ISOLATED_BREAK_SHARE = 0.2;
+
+// A few breaks in a text layer that otherwise reconciles are in the document,
+// and the checks must see them as printed. Any other break may be a misreading.
+function areBreaksPrinted({ transactions, breakCount }) {
+  const confirmedCount = transactions.filter(
+    entry => entry.outcome === 'confirmed',
+  ).length;
+  const isClearlyPrinted = entry =>
+    entry.outcome === 'confirmed' ||
+    (entry.signBasis === 'printed' &&
+      entry.standing === 'regular' &&
+      !entry.amount.span.isOcr);
+  return (
+    confirmedCount > 0 &&
+    transactions.every(isClearlyPrinted) &&
+    breakCount <=
+      Math.max(
+        MAX_ISOLATED_BREAK_COUNT,
+        MAX_ISOLATED_BREAK_SHARE * confirmedCount,
+      )
+  );
+}
+
+function getAmountConfidence(entry, isBreakPrinted) {
+  if (entry.outcome === 'confirmed') {
+    return CONFIDENCE.verified;
+  }
+  if (entry.outcome === 'contradicted' && isBreakPrinted) {
+    return CONFIDENCE.printed;
+  }
+  const mayHaveLostSign =
+    entry.amount?.span.isOcr &&
+    entry.amount.key === 'amount' &&
+    entry.signBasis === 'implied' &&
+    entry.amountCents > 0 &&
+    findHintedSign(entry.description) !== 1;
+  const isClear =
+    entry.outcome === 'untested' &&
+    entry.standing === 'regular' &&
+    entry.signBasis !== 'guessed' &&
+    !(entry.amount.isPlain && entry.amount.span.isOcr) &&
+    !mayHaveLostSign;
+  return isClear
+    ? getReadingConfidence(entry.amount.span)
+    : CONFIDENCE.uncertain;
+}
+
+// Balances test amounts only, so dates are tested against the period and each other.
+function listDateDoubts(transactions, dates, period) {
+  const earliestDate =
+    period && addCalendarDays(period.startDate, -MAX_POSTING_DELAY_DAYS);
+  const isEveryRowDated =
+    transactions.filter(entry => entry.hasOwnDate).length >
+    0.9 * transactions.length;
+  return transactions.map((entry, index) => {
+    const date = dates[index];
+    const isOutsidePeriod =
+      Boolean(period) && (date < earliestDate || date > period.endDate);
+    const isOutOfOrder = date < dates[index - 1] || date > dates[index + 1];
+    const isUnread = isEveryRowDated && !entry.hasOwnDate;
+    const { isOcr } = entry.lines[0].row;
+    return isOutsidePeriod || (isOcr && (isOutOfOrder || isUnread));
+  });
+}
+
+/**
+ * Builds the Transaction records of `account`, in printed order.
+ * `dates` holds the calendar date of each of its transactions.
+ */
+export function buildTransactions(account, dates, period) {
+  const isBreakPrinted = areBreaksPrinted(account);
+  const dateDoubts = listDateDoubts(account.transactions, dates, period);
+  const drafts = account.transactions
+    .map((entry, index) => ({
+      entry,
+      date: dates[index],
+      confidence: dateDoubts[index]
+        ? CONFIDENCE.uncertain
+        : getAmountConfidence(entry, isBreakPrinted),
+    }))
+    .filter(({ date }) => date);
+  const printedDrafts = account.isNewestFirst ? drafts.reverse() : drafts;
+  return printedDrafts.map(({ entry, date, confidence }, index) => ({
+    id: `transaction-${index + 1}`,
+    date,
+    description: entry.description,
+    amountCents: entry.amountCents,
+    balanceCents: entry.balanceCents,
+    confidence,
+    pageNumber: entry.lines[0].row.pageNumber,
+    boundingBox: getBoundingBox({
+      words: entry.lines.flatMap(line => line.row.words),
+    }),
+    corrected: false,
+    original: null,
+    removed: false,
+  }));
+}
+
+/**
+ * Builds the opening and closing balance fields. When the rows between them
+ * may have been misread or missed, the closing balance is uncertain, so an
+ * incomplete reading is never presented as complete.
+ */
+export function buildBalanceFields(account, { isIncomplete }) {
+  const { opening, closing, transactions, breakCount } = account;
+  const { openingCents, closingCents } = deriveBalances(transactions);
+  const isDoubtful =
+    isIncomplete || (breakCount > 0 && !areBreaksPrinted(account));
+  const balanceSpans = transactions.map(entry => entry.balance?.span);
+  return [
+    buildBalanceField('openingBalance', opening, {
+      derivedCents: openingCents,
+      derivedSpan: balanceSpans.find(Boolean),
+      maxConfidence: CONFIDENCE.verified,
+    }),
+    buildBalanceField('closingBalance', closing, {
+      derivedCents: closingCents,
+      derivedSpan: balanceSpans.findLast(Boolean),
+      maxConfidence: isDoubtful ? CONFIDENCE.uncertain : CONFIDENCE.verified,
+    }),
+  ];
+}
+
+function buildBalanceField(
+  name,
+  printed,
+  { derivedCents, derivedSpan, maxConfidence },
+) {
+  if (!printed) {
+    const confidence = Math.min(CONFIDENCE.likely, maxConfidence);
+    return derivedCents === null
+      ? null
+      : buildMoneyField(name, derivedCents, confidence, derivedSpan);
+  }
+  const unconfirmed = printed.span.isOcr
+    ? CONFIDENCE.uncertain
+    : CONFIDENCE.printed;
+  const confidence = Math.min(
+    printed.isConfirmed ? CONFIDENCE.verified : unconfirmed,
+    maxConfidence,
+  );
+  return buildMoneyField(name, printed.cents, confidence, printed.span);
+}

@@ -1,0 +1,90 @@
+import { getPrintedCents } from './row-parts.js';
+import { CREDIT_HINTS, DEBIT_HINTS } from './vocabulary.js';
+
+const SIGN_BY_KEY = { debit: -1, credit: 1 };
+
+/**
+ * Sets `amountCents` and `signBasis` on each entry that has an amount.
+ * 'printed' is beyond doubt, so the running balance may not change it;
+ * 'implied' follows from position or from the absence of a mark;
+ * 'guessed' rests on the description alone.
+ */
+export function applySigns(entries) {
+  const amounts = entries
+    .filter(entry => entry.amount && entry.standing === 'regular')
+    .map(entry => entry.amount);
+  const conventions = {
+    unmarkedSign: findUnmarkedSign(amounts),
+    areDebitsMarked: isMostlyNegative(
+      amounts.filter(({ key }) => key === 'debit'),
+    ),
+  };
+  for (const entry of entries.filter(({ amount }) => amount)) {
+    const { sign, signBasis } = findSign(entry, conventions);
+    entry.amountCents = sign * entry.amount.magnitudeCents;
+    entry.signBasis = signBasis;
+  }
+}
+
+function isNegative(figure) {
+  return getPrintedCents(figure) < 0;
+}
+
+function isMostlyNegative(figures) {
+  return figures.filter(isNegative).length * 2 > figures.length;
+}
+
+// A single column marks one direction, and its unmarked amounts go the other way.
+function findUnmarkedSign(amounts) {
+  const marked = amounts.filter(
+    ({ key, signMarker }) => key === 'amount' && signMarker,
+  );
+  if (marked.length === 0) {
+    return null;
+  }
+  return marked.every(isNegative) ? 1 : -1;
+}
+
+function findSign(entry, conventions) {
+  const { amount } = entry;
+  if (amount.key !== 'amount') {
+    return findColumnSign(amount, conventions);
+  }
+  if (amount.signMarker) {
+    return { sign: isNegative(amount) ? -1 : 1, signBasis: 'printed' };
+  }
+  const sectionSign = SIGN_BY_KEY[entry.sectionKey];
+  const sign = conventions.unmarkedSign ?? sectionSign;
+  if (sign && !amount.span.isOcr) {
+    return {
+      sign,
+      signBasis: conventions.unmarkedSign ? 'printed' : 'implied',
+    };
+  }
+  const hintedSign = findHintedSign(entry.description);
+  // OCR loses about one minus sign in seven.
+  const isMarkLost = !sectionSign && sign === 1 && hintedSign === -1;
+  return sign && !isMarkLost
+    ? { sign, signBasis: 'implied' }
+    : { sign: hintedSign ?? -1, signBasis: 'guessed' };
+}
+
+// A minus in a column of unsigned amounts is a reversal.
+function findColumnSign(amount, { areDebitsMarked }) {
+  const isClear = amount.isCertain && !amount.span.isOcr;
+  const isReversal =
+    isNegative(amount) &&
+    (amount.key === 'credit' || (isClear && !areDebitsMarked));
+  return {
+    sign: SIGN_BY_KEY[amount.key] * (isReversal ? -1 : 1),
+    signBasis: isClear ? 'printed' : 'implied',
+  };
+}
+
+/** Returns 1 or -1 when the words of `description` imply a direction, else null. */
+export function findHintedSign(description) {
+  if (CREDIT_HINTS.matchWithin(description)) {
+    return 1;
+  }
+  return DEBIT_HINTS.matchWithin(description) ? -1 : null;
+}

@@ -1,0 +1,138 @@
+import {
+  getHorizontalOverlap,
+  getLineGap,
+  joinSpans,
+} from '../layout/index.js';
+import { findDateRange } from '../text/index.js';
+import { findMoneyColumn } from './columns.js';
+import { ROW_LABELS, WHOLE_ROW_LABELS } from './vocabulary.js';
+
+const MAX_DATE_OFFSET_POINTS = 6;
+const MAX_STACK_GAP_LINES = 0.9;
+const BALANCE_CAPTION = /^(?:running )?bal(?:ance)?[.:]?$/i;
+
+/**
+ * One printed row, read against the columns in force.
+ * @typedef {object} TableLine
+ * @property {object} row
+ * @property {object[]} dates
+ * @property {Span|null} text
+ * @property {(Figure & { key, isCertain })|null} amount
+ * @property {Figure|null} balance
+ * @property {string|null} labelKey Set on a balance or total row: a key of ROW_LABELS.
+ * @property {'regular'|'detached'|'excluded'} standing Set by `readTable`.
+ * @property {string|null} sectionKey Set by `readTable`: a key of SECTION_HEADINGS.
+ */
+
+/**
+ * Reads the parts of a row as a line of the table.
+ * @param {TableLine|null} stackedLine The line above, when a balance may be
+ *   printed under its amount instead of beside it.
+ * @returns {TableLine}
+ */
+export function readTableLine(parts, columns, stackedLine) {
+  const dates = selectDates(parts, columns);
+  const spans = parts.dates
+    .filter(date => !dates.includes(date))
+    .map(date => date.span);
+  const amounts = [];
+  let balance = null;
+  const caption = parts.texts.find(span => BALANCE_CAPTION.test(span.text));
+  for (const figure of parts.figures) {
+    const column = isStrayNumber(figure, parts)
+      ? null
+      : findMoneyColumn(columns, figure);
+    if (!column) {
+      spans.push(figure.span);
+    } else if (
+      column.key === 'balance' ||
+      (figure.isInline && caption) ||
+      isUnderAmount(figure, stackedLine)
+    ) {
+      balance = figure;
+    } else if (figure.magnitudeCents > 0) {
+      amounts.push(Object.assign(column, figure));
+    }
+  }
+  spans.push(
+    ...parts.texts.filter(
+      span => span !== caption && isDescriptive(span, columns),
+    ),
+  );
+  spans.sort((first, second) => first.left - second.left);
+  const line = {
+    row: parts.row,
+    dates,
+    text: spans.length > 0 ? joinSpans(spans) : null,
+    amount: amounts.at(-1) ?? null,
+    balance,
+    labelKey: null,
+    standing: 'regular',
+    sectionKey: null,
+  };
+  line.labelKey = findLabelKey(line, amounts);
+  return line;
+}
+
+function selectDates({ row, dates, figures }, columns) {
+  const dateColumns = columns.filter(column => column.key === 'date');
+  if (dates.length === 0 || (figures.length === 0 && isPeriodRow(row))) {
+    return [];
+  }
+  if (dateColumns.length === 0) {
+    return dates;
+  }
+  return dates.filter(
+    ({ span }) =>
+      span.left < columns[0].left ||
+      dateColumns.some(
+        column => getHorizontalOverlap(column, span) > -MAX_DATE_OFFSET_POINTS,
+      ),
+  );
+}
+
+function isPeriodRow(row) {
+  return row.cells.some(cell => findDateRange(cell.text)?.start === 0);
+}
+
+// A page number or a year can stand under a money column.
+function isStrayNumber(figure, { dates, figures }) {
+  return figure.isPlain && dates.length === 0 && figures.length === 1;
+}
+
+function isUnderAmount(figure, line) {
+  return (
+    Boolean(line?.amount) &&
+    line.row.pageNumber === figure.span.pageNumber &&
+    getLineGap(line.amount.span, figure.span) < MAX_STACK_GAP_LINES
+  );
+}
+
+// A dash fills an empty column, and a category is the bank's guess, not the payer's words.
+function isDescriptive(span, columns) {
+  const category = columns.find(column => column.key === 'category');
+  const isCategory = category && getHorizontalOverlap(category, span) > 0;
+  return /[\p{L}\d]/u.test(span.text) && !isCategory;
+}
+
+function findLabelKey({ dates, text, amount, balance }, amounts) {
+  if (!amount && !balance) {
+    return null;
+  }
+  const hasBothDirections = new Set(amounts.map(({ key }) => key)).size > 1;
+  const isCompleteTransaction =
+    dates.length > 0 &&
+    amounts.length === 1 &&
+    balance !== null &&
+    balance.magnitudeCents !== amount.magnitudeCents;
+  if (isCompleteTransaction) {
+    return null;
+  }
+  if (hasBothDirections && !balance) {
+    return 'total';
+  }
+  const label = text?.text ?? '';
+  const matchLabel = amount ? ROW_LABELS.matchStart : ROW_LABELS.matchWithin;
+  const match = matchLabel(label) ?? WHOLE_ROW_LABELS.matchWhole(label);
+  return match?.key ?? (hasBothDirections ? 'total' : null);
+}

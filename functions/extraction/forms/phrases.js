@@ -1,0 +1,13 @@
+import { createVocabulary } from '../text/index.js';
+
+/**
+ * Compiles a vocabulary whose phrases are written as comma-separated text,
+ * which keeps long lists readable. `options` are those of `createVocabulary`.
+ */
+export function compilePhrases(textByKey, options) {
+  const entries = Object.entries(textByKey).map(([key, text]) => [
+    key,
+    text.split(',').map(phrase => phrase.trim().replace(/\s+/g, ' ')),
+  ]);
+  return createVocabulary(Object.fromEntries(entries), options);
+}
