@@ -1,0 +1,109 @@
+import { findClosingChanges, groupByBlock, sumBy } from './amounts.js';
+
+const MIN_PENALTY_RATE_RATIO = 1.2;
+const PENALTY_MULTIPLIER = /(?<![\d.$])(?:1\.[2-9]\d*|2\.[05]0*|[x×t] ?2|2 ?[x×]|(?:1[5-9]|2\d)\d ?%)(?![\d.]| ?h)/i;
+const PUBLIC_HOLIDAY = /pub(?:lic)?\.? ?hol|\bp\/?h(?:ol)?\b/i;
+
+/**
+ * Chooses the earnings lines that add up to `grossCents`. A line of the earnings table is never
+ * left out to make the sum work, because a wrong sum is what the checks look for.
+ * @returns {{ items: Item[], isBalanced: boolean, changeCount: number }}
+ */
+export function selectEarnings(items, grossCents) {
+  const lines = listEarnings(items);
+  const others = items.filter(item => !lines.includes(item) && isPossibleEarning(item));
+  const blocks = groupByBlock(lines);
+  const removable = [
+    ...(blocks.length > 1 ? blocks.reverse().sort((first, second) => countDetails(first) - countDetails(second)) : []),
+    ...lines.filter(item => !isInEarningsTable(item)).map(item => [item]),
+  ];
+  const addable = [...groupByBlock(others), ...others.map(item => [item])];
+  const changes = findClosingChanges(
+    [
+      ...removable.map(group => ({ items: group, deltaCents: -sumEarnings(group) })),
+      ...addable.map(group => ({ items: group, deltaCents: sumEarnings(group) })),
+      ...lines.filter(hasDoubtfulSign).map(item => ({
+        items: [item],
+        deltaCents: -2 * item.amount.cents,
+        isNegation: true,
+      })),
+    ],
+    grossCents - sumEarnings(lines),
+  );
+  const selected = items.flatMap(item => {
+    const change = changes?.find(candidate => candidate.items.includes(item));
+    if (change?.isNegation) {
+      return { ...item, amount: { ...item.amount, cents: -item.amount.cents } };
+    }
+    return lines.includes(item) !== Boolean(change) ? item : [];
+  });
+  return {
+    items: selected,
+    isBalanced: changes !== null && selected.length > 0,
+    changeCount: changes?.length ?? 0,
+  };
+}
+
+/** Lists the items that read as this pay's earnings lines before any arithmetic. */
+export function listEarnings(items) {
+  const lines = items.filter(
+    item => item.role === 'earning' && !item.isTotal && item.amount?.isMoney && item.amount.cents !== 0,
+  );
+  const itemised = lines.filter(item => item.sectionRole !== 'summary');
+  return itemised.length > 0 ? itemised : lines;
+}
+
+export function sumEarnings(items) {
+  return sumBy(items, item => item.amount.cents);
+}
+
+/** Reports whether more than its label shows that `item` is an earnings line. */
+export function isInEarningsTable(item) {
+  return (item.sectionRole === 'earning' || item.isProduct) && item.timing !== 'postTax' && !item.isEmpty;
+}
+
+/**
+ * Returns the category of an earnings line, using its rate beside those of the other `lines` where
+ * the label does not decide. `isGuess` is true when neither does.
+ */
+export function categoriseEarning(item, lines) {
+  const baseLine = lines.find(line => line.category === 'base' && !PUBLIC_HOLIDAY.test(line.label));
+  const rateRatio = getPaidRate(item) / getPaidRate(baseLine);
+  const hasPenaltyRate = rateRatio >= MIN_PENALTY_RATE_RATIO;
+  const hasMultiplier = PENALTY_MULTIPLIER.test(item.label);
+  const isWorkedHoliday = PUBLIC_HOLIDAY.test(item.label) && (hasPenaltyRate || hasMultiplier);
+  if (item.category === 'base' && (isWorkedHoliday || (hasPenaltyRate && hasMultiplier))) {
+    return { category: 'overtime', isGuess: false };
+  }
+  if (item.labelRole === 'earning' && item.labelCategory) {
+    return { category: item.labelCategory, isGuess: false };
+  }
+  if (hasMultiplier || hasPenaltyRate) {
+    return { category: 'overtime', isGuess: !(hasMultiplier && hasPenaltyRate) };
+  }
+  const isLargest = lines.every(line => line.amount.cents <= item.amount.cents);
+  if (Math.abs(rateRatio - 1) < 0.01 || (!baseLine && isLargest)) {
+    return { category: 'base', isGuess: !item.isProduct };
+  }
+  return { category: /\ball\.?$/i.test(item.label) ? 'allowance' : 'other', isGuess: true };
+}
+
+function getPaidRate(item) {
+  return item?.hours?.value ? Math.abs(item.amount.value / item.hours.value) : NaN;
+}
+
+function countDetails(block) {
+  return block.length + block.filter(isInEarningsTable).length;
+}
+
+function isPossibleEarning(item) {
+  const isUnclaimed = item.role === null || item.role === 'unplaced' || item.labelRole === 'earning';
+  const isImplied = item.role === 'deduction' && item.sectionRole !== 'deduction' && item.category === 'other';
+  const isGrandTotal = item.isTotal && !item.labelCategory;
+  return item.amount?.isMoney && item.amount.cents !== 0 && !item.isEmpty && !isGrandTotal && (isUnclaimed || isImplied);
+}
+
+// OCR loses minus signs, and some systems print unpaid leave without one.
+function hasDoubtfulSign(item) {
+  return item.amount.isOcr || /without pay|unpaid|lwop|reversal|\bless\b/i.test(item.label);
+}

@@ -1,0 +1,176 @@
+import { readEntries } from '../layout/index.js';
+import { assignFigures } from './figures.js';
+import { classifyLabel, getColumnKey, getSectionKey } from './labels.js';
+import { LINE_TYPES } from './vocabulary/headings.js';
+
+const SUMMARY_ROLES = new Set(['gross', 'taxableGross', 'net', 'annualSalary']);
+const ANNUAL_SUFFIX = /^\W*(?:a year|per year|per annum|p\.? ?a\b|annually|year\W*$|yr\b)/i;
+// "$612.00 in tax was withheld": in a sentence the label can follow its amount.
+const TRAILING_LABEL = /^(?:in|of|for|as|was|has been|gross|net|tax)\b.*?(?=[,.;(]| and |$)/;
+
+/**
+ * One labelled amount of a payslip.
+ * @typedef {object} Item
+ * @property {string} label
+ * @property {string|null} role From the label alone, until `resolveRoles` has run.
+ * @property {string|null} category
+ * @property {boolean} isTotal
+ * @property {'preTax'|'postTax'|null} timing
+ * @property {string|null} sectionRole From its section heading, column or "Type" cell.
+ * @property {object} block The layout section. Items of one table share it.
+ * @property {object} [amount] The figure for this pay.
+ * @property {object} [ytd] The figure for the year to date.
+ * @property {boolean} isYtdInferred True when only its position makes `ytd` a year to date.
+ */
+
+/** Reads every labelled amount of a page, in reading order. */
+export function readItems(page) {
+  const entries = readEntries(page, { getColumnKey, getSectionKey });
+  const items = [];
+  let rowScope = null;
+  entries.forEach((entry, index) => {
+    const isRowContinued = entries[index - 1]?.rowIndex === entry.rowIndex;
+    const meaning = classifyEntry(entry);
+    rowScope = meaning.scope ?? (isRowContinued ? rowScope : null);
+    if (isSummaryRow(entry, meaning)) {
+      items.push(...readSummaryRow(entry, meaning));
+    } else if (isYtdOfPrevious(entry, meaning, items.at(-1))) {
+      items.at(-1).ytd = entry.figures[0];
+    } else {
+      const siblings = entries.filter(other => other.section === entry.section);
+      items.push(buildItem(entry, meaning, assignFigures(entry, siblings), rowScope));
+    }
+  });
+  return items;
+}
+
+function classifyEntry({ label, labelCells, caption, figures }) {
+  const { suffix } = figures.at(-1);
+  const trailingLabel = suffix?.isInline ? TRAILING_LABEL.exec(suffix.text)?.[0] : null;
+  const [trailing, lastCell, whole, above] = [
+    trailingLabel,
+    labelCells.at(-1)?.text,
+    label?.text,
+    caption?.text,
+  ].map(text => {
+    const clause = getLastClause(text ?? '');
+    return { ...classifyLabel(clause), label: clause };
+  });
+  if (trailing.role && trailing.role !== 'payment') {
+    return trailing;
+  }
+  if (SUMMARY_ROLES.has(lastCell.role)) {
+    return { ...lastCell, scope: whole.scope };
+  }
+  const isQuantityOnly = !/[a-z]{2}/i.test(whole.label.replace(/\b(?:hours?|hrs?|days?|units?|at)\b/gi, ''));
+  const isWrapped = !whole.role && !whole.isTotal && /^[a-z(]/.test(whole.label);
+  return caption && (isQuantityOnly || isWrapped) && !getColumnKey(caption.text) ? above : whole;
+}
+
+// In a sentence only the clause next to the amount describes it.
+function getLastClause(text) {
+  const isSentence = (text.match(/\b[a-z]+\b/g) ?? []).length >= 5;
+  const clauses = isSentence ? text.split(/[.,;] | and (?=[a-z]+ )/) : [text];
+  return clauses.findLast(clause => classifyLabel(clause).role) ?? text;
+}
+
+// A row whose figures are named by the headings over them: "Gross | Tax | Net".
+function isSummaryRow(entry, meaning) {
+  const roles = new Set(entry.figures.map(figure => classifyHeading(figure).role));
+  roles.delete(null);
+  roles.delete('ignored');
+  if (!entry.label || (meaning.isEmpty && meaning.scope)) {
+    return roles.size > (entry.figures.length > 2 ? 1 : 0);
+  }
+  return (
+    (roles.has('annualSalary') && !meaning.role) ||
+    (roles.has('net') && roles.size > 2) ||
+    (roles.size > 1 && !meaning.role && (meaning.isTotal || roles.has('gross')))
+  );
+}
+
+function classifyHeading(figure) {
+  const label = (figure.isMoney && figure.heading?.text) || '';
+  const meaning = classifyLabel(label);
+  const isQuantity = /\b(?:hours|hrs|rate|units)\W*$/i.test(label) && meaning.role !== 'annualSalary';
+  return { ...meaning, label, role: isQuantity ? 'ignored' : meaning.role };
+}
+
+function readSummaryRow(entry, rowMeaning) {
+  return entry.figures.flatMap(figure => {
+    const meaning = classifyHeading(figure);
+    const scope = rowMeaning.scope ?? meaning.scope;
+    const item = buildItem({ ...entry, figures: [figure] }, { ...meaning, scope }, { amount: figure });
+    return meaning.role ? { ...item, sectionRole: 'summary' } : [];
+  });
+}
+
+// "Gross $3,000.00 (YTD $30,000.00)"
+function isYtdOfPrevious(entry, meaning, previous) {
+  return (
+    meaning.isEmpty &&
+    meaning.scope === 'ytd' &&
+    entry.figures.length === 1 &&
+    entry.figures[0].isMoney &&
+    previous?.amount &&
+    !previous.ytd &&
+    entry.rowIndex - previous.amount.rowIndex <= 1
+  );
+}
+
+function buildItem(entry, meaning, figures, rowScope) {
+  const { key, parentKey } = entry.section;
+  const annualFigure = entry.figures.find(
+    figure => figure.isMoney && ANNUAL_SUFFIX.test(figure.suffix?.text ?? ''),
+  );
+  const item = {
+    ...meaning,
+    ...figures,
+    figures: entry.figures,
+    timing: meaning.timing ?? key?.timing ?? null,
+    sectionRole: getLineType(entry, figures.amount) ?? key?.role ?? null,
+    block: entry.section,
+    isYtdInferred: meaning.scope !== 'ytd',
+  };
+  if (annualFigure && annualFigure === entry.figures.at(-1)) {
+    return { ...item, role: 'annualSalary', amount: annualFigure, ytd: undefined };
+  }
+  const scope = meaning.scope ?? rowScope ?? key?.scope ?? parentKey?.scope;
+  const hasPeriodColumn = !meaning.scope && !rowScope && isUnderOwnPeriodColumn(item);
+  if (scope === 'ytd' && !(item.amount && item.ytd) && !hasPeriodColumn) {
+    return { ...item, amount: undefined, ytd: item.ytd ?? item.amount ?? getOnlyMoney(entry) };
+  }
+  if (meaning.scope === 'period' || (!item.ytd && isStandalone(item))) {
+    const amount = item.amount ?? getOnlyMoney(entry);
+    return { ...item, amount, ytd: item.ytd === amount ? undefined : item.ytd };
+  }
+  return item;
+}
+
+// A "This pay" heading counts against a year-to-date section only when it is printed inside it.
+function isUnderOwnPeriodColumn({ amount, block }) {
+  return amount?.column?.key === 'period' && amount.column.bottom > block.top;
+}
+
+// Totals are often set apart from the table above them, under whichever column happens to be there.
+function isStandalone({ role }) {
+  return SUMMARY_ROLES.has(role) || role === 'tax' || role === 'super' || role === 'payment';
+}
+
+function getOnlyMoney(entry) {
+  const figures = entry.figures.filter(figure => figure.isMoney);
+  return figures.length === 1 ? figures[0] : undefined;
+}
+
+function getLineType({ labelCells, figures }, amount) {
+  const { suffix } = figures.at(-1);
+  const typeCells = [
+    ...(suffix?.column?.key === 'type' ? [suffix] : []),
+    ...(labelCells.length > 1 ? labelCells : []),
+  ];
+  const columnKey = amount?.column?.key;
+  return (
+    typeCells.map(cell => LINE_TYPES.matchWhole(cell.text)?.key).find(Boolean) ??
+    (columnKey === 'earning' || columnKey === 'deduction' ? columnKey : null)
+  );
+}

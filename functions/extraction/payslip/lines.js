@@ -1,0 +1,110 @@
+import { buildLines, CONFIDENCE } from '../layout/index.js';
+import { dropRepeats, getMagnitude, groupByBlock, sumBy } from './amounts.js';
+import { categoriseDeduction, isPreTax } from './deductions.js';
+import { categoriseEarning, isInEarningsTable } from './earnings.js';
+import { getTotalConfidence, isClearlyPrinted } from './totals.js';
+
+const DEFAULT_LABELS = {
+  earning: 'Earnings',
+  tax: 'Tax',
+  deduction: 'Deduction',
+  reimbursement: 'Reimbursement',
+  payment: 'Bank account',
+};
+// Eight or more digits may be an account, member or tax file number, which a label must not store.
+const LONG_NUMBER = /\d(?:[ -]?\d){7,}/g;
+
+/** Builds the earning, tax, deduction, reimbursement and payment lines of a Reading. */
+export function buildPayslipLines(items, reading) {
+  const getOutgoingConfidence = item => getLineConfidence(item, reading.isNetBalanced, item.role === item.labelRole || item.role === item.sectionRole);
+  const preTaxItems = listPreTaxItems(items, reading);
+  return buildLines([
+    ...reading.earnings.map(item => draftEarning(item, reading)),
+    ...listTaxItems(items, reading).map(item => ({
+      ...draftLine('tax', item, getTotalConfidence('tax', reading)),
+      category: item.category ?? 'payg',
+    })),
+    ...reading.deductions.map(item => ({
+      ...draftLine('deduction', item, getOutgoingConfidence(item)),
+      category: categoriseDeduction(item),
+      isPreTax: preTaxItems.includes(item),
+    })),
+    ...reading.reimbursements.map(item => draftLine('reimbursement', item, getOutgoingConfidence(item))),
+    ...listSplitPayments(items, reading).map(item => draftLine('payment', item, CONFIDENCE.verified)),
+  ]);
+}
+
+function draftLine(type, item, confidence) {
+  const label = item.label.replace(LONG_NUMBER, '••••').replace(/^[\s:=-]+|[\s:=-]+$/g, '');
+  return {
+    type,
+    label: label || DEFAULT_LABELS[type],
+    amountCents: getMagnitude(item),
+    ytdCents: item.ytd ? Math.abs(item.ytd.cents) : null,
+    confidence,
+    span: item.amount,
+  };
+}
+
+function draftEarning(item, reading) {
+  const { category, isGuess } = categoriseEarning(item, reading.earnings);
+  const isBalanced = reading.isGrossBalanced || (reading.gross?.isSum && reading.isNetBalanced);
+  const confidence = getLineConfidence(item, isBalanced, isInEarningsTable(item) || Boolean(item.amount.column));
+  return {
+    ...draftLine('earning', item, isGuess ? Math.min(confidence, CONFIDENCE.uncertain) : confidence),
+    category,
+    amountCents: item.amount.cents,
+    ytdCents: item.ytd?.cents ?? null,
+    hours: item.hours?.value ?? null,
+    rateCents: item.rate ? Math.round(item.rate.value * 100) : null,
+  };
+}
+
+function getLineConfidence(item, isBalanced, isIdentified) {
+  if (isBalanced) {
+    return CONFIDENCE.verified;
+  }
+  return isIdentified && isClearlyPrinted(item.amount) ? CONFIDENCE.likely : CONFIDENCE.uncertain;
+}
+
+// The itemised parts where they add up to the total. A study loan is a commitment, so it is listed
+// even where they do not.
+function listTaxItems(items, { tax }) {
+  if (!tax) {
+    return [];
+  }
+  const lines = items.filter(item => item.role === 'tax' && item.amount?.cents && !item.isTotal);
+  const loans = dropRepeats(lines.filter(item => item.category === 'studyLoan'));
+  const paygLines = lines.filter(item => item.category !== 'studyLoan');
+  const parts = [...groupByBlock(paygLines), ...paygLines.map(item => [item])]
+    .map(group => [...group, ...loans])
+    .find(group => sumBy(group, getMagnitude) === tax.cents);
+  return parts ?? loans;
+}
+
+// Where no label says which deductions precede tax, the step from gross to taxable gross does.
+function listPreTaxItems(items, { gross, deductions }) {
+  const taxable = items.find(item => item.role === 'taxableGross' && item.amount);
+  const marked = deductions.filter(isPreTax);
+  const unexplainedCents = gross?.cents - taxable?.amount.cents - sumBy(marked, getMagnitude);
+  const unmarked = deductions.find(item => !marked.includes(item) && getMagnitude(item) === unexplainedCents);
+  return unmarked ? [...marked, unmarked] : marked;
+}
+
+// Two or more neighbouring amounts, used for nothing else, that add up to net pay.
+function listSplitPayments(items, { net, earnings, deductions, reimbursements }) {
+  const usedFigures = [...earnings, ...deductions, ...reimbursements].map(item => item.figures);
+  const parts = items
+    .filter(item => !item.isTotal && !usedFigures.includes(item.figures))
+    .filter(item => !['gross', 'taxableGross', 'tax', 'annualSalary'].includes(item.role))
+    .map(item => ({ ...item, amount: item.amount ?? item.figures.at(-1), ytd: undefined }))
+    .filter(item => item.amount.isMoney && item.amount.cents !== 0);
+  for (let start = 0; start < parts.length; start += 1) {
+    for (let end = start + 2; end <= parts.length; end += 1) {
+      if (sumBy(parts.slice(start, end), getMagnitude) === net?.cents) {
+        return parts.slice(start, end);
+      }
+    }
+  }
+  return [];
+}

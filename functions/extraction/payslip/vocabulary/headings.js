@@ -1,0 +1,75 @@
+import { compilePhrases } from './phrases.js';
+
+export const COLUMN_HEADINGS = compilePhrases({
+  hours: `hours, hrs, units, unit, qty, quantity, days, hours/units, units/hours, hrs/units, hrs/qty,
+    qty/hrs, hours/qty, no/hrs, hours worked, hours paid, total hours, total hrs, number, fte/hours`,
+  rate: `rate, pay rate, hourly rate, calc rate, unit rate, unit price, rate/hr, rate per hour,
+    base rate, per hour, price, rate/unit`,
+  period: `this pay, this period, this pay period, this payslip, this run, this pay run, current,
+    current pay, current period, current amount, current value, current values, current pay totals,
+    period, period amount, period total, t/pay, this week, this fortnight, this month,
+    amount this pay, this pay amount, ptd, fortnight, month, now`,
+  amount: `amount, amt, value, total, totals, line total, amount aud, aud, pay, paid, gross,
+    gross amount, total amount, payment, contribution, extension, subtotal, subtotals, credited`,
+  earning: 'payments, earnings, additions, credit',
+  deduction: 'deductions, deduction, debit',
+  ytd: `ytd, fytd, year to date, yr to date, to date, ytd amount, ytd amt, amount ytd, ytd value,
+    ytd values, ytd total, ytd totals, total ytd, ytd pay totals, ytd earnings, ytd aud,
+    year to date amount, year to date total, financial year, this financial year, fin year,
+    financial year to date, financial ytd, fy to date, fy total, this fy, this year, tax year,
+    tax year to date, year, year so far, cumulative, accumulated, progressive, running total,
+    since 1 july`,
+  type: 'type, category, class, pay type',
+  description: `description, details, item, pay item, component, particulars, element, code, pay code`,
+  ignored: `balance, bal, accrued, taken, used, opening, closing, entitlement, ytd hours, ytd hrs,
+    hours ytd, ytd units, factor, multiplier, mult, loading, percent, base, annual, annualised,
+    per annum, mtd, qtd, month to date, quarter to date, period to date, last pay, previous,
+    previous pay, prior period, last period, previous period, last month, change, variance`,
+});
+
+/** A heading belongs to the first of these with a phrase in it: "Leave payments" are earnings. */
+export const SECTION_RULES = [
+  ['earning', 'leave payments, leave paid, paid leave, taxable earnings, before tax earnings'],
+  [
+    'leave',
+    `leave, balances, accruals, quota, quotas, absence, time off, entitlement balance`,
+  ],
+  [
+    'reimbursement',
+    `reimbursements, expenses repaid, expense claims, after tax allowances, after tax additions,
+    non taxable allowances, non taxable earnings, non taxable payments`,
+  ],
+  ['tax', 'tax deducted, statutory deductions'],
+  ['deduction', 'deductions, dedns, deds, salary packaging, salary sacrifice, taken out, less, money out'],
+  ['super', 'super, superannuation, contributions, benefits, employer paid, employer costs, subsidy'],
+  ['reimbursement', 'expenses'],
+  ['tax', 'tax, taxes, taxation, withholding, withheld, payg'],
+  [
+    'payment',
+    `bank, banking, disbursement, distribution, deposits, direct credit, paid to, paid into,
+    payment method, payment information, lodgement, remittance details, eft, bsb, where it went`,
+  ],
+  ['summary', 'summary, totals, reconciliation, at a glance'],
+  [
+    'earning',
+    `earnings, earned, income, wages, salary and wages, payments, pay items, pay components,
+    pay elements, elements, allowances, additions, gross pay, money in, overtime, penalties`,
+  ],
+  [
+    'details',
+    `employment details, employee details, personal details, job details, position details,
+    remuneration structure, package, timesheet, roster, history, previous pays, messages, notes`,
+  ],
+].map(([key, phrases]) => compilePhrases({ [key]: phrases }));
+
+/** The values of a "Type" column, which some systems print in place of section headings. */
+export const LINE_TYPES = compilePhrases({
+  earning: 'wages, income, earning, earnings, earn, payment, payments, addition',
+  tax: 'tax, taxes',
+  deduction: `deduction, deductions, ded, dedn, pre tax deduction, post tax deduction,
+    before tax deduction, after tax deduction, superannuation deductions, super deduction,
+    superannuation deductions before tax, superannuation deductions after tax`,
+  super: 'super, superannuation, superannuation expenses, super expense, employer expenses, employer',
+  leave: 'entitlements, accrual, leave accrual',
+  reimbursement: 'reimbursement',
+});
