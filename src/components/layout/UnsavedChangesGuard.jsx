@@ -6,7 +6,7 @@ import { ConfirmSheet } from '../ui/ConfirmSheet';
 
 /**
  * Asks before the screen is left by any means while it `hasUnsavedChanges`.
- * To leave after a save, navigate in an effect, once that prop is false.
+ * To leave after a save, see `useScreenExit`.
  */
 export function UnsavedChangesGuard({
   hasUnsavedChanges,

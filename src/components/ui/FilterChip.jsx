@@ -90,6 +90,7 @@ const useStyles = createThemedStyles(({ colors }) =>
       borderColor: colors.transparent,
       borderRadius: radii.pill,
     },
+    label: { flexShrink: 1 },
     unselected: { borderColor: colors.border, backgroundColor: colors.surface },
     selected: { backgroundColor: colors.primary },
     removable: { backgroundColor: colors.primarySubtle },

@@ -19,7 +19,8 @@ export function QueryState({ query, style, children, ...fallbackProps }) {
   return style ? <View style={style}>{fallback}</View> : fallback;
 }
 
-function QueryFallback({
+/** The denied, offline, error or loading state of a `query` that has no data. */
+export function QueryFallback({
   query,
   skeleton = <SkeletonList />,
   deniedMessage = 'You don’t have access to this. If you think you should, ask your team admin.',

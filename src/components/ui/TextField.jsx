@@ -15,7 +15,8 @@ import { Icon } from './Icon';
 
 /**
  * A labelled TextInput; other props, `ref` included, go to the input.
- * `trailing` is drawn inside the box, and `isValid` adds a tick there.
+ * `trailing` is drawn inside the box, and `isValid` adds a tick there. A narrow
+ * field turns off `showsErrorMessage` and lets its parent show the text.
  */
 export function TextField({
   label,
@@ -26,6 +27,7 @@ export function TextField({
   icon,
   trailing,
   isValid = false,
+  showsErrorMessage = true,
   disabled = false,
   accessibilityLabel = label,
   onFocus,
@@ -55,7 +57,7 @@ export function TextField({
       labelDetail={labelDetail}
       isOptional={isOptional}
       hint={hint}
-      error={error}
+      error={showsErrorMessage ? error : undefined}
       style={style}
     >
       <View

@@ -1,0 +1,139 @@
+import ArrowRight from 'lucide-react-native/icons/arrow-right';
+import ListFilter from 'lucide-react-native/icons/list-filter';
+import { useCallback, useMemo, useState } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { formatCount } from '../../../functions/domain/text';
+import { useSession } from '../../contexts/session-context';
+import { spacing } from '../../theme';
+import { ReceivedInvitations } from '../team/ReceivedInvitations';
+import { Button } from '../ui/Button';
+import { CacheNote } from '../ui/CacheNote';
+import { EmptyState } from '../ui/EmptyState';
+import { FilterChip } from '../ui/FilterChip';
+import { HeroCard } from '../ui/HeroCard';
+import { SearchField } from '../ui/SearchField';
+import { APPLICANT_FILTERS, summariseWorkload } from './applicant-list';
+import { ApplicantList } from './ApplicantList';
+import { NoSearchResults } from './NoSearchResults';
+import { useApplicantSearch } from './use-applicant-search';
+
+/** The loaded Applicants screen: the workload hero, search, filters and rows. */
+export function ApplicantBrowser({ query, onOpen }) {
+  const { searchText, setSearchText, results } = useApplicantSearch(query.data);
+  const [activeFilter, setActiveFilter] = useState(APPLICANT_FILTERS.all);
+  const rows = useMemo(
+    () => results.filter(activeFilter.matches),
+    [results, activeFilter],
+  );
+  const handleSelect = useCallback(({ id }) => onOpen(id), [onOpen]);
+
+  const header = (
+    <>
+      <ReceivedInvitations />
+      <WorkloadHero applicants={query.data} onOpen={onOpen} />
+      <SearchField
+        placeholder="Search name, employer or ABN"
+        value={searchText}
+        onChangeText={setSearchText}
+      />
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        style={styles.filterScroller}
+        contentContainerStyle={styles.filters}
+      >
+        {Object.values(APPLICANT_FILTERS).map(filter => (
+          <FilterChip
+            key={filter.label}
+            label={filter.label}
+            count={results.filter(filter.matches).length}
+            selected={filter === activeFilter}
+            onPress={() => setActiveFilter(filter)}
+          />
+        ))}
+      </ScrollView>
+      {!query.isRefreshing && <CacheNote query={query} />}
+    </>
+  );
+
+  const emptyState =
+    results.length === 0 ? (
+      <NoSearchResults onClear={() => setSearchText('')} />
+    ) : (
+      <EmptyState
+        icon={ListFilter}
+        title="No one here right now"
+        message={`No applicant is listed under “${activeFilter.label}”.`}
+        action={{
+          label: 'Show all',
+          variant: 'secondary',
+          onPress: () => setActiveFilter(APPLICANT_FILTERS.all),
+        }}
+      />
+    );
+
+  return (
+    <ApplicantList
+      applicants={rows}
+      header={header}
+      emptyState={emptyState}
+      onSelect={handleSelect}
+      onRefresh={query.refetch}
+    />
+  );
+}
+
+function WorkloadHero({ applicants, onOpen }) {
+  const { user } = useSession();
+  const { reviewCount, nextApplicantId, openFlagCount, readyCount } = useMemo(
+    () => summariseWorkload(applicants, user.id),
+    [applicants, user.id],
+  );
+
+  return (
+    <HeroCard
+      size="medium"
+      label={
+        reviewCount > 0
+          ? 'Waiting for your review'
+          : 'Nothing is waiting for your review'
+      }
+      value={
+        reviewCount > 0 ? formatCount(reviewCount, 'document') : 'All caught up'
+      }
+      action={
+        nextApplicantId && (
+          <Button
+            label="Review"
+            variant="hero"
+            size="medium"
+            trailingIcon={ArrowRight}
+            onPress={() => onOpen(nextApplicantId)}
+          />
+        )
+      }
+      stats={[
+        {
+          label: 'Applicants',
+          value: applicants.length.toLocaleString('en-AU'),
+        },
+        { label: 'Open flags', value: openFlagCount.toLocaleString('en-AU') },
+        { label: 'Ready to report', value: readyCount.toLocaleString('en-AU') },
+      ]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  // The scroller reaches the screen's edges, and is tall enough for the chips' hitSlop.
+  filterScroller: {
+    marginHorizontal: -spacing.screen,
+    marginVertical: -spacing.xs,
+  },
+  filters: {
+    gap: 6,
+    paddingHorizontal: spacing.screen,
+    paddingVertical: spacing.xs,
+  },
+});

@@ -1,0 +1,47 @@
+import Trash from 'lucide-react-native/icons/trash';
+import { getFullName } from '../../../functions/domain/applicants';
+import { formatCount, formatList } from '../../../functions/domain/text';
+import { useIsExporting } from '../../hooks/use-export-applicant';
+import { ConfirmActionSheet } from '../ui/ConfirmActionSheet';
+import { ListCard } from '../ui/ListCard';
+import { getSummary } from './applicant-list';
+import { ExportApplicantRow } from './ExportApplicantRow';
+
+function describeDeletion(applicant) {
+  const { documentCount } = getSummary(applicant);
+  const { reportCount } = applicant;
+  const items = [
+    'the applicant',
+    documentCount > 0 && formatCount(documentCount, 'document'),
+    reportCount > 0 && formatCount(reportCount, 'report'),
+  ].filter(Boolean);
+  return `This removes ${formatList(items)} from every device. It can’t be undone.`;
+}
+
+export function DeleteApplicantSheet({ applicant, onDeleted, onClose }) {
+  const isExporting = useIsExporting(applicant.id);
+  return (
+    <ConfirmActionSheet
+      icon={Trash}
+      tone="danger"
+      title={`Delete ${getFullName(applicant)}?`}
+      message={describeDeletion(applicant)}
+      confirmationWord="DELETE"
+      confirmLabel="Delete applicant"
+      cancelLabel="Keep applicant"
+      isConfirmDisabled={isExporting}
+      actionName="deleteApplicant"
+      payload={{ applicantId: applicant.id, confirmation: 'DELETE' }}
+      successToast={{ title: 'Applicant deleted' }}
+      onSuccess={onDeleted}
+      onClose={onClose}
+    >
+      <ListCard>
+        <ExportApplicantRow
+          applicantId={applicant.id}
+          title="Export a copy first"
+        />
+      </ListCard>
+    </ConfirmActionSheet>
+  );
+}

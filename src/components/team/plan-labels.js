@@ -1,0 +1,1 @@
+export const PLAN_TIER_LABELS = { individual: 'Individual', team: 'Team' };
