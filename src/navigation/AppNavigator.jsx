@@ -3,6 +3,7 @@ import { PolicyFormScreen } from '../screens/admin/PolicyFormScreen';
 import { AboutAiScreen } from '../screens/main/AboutAiScreen';
 import { ApplicantFormScreen } from '../screens/main/ApplicantFormScreen';
 import { DataHandlingScreen } from '../screens/main/DataHandlingScreen';
+import { UploadScreen } from '../screens/main/UploadScreen';
 import { ApplicantTabs } from './ApplicantTabs';
 import { HomeTabs } from './HomeTabs';
 import { FORM_OPTIONS, SCREEN_OPTIONS, Stack } from './stack';
@@ -19,6 +20,7 @@ export function AppNavigator() {
       <Stack.Group screenOptions={FORM_OPTIONS}>
         <Stack.Screen name="ApplicantForm" component={ApplicantFormScreen} />
         <Stack.Screen name="PolicyForm" component={PolicyFormScreen} />
+        <Stack.Screen name="Upload" component={UploadScreen} />
       </Stack.Group>
     </Stack.Navigator>
   );
