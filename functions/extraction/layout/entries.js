@@ -1,4 +1,5 @@
-import { findColumn, readColumns } from './columns.js';
+import { readColumns } from './columns.js';
+import { attachHeadings, findFigureColumn } from './figure-headings.js';
 import { findNeighbour, findSection } from './sections.js';
 import { getHorizontalOverlap, getLineGap, joinSpans } from './spans.js';
 import { splitRow } from './tokens.js';
@@ -16,8 +17,8 @@ const UNIT_PATTERN =
  * @property {Span|null} label All of `labelCells`.
  * @property {Span[]} labelCells
  * @property {Span|null} caption Free text directly above: a tile's title or a wrapped label.
- * @property {(Span & { value, cents, isMoney, isRepaired, isInline, column, suffix })[]} figures
- *   `suffix` is the text that follows the figure in its row.
+ * @property {(Span & { value, cents, isMoney, isRepaired, isInline, column, heading, suffix })[]} figures
+ *   `suffix` is the span of text that follows the figure in its row.
  * @property {import('./sections.js').Section} section
  */
 
@@ -57,7 +58,14 @@ function groupTokens(tokens, upperRows) {
   tokens.forEach((token, index) => {
     const group = groups.at(-1);
     const next = tokens[index + 1];
-    const suffix = next && !next.figure ? next.text : '';
+    const suffix =
+      token.figure && next && !next.figure
+        ? {
+            ...next,
+            column: findFigureColumn(next, upperRows),
+            isLast: next === tokens.at(-1),
+          }
+        : null;
     if (token.figure && !isCode(token, suffix)) {
       const { figure, ...span } = token;
       group.figures.push({
@@ -82,7 +90,7 @@ function isCode({ figure }, suffix) {
   return (
     !figure.isMoney &&
     Number.isInteger(figure.value) &&
-    !UNIT_PATTERN.test(suffix)
+    !UNIT_PATTERN.test(suffix?.text ?? '')
   );
 }
 
@@ -103,20 +111,6 @@ function isInsideEntry(token, lastFigure) {
   );
 }
 
-// A column stays in force down the page, across section headings, until a header row replaces it.
-function findFigureColumn(figure, upperRows) {
-  for (const { headings, entries } of upperRows) {
-    const keyCount = headings.filter(heading => heading.key).length;
-    const column = keyCount > 0 ? findColumn(headings, figure) : null;
-    const isHeaderRow =
-      keyCount > 1 || (entries.length === 0 && headings.length > 2);
-    if (column?.key || (column && isHeaderRow)) {
-      return column;
-    }
-  }
-  return null;
-}
-
 function buildEntry({ cells, figures }, upperRows) {
   const nearRows = upperRows.slice(0, MAX_LOOKBACK_ROWS);
   const labelCells = dropForeignCells(cells, figures, nearRows);
@@ -127,7 +121,7 @@ function buildEntry({ cells, figures }, upperRows) {
     label: labelCells.length > 0 ? joinSpans(labelCells) : null,
     labelCells,
     caption: findCaption(span, nearRows),
-    figures,
+    figures: attachHeadings(figures, nearRows),
   };
 }
 

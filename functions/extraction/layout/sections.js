@@ -8,6 +8,7 @@ const MAX_BLOCK_GAP_LINES = 3;
  * @typedef {object} Section
  * @property {string|null} key The key of its heading, or null under an unrecognised one.
  * @property {string|null} parentKey The key of a heading stacked directly above its own.
+ * @property {number} top Where its heading begins, in points.
  * @property {boolean} isDetached True when a wide gap separates it from that heading.
  */
 
@@ -21,11 +22,13 @@ export function findSection(entry, upperRows, getSectionKey) {
   const isAbove = span => getHorizontalOverlap(span, extent) > 0;
   const keys = [];
   let hasHeader = false;
+  let { top } = entry;
   for (const row of upperRows) {
     const headings = row.headings.filter(isAbove);
     const key = findHeadingKey(headings, entry, getSectionKey);
     if (key) {
       keys.push(key);
+      top = headings[0].top;
     }
     hasHeader ||= headings.some(heading => heading.key);
     const neighbour = findNeighbour(row.entries, entry);
@@ -41,6 +44,7 @@ export function findSection(entry, upperRows, getSectionKey) {
   return {
     key: keys[0] ?? null,
     parentKey: keys[1] ?? null,
+    top,
     isDetached: false,
   };
 }

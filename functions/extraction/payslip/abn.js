@@ -20,41 +20,76 @@ export function findEmployerAbn(pages) {
   if (!best) {
     return null;
   }
-  return { ...best, isRivalled: candidates.some(other => other.abn !== best.abn && other.score === best.score) };
+  return {
+    ...best,
+    isRivalled: candidates.some(
+      other => other.abn !== best.abn && other.score === best.score,
+    ),
+  };
 }
 
 /** Builds the field for the result of `findEmployerAbn`. */
 export function buildAbnField({ abn, isValid, isRivalled, span }) {
   // A failed checksum in a text layer is the document's own fault, which the checks report.
-  const invalidConfidence = span.isOcr ? CONFIDENCE.doubtful : CONFIDENCE.printed;
+  const invalidConfidence = span.isOcr
+    ? CONFIDENCE.doubtful
+    : CONFIDENCE.printed;
   const confidence = isValid ? CONFIDENCE.verified : invalidConfidence;
-  return buildTextField('employerAbn', abn, isRivalled ? Math.min(confidence, CONFIDENCE.uncertain) : confidence, span);
+  return buildTextField(
+    'employerAbn',
+    abn,
+    isRivalled ? Math.min(confidence, CONFIDENCE.uncertain) : confidence,
+    span,
+  );
 }
 
 function listRowAbns(page, row) {
   return findAbns(row.text)
     .map(match => {
       const span = sliceSpan(row, match.start, match.end);
-      return { ...match, span, cell: findOwnCell({ ...span, page, rowIndex: row.index }) };
+      return {
+        ...match,
+        span,
+        cell: findOwnCell({ ...span, page, rowIndex: row.index }),
+      };
     })
-    .filter(({ span, cell, isLabelled }) => isLabelled || span.right <= cell.right);
+    .filter(
+      ({ span, cell, isLabelled }) => isLabelled || span.right <= cell.right,
+    );
 }
 
 function scoreAbn({ cell, span, isLabelled, isValid }) {
   const { cells } = cell.page.rows[cell.rowIndex];
-  const ownText = cell.text.slice(0, Math.max(cell.text.indexOf(span.words[0].text), 0));
+  const ownText = cell.text.slice(
+    0,
+    Math.max(cell.text.indexOf(span.words[0].text), 0),
+  );
   const leftCell = cells.findLast(other => other.right <= cell.left);
-  const labelCell = /[a-z]/i.test(ownText) || !leftCell ? cell : { ...leftCell, page: cell.page };
+  const labelCell =
+    /[a-z]/i.test(ownText) || !leftCell
+      ? cell
+      : { ...leftCell, page: cell.page };
   // The nearest text that names an owner decides whose ABN it is.
   const ownerText = [
     ownText.split(/\d{3} ?\d{3}/).at(-1),
     labelCell === cell ? '' : labelCell.text,
     ...listCellsAbove(labelCell, 3).map(other => other.text),
     leftCell?.text ?? '',
-  ].find(text => OTHER_PARTY.test(text) || hasLegalSuffix(text) || /employer|company|payer/i.test(text));
+  ].find(
+    text =>
+      OTHER_PARTY.test(text) ||
+      hasLegalSuffix(text) ||
+      /employer|company|payer/i.test(text),
+  );
   if (ownerText && OTHER_PARTY.test(ownerText.split(/on behalf of/i).at(-1))) {
     return -1;
   }
   const isInLetterhead = cell.rowIndex < 6;
-  return 2 * Number(isLabelled) + Number(isValid) + Number(Boolean(ownerText)) + Number(isInLetterhead) / 2 + Number(/employer/i.test(ownerText));
+  return (
+    2 * Number(isLabelled) +
+    Number(isValid) +
+    Number(Boolean(ownerText)) +
+    Number(isInLetterhead) / 2 +
+    Number(/employer/i.test(ownerText))
+  );
 }

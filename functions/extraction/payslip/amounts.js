@@ -3,13 +3,11 @@ export function getMagnitude(item) {
   return Math.abs(item.amount.cents);
 }
 
-export function sumBy(values, getNumber) {
-  return values.reduce((sum, value) => sum + getNumber(value), 0);
-}
-
 /** Returns the first of `values` with the highest score, or undefined when there is none. */
 export function findBest(values, getScore) {
-  return [...values].sort((first, second) => getScore(second) - getScore(first))[0];
+  return [...values].sort(
+    (first, second) => getScore(second) - getScore(first),
+  )[0];
 }
 
 /** Groups `items` by the table that they stand in, in reading order. */
@@ -24,7 +22,11 @@ export function dropRepeats(items) {
     (item, index) =>
       !items
         .slice(0, index)
-        .some(other => other.block !== item.block && getMagnitude(other) === getMagnitude(item)),
+        .some(
+          other =>
+            other.block !== item.block &&
+            getMagnitude(other) === getMagnitude(item),
+        ),
   );
 }
 

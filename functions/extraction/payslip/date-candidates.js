@@ -1,11 +1,17 @@
 import { findCellBelow, joinSpans, sliceSpan } from '../layout/index.js';
-import { findDateRange, findDates, findMonthRange, inferDate } from '../text/index.js';
-import { countDaysBetween, inferFrequency } from './period.js';
+import {
+  findDateRange,
+  findDates,
+  findMonthRange,
+  inferDate,
+} from '../text/index.js';
+import { inferFrequency, isPayPeriod } from './period.js';
 
-const MAX_PERIOD_DAYS = 35;
 // What may stand between a label and its date: punctuation, a weekday or a period number.
-const DATE_PREFIX = /^(?:[^a-z]|(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*|on|the|date|is|was|\b[a-z]\b)*$/i;
-const OTHER_RANGE_CONTEXT = /leave|year|ytd|quarter|back ?pay|retro|arrears|adj/i;
+const DATE_PREFIX =
+  /^(?:[^a-z]|(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*|on|the|date|is|was|\b[a-z]\b)*$/i;
+const OTHER_RANGE_CONTEXT =
+  /leave|year|ytd|quarter|back ?pay|retro|arrears|adj/i;
 
 /**
  * Lists the dates that labels with `key` introduce. A date without a year takes the one that puts
@@ -16,8 +22,11 @@ export function listLabelledDates(pairs, key, nearDate) {
   return pairs
     .filter(pair => pair.key === key)
     .flatMap(({ label, values }) => {
-      const isFollowedByWords = values[0]?.relation === 'inline' && /[a-z]{3}/i.test(values[0].text);
-      const dates = (isFollowedByWords ? values.slice(0, 1) : values).map(value => readLeadingDate(value, nearDate));
+      const isFollowedByWords =
+        values[0]?.relation === 'inline' && /[a-z]{3}/i.test(values[0].text);
+      const dates = (isFollowedByWords ? values.slice(0, 1) : values).map(
+        value => readLeadingDate(value, nearDate),
+      );
       const date = dates.find(Boolean);
       return date ? { ...date, label } : [];
     });
@@ -28,8 +37,14 @@ export function listLabelledDates(pairs, key, nearDate) {
  */
 export function listLabelledPeriods(pairs, nearDate) {
   return pairs
-    .filter(pair => ['period', 'periodStart', 'periodEnd', 'frequency'].includes(pair.key))
-    .flatMap(({ page, label, values }) => values.map(value => extendValue(page, { rowIndex: label.rowIndex, ...value })))
+    .filter(pair =>
+      ['period', 'periodStart', 'periodEnd', 'frequency'].includes(pair.key),
+    )
+    .flatMap(({ page, label, values }) =>
+      values.map(value =>
+        extendValue(page, { rowIndex: label.rowIndex, ...value }),
+      ),
+    )
     .map(span => readRange(span) ?? readDatePair(span, nearDate))
     .filter(isPayPeriod);
 }
@@ -40,7 +55,9 @@ export function listUnlabelledPeriods(pages, nearDate) {
     .flatMap(page => page.rows)
     .filter(row => !OTHER_RANGE_CONTEXT.test(row.text))
     .map(row => readRange(row) ?? readDatePair(row, nearDate))
-    .filter(period => period && inferFrequency(period.start.date, period.end.date));
+    .filter(
+      period => period && inferFrequency(period.start.date, period.end.date),
+    );
 }
 
 /** Lists the periods that are printed as a month: "Payslip for November 2026". */
@@ -48,29 +65,34 @@ export function listMonthPeriods(pages) {
   return pages
     .flatMap(page => page.rows.flatMap(row => row.cells))
     .filter(cell => !OTHER_RANGE_CONTEXT.test(cell.text))
-    .map(cell => buildPeriod(cell, findMonthRange(cell.text.replace(/(?<=[a-z])-(?=20)/i, ' '))))
+    .map(cell =>
+      buildPeriod(
+        cell,
+        findMonthRange(cell.text.replace(/(?<=[a-z])-(?=20)/i, ' ')),
+      ),
+    )
     .filter(isPayPeriod);
-}
-
-/** Reports whether `period` runs forwards and is no longer than a pay period can be. */
-export function isPayPeriod(period) {
-  const dayCount = period ? countDaysBetween(period.start.date, period.end.date) : NaN;
-  return dayCount >= 0 && dayCount < MAX_PERIOD_DAYS;
 }
 
 function readLeadingDate(span, nearDate) {
   const [match] = findDates(span.text);
-  return match && DATE_PREFIX.test(span.text.slice(0, match.start)) ? readDate(span, match, nearDate) : null;
+  return match && DATE_PREFIX.test(span.text.slice(0, match.start))
+    ? readDate(span, match, nearDate)
+    : null;
 }
 
 function readDate(span, match, nearDate) {
-  const date = match.date ?? (nearDate && inferDate(match, { startDate: nearDate, endDate: nearDate }));
+  const date =
+    match.date ??
+    (nearDate && inferDate(match, { startDate: nearDate, endDate: nearDate }));
   return date ? { date, span: sliceSpan(span, match.start, match.end) } : null;
 }
 
 // The second date of a range can be in a later cell of the row, or wrapped onto the next line.
 function extendValue(page, value) {
-  const laterCells = page.rows[value.rowIndex].cells.filter(cell => cell.left >= value.right).slice(0, 2);
+  const laterCells = page.rows[value.rowIndex].cells
+    .filter(cell => cell.left >= value.right)
+    .slice(0, 2);
   const hasLaterDate = laterCells.some(cell => findDates(cell.text).length > 0);
   const isWrapped = !hasLaterDate || /(?:to|[-–])$/i.test(value.text);
   const cellBelow = isWrapped && findCellBelow(page, value);
@@ -83,13 +105,21 @@ function readRange(span) {
 
 function buildPeriod(parent, range) {
   const span = range && sliceSpan(parent, range.start, range.end);
-  return range && { start: { date: range.startDate, span }, end: { date: range.endDate, span } };
+  return (
+    range && {
+      start: { date: range.startDate, span },
+      end: { date: range.endDate, span },
+    }
+  );
 }
 
 // Two adjacent dates with no year or no "to" are a period only when they span a usual one.
 function readDatePair(span, nearDate) {
   const [first, second] = findDates(span.text);
-  if (!second || !/^\W*(?:to)?\W*$/i.test(span.text.slice(first.end, second.start))) {
+  if (
+    !second ||
+    !/^\W*(?:to)?\W*$/i.test(span.text.slice(first.end, second.start))
+  ) {
     return null;
   }
   const end = readDate(span, second, nearDate);

@@ -1,14 +1,19 @@
-import { buildTextField, CONFIDENCE, getReadingConfidence, sliceSpan } from '../layout/index.js';
+import { countDaysBetween } from '../../domain/dates.js';
+import {
+  buildTextField,
+  CONFIDENCE,
+  getReadingConfidence,
+  sliceSpan,
+} from '../layout/index.js';
 import { findDates } from '../text/index.js';
 import {
-  isPayPeriod,
   listLabelledDates,
   listLabelledPeriods,
   listMonthPeriods,
   listUnlabelledPeriods,
 } from './date-candidates.js';
 import { findFrequency } from './frequency.js';
-import { countDaysBetween, inferFrequency, inferPeriodStart } from './period.js';
+import { inferFrequency, inferPeriodStart, isPayPeriod } from './period.js';
 
 // Monthly pay can come weeks before the period ends; pay in arrears comes soon after it.
 const MAX_DAYS_PAID_IN_ADVANCE = 31;
@@ -16,7 +21,9 @@ const MAX_DAYS_PAID_IN_ARREARS = 21;
 
 /** Builds the period, pay date, pay frequency and start date fields. */
 export function buildDateFields(pages, pairs) {
-  const nearDate = listLabelledDates(pairs, 'payDate')[0]?.date ?? listAllDates(pages)[0]?.date;
+  const nearDate =
+    listLabelledDates(pairs, 'payDate')[0]?.date ??
+    listAllDates(pages)[0]?.date;
   const { start, end } = findPeriod(pages, pairs, nearDate);
   const frequency = findFrequency(pages, pairs, { start, end });
   const dates = {
@@ -26,8 +33,17 @@ export function buildDateFields(pages, pairs) {
     startDate: findEmploymentStart(pairs, end),
   };
   return [
-    ...Object.entries(dates).map(([name, value]) => value && buildTextField(name, value.date, value.confidence, value.span)),
-    frequency && buildTextField('payFrequency', frequency.key, frequency.confidence, frequency.span),
+    ...Object.entries(dates).map(
+      ([name, value]) =>
+        value && buildTextField(name, value.date, value.confidence, value.span),
+    ),
+    frequency &&
+      buildTextField(
+        'payFrequency',
+        frequency.key,
+        frequency.confidence,
+        frequency.span,
+      ),
   ];
 }
 
@@ -40,24 +56,39 @@ function findPeriod(pages, pairs, nearDate) {
     ...combineDates(starts, [...ends, ...listDates('to')]),
   ];
   const otherPeriods = [
-    ...combineDates(listDates('from'), [...ends, ...listDates('to')]).filter(hasUsualLength),
+    ...combineDates(listDates('from'), [...ends, ...listDates('to')]).filter(
+      hasUsualLength,
+    ),
     ...listUnlabelledPeriods(pages, nearDate),
     ...listMonthPeriods(pages),
   ].filter(({ end }) => ends.length === 0 || end.date === ends[0].date);
   const period = labelledPeriods[0] ?? otherPeriods[0];
   if (!period) {
     const isNear = ({ date }) => !nearDate || isNearPeriodEnd(nearDate, date);
-    return { start: rateDate(starts[0], ends.length === 0), end: rateDate(ends[0], ends.every(isNear)) };
+    return {
+      start: rateDate(starts[0], ends.length === 0),
+      end: rateDate(ends[0], ends.every(isNear)),
+    };
   }
-  const isUnrivalled = labelledPeriods.length > 0 || otherPeriods.every(({ end }) => end.date <= period.end.date);
-  const confidence = hasUsualLength(period) && isUnrivalled ? CONFIDENCE.verified : CONFIDENCE.uncertain;
-  return { start: { ...period.start, confidence }, end: { ...period.end, confidence } };
+  const isUnrivalled =
+    labelledPeriods.length > 0 ||
+    otherPeriods.every(({ end }) => end.date <= period.end.date);
+  const confidence =
+    hasUsualLength(period) && isUnrivalled
+      ? CONFIDENCE.verified
+      : CONFIDENCE.uncertain;
+  return {
+    start: { ...period.start, confidence },
+    end: { ...period.end, confidence },
+  };
 }
 
 function combineDates(starts, ends) {
   return starts
     .flatMap(start => ends.map(end => ({ start, end })))
-    .filter(period => isPayPeriod(period) && period.start.date !== period.end.date);
+    .filter(
+      period => isPayPeriod(period) && period.start.date !== period.end.date,
+    );
 }
 
 function hasUsualLength({ start, end }) {
@@ -65,17 +96,37 @@ function hasUsualLength({ start, end }) {
 }
 
 function rateDate(value, isPlausible) {
-  return value && { ...value, confidence: isPlausible ? getReadingConfidence(value.span) : CONFIDENCE.uncertain };
+  return (
+    value && {
+      ...value,
+      confidence: isPlausible
+        ? getReadingConfidence(value.span)
+        : CONFIDENCE.uncertain,
+    }
+  );
 }
 
 function deriveStart(end, frequency) {
   const date = end && frequency && inferPeriodStart(end.date, frequency.key);
-  return date && { date, span: end.span, confidence: Math.min(end.confidence, frequency.confidence, CONFIDENCE.likely) };
+  return (
+    date && {
+      date,
+      span: end.span,
+      confidence: Math.min(
+        end.confidence,
+        frequency.confidence,
+        CONFIDENCE.likely,
+      ),
+    }
+  );
 }
 
 function isNearPeriodEnd(payDate, endDate) {
   const dayCount = countDaysBetween(endDate, payDate);
-  return dayCount >= -MAX_DAYS_PAID_IN_ADVANCE && dayCount <= MAX_DAYS_PAID_IN_ARREARS;
+  return (
+    dayCount >= -MAX_DAYS_PAID_IN_ADVANCE &&
+    dayCount <= MAX_DAYS_PAID_IN_ARREARS
+  );
 }
 
 function findPayDate(pages, pairs, { start, end }) {
@@ -85,14 +136,31 @@ function findPayDate(pages, pairs, { start, end }) {
     const value = labelledDates.find(isPlausible) ?? labelledDates[0];
     return rateDate(value, isPlausible(value));
   }
-  const otherSpans = [start, end, ...listLabelledDates(pairs, 'otherDate')].filter(Boolean).map(value => value.span);
-  const isUnclaimed = value => isPlausible(value) && !otherSpans.some(span => isInside(value.span, span));
-  const possibleDates = listLabelledDates(pairs, 'possiblePayDate', end?.date).filter(isUnclaimed);
-  const paidDate = possibleDates.find(({ label }) => /paid|credit|deposit|bank|transfer|payment/i.test(label.text));
+  const otherSpans = [start, end, ...listLabelledDates(pairs, 'otherDate')]
+    .filter(Boolean)
+    .map(value => value.span);
+  const isUnclaimed = value =>
+    isPlausible(value) && !otherSpans.some(span => isInside(value.span, span));
+  const possibleDates = listLabelledDates(
+    pairs,
+    'possiblePayDate',
+    end?.date,
+  ).filter(isUnclaimed);
+  const paidDate = possibleDates.find(({ label }) =>
+    /paid|credit|deposit|bank|transfer|payment/i.test(label.text),
+  );
   const unclaimedDates = listAllDates(pages).filter(isUnclaimed);
-  const isOnlyDate = new Set(unclaimedDates.map(value => value.date)).size === 1;
-  const value = paidDate ?? possibleDates[0] ?? (isOnlyDate && end ? unclaimedDates[0] : null);
-  return rateDate(value, Boolean(paidDate) || (isOnlyDate && value && isUnderPaidWord(pages, value.span)));
+  const isOnlyDate =
+    new Set(unclaimedDates.map(value => value.date)).size === 1;
+  const value =
+    paidDate ??
+    possibleDates[0] ??
+    (isOnlyDate && end ? unclaimedDates[0] : null);
+  return rateDate(
+    value,
+    Boolean(paidDate) ||
+      (isOnlyDate && value && isUnderPaidWord(pages, value.span)),
+  );
 }
 
 // A phone app prints "You were paid", the amount, and then the date on its own.
@@ -101,7 +169,9 @@ function isUnderPaidWord(pages, span) {
   return rows
     .filter(row => row.top < span.bottom)
     .slice(-3)
-    .some(row => /paid|deposited|credited|transferred|take.home/i.test(row.text));
+    .some(row =>
+      /paid|deposited|credited|transferred|take.home/i.test(row.text),
+    );
 }
 
 function isInside(inner, outer) {
@@ -120,14 +190,24 @@ function listAllDates(pages) {
     .flatMap(row =>
       findDates(row.text)
         .filter(match => match.date)
-        .map(({ date, start, end }) => ({ date, span: sliceSpan(row, start, end) })),
+        .map(({ date, start, end }) => ({
+          date,
+          span: sliceSpan(row, start, end),
+        })),
     );
 }
 
 // "Start date" names the period's first day on some payslips and the first day of work on others.
 function findEmploymentStart(pairs, end) {
   const earlierStarts = listLabelledDates(pairs, 'from').filter(
-    start => /start/i.test(start.label.text) && end && start.date < end.date && !isPayPeriod({ start, end }),
+    start =>
+      /start/i.test(start.label.text) &&
+      end &&
+      start.date < end.date &&
+      !isPayPeriod({ start, end }),
   );
-  return rateDate(listLabelledDates(pairs, 'startDate')[0] ?? earlierStarts[0], true);
+  return rateDate(
+    listLabelledDates(pairs, 'startDate')[0] ?? earlierStarts[0],
+    true,
+  );
 }

@@ -1,4 +1,10 @@
-import { dropRepeats, findClosingChanges, getMagnitude, groupByBlock, sumBy } from './amounts.js';
+import { sumBy } from '../../domain/collections.js';
+import {
+  dropRepeats,
+  findClosingChanges,
+  getMagnitude,
+  groupByBlock,
+} from './amounts.js';
 
 /**
  * Chooses the deductions and reimbursements whose difference is `gapCents`, which is gross less tax
@@ -6,29 +12,43 @@ import { dropRepeats, findClosingChanges, getMagnitude, groupByBlock, sumBy } fr
  * @returns {{ deductions: Item[], reimbursements: Item[], isBalanced: boolean, changeCount: number }}
  */
 export function selectDeductions(items, earnings, gapCents) {
-  const isCounted = item => earnings.some(earning => earning.figures === item.figures);
-  const available = items.filter(item => item.amount?.isMoney && item.amount.cents !== 0 && !isCounted(item));
+  const isCounted = item =>
+    earnings.some(earning => earning.figures === item.figures);
+  const available = items.filter(
+    item => item.amount?.isMoney && item.amount.cents !== 0 && !isCounted(item),
+  );
   const deductions = listLines(available, 'deduction');
   const reimbursements = listLines(available, 'reimbursement');
-  const getSign = item => Number(deductions.includes(item)) - Number(reimbursements.includes(item));
+  const getSign = item =>
+    Number(deductions.includes(item)) - Number(reimbursements.includes(item));
   const buildChange = (group, sign) => ({
     items: group,
     sign,
-    deltaCents: sumBy(group, item => (sign - getSign(item)) * getMagnitude(item)),
+    deltaCents: sumBy(
+      group,
+      item => (sign - getSign(item)) * getMagnitude(item),
+    ),
   });
   const others = available.filter(item => getSign(item) === 0);
   const possibleDeductions = others.filter(isPossibleDeduction);
   const changes = findClosingChanges(
     [
-      ...[...deductions.filter(isRemovable), ...reimbursements].map(item => buildChange([item], 0)),
-      ...groupByBlock(possibleDeductions.filter(item => !item.isTotal)).map(block => buildChange(block, 1)),
+      ...[...deductions.filter(isRemovable), ...reimbursements].map(item =>
+        buildChange([item], 0),
+      ),
+      ...groupByBlock(possibleDeductions.filter(item => !item.isTotal)).map(
+        block => buildChange(block, 1),
+      ),
       ...possibleDeductions.map(item => buildChange([item], 1)),
       ...others.filter(isPossibleAddition).map(item => buildChange([item], -1)),
-      ...deductions.filter(item => isPossibleRefund(item, deductions)).map(item => buildChange([item], -1)),
+      ...deductions
+        .filter(item => isPossibleRefund(item, deductions))
+        .map(item => buildChange([item], -1)),
     ],
     gapCents - sumBy(available, item => getSign(item) * getMagnitude(item)),
   );
-  const getFinalSign = item => changes?.find(change => change.items.includes(item))?.sign ?? getSign(item);
+  const getFinalSign = item =>
+    changes?.find(change => change.items.includes(item))?.sign ?? getSign(item);
   return {
     deductions: available.filter(item => getFinalSign(item) === 1),
     reimbursements: available.filter(item => getFinalSign(item) === -1),
@@ -40,7 +60,11 @@ export function selectDeductions(items, earnings, gapCents) {
 /** Lists this pay's lines of `role`, each once. */
 export function listLines(items, role) {
   const lines = items.filter(
-    item => item.role === role && !item.isTotal && item.amount?.isMoney && item.amount.cents !== 0,
+    item =>
+      item.role === role &&
+      !item.isTotal &&
+      item.amount?.isMoney &&
+      item.amount.cents !== 0,
   );
   const itemised = lines.filter(item => item.sectionRole !== 'summary');
   return dropRepeats(itemised.length > 0 ? itemised : lines);
@@ -48,7 +72,9 @@ export function listLines(items, role) {
 
 /** Reports whether a deduction comes out before tax, as salary sacrifice does unless marked. */
 export function isPreTax(item) {
-  return item.timing ? item.timing === 'preTax' : item.labelCategory === 'salarySacrifice';
+  return item.timing
+    ? item.timing === 'preTax'
+    : item.labelCategory === 'salarySacrifice';
 }
 
 /** Returns the Line category of an item that was selected as a deduction. */
@@ -56,16 +82,24 @@ export function categoriseDeduction(item) {
   if (item.labelRole === 'deduction') {
     return item.labelCategory ?? 'other';
   }
-  return item.labelRole === 'super' && isPreTax(item) ? 'salarySacrifice' : 'other';
+  return item.labelRole === 'super' && isPreTax(item)
+    ? 'salarySacrifice'
+    : 'other';
 }
 
 // Employer super is often listed among the deductions although it does not come out of the pay.
 function isRemovable(item) {
-  return item.sectionRole !== 'deduction' || item.isEmpty || ![null, 'deduction'].includes(item.labelRole);
+  return (
+    item.sectionRole !== 'deduction' ||
+    item.isEmpty ||
+    ![null, 'deduction'].includes(item.labelRole)
+  );
 }
 
 function isPossibleDeduction(item) {
-  return [null, 'unplaced', 'deduction', 'earning', 'reimbursement'].includes(item.role)
+  return [null, 'unplaced', 'deduction', 'earning', 'reimbursement'].includes(
+    item.role,
+  )
     ? !(item.role === 'earning' && item.isTotal)
     : item.role === 'super' && item.category !== 'guarantee';
 }
@@ -77,6 +111,8 @@ function isPossibleAddition(item) {
 function isPossibleRefund(item, deductions) {
   return (
     item.labelRole !== 'deduction' ||
-    deductions.some(other => Math.sign(other.amount.cents) !== Math.sign(item.amount.cents))
+    deductions.some(
+      other => Math.sign(other.amount.cents) !== Math.sign(item.amount.cents),
+    )
   );
 }

@@ -1,4 +1,9 @@
-import { findCellAbove, findCellBelow, findPairs, getAlignmentError } from '../layout/index.js';
+import {
+  findCellAbove,
+  findCellBelow,
+  findPairs,
+  getAlignmentError,
+} from '../layout/index.js';
 import { DETAIL_LABELS } from './vocabulary/detail-labels.js';
 
 const MAX_STACK_OFFSET_POINTS = 6;
@@ -10,7 +15,9 @@ export function readDetailPairs(page) {
 
 /** Lists every cell of `pages`, each with its `page`. */
 export function listCells(pages) {
-  return pages.flatMap(page => page.rows.flatMap(row => row.cells.map(cell => ({ ...cell, page }))));
+  return pages.flatMap(page =>
+    page.rows.flatMap(row => row.cells.map(cell => ({ ...cell, page }))),
+  );
 }
 
 /**
@@ -21,12 +28,23 @@ export function listTextValues(pairs, key) {
   return pairs
     .filter(pair => pair.key === key && isFreestanding(pair))
     .flatMap(({ page, label, values }) => {
-      const inlineValues = values.filter(value => value.relation === 'inline' && /[a-z]{2}/i.test(value.text));
+      const inlineValues = values.filter(
+        value => value.relation === 'inline' && /[a-z]{2}/i.test(value.text),
+      );
       return (inlineValues.length > 0 ? inlineValues : values)
         .map(value => ({ rowIndex: label.rowIndex, ...value, page }))
         .filter(value => value.relation === 'inline' || !isLabel(value.text))
-        .filter((value, index) => index === 0 || isStacked(label, value) || value.relation === 'right')
-        .map((value, index) => ({ ...value, label, isFirstChoice: index === 0 }));
+        .filter(
+          (value, index) =>
+            index === 0 ||
+            isStacked(label, value) ||
+            value.relation === 'right',
+        )
+        .map((value, index) => ({
+          ...value,
+          label,
+          isFirstChoice: index === 0,
+        }));
     });
 }
 
@@ -42,7 +60,9 @@ export function listCellsAbove(cell, count) {
 
 /** Returns the cell that holds `span`, which needs `page` and `rowIndex`. */
 export function findOwnCell(span) {
-  const cell = span.page.rows[span.rowIndex].cells.findLast(other => other.left <= span.left);
+  const cell = span.page.rows[span.rowIndex].cells.findLast(
+    other => other.left <= span.left,
+  );
   return { ...cell, page: span.page };
 }
 
@@ -59,12 +79,17 @@ export function isSamePosition(first, second) {
 function followCells(cell, count, findNext) {
   const next = count > 0 ? findNext(cell.page, cell) : null;
   const nextCell = next && { ...next, page: cell.page };
-  return nextCell ? [nextCell, ...followCells(nextCell, count - 1, findNext)] : [];
+  return nextCell
+    ? [nextCell, ...followCells(nextCell, count - 1, findNext)]
+    : [];
 }
 
 function isLabel(text) {
   const match = DETAIL_LABELS.matchStart(text);
-  return /^[^:]{2,30}:/.test(text) || (match !== null && !/[a-z]{2}/i.test(text.slice(match.end)));
+  return (
+    /^[^:]{2,30}:/.test(text) ||
+    (match !== null && !/[a-z]{2}/i.test(text.slice(match.end)))
+  );
 }
 
 function isStacked(label, value) {

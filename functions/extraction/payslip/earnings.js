@@ -1,7 +1,9 @@
-import { findClosingChanges, groupByBlock, sumBy } from './amounts.js';
+import { sumBy } from '../../domain/collections.js';
+import { findClosingChanges, groupByBlock } from './amounts.js';
 
 const MIN_PENALTY_RATE_RATIO = 1.2;
-const PENALTY_MULTIPLIER = /(?<![\d.$])(?:1\.[2-9]\d*|2\.[05]0*|[x×t] ?2|2 ?[x×]|(?:1[5-9]|2\d)\d ?%)(?![\d.]| ?h)/i;
+const PENALTY_MULTIPLIER =
+  /(?<![\d.$])(?:1\.[2-9]\d*|2\.[05]0*|[x×t] ?2|2 ?[x×]|(?:1[5-9]|2\d)\d ?%)(?![\d.]| ?h)/i;
 const PUBLIC_HOLIDAY = /pub(?:lic)?\.? ?hol|\bp\/?h(?:ol)?\b/i;
 
 /**
@@ -11,17 +13,29 @@ const PUBLIC_HOLIDAY = /pub(?:lic)?\.? ?hol|\bp\/?h(?:ol)?\b/i;
  */
 export function selectEarnings(items, grossCents) {
   const lines = listEarnings(items);
-  const others = items.filter(item => !lines.includes(item) && isPossibleEarning(item));
+  const others = items.filter(
+    item => !lines.includes(item) && isPossibleEarning(item),
+  );
   const blocks = groupByBlock(lines);
   const removable = [
-    ...(blocks.length > 1 ? blocks.reverse().sort((first, second) => countDetails(first) - countDetails(second)) : []),
+    ...(blocks.length > 1
+      ? blocks
+          .reverse()
+          .sort((first, second) => countDetails(first) - countDetails(second))
+      : []),
     ...lines.filter(item => !isInEarningsTable(item)).map(item => [item]),
   ];
   const addable = [...groupByBlock(others), ...others.map(item => [item])];
   const changes = findClosingChanges(
     [
-      ...removable.map(group => ({ items: group, deltaCents: -sumEarnings(group) })),
-      ...addable.map(group => ({ items: group, deltaCents: sumEarnings(group) })),
+      ...removable.map(group => ({
+        items: group,
+        deltaCents: -sumEarnings(group),
+      })),
+      ...addable.map(group => ({
+        items: group,
+        deltaCents: sumEarnings(group),
+      })),
       ...lines.filter(hasDoubtfulSign).map(item => ({
         items: [item],
         deltaCents: -2 * item.amount.cents,
@@ -47,7 +61,11 @@ export function selectEarnings(items, grossCents) {
 /** Lists the items that read as this pay's earnings lines before any arithmetic. */
 export function listEarnings(items) {
   const lines = items.filter(
-    item => item.role === 'earning' && !item.isTotal && item.amount?.isMoney && item.amount.cents !== 0,
+    item =>
+      item.role === 'earning' &&
+      !item.isTotal &&
+      item.amount?.isMoney &&
+      item.amount.cents !== 0,
   );
   const itemised = lines.filter(item => item.sectionRole !== 'summary');
   return itemised.length > 0 ? itemised : lines;
@@ -59,7 +77,11 @@ export function sumEarnings(items) {
 
 /** Reports whether more than its label shows that `item` is an earnings line. */
 export function isInEarningsTable(item) {
-  return (item.sectionRole === 'earning' || item.isProduct) && item.timing !== 'postTax' && !item.isEmpty;
+  return (
+    (item.sectionRole === 'earning' || item.isProduct) &&
+    item.timing !== 'postTax' &&
+    !item.isEmpty
+  );
 }
 
 /**
@@ -67,29 +89,43 @@ export function isInEarningsTable(item) {
  * the label does not decide. `isGuess` is true when neither does.
  */
 export function categoriseEarning(item, lines) {
-  const baseLine = lines.find(line => line.category === 'base' && !PUBLIC_HOLIDAY.test(line.label));
+  const baseLine = lines.find(
+    line => line.category === 'base' && !PUBLIC_HOLIDAY.test(line.label),
+  );
   const rateRatio = getPaidRate(item) / getPaidRate(baseLine);
   const hasPenaltyRate = rateRatio >= MIN_PENALTY_RATE_RATIO;
   const hasMultiplier = PENALTY_MULTIPLIER.test(item.label);
-  const isWorkedHoliday = PUBLIC_HOLIDAY.test(item.label) && (hasPenaltyRate || hasMultiplier);
-  if (item.category === 'base' && (isWorkedHoliday || (hasPenaltyRate && hasMultiplier))) {
+  const isWorkedHoliday =
+    PUBLIC_HOLIDAY.test(item.label) && (hasPenaltyRate || hasMultiplier);
+  if (
+    item.category === 'base' &&
+    (isWorkedHoliday || (hasPenaltyRate && hasMultiplier))
+  ) {
     return { category: 'overtime', isGuess: false };
   }
   if (item.labelRole === 'earning' && item.labelCategory) {
     return { category: item.labelCategory, isGuess: false };
   }
   if (hasMultiplier || hasPenaltyRate) {
-    return { category: 'overtime', isGuess: !(hasMultiplier && hasPenaltyRate) };
+    return {
+      category: 'overtime',
+      isGuess: !(hasMultiplier && hasPenaltyRate),
+    };
   }
   const isLargest = lines.every(line => line.amount.cents <= item.amount.cents);
   if (Math.abs(rateRatio - 1) < 0.01 || (!baseLine && isLargest)) {
     return { category: 'base', isGuess: !item.isProduct };
   }
-  return { category: /\ball\.?$/i.test(item.label) ? 'allowance' : 'other', isGuess: true };
+  return {
+    category: /\ball\.?$/i.test(item.label) ? 'allowance' : 'other',
+    isGuess: true,
+  };
 }
 
 function getPaidRate(item) {
-  return item?.hours?.value ? Math.abs(item.amount.value / item.hours.value) : NaN;
+  return item?.hours?.value
+    ? Math.abs(item.amount.value / item.hours.value)
+    : NaN;
 }
 
 function countDetails(block) {
@@ -97,13 +133,28 @@ function countDetails(block) {
 }
 
 function isPossibleEarning(item) {
-  const isUnclaimed = item.role === null || item.role === 'unplaced' || item.labelRole === 'earning';
-  const isImplied = item.role === 'deduction' && item.sectionRole !== 'deduction' && item.category === 'other';
+  const isUnclaimed =
+    item.role === null ||
+    item.role === 'unplaced' ||
+    item.labelRole === 'earning';
+  const isImplied =
+    item.role === 'deduction' &&
+    item.sectionRole !== 'deduction' &&
+    item.category === 'other';
   const isGrandTotal = item.isTotal && !item.labelCategory;
-  return item.amount?.isMoney && item.amount.cents !== 0 && !item.isEmpty && !isGrandTotal && (isUnclaimed || isImplied);
+  return (
+    item.amount?.isMoney &&
+    item.amount.cents !== 0 &&
+    !item.isEmpty &&
+    !isGrandTotal &&
+    (isUnclaimed || isImplied)
+  );
 }
 
 // OCR loses minus signs, and some systems print unpaid leave without one.
 function hasDoubtfulSign(item) {
-  return item.amount.isOcr || /without pay|unpaid|lwop|reversal|\bless\b/i.test(item.label);
+  return (
+    item.amount.isOcr ||
+    /without pay|unpaid|lwop|reversal|\bless\b/i.test(item.label)
+  );
 }

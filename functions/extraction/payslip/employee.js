@@ -1,7 +1,18 @@
-import { buildTextField, CONFIDENCE, getReadingConfidence, joinSpans, sliceSpan } from '../layout/index.js';
+import {
+  buildTextField,
+  CONFIDENCE,
+  getReadingConfidence,
+  joinSpans,
+  sliceSpan,
+} from '../layout/index.js';
 import { isAddressLine, scorePersonName } from '../text/index.js';
 import { findBest } from './amounts.js';
-import { isSamePosition, listCells, listCellsBelow, listTextValues } from './details.js';
+import {
+  isSamePosition,
+  listCells,
+  listCellsBelow,
+  listTextValues,
+} from './details.js';
 import { classifyLabel } from './labels.js';
 import { DETAIL_LABELS } from './vocabulary/detail-labels.js';
 
@@ -20,21 +31,44 @@ export function buildEmployeeField(pages, pairs, employerName = '') {
     .filter(value => value.isFirstChoice);
   const candidates = [
     ...listSplitNames(pairs),
-    ...labelledValues.flatMap(value => readNames(value).slice(0, 1)).map(scoreLabelled),
-    ...listTextValues(pairs, 'to').flatMap(readNames).map(name => ({ ...name, score: name.score + 0.5 })),
+    ...labelledValues
+      .flatMap(value => readNames(value).slice(0, 1))
+      .map(scoreLabelled),
+    ...listTextValues(pairs, 'to')
+      .flatMap(readNames)
+      .map(name => ({ ...name, score: name.score + 0.5 })),
     ...cells.flatMap(readNames).map(name => scoreUnlabelled(name, otherValues)),
-  ].filter(({ span, score, isLabelled }) => score >= MIN_SCORE && (isLabelled || !getLetters(employerName).includes(getLetters(span.text))));
-  const countPrints = ({ span }) => new Set(candidates.filter(other => isSameName(other.span, span)).map(other => other.span.top)).size;
-  const getScore = candidate => candidate.score + (countPrints(candidate) > 1 ? 0.2 : 0);
+  ].filter(
+    ({ span, score, isLabelled }) =>
+      score >= MIN_SCORE &&
+      (isLabelled || !getLetters(employerName).includes(getLetters(span.text))),
+  );
+  const countPrints = ({ span }) =>
+    new Set(
+      candidates
+        .filter(other => isSameName(other.span, span))
+        .map(other => other.span.top),
+    ).size;
+  const getScore = candidate =>
+    candidate.score + (countPrints(candidate) > 1 ? 0.2 : 0);
   const best = findBest(candidates, getScore);
   if (!best) {
     return null;
   }
   const isRivalled = candidates.some(
-    other => !isSameName(other.span, best.span) && getScore(best) - getScore(other) < MIN_CONFIDENT_LEAD,
+    other =>
+      !isSameName(other.span, best.span) &&
+      getScore(best) - getScore(other) < MIN_CONFIDENT_LEAD,
   );
-  const confidence = isRivalled ? CONFIDENCE.uncertain : getReadingConfidence(best.span);
-  return buildTextField('employeeName', best.span.text.replace(/(?<=\p{L}{2})\.$/u, ''), confidence, best.span);
+  const confidence = isRivalled
+    ? CONFIDENCE.uncertain
+    : getReadingConfidence(best.span);
+  return buildTextField(
+    'employeeName',
+    best.span.text.replace(/(?<=\p{L}{2})\.$/u, ''),
+    confidence,
+    best.span,
+  );
 }
 
 function readNames(source) {
@@ -44,19 +78,31 @@ function readNames(source) {
       span: sliceSpan(source, match.index, match.index + match[0].length),
       score: scorePersonName(match[0]),
     }))
-    .filter(({ span, score }) => score > 0 && !DETAIL_LABELS.matchWhole(span.text));
+    .filter(
+      ({ span, score }) => score > 0 && !DETAIL_LABELS.matchWhole(span.text),
+    );
 }
 
 function listSplitNames(pairs) {
   const [givenName] = listTextValues(pairs, 'givenName');
   const [familyName] = listTextValues(pairs, 'familyName');
-  const isSplit = givenName && familyName && !isSamePosition(givenName, familyName);
-  return isSplit ? [{ span: joinSpans([givenName, familyName]), score: 4, isLabelled: true }] : [];
+  const isSplit =
+    givenName && familyName && !isSamePosition(givenName, familyName);
+  return isSplit
+    ? [{ span: joinSpans([givenName, familyName]), score: 4, isLabelled: true }]
+    : [];
 }
 
 function scoreLabelled(name) {
   const isSpecific = !/^name$/i.test(name.source.label.text);
-  return { ...name, isLabelled: true, score: name.score + (name.source.isFirstChoice ? 2.5 : 1.5) + (isSpecific ? 0.4 : 0) };
+  return {
+    ...name,
+    isLabelled: true,
+    score:
+      name.score +
+      (name.source.isFirstChoice ? 2.5 : 1.5) +
+      (isSpecific ? 0.4 : 0),
+  };
 }
 
 // Without a label, the name heads a postal address or stands alone near the top.
@@ -64,12 +110,18 @@ function scoreUnlabelled(name, otherValues) {
   const { source: cell, span } = name;
   const row = cell.page.rows[cell.rowIndex];
   const nextCell = row.cells.find(other => other.left > cell.right);
-  const isAmountLabel = /\d\.\d\d\b(?!\.)/.test(`${cell.text} ${/[a-z]{3}/i.test(nextCell?.text) ? '' : nextCell?.text}`);
+  const isAmountLabel = /\d\.\d\d\b(?!\.)/.test(
+    `${cell.text} ${/[a-z]{3}/i.test(nextCell?.text) ? '' : nextCell?.text}`,
+  );
   const isOtherText =
     isAddressLine(cell.text) ||
     isAmountLabel ||
-    otherValues.some(value => isSamePosition(value, { ...span, rowIndex: cell.rowIndex }));
-  const hasAddress = listCellsBelow(cell, 1).some(other => isAddressLine(other.text));
+    otherValues.some(value =>
+      isSamePosition(value, { ...span, rowIndex: cell.rowIndex }),
+    );
+  const hasAddress = listCellsBelow(cell, 1).some(other =>
+    isAddressLine(other.text),
+  );
   const score =
     name.score +
     (hasAddress ? 0.8 : 0) +

@@ -2,8 +2,10 @@ import { getAlignmentError, getHorizontalOverlap } from '../layout/index.js';
 
 const AMOUNT_COLUMN_KEYS = ['period', 'amount', 'earning', 'deduction'];
 const PENALTY_MULTIPLIERS = [1, 1.5, 2, 2.5];
-const QUANTITY_SUFFIX = /^(?:(?:hours?|hrs?|h|days?|units?|weeks?|shifts?|kms?|x)\b|[@×])/i;
-const RATE_SUFFIX = /^(?:\/ ?[a-z]|(?:per|an) (?:hour|hr|day|km|shift|unit)|p\/?h\b|each\b)/i;
+const QUANTITY_SUFFIX =
+  /^(?:(?:hours?|hrs?|h|days?|units?|weeks?|shifts?|kms?|x)\b|[@×])/i;
+const RATE_SUFFIX =
+  /^(?:\/ ?[a-z]|(?:per|an) (?:hour|hr|day|km|shift|unit)|p\/?h\b|each\b)/i;
 const YTD_SUFFIX = /^\(?(?:ytd|year to date)\)?$/i;
 
 /**
@@ -13,19 +15,23 @@ const YTD_SUFFIX = /^\(?(?:ytd|year to date)\)?$/i;
  */
 export function assignFigures(entry, siblings) {
   const product = findProduct(entry.figures);
-  const findByRole = role => findBestAligned(entry.figures.filter(figure => getRole(figure) === role));
+  const findByRole = role =>
+    findBestAligned(entry.figures.filter(figure => getRole(figure) === role));
   const hours = product?.hours ?? findByRole('hours');
   const rate = product?.rate ?? findByRole('rate');
   const moneyFigures = entry.figures.filter(
     figure => figure.cents !== null && figure !== hours && figure !== rate,
   );
-  const findMoney = role => findBestAligned(moneyFigures.filter(figure => getRole(figure) === role));
+  const findMoney = role =>
+    findBestAligned(moneyFigures.filter(figure => getRole(figure) === role));
   const ytd = findMoney('ytd');
   const amount =
     product && product.amount !== ytd
       ? product.amount
       : AMOUNT_COLUMN_KEYS.map(findMoney).find(Boolean);
-  const unplaced = moneyFigures.filter(figure => figure.isMoney && !getRole(figure));
+  const unplaced = moneyFigures.filter(
+    figure => figure.isMoney && !getRole(figure),
+  );
   return {
     hours,
     rate,
@@ -37,13 +43,21 @@ export function assignFigures(entry, siblings) {
 function getRole(figure) {
   const suffix = figure.suffix?.text ?? '';
   const isAttached = figure.suffix?.isInline || /^\S+$/.test(suffix);
-  if (isAttached && QUANTITY_SUFFIX.test(suffix) && !figure.text.includes('$')) {
+  if (
+    isAttached &&
+    QUANTITY_SUFFIX.test(suffix) &&
+    !figure.text.includes('$')
+  ) {
     return 'hours';
   }
   if (isAttached && RATE_SUFFIX.test(suffix)) {
     return 'rate';
   }
-  if (figure.suffix?.isInline && figure.suffix.isLast && YTD_SUFFIX.test(suffix)) {
+  if (
+    figure.suffix?.isInline &&
+    figure.suffix.isLast &&
+    YTD_SUFFIX.test(suffix)
+  ) {
     return 'ytd';
   }
   const { key = null, groupKey } = figure.column ?? {};
@@ -55,7 +69,8 @@ function getRole(figure) {
 
 // Of two columns with one heading, the first holds this pay and the second adjustments.
 function findBestAligned(figures) {
-  const getError = figure => (figure.column ? getAlignmentError(figure, figure.column) : 0);
+  const getError = figure =>
+    figure.column ? getAlignmentError(figure, figure.column) : 0;
   return figures
     .filter(figure => figure.column === figures[0].column)
     .sort((first, second) => getError(first) - getError(second))[0];
@@ -65,11 +80,17 @@ function assignUnplaced({ amount, ytd }, figures, siblings) {
   if (figures.length === 0) {
     return { amount, ytd };
   }
-  const anchor = amount ?? siblings.map(entry => findProduct(entry.figures)?.amount).find(Boolean);
-  const aligned = amount ?? figures.find(figure => anchor && getHorizontalOverlap(figure, anchor) > 0);
+  const anchor =
+    amount ??
+    siblings.map(entry => findProduct(entry.figures)?.amount).find(Boolean);
+  const aligned =
+    amount ??
+    figures.find(figure => anchor && getHorizontalOverlap(figure, anchor) > 0);
   if (aligned) {
     const isCumulative = figure =>
-      figure.left > aligned.right && !figure.column && Math.abs(figure.cents) >= Math.abs(aligned.cents);
+      figure.left > aligned.right &&
+      !figure.column &&
+      Math.abs(figure.cents) >= Math.abs(aligned.cents);
     return { amount: aligned, ytd: ytd ?? figures.find(isCumulative) };
   }
   const withSymbol = figures.filter(figure => figure.text.includes('$'));
@@ -83,13 +104,26 @@ function findProduct(figures) {
   for (let index = figures.length - 1; index >= 2; index -= 1) {
     const amount = figures[index];
     const factors = figures.slice(Math.max(index - 3, 0), index);
-    const pairs = [factors.slice(-2), factors.slice(0, 2), [factors[0], factors.at(-1)]];
-    const pair = amount.isMoney && pairs.find(([first, second]) => isProduct(first, second, amount));
+    const pairs = [
+      factors.slice(-2),
+      factors.slice(0, 2),
+      [factors[0], factors.at(-1)],
+    ];
+    const pair =
+      amount.isMoney &&
+      pairs.find(([first, second]) => isProduct(first, second, amount));
     if (pair && !['hours', 'rate'].includes(getRole(amount))) {
-      const isRateFirst = getRole(pair[0]) === 'rate' || getRole(pair[1]) === 'hours';
+      const isRateFirst =
+        getRole(pair[0]) === 'rate' || getRole(pair[1]) === 'hours';
       const [hours, rate] = isRateFirst ? [pair[1], pair[0]] : pair;
       // With a quantity of one, the amount times that quantity can also equal the year to date.
-      return findProduct(figures.slice(0, index).slice(-3)) ?? { hours, rate, amount };
+      return (
+        findProduct(figures.slice(0, index).slice(-3)) ?? {
+          hours,
+          rate,
+          amount,
+        }
+      );
     }
   }
   return null;
@@ -102,7 +136,10 @@ function isProduct(first, second, amount) {
     amount.value !== 0 &&
     PENALTY_MULTIPLIERS.some(
       multiplier =>
-        Math.abs(Math.abs(first.value * second.value * multiplier) - Math.abs(amount.value)) <= tolerance,
+        Math.abs(
+          Math.abs(first.value * second.value * multiplier) -
+            Math.abs(amount.value),
+        ) <= tolerance,
     )
   );
 }

@@ -3,7 +3,8 @@ import { inferFrequency } from './period.js';
 import { FREQUENCY_WORDS } from './vocabulary/detail-labels.js';
 
 // "Weekly hours 38" and "Super is remitted monthly" say nothing of how often wages are paid.
-const OTHER_SUBJECT = /hours|hrs|rate|super|fund|contribution|bonus|commission|allowance|fee/i;
+const OTHER_SUBJECT =
+  /hours|hrs|rate|super|fund|contribution|bonus|commission|allowance|fee/i;
 
 /**
  * Finds the pay frequency from its label, else the period's length, else the payslip's wording.
@@ -12,24 +13,44 @@ const OTHER_SUBJECT = /hours|hrs|rate|super|fund|contribution|bonus|commission|a
  */
 export function findFrequency(pages, pairs, { start, end }) {
   const periodKey = start && end && inferFrequency(start.date, end.date);
-  const [labelled] = listMentions(pairs.filter(pair => pair.key === 'frequency').flatMap(pair => pair.values));
+  const [labelled] = listMentions(
+    pairs.filter(pair => pair.key === 'frequency').flatMap(pair => pair.values),
+  );
   if (labelled && periodKey) {
-    return { ...labelled, confidence: labelled.key === periodKey ? CONFIDENCE.verified : CONFIDENCE.uncertain };
+    return {
+      ...labelled,
+      confidence:
+        labelled.key === periodKey ? CONFIDENCE.verified : CONFIDENCE.uncertain,
+    };
   }
   if (labelled) {
     return { ...labelled, confidence: CONFIDENCE.printed };
   }
   if (periodKey) {
-    return { key: periodKey, span: end.span, confidence: Math.min(end.confidence, CONFIDENCE.printed) };
+    return {
+      key: periodKey,
+      span: end.span,
+      confidence: Math.min(end.confidence, CONFIDENCE.printed),
+    };
   }
   const cells = pages.flatMap(page => page.rows.flatMap(row => row.cells));
-  const mentions = listMentions(cells.filter(cell => !OTHER_SUBJECT.test(cell.text) || /end(?:ing|ed)/i.test(cell.text)));
+  const mentions = listMentions(
+    cells.filter(
+      cell =>
+        !OTHER_SUBJECT.test(cell.text) || /end(?:ing|ed)/i.test(cell.text),
+    ),
+  );
   if (new Set(mentions.map(mention => mention.key)).size !== 1) {
     return null;
   }
-  return { ...mentions[0], confidence: start && end ? CONFIDENCE.uncertain : CONFIDENCE.likely };
+  return {
+    ...mentions[0],
+    confidence: start && end ? CONFIDENCE.uncertain : CONFIDENCE.likely,
+  };
 }
 
 function listMentions(spans) {
-  return spans.map(span => ({ key: FREQUENCY_WORDS.matchWithin(span.text)?.key, span })).filter(({ key }) => key);
+  return spans
+    .map(span => ({ key: FREQUENCY_WORDS.matchWithin(span.text)?.key, span }))
+    .filter(({ key }) => key);
 }

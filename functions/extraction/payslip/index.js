@@ -3,7 +3,10 @@ import { buildAbnField, findEmployerAbn } from './abn.js';
 import { buildDateFields } from './dates.js';
 import { buildEmployeeField } from './employee.js';
 import { buildEmployerField } from './employer.js';
-import { buildAnnualSalaryField, buildEmploymentBasisField } from './employment.js';
+import {
+  buildAnnualSalaryField,
+  buildEmploymentBasisField,
+} from './employment.js';
 import { buildPayslipLines } from './lines.js';
 import { reconcileItems } from './reconcile.js';
 import { resolveRoles } from './roles.js';

@@ -4,9 +4,11 @@ import { classifyLabel, getColumnKey, getSectionKey } from './labels.js';
 import { LINE_TYPES } from './vocabulary/headings.js';
 
 const SUMMARY_ROLES = new Set(['gross', 'taxableGross', 'net', 'annualSalary']);
-const ANNUAL_SUFFIX = /^\W*(?:a year|per year|per annum|p\.? ?a\b|annually|year\W*$|yr\b)/i;
+const ANNUAL_SUFFIX =
+  /^\W*(?:a year|per year|per annum|p\.? ?a\b|annually|year\W*$|yr\b)/i;
 // "$612.00 in tax was withheld": in a sentence the label can follow its amount.
-const TRAILING_LABEL = /^(?:in|of|for|as|was|has been|gross|net|tax)\b.*?(?=[,.;(]| and |$)/;
+const TRAILING_LABEL =
+  /^(?:in|of|for|as|was|has been|gross|net|tax)\b.*?(?=[,.;(]| and |$)/;
 
 /**
  * One labelled amount of a payslip.
@@ -38,7 +40,9 @@ export function readItems(page) {
       items.at(-1).ytd = entry.figures[0];
     } else {
       const siblings = entries.filter(other => other.section === entry.section);
-      items.push(buildItem(entry, meaning, assignFigures(entry, siblings), rowScope));
+      items.push(
+        buildItem(entry, meaning, assignFigures(entry, siblings), rowScope),
+      );
     }
   });
   return items;
@@ -46,7 +50,9 @@ export function readItems(page) {
 
 function classifyEntry({ label, labelCells, caption, figures }) {
   const { suffix } = figures.at(-1);
-  const trailingLabel = suffix?.isInline ? TRAILING_LABEL.exec(suffix.text)?.[0] : null;
+  const trailingLabel = suffix?.isInline
+    ? TRAILING_LABEL.exec(suffix.text)?.[0]
+    : null;
   const [trailing, lastCell, whole, above] = [
     trailingLabel,
     labelCells.at(-1)?.text,
@@ -62,9 +68,14 @@ function classifyEntry({ label, labelCells, caption, figures }) {
   if (SUMMARY_ROLES.has(lastCell.role)) {
     return { ...lastCell, scope: whole.scope };
   }
-  const isQuantityOnly = !/[a-z]{2}/i.test(whole.label.replace(/\b(?:hours?|hrs?|days?|units?|at)\b/gi, ''));
-  const isWrapped = !whole.role && !whole.isTotal && /^[a-z(]/.test(whole.label);
-  return caption && (isQuantityOnly || isWrapped) && !getColumnKey(caption.text) ? above : whole;
+  const isQuantityOnly = !/[a-z]{2}/i.test(
+    whole.label.replace(/\b(?:hours?|hrs?|days?|units?|at)\b/gi, ''),
+  );
+  const isWrapped =
+    !whole.role && !whole.isTotal && /^[a-z(]/.test(whole.label);
+  return caption && (isQuantityOnly || isWrapped) && !getColumnKey(caption.text)
+    ? above
+    : whole;
 }
 
 // In a sentence only the clause next to the amount describes it.
@@ -76,7 +87,9 @@ function getLastClause(text) {
 
 // A row whose figures are named by the headings over them: "Gross | Tax | Net".
 function isSummaryRow(entry, meaning) {
-  const roles = new Set(entry.figures.map(figure => classifyHeading(figure).role));
+  const roles = new Set(
+    entry.figures.map(figure => classifyHeading(figure).role),
+  );
   roles.delete(null);
   roles.delete('ignored');
   if (!entry.label || (meaning.isEmpty && meaning.scope)) {
@@ -92,7 +105,9 @@ function isSummaryRow(entry, meaning) {
 function classifyHeading(figure) {
   const label = (figure.isMoney && figure.heading?.text) || '';
   const meaning = classifyLabel(label);
-  const isQuantity = /\b(?:hours|hrs|rate|units)\W*$/i.test(label) && meaning.role !== 'annualSalary';
+  const isQuantity =
+    /\b(?:hours|hrs|rate|units)\W*$/i.test(label) &&
+    meaning.role !== 'annualSalary';
   return { ...meaning, label, role: isQuantity ? 'ignored' : meaning.role };
 }
 
@@ -100,7 +115,11 @@ function readSummaryRow(entry, rowMeaning) {
   return entry.figures.flatMap(figure => {
     const meaning = classifyHeading(figure);
     const scope = rowMeaning.scope ?? meaning.scope;
-    const item = buildItem({ ...entry, figures: [figure] }, { ...meaning, scope }, { amount: figure });
+    const item = buildItem(
+      { ...entry, figures: [figure] },
+      { ...meaning, scope },
+      { amount: figure },
+    );
     return meaning.role ? { ...item, sectionRole: 'summary' } : [];
   });
 }
@@ -133,12 +152,22 @@ function buildItem(entry, meaning, figures, rowScope) {
     isYtdInferred: meaning.scope !== 'ytd',
   };
   if (annualFigure && annualFigure === entry.figures.at(-1)) {
-    return { ...item, role: 'annualSalary', amount: annualFigure, ytd: undefined };
+    return {
+      ...item,
+      role: 'annualSalary',
+      amount: annualFigure,
+      ytd: undefined,
+    };
   }
   const scope = meaning.scope ?? rowScope ?? key?.scope ?? parentKey?.scope;
-  const hasPeriodColumn = !meaning.scope && !rowScope && isUnderOwnPeriodColumn(item);
+  const hasPeriodColumn =
+    !meaning.scope && !rowScope && isUnderOwnPeriodColumn(item);
   if (scope === 'ytd' && !(item.amount && item.ytd) && !hasPeriodColumn) {
-    return { ...item, amount: undefined, ytd: item.ytd ?? item.amount ?? getOnlyMoney(entry) };
+    return {
+      ...item,
+      amount: undefined,
+      ytd: item.ytd ?? item.amount ?? getOnlyMoney(entry),
+    };
   }
   if (meaning.scope === 'period' || (!item.ytd && isStandalone(item))) {
     const amount = item.amount ?? getOnlyMoney(entry);
@@ -154,7 +183,12 @@ function isUnderOwnPeriodColumn({ amount, block }) {
 
 // Totals are often set apart from the table above them, under whichever column happens to be there.
 function isStandalone({ role }) {
-  return SUMMARY_ROLES.has(role) || role === 'tax' || role === 'super' || role === 'payment';
+  return (
+    SUMMARY_ROLES.has(role) ||
+    role === 'tax' ||
+    role === 'super' ||
+    role === 'payment'
+  );
 }
 
 function getOnlyMoney(entry) {
@@ -170,7 +204,9 @@ function getLineType({ labelCells, figures }, amount) {
   ];
   const columnKey = amount?.column?.key;
   return (
-    typeCells.map(cell => LINE_TYPES.matchWhole(cell.text)?.key).find(Boolean) ??
+    typeCells
+      .map(cell => LINE_TYPES.matchWhole(cell.text)?.key)
+      .find(Boolean) ??
     (columnKey === 'earning' || columnKey === 'deduction' ? columnKey : null)
   );
 }

@@ -25,7 +25,9 @@ export function classifyLabel(text) {
   const timing = TIMING_WORDS.matchWithin(subject);
   const name = removeMatch(subject, timing);
   const wholeRole = matchWholeLabel(subject) ?? matchWholeLabel(name);
-  const { role = null, category = null } = wholeRole ? { role: wholeRole } : (findRule(name) ?? {});
+  const { role = null, category = null } = wholeRole
+    ? { role: wholeRole }
+    : (findRule(name) ?? {});
   return {
     role,
     category,
@@ -47,7 +49,11 @@ export function getColumnKey(text) {
   if (/^(?:unit ?\$|\$ ?\/ ?\w+|@)$/i.test(text)) {
     return 'rate';
   }
-  return COLUMN_HEADINGS.matchWhole(text.replace(/\(?\bAUD\b\)?(?<=.{5})|20\d\d\W\d+$/, ''))?.key ?? null;
+  return (
+    COLUMN_HEADINGS.matchWhole(
+      text.replace(/\(?\bAUD\b\)?(?<=.{5})|20\d\d\W\d+$/, ''),
+    )?.key ?? null
+  );
 }
 
 /** Returns `{ role, scope, timing }` for a section heading, or null for other text. */
@@ -55,37 +61,59 @@ export function getSectionKey(text) {
   const scope = SCOPE_WORDS.matchWithin(text);
   const subject = removeMatch(text, scope).replace(/\(.*/, '');
   const wordCount = subject.match(/[a-z]{2,}/gi)?.length ?? 0;
-  const isLabelledValue = /:\s*\w/.test(subject) || /^\W*tax (?:scale|code|file|free|table|status)/i.test(text);
+  const isLabelledValue =
+    /:\s*\w/.test(subject) ||
+    /^\W*tax (?:scale|code|file|free|table|status)/i.test(text);
   if (wordCount > MAX_HEADING_WORD_COUNT || (isLabelledValue && !scope)) {
     return null;
   }
   const role = /^tax deductions$/i.test(text)
     ? 'tax'
-    : SECTION_RULES.map(rule => rule.matchWithin(subject)).find(isWholeWordMatch)?.key;
+    : SECTION_RULES.map(rule => rule.matchWithin(subject)).find(
+        isWholeWordMatch,
+      )?.key;
   const timing = TIMING_WORDS.matchWithin(text)?.key ?? null;
-  return role || scope ? { role: role ?? null, scope: scope?.key ?? null, timing } : null;
+  return role || scope
+    ? { role: role ?? null, scope: scope?.key ?? null, timing }
+    : null;
 }
 
 // "Payment details" heads bank accounts as often as earnings, so it must not pass for "Payments".
 function isWholeWordMatch(match) {
-  return match && !(match.phrase === 'payments' && match.end - match.start < match.phrase.length);
+  return (
+    match &&
+    !(
+      match.phrase === 'payments' &&
+      match.end - match.start < match.phrase.length
+    )
+  );
 }
 
 function removeMatch(text, match) {
-  return match ? `${text.slice(0, match.start)} ${text.slice(match.end)}` : text;
+  return match
+    ? `${text.slice(0, match.start)} ${text.slice(match.end)}`
+    : text;
 }
 
 function matchWholeLabel(text) {
-  return WHOLE_LABELS.matchWhole(text.replace(/^\W*(?:less|plus|add)\b|\b\d+\b/gi, ''))?.key;
+  return WHOLE_LABELS.matchWhole(
+    text.replace(/^\W*(?:less|plus|add)\b|\b\d+\b/gi, ''),
+  )?.key;
 }
 
 // An approximate match gives way to an exact one of the same words: "Leading" is not "loading".
 function findRule(text) {
-  const matches = LABEL_RULES.map(rule => ({ rule, ...rule.vocabulary.matchWithin(text) })).filter(
-    match => match.phrase,
-  );
+  const matches = LABEL_RULES.map(rule => ({
+    rule,
+    ...rule.vocabulary.matchWithin(text),
+  })).filter(match => match.phrase);
   const isOverruled = match =>
     match.distance > 0 &&
-    matches.some(other => other.distance === 0 && other.start <= match.start && other.end >= match.end);
+    matches.some(
+      other =>
+        other.distance === 0 &&
+        other.start <= match.start &&
+        other.end >= match.end,
+    );
   return matches.find(match => !isOverruled(match))?.rule;
 }

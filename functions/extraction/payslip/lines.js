@@ -1,5 +1,6 @@
+import { sumBy } from '../../domain/collections.js';
 import { buildLines, CONFIDENCE } from '../layout/index.js';
-import { dropRepeats, getMagnitude, groupByBlock, sumBy } from './amounts.js';
+import { dropRepeats, getMagnitude, groupByBlock } from './amounts.js';
 import { categoriseDeduction, isPreTax } from './deductions.js';
 import { categoriseEarning, isInEarningsTable } from './earnings.js';
 import { getTotalConfidence, isClearlyPrinted } from './totals.js';
@@ -16,7 +17,12 @@ const LONG_NUMBER = /\d(?:[ -]?\d){7,}/g;
 
 /** Builds the earning, tax, deduction, reimbursement and payment lines of a Reading. */
 export function buildPayslipLines(items, reading) {
-  const getOutgoingConfidence = item => getLineConfidence(item, reading.isNetBalanced, item.role === item.labelRole || item.role === item.sectionRole);
+  const getOutgoingConfidence = item =>
+    getLineConfidence(
+      item,
+      reading.isNetBalanced,
+      item.role === item.labelRole || item.role === item.sectionRole,
+    );
   const preTaxItems = listPreTaxItems(items, reading);
   return buildLines([
     ...reading.earnings.map(item => draftEarning(item, reading)),
@@ -29,13 +35,19 @@ export function buildPayslipLines(items, reading) {
       category: categoriseDeduction(item),
       isPreTax: preTaxItems.includes(item),
     })),
-    ...reading.reimbursements.map(item => draftLine('reimbursement', item, getOutgoingConfidence(item))),
-    ...listSplitPayments(items, reading).map(item => draftLine('payment', item, CONFIDENCE.verified)),
+    ...reading.reimbursements.map(item =>
+      draftLine('reimbursement', item, getOutgoingConfidence(item)),
+    ),
+    ...listSplitPayments(items, reading).map(item =>
+      draftLine('payment', item, CONFIDENCE.verified),
+    ),
   ]);
 }
 
 function draftLine(type, item, confidence) {
-  const label = item.label.replace(LONG_NUMBER, '••••').replace(/^[\s:=-]+|[\s:=-]+$/g, '');
+  const label = item.label
+    .replace(LONG_NUMBER, '••••')
+    .replace(/^[\s:=-]+|[\s:=-]+$/g, '');
   return {
     type,
     label: label || DEFAULT_LABELS[type],
@@ -48,10 +60,19 @@ function draftLine(type, item, confidence) {
 
 function draftEarning(item, reading) {
   const { category, isGuess } = categoriseEarning(item, reading.earnings);
-  const isBalanced = reading.isGrossBalanced || (reading.gross?.isSum && reading.isNetBalanced);
-  const confidence = getLineConfidence(item, isBalanced, isInEarningsTable(item) || Boolean(item.amount.column));
+  const isBalanced =
+    reading.isGrossBalanced || (reading.gross?.isSum && reading.isNetBalanced);
+  const confidence = getLineConfidence(
+    item,
+    isBalanced,
+    isInEarningsTable(item) || Boolean(item.amount.column),
+  );
   return {
-    ...draftLine('earning', item, isGuess ? Math.min(confidence, CONFIDENCE.uncertain) : confidence),
+    ...draftLine(
+      'earning',
+      item,
+      isGuess ? Math.min(confidence, CONFIDENCE.uncertain) : confidence,
+    ),
     category,
     amountCents: item.amount.cents,
     ytdCents: item.ytd?.cents ?? null,
@@ -64,7 +85,9 @@ function getLineConfidence(item, isBalanced, isIdentified) {
   if (isBalanced) {
     return CONFIDENCE.verified;
   }
-  return isIdentified && isClearlyPrinted(item.amount) ? CONFIDENCE.likely : CONFIDENCE.uncertain;
+  return isIdentified && isClearlyPrinted(item.amount)
+    ? CONFIDENCE.likely
+    : CONFIDENCE.uncertain;
 }
 
 // The itemised parts where they add up to the total. A study loan is a commitment, so it is listed
@@ -73,8 +96,12 @@ function listTaxItems(items, { tax }) {
   if (!tax) {
     return [];
   }
-  const lines = items.filter(item => item.role === 'tax' && item.amount?.cents && !item.isTotal);
-  const loans = dropRepeats(lines.filter(item => item.category === 'studyLoan'));
+  const lines = items.filter(
+    item => item.role === 'tax' && item.amount?.cents && !item.isTotal,
+  );
+  const loans = dropRepeats(
+    lines.filter(item => item.category === 'studyLoan'),
+  );
   const paygLines = lines.filter(item => item.category !== 'studyLoan');
   const parts = [...groupByBlock(paygLines), ...paygLines.map(item => [item])]
     .map(group => [...group, ...loans])
@@ -84,20 +111,37 @@ function listTaxItems(items, { tax }) {
 
 // Where no label says which deductions precede tax, the step from gross to taxable gross does.
 function listPreTaxItems(items, { gross, deductions }) {
-  const taxable = items.find(item => item.role === 'taxableGross' && item.amount);
+  const taxable = items.find(
+    item => item.role === 'taxableGross' && item.amount,
+  );
   const marked = deductions.filter(isPreTax);
-  const unexplainedCents = gross?.cents - taxable?.amount.cents - sumBy(marked, getMagnitude);
-  const unmarked = deductions.find(item => !marked.includes(item) && getMagnitude(item) === unexplainedCents);
+  const unexplainedCents =
+    gross?.cents - taxable?.amount.cents - sumBy(marked, getMagnitude);
+  const unmarked = deductions.find(
+    item => !marked.includes(item) && getMagnitude(item) === unexplainedCents,
+  );
   return unmarked ? [...marked, unmarked] : marked;
 }
 
 // Two or more neighbouring amounts, used for nothing else, that add up to net pay.
-function listSplitPayments(items, { net, earnings, deductions, reimbursements }) {
-  const usedFigures = [...earnings, ...deductions, ...reimbursements].map(item => item.figures);
+function listSplitPayments(
+  items,
+  { net, earnings, deductions, reimbursements },
+) {
+  const usedFigures = [...earnings, ...deductions, ...reimbursements].map(
+    item => item.figures,
+  );
   const parts = items
     .filter(item => !item.isTotal && !usedFigures.includes(item.figures))
-    .filter(item => !['gross', 'taxableGross', 'tax', 'annualSalary'].includes(item.role))
-    .map(item => ({ ...item, amount: item.amount ?? item.figures.at(-1), ytd: undefined }))
+    .filter(
+      item =>
+        !['gross', 'taxableGross', 'tax', 'annualSalary'].includes(item.role),
+    )
+    .map(item => ({
+      ...item,
+      amount: item.amount ?? item.figures.at(-1),
+      ytd: undefined,
+    }))
     .filter(item => item.amount.isMoney && item.amount.cents !== 0);
   for (let start = 0; start < parts.length; start += 1) {
     for (let end = start + 2; end <= parts.length; end += 1) {

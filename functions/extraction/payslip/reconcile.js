@@ -1,5 +1,11 @@
-import { findBest, getMagnitude, sumBy } from './amounts.js';
-import { listGrossCandidates, listNetCandidates, listTaxCandidates, RANK } from './candidates.js';
+import { sumBy } from '../../domain/collections.js';
+import { findBest, getMagnitude } from './amounts.js';
+import {
+  listGrossCandidates,
+  listNetCandidates,
+  listTaxCandidates,
+  RANK,
+} from './candidates.js';
 import { selectDeductions } from './deductions.js';
 import { selectEarnings } from './earnings.js';
 
@@ -35,7 +41,9 @@ export function reconcileItems(items) {
   const readings = listOptions(candidates.gross).flatMap(gross => {
     const earnings = selectEarnings(items, gross?.cents ?? NaN);
     return listOptions(candidates.tax).flatMap(tax =>
-      listOptions(candidates.net).map(net => buildReading(items, { gross, tax, net }, earnings)),
+      listOptions(candidates.net).map(net =>
+        buildReading(items, { gross, tax, net }, earnings),
+      ),
     );
   });
   return { ...findBest(readings, reading => reading.score), candidates };
@@ -43,7 +51,9 @@ export function reconcileItems(items) {
 
 // Leaving a total empty competes with the candidates that only arithmetic could justify.
 function listOptions(candidates) {
-  return candidates.some(candidate => candidate.rank > RANK.misplaced) ? candidates : [undefined, ...candidates];
+  return candidates.some(candidate => candidate.rank > RANK.misplaced)
+    ? candidates
+    : [undefined, ...candidates];
 }
 
 function buildReading(items, totals, earnings) {
@@ -53,9 +63,13 @@ function buildReading(items, totals, earnings) {
   const { deductions, reimbursements } = outgoings;
   const isGrossBalanced = earnings.isBalanced && !gross.isSum;
   const isPlausible = !(
-    tax?.cents > MAX_TAX_TO_GROSS_RATIO * gross?.cents || net?.cents > MAX_NET_TO_GROSS_RATIO * gross?.cents
+    tax?.cents > MAX_TAX_TO_GROSS_RATIO * gross?.cents ||
+    net?.cents > MAX_NET_TO_GROSS_RATIO * gross?.cents
   );
-  const errorCents = gapCents - sumBy(deductions, getMagnitude) + sumBy(reimbursements, getMagnitude);
+  const errorCents =
+    gapCents -
+    sumBy(deductions, getMagnitude) +
+    sumBy(reimbursements, getMagnitude);
   const relativeError = Math.abs(errorCents / gross?.cents);
   const score =
     sumBy([gross, tax, net].filter(Boolean), scoreCandidate) +
@@ -76,7 +90,10 @@ function buildReading(items, totals, earnings) {
 }
 
 function scoreCandidate(candidate) {
-  return candidate.score - (candidate.rank === RANK.misplaced ? MISPLACED_PENALTY : 0);
+  return (
+    candidate.score -
+    (candidate.rank === RANK.misplaced ? MISPLACED_PENALTY : 0)
+  );
 }
 
 function scoreBalance({ changeCount }) {

@@ -1,7 +1,22 @@
-import { getMagnitude, groupByBlock, sumBy } from './amounts.js';
+import { sumBy } from '../../domain/collections.js';
+import { getMagnitude, groupByBlock } from './amounts.js';
 
-const FIXED_ROLES = new Set(['gross', 'taxableGross', 'net', 'annualSalary', 'ignored', 'tax']);
-const LINE_ROLES = new Set(['earning', 'deduction', 'tax', 'super', 'reimbursement', 'payment']);
+const FIXED_ROLES = new Set([
+  'gross',
+  'taxableGross',
+  'net',
+  'annualSalary',
+  'ignored',
+  'tax',
+]);
+const LINE_ROLES = new Set([
+  'earning',
+  'deduction',
+  'tax',
+  'super',
+  'reimbursement',
+  'payment',
+]);
 const MIN_ANNUAL_SALARY_CENTS = 1_500_000;
 const MIN_SALARY_TO_NET_RATIO = 8;
 // From the second pay of a year, its total is about twice one pay or more.
@@ -9,7 +24,9 @@ const MIN_YTD_RATIO = 1.6;
 
 /** Settles each item's role from its label, its section and its position in its table. */
 export function resolveRoles(items) {
-  const resolvedItems = groupByBlock(items).flatMap(block => markSubtotals(resolveBlock(block)));
+  const resolvedItems = groupByBlock(items).flatMap(block =>
+    markSubtotals(resolveBlock(block)),
+  );
   return markAnnualSalaries(markYtdBlocks(resolvedItems));
 }
 
@@ -20,10 +37,15 @@ function resolveBlock(items) {
   let impliedRole = items.some(isEarning) ? 'earning' : null;
   let isAfterTotal = false;
   return items.map((item, index) => {
-    const isHeadingSpent = isAfterTotal && item.sectionRole === item.block.key?.role;
-    const sectionRole = isHeadingSpent && item.sectionRole !== 'leave' ? null : item.sectionRole;
-    const role = resolveRole({ ...item, sectionRole }) ?? (item.isEmpty ? null : impliedRole);
-    const isClosing = index > 0 && ['gross', 'taxableGross', 'net'].includes(role);
+    const isHeadingSpent =
+      isAfterTotal && item.sectionRole === item.block.key?.role;
+    const sectionRole =
+      isHeadingSpent && item.sectionRole !== 'leave' ? null : item.sectionRole;
+    const role =
+      resolveRole({ ...item, sectionRole }) ??
+      (item.isEmpty ? null : impliedRole);
+    const isClosing =
+      index > 0 && ['gross', 'taxableGross', 'net'].includes(role);
     isAfterTotal ||= isClosing || (role === 'tax' && sectionRole === 'earning');
     if (isClosing || role === 'tax') {
       impliedRole = role === 'net' ? null : 'deduction';
@@ -34,13 +56,26 @@ function resolveBlock(items) {
       labelRole: item.role,
       labelCategory: item.category,
       sectionRole,
-      category: role === item.role ? item.category : getForeignCategory(item, role),
+      category:
+        role === item.role ? item.category : getForeignCategory(item, role),
     };
   });
 }
 
-function resolveRole({ role, category, sectionRole, label, timing, isProduct, block }) {
-  if (role === 'gross' && sectionRole === 'payment' && !/gross|earn/i.test(label)) {
+function resolveRole({
+  role,
+  category,
+  sectionRole,
+  label,
+  timing,
+  isProduct,
+  block,
+}) {
+  if (
+    role === 'gross' &&
+    sectionRole === 'payment' &&
+    !/gross|earn/i.test(label)
+  ) {
     return 'payment';
   }
   if ((role === 'ignored' || role === 'annualSalary') && isProduct) {
@@ -50,25 +85,40 @@ function resolveRole({ role, category, sectionRole, label, timing, isProduct, bl
     return role;
   }
   if (role === 'super' && sectionRole !== 'super') {
-    const isFromPay = category === 'voluntary' || timing || sectionRole === 'deduction';
+    const isFromPay =
+      category === 'voluntary' || timing || sectionRole === 'deduction';
     return isFromPay && !/employer/i.test(label) ? 'deduction' : 'super';
   }
   if (sectionRole === 'leave' || sectionRole === 'details') {
-    return role === 'earning' && (isProduct || block.isDetached) ? role : 'unplaced';
+    return role === 'earning' && (isProduct || block.isDetached)
+      ? role
+      : 'unplaced';
   }
-  if (role === 'reimbursement' && sectionRole !== 'deduction' && sectionRole !== 'super') {
+  if (
+    role === 'reimbursement' &&
+    sectionRole !== 'deduction' &&
+    sectionRole !== 'super'
+  ) {
     return role;
   }
-  if (role === 'deduction' && (sectionRole === 'tax' || (sectionRole === 'earning' && category !== 'other'))) {
+  if (
+    role === 'deduction' &&
+    (sectionRole === 'tax' ||
+      (sectionRole === 'earning' && category !== 'other'))
+  ) {
     return role;
   }
-  return LINE_ROLES.has(sectionRole) && !(role && block.isDetached) ? sectionRole : role;
+  return LINE_ROLES.has(sectionRole) && !(role && block.isDetached)
+    ? sectionRole
+    : role;
 }
 
 // The category of an item whose section overrules its label.
 function getForeignCategory(item, role) {
   if (role === 'deduction') {
-    return item.role === 'super' && item.timing === 'preTax' ? 'salarySacrifice' : 'other';
+    return item.role === 'super' && item.timing === 'preTax'
+      ? 'salarySacrifice'
+      : 'other';
   }
   return role === 'super' && item.role === 'deduction' ? 'voluntary' : null;
 }
@@ -78,11 +128,16 @@ function markSubtotals(items) {
   const lines = items.filter(item => item.amount && !item.isTotal);
   return items.map(item => {
     const index = lines.indexOf(item);
-    if (index === -1 || item.isProduct || !(item.role === null || LINE_ROLES.has(item.role))) {
+    if (
+      index === -1 ||
+      item.isProduct ||
+      !(item.role === null || LINE_ROLES.has(item.role))
+    ) {
       return item;
     }
     const parts =
-      findParts(item, lines.slice(0, index).reverse()) ?? findParts(item, lines.slice(index + 1));
+      findParts(item, lines.slice(0, index).reverse()) ??
+      findParts(item, lines.slice(index + 1));
     return parts ? { ...item, role: parts[0].role, isTotal: true } : item;
   });
 }
@@ -94,10 +149,16 @@ function findParts(total, neighbours) {
     const isOneKind = parts.every(
       part =>
         part.role === (total.labelRole ? total.role : parts[0].role) &&
-        (part.role !== 'earning' || !total.category || part.category === total.category),
+        (part.role !== 'earning' ||
+          !total.category ||
+          part.category === total.category),
     );
     const isNamedDeduction = total.role === 'deduction' && !total.isEmpty;
-    if (isOneKind && !isNamedDeduction && Math.abs(sumBy(parts, part => part.amount.cents)) === getMagnitude(total)) {
+    if (
+      isOneKind &&
+      !isNamedDeduction &&
+      Math.abs(sumBy(parts, part => part.amount.cents)) === getMagnitude(total)
+    ) {
       return parts;
     }
   }
@@ -108,26 +169,44 @@ function findParts(total, neighbours) {
 // that was not recognised.
 function markYtdBlocks(items) {
   const totals = items.filter(
-    item => item.amount?.cents && (['gross', 'net'].includes(item.role) || item.category === 'payg'),
+    item =>
+      item.amount?.cents &&
+      (['gross', 'net'].includes(item.role) || item.category === 'payg'),
   );
-  const listPeers = item => totals.filter(other => other.role === item.role && other.block !== item.block);
+  const listPeers = item =>
+    totals.filter(
+      other => other.role === item.role && other.block !== item.block,
+    );
   const isCumulative = item =>
-    !item.ytd && listPeers(item).every(peer => getMagnitude(item) > MIN_YTD_RATIO * getMagnitude(peer));
-  const ytdBlocks = groupByBlock(totals.filter(item => listPeers(item).length > 0))
+    !item.ytd &&
+    listPeers(item).every(
+      peer => getMagnitude(item) > MIN_YTD_RATIO * getMagnitude(peer),
+    );
+  const ytdBlocks = groupByBlock(
+    totals.filter(item => listPeers(item).length > 0),
+  )
     .filter(block => block.length > 1 && block.every(isCumulative))
     .map(([item]) => item.block);
   return items.map(item =>
-    ytdBlocks.includes(item.block) && !item.ytd ? { ...item, amount: undefined, ytd: item.amount } : item,
+    ytdBlocks.includes(item.block) && !item.ytd
+      ? { ...item, amount: undefined, ytd: item.amount }
+      : item,
   );
 }
 
 // "Salary: $78,000.00" among an employee's details is a yearly rate, not this pay's earnings.
 function markAnnualSalaries(items) {
   const net = items.find(item => item.role === 'net' && item.amount?.cents > 0);
-  const minCents = Math.max(MIN_ANNUAL_SALARY_CENTS, MIN_SALARY_TO_NET_RATIO * net?.amount.cents);
+  const minCents = Math.max(
+    MIN_ANNUAL_SALARY_CENTS,
+    MIN_SALARY_TO_NET_RATIO * net?.amount.cents,
+  );
   const isAnnual = item =>
-    (item.category === 'base' || /\b(?:base|pay) rate|salary\W*$/i.test(item.label)) &&
+    (item.category === 'base' ||
+      /\b(?:base|pay) rate|salary\W*$/i.test(item.label)) &&
     item.figures.length === 1 &&
     item.amount?.cents >= minCents;
-  return items.map(item => (isAnnual(item) ? { ...item, role: 'annualSalary', category: null } : item));
+  return items.map(item =>
+    isAnnual(item) ? { ...item, role: 'annualSalary', category: null } : item,
+  );
 }

@@ -33,10 +33,20 @@ function readSheet(page) {
 function readSheets(page) {
   const getWording = row => row.text.replace(/[^a-z]/gi, '').toLowerCase();
   for (const heading of page.rows.slice(0, 2)) {
-    const starts = page.rows.filter(row => getWording(row) === getWording(heading)).map(row => row.index);
-    const parts = starts.map((start, index) => page.rows.slice(index === 0 ? 0 : start, starts[index + 1]));
-    if (parts.length > 1 && parts.every(rows => rows.length >= MIN_PAYSLIP_ROW_COUNT)) {
-      const partPages = parts.map(rows => ({ ...page, words: rows.flatMap(row => row.words) }));
+    const starts = page.rows
+      .filter(row => getWording(row) === getWording(heading))
+      .map(row => row.index);
+    const parts = starts.map((start, index) =>
+      page.rows.slice(index === 0 ? 0 : start, starts[index + 1]),
+    );
+    if (
+      parts.length > 1 &&
+      parts.every(rows => rows.length >= MIN_PAYSLIP_ROW_COUNT)
+    ) {
+      const partPages = parts.map(rows => ({
+        ...page,
+        words: rows.flatMap(row => row.words),
+      }));
       const sheets = buildLayoutPages(partPages).map(readSheet);
       if (sheets.every(sheet => isComplete([sheet]))) {
         return sheets;
@@ -49,26 +59,46 @@ function readSheets(page) {
 function startsPayslip(sheet, current) {
   const currentDates = readDates(current);
   const dates = readDates([sheet]);
-  const sharedNames = ['periodEnd', 'payDate'].filter(name => dates[name] && currentDates[name]);
-  const changedNames = sharedNames.filter(name => dates[name].valueText !== currentDates[name].valueText);
+  const sharedNames = ['periodEnd', 'payDate'].filter(
+    name => dates[name] && currentDates[name],
+  );
+  const changedNames = sharedNames.filter(
+    name => dates[name].valueText !== currentDates[name].valueText,
+  );
   if (changedNames.length > 0 && changedNames.length === sharedNames.length) {
-    return hasRole([sheet], 'earning', 'gross', 'net') && hasRole(current, 'earning', 'gross', 'net');
+    return (
+      hasRole([sheet], 'earning', 'gross', 'net') &&
+      hasRole(current, 'earning', 'gross', 'net')
+    );
   }
   // The same period again is an off-cycle pay or a duplicate, unless the page says that it continues.
   const isContinuation =
     changedNames.length === 0 &&
     getNetCents([sheet]) === getNetCents(current) &&
     sheet.page.rows.some(row => LATER_PAGE_MARKER.test(row.text));
-  const isFirstPage = sheet.page.rows.some(row => /\bpage:? ?1 ?(?:of|\/)/i.test(row.text));
-  return isComplete(current) && (isComplete([sheet]) || (isFirstPage && hasRole([sheet], 'earning'))) && !isContinuation;
+  const isFirstPage = sheet.page.rows.some(row =>
+    /\bpage:? ?1 ?(?:of|\/)/i.test(row.text),
+  );
+  return (
+    isComplete(current) &&
+    (isComplete([sheet]) || (isFirstPage && hasRole([sheet], 'earning'))) &&
+    !isContinuation
+  );
 }
 
 function readDates(sheets) {
-  return indexFields(buildDateFields(sheets.map(sheet => sheet.page), sheets.flatMap(sheet => sheet.pairs)));
+  return indexFields(
+    buildDateFields(
+      sheets.map(sheet => sheet.page),
+      sheets.flatMap(sheet => sheet.pairs),
+    ),
+  );
 }
 
 function findItem(sheets, roles) {
-  return sheets.flatMap(sheet => sheet.items).find(item => roles.includes(item.role) && item.amount);
+  return sheets
+    .flatMap(sheet => sheet.items)
+    .find(item => roles.includes(item.role) && item.amount);
 }
 
 function hasRole(sheets, ...roles) {

@@ -1,5 +1,11 @@
-import { buildMoneyField, CONFIDENCE, getReadingConfidence, joinSpans } from '../layout/index.js';
-import { getMagnitude, sumBy } from './amounts.js';
+import { sumBy } from '../../domain/collections.js';
+import {
+  buildMoneyField,
+  CONFIDENCE,
+  getReadingConfidence,
+  joinSpans,
+} from '../layout/index.js';
+import { getMagnitude } from './amounts.js';
 import { RANK } from './candidates.js';
 import { isPreTax } from './deductions.js';
 
@@ -19,9 +25,13 @@ export function buildTotalFields(items, reading) {
 /** Returns the confidence of the `role` total of `reading`: 'gross', 'tax' or 'net'. */
 export function getTotalConfidence(role, reading) {
   const candidate = reading[role];
-  const isBalanced = reading.isNetBalanced || (role === 'gross' && reading.isGrossBalanced);
+  const isBalanced =
+    reading.isNetBalanced || (role === 'gross' && reading.isGrossBalanced);
   const hasRival = reading.candidates[role].some(
-    other => other !== candidate && other.rank === RANK.labelled && other.cents < MAX_RIVAL_RATIO * candidate.cents,
+    other =>
+      other !== candidate &&
+      other.rank === RANK.labelled &&
+      other.cents < MAX_RIVAL_RATIO * candidate.cents,
   );
   // Tax has parts that are labelled like the whole, so there a rival is no sign of a conflict.
   if (isBalanced && (!hasRival || role === 'tax')) {
@@ -30,7 +40,8 @@ export function getTotalConfidence(role, reading) {
   if (!reading.isPlausible || candidate.rank <= RANK.derived) {
     return CONFIDENCE.doubtful;
   }
-  return !hasRival && candidate.items.every(item => isClearlyPrinted(item.amount))
+  return !hasRival &&
+    candidate.items.every(item => isClearlyPrinted(item.amount))
     ? CONFIDENCE.likely
     : CONFIDENCE.uncertain;
 }
@@ -42,7 +53,9 @@ export function isClearlyPrinted(figure) {
 
 /** Returns the span around those of `figures` that share a page with the first. */
 export function locateFigures(figures) {
-  return joinSpans(figures.filter(figure => figure.pageNumber === figures[0].pageNumber));
+  return joinSpans(
+    figures.filter(figure => figure.pageNumber === figures[0].pageNumber),
+  );
 }
 
 function buildTotalField(name, role, reading) {
@@ -51,17 +64,29 @@ function buildTotalField(name, role, reading) {
     return null;
   }
   const span = locateFigures(candidate.items.map(item => item.amount));
-  return buildMoneyField(name, candidate.cents, getTotalConfidence(role, reading), span);
+  return buildMoneyField(
+    name,
+    candidate.cents,
+    getTotalConfidence(role, reading),
+    span,
+  );
 }
 
 function buildTaxableGrossField(items, { gross, deductions }) {
-  const figures = items.filter(item => item.role === 'taxableGross' && item.amount).map(item => item.amount);
-  const expectedCents = gross?.cents - sumBy(deductions.filter(isPreTax), getMagnitude);
+  const figures = items
+    .filter(item => item.role === 'taxableGross' && item.amount)
+    .map(item => item.amount);
+  const expectedCents =
+    gross?.cents - sumBy(deductions.filter(isPreTax), getMagnitude);
   const verified = figures.find(figure => figure.cents === expectedCents);
-  const figure = verified ?? figures.find(({ cents }) => !(cents > MAX_RIVAL_RATIO * gross?.cents));
+  const figure =
+    verified ??
+    figures.find(({ cents }) => !(cents > MAX_RIVAL_RATIO * gross?.cents));
   if (!figure) {
     return null;
   }
-  const confidence = verified ? CONFIDENCE.verified : getReadingConfidence(figure);
+  const confidence = verified
+    ? CONFIDENCE.verified
+    : getReadingConfidence(figure);
   return buildMoneyField('taxableGross', figure.cents, confidence, figure);
 }

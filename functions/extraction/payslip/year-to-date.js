@@ -1,12 +1,18 @@
-import { buildMoneyField, CONFIDENCE, getReadingConfidence } from '../layout/index.js';
-import { sumBy } from './amounts.js';
+import { sumBy } from '../../domain/collections.js';
+import {
+  buildMoneyField,
+  CONFIDENCE,
+  getReadingConfidence,
+} from '../layout/index.js';
 import { isPreTax } from './deductions.js';
 import { locateFigures } from './totals.js';
 
 /** Builds the year-to-date gross field, on the same footing as this pay's gross, or returns null. */
 export function buildYtdGrossField(items, reading) {
   const usedFigures = reading.gross?.items.map(item => item.amount) ?? [];
-  const ytdItems = items.filter(item => item.ytd?.isMoney && !usedFigures.includes(item.ytd));
+  const ytdItems = items.filter(
+    item => item.ytd?.isMoney && !usedFigures.includes(item.ytd),
+  );
   const lineSum = sumYtdLines(ytdItems, reading);
   const fromTaxable = restateTaxable(ytdItems, reading);
   const printed = findPrinted(ytdItems, reading);
@@ -15,10 +21,20 @@ export function buildYtdGrossField(items, reading) {
     return null;
   }
   const span = locateFigures(candidate.figures);
-  const isVerified = [lineSum, fromTaxable].some(other => other !== candidate && other?.cents === candidate.cents);
-  const isPlausible = printed?.isComplete && !(candidate.cents < reading.gross?.cents);
-  const unverifiedConfidence = isPlausible ? getReadingConfidence(span) : CONFIDENCE.uncertain;
-  return buildMoneyField('ytdGross', candidate.cents, isVerified ? CONFIDENCE.verified : unverifiedConfidence, span);
+  const isVerified = [lineSum, fromTaxable].some(
+    other => other !== candidate && other?.cents === candidate.cents,
+  );
+  const isPlausible =
+    printed?.isComplete && !(candidate.cents < reading.gross?.cents);
+  const unverifiedConfidence = isPlausible
+    ? getReadingConfidence(span)
+    : CONFIDENCE.uncertain;
+  return buildMoneyField(
+    'ytdGross',
+    candidate.cents,
+    isVerified ? CONFIDENCE.verified : unverifiedConfidence,
+    span,
+  );
 }
 
 function sumYtd(items) {
@@ -26,11 +42,18 @@ function sumYtd(items) {
 }
 
 function findPrinted(ytdItems, { gross }) {
-  const totals = ytdItems.filter(item => item.role === 'earning' && item.isTotal && !item.category);
+  const totals = ytdItems.filter(
+    item => item.role === 'earning' && item.isTotal && !item.category,
+  );
   const item =
-    ytdItems.find(other => other.role === 'gross' && gross?.items.includes(other)) ??
+    ytdItems.find(
+      other => other.role === 'gross' && gross?.items.includes(other),
+    ) ??
     ytdItems.find(other => other.role === 'gross') ??
-    totals.find(total => gross?.items.includes(total) || total.amount?.cents === gross?.cents) ??
+    totals.find(
+      total =>
+        gross?.items.includes(total) || total.amount?.cents === gross?.cents,
+    ) ??
     totals.find(total => !total.amount);
   if (!item) {
     return null;
@@ -46,9 +69,15 @@ function findPrinted(ytdItems, { gross }) {
 
 // Pay items that were not paid this period may be missing from the column, so the sum can be short.
 function sumYtdLines(ytdItems, { earnings }) {
-  const figures = ytdItems.filter(item => item.role === 'earning' && !item.isTotal).map(item => item.ytd);
-  const isUsable = figures.length > 0 && figures.length >= new Set(earnings.map(item => item.label)).size;
-  return isUsable ? { cents: sumBy(figures, figure => figure.cents), figures } : null;
+  const figures = ytdItems
+    .filter(item => item.role === 'earning' && !item.isTotal)
+    .map(item => item.ytd);
+  const isUsable =
+    figures.length > 0 &&
+    figures.length >= new Set(earnings.map(item => item.label)).size;
+  return isUsable
+    ? { cents: sumBy(figures, figure => figure.cents), figures }
+    : null;
 }
 
 function restateTaxable(ytdItems, { deductions }) {

@@ -70,15 +70,27 @@ export const LABEL_RULES = [
     total to bank, you were paid, we paid you, you got paid, you have been paid, in hand,
     in the hand, in your pocket`,
   ],
-  ['gross', null, 'gross, grs, total earnings, earnings total, total payments, tot earn, tot earnings'],
+  [
+    'gross',
+    null,
+    'gross, grs, total earnings, earnings total, total payments, tot earn, tot earnings',
+  ],
   [
     'tax',
     'studyLoan',
     `stsl, hecs, help, sfss, tsl, vsl, ssl, study loan, student loan, study and training,
     training support, higher education, education loan, student debt, study debt, study assist`,
   ],
-  ['deduction', 'childSupport', 'child support, child supp, child sup, csa, child maintenance'],
-  ['deduction', 'garnishee', 'garnishee, garnishment, garnish, court order, sper, debt recovery'],
+  [
+    'deduction',
+    'childSupport',
+    'child support, child supp, child sup, csa, child maintenance',
+  ],
+  [
+    'deduction',
+    'garnishee',
+    'garnishee, garnishment, garnish, court order, sper, debt recovery',
+  ],
   [
     'deduction',
     'novatedLease',
@@ -143,7 +155,11 @@ export const LABEL_RULES = [
     `super, superannuation, supn, spr, s/ann, australiansuper, unisuper, qsuper, sunsuper, caresuper,
     hostplus, hesta, cbus, pssap, gesb, retirement, accumulation`,
   ],
-  ['deduction', null, 'tax and other deductions, tax and deductions, deductions and tax'],
+  [
+    'deduction',
+    null,
+    'tax and other deductions, tax and deductions, deductions and tax',
+  ],
   [
     'tax',
     'payg',
@@ -164,7 +180,11 @@ export const LABEL_RULES = [
     `casual loading, casual load, cas loading, cas load, cas ldg, not worked, unworked, not wkd,
     time in lieu, time off in lieu, toil, leave, lve, lwop, day shift, weekday ordinary`,
   ],
-  ['earning', 'allowance', 'meal, meals, leading hand, l/hand, broken shift, split shift'],
+  [
+    'earning',
+    'allowance',
+    'meal, meals, leading hand, l/hand, broken shift, split shift',
+  ],
   [
     'earning',
     'overtime',

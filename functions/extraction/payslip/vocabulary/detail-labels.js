@@ -63,17 +63,22 @@ export const DETAIL_LABELS = compilePhrases({
 });
 
 export const FREQUENCY_WORDS = compilePhrases({
-  weekly: 'weekly, wkly, every week, week ending, week ended, wk ending, pay week, for the week',
+  weekly:
+    'weekly, wkly, every week, week ending, week ended, wk ending, pay week, for the week',
   fortnightly: `fortnightly, fortnight, f/nightly, f/night, fnightly, biweekly, two weekly, 2 weekly,
     every two weeks, every 2 weeks`,
   fourWeekly: 'four weekly, 4 weekly, every four weeks, every 4 weeks',
-  halfMonthly: 'half monthly, semi monthly, twice monthly, twice a month, bimonthly',
-  monthly: 'monthly, mthly, every month, calendar month, month ending, month ended, for the month',
+  halfMonthly:
+    'half monthly, semi monthly, twice monthly, twice a month, bimonthly',
+  monthly:
+    'monthly, mthly, every month, calendar month, month ending, month ended, for the month',
 });
 
 export const BASIS_WORDS = compilePhrases({
-  fullTime: 'full time, full time employment, permanent full time, ongoing full time, f/t, pft',
-  partTime: 'part time, part time employment, permanent part time, ongoing part time, ppt',
+  fullTime:
+    'full time, full time employment, permanent full time, ongoing full time, f/t, pft',
+  partTime:
+    'part time, part time employment, permanent part time, ongoing part time, ppt',
   casual: 'casual, casual employment, casual employee',
   contract: 'contract, contractor, fixed term, fixed term contract',
 });

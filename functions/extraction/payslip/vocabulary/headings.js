@@ -29,7 +29,10 @@ export const COLUMN_HEADINGS = compilePhrases({
 
 /** A heading belongs to the first of these with a phrase in it: "Leave payments" are earnings. */
 export const SECTION_RULES = [
-  ['earning', 'leave payments, leave paid, paid leave, taxable earnings, before tax earnings'],
+  [
+    'earning',
+    'leave payments, leave paid, paid leave, taxable earnings, before tax earnings',
+  ],
   [
     'leave',
     `leave, balances, accruals, quota, quotas, absence, time off, entitlement balance`,
@@ -40,8 +43,14 @@ export const SECTION_RULES = [
     non taxable allowances, non taxable earnings, non taxable payments`,
   ],
   ['tax', 'tax deducted, statutory deductions'],
-  ['deduction', 'deductions, dedns, deds, salary packaging, salary sacrifice, taken out, less, money out'],
-  ['super', 'super, superannuation, contributions, benefits, employer paid, employer costs, subsidy'],
+  [
+    'deduction',
+    'deductions, dedns, deds, salary packaging, salary sacrifice, taken out, less, money out',
+  ],
+  [
+    'super',
+    'super, superannuation, contributions, benefits, employer paid, employer costs, subsidy',
+  ],
   ['reimbursement', 'expenses'],
   ['tax', 'tax, taxes, taxation, withholding, withheld, payg'],
   [
@@ -64,12 +73,14 @@ export const SECTION_RULES = [
 
 /** The values of a "Type" column, which some systems print in place of section headings. */
 export const LINE_TYPES = compilePhrases({
-  earning: 'wages, income, earning, earnings, earn, payment, payments, addition',
+  earning:
+    'wages, income, earning, earnings, earn, payment, payments, addition',
   tax: 'tax, taxes',
   deduction: `deduction, deductions, ded, dedn, pre tax deduction, post tax deduction,
     before tax deduction, after tax deduction, superannuation deductions, super deduction,
     superannuation deductions before tax, superannuation deductions after tax`,
-  super: 'super, superannuation, superannuation expenses, super expense, employer expenses, employer',
+  super:
+    'super, superannuation, superannuation expenses, super expense, employer expenses, employer',
   leave: 'entitlements, accrual, leave accrual',
   reimbursement: 'reimbursement',
 });

@@ -4,7 +4,10 @@ import { createVocabulary } from '../../text/index.js';
 export function compilePhrases(phraseListByKey) {
   return createVocabulary(
     Object.fromEntries(
-      Object.entries(phraseListByKey).map(([key, list]) => [key, list.trim().split(/,\s*/)]),
+      Object.entries(phraseListByKey).map(([key, list]) => [
+        key,
+        list.trim().split(/,\s*/),
+      ]),
     ),
   );
 }

@@ -1,0 +1,46 @@
+import { extractBankStatements } from './bank-statement/index.js';
+import { buildLayoutPages } from './layout/index.js';
+import { extractPayslips } from './payslip/index.js';
+import { readPages } from './readers/index.js';
+
+const EXTRACTORS = {
+  payslip: extractPayslips,
+  bankStatement: extractBankStatements,
+};
+
+/**
+ * Reads a file and extracts every document of `kind` in it. `firstPage`, `lastPage` and
+ * `onProgress` go to the reader.
+ * @throws {UnreadableFileError} When the file is locked, corrupt, empty or over a limit.
+ */
+export async function extractDocuments(bytes, { kind, ...readOptions }) {
+  return extractFromPages(await readPages(bytes, readOptions), { kind });
+}
+
+/**
+ * Extracts from pages that are already read. Pages with no figures still give one document, with
+ * empty fields, so that the user can type them in.
+ * @returns {{ pageCount: number, detectedKind: string|null, documents: object[] }}
+ */
+export function extractFromPages(
+  { pages, editSignals = [], pageCount = pages.length },
+  { kind },
+) {
+  const layoutPages = buildLayoutPages(pages);
+  const documents = EXTRACTORS[kind](layoutPages).map(document => {
+    const isInDocument = ({ pageNumber }) =>
+      pageNumber === null ||
+      (pageNumber >= document.firstPage && pageNumber <= document.lastPage);
+    return {
+      kind,
+      ...document,
+      pages: pages.filter(isInDocument).map(describePage),
+      editSignals: editSignals.filter(isInDocument),
+    };
+  });
+  return { pageCount, detectedKind: null, documents };
+}
+
+function describePage({ pageNumber, width, height, rotation, textSource }) {
+  return { pageNumber, width, height, rotation, textSource };
+}

@@ -1,0 +1,88 @@
+import { findColumn } from './columns.js';
+import { findNeighbour } from './sections.js';
+import {
+  createSpan,
+  getAlignmentError,
+  getHorizontalOverlap,
+  getLineGap,
+  joinSpans,
+} from './spans.js';
+
+const MAX_WRAP_GAP_LINES = 0.5;
+const MAX_WRAP_OFFSET_POINTS = 4;
+const MAX_HEADING_GAP_LINES = 3;
+const MAX_HEADING_OFFSET_POINTS = 20;
+
+/** Returns the column over `figure`. It stays in force down the page until a header row replaces it. */
+export function findFigureColumn(figure, upperRows) {
+  for (const { headings, entries } of upperRows) {
+    const keyCount = headings.filter(heading => heading.key).length;
+    const column = keyCount > 0 ? findColumn(headings, figure) : null;
+    const isHeaderRow =
+      keyCount > 1 || (entries.length === 0 && headings.length > 2);
+    if (column?.key || (column && isHeaderRow)) {
+      return column;
+    }
+  }
+  return null;
+}
+
+/**
+ * Adds to each of `figures` the `heading` printed directly over it, whatever its wording: the title
+ * of a tile, or one of "Gross | Tax | Net". A figure under another shares its heading.
+ */
+export function attachHeadings(figures, nearRows) {
+  const headings = figures.map(figure => findHeading(figure, nearRows));
+  return figures.map((figure, index) => {
+    const heading = headings[index];
+    const sharers = figures.filter(
+      (_, other) => heading && headings[other]?.words[0] === heading.words[0],
+    );
+    return {
+      ...figure,
+      heading:
+        sharers.length > 1 ? takeOwnWords(heading, figure, sharers) : heading,
+    };
+  });
+}
+
+function findHeading(figure, nearRows) {
+  for (const [index, { entries, freeCells }] of nearRows.entries()) {
+    const entry = findNeighbour(entries, figure);
+    if (entry) {
+      return findNeighbour(entry.figures, figure)?.heading ?? null;
+    }
+    const cell = findColumn(freeCells, figure);
+    if (
+      cell &&
+      (freeCells.length > 2 ||
+        getHorizontalOverlap(cell, figure) > -MAX_HEADING_OFFSET_POINTS)
+    ) {
+      const isNear = getLineGap(cell, figure) <= MAX_HEADING_GAP_LINES;
+      return isNear ? joinUpperLine(cell, nearRows.slice(index + 1)) : null;
+    }
+  }
+  return null;
+}
+
+function joinUpperLine(cell, upperRows) {
+  const upperCell = upperRows
+    .flatMap(row => row.freeCells)
+    .find(
+      other =>
+        getLineGap(other, cell) <= MAX_WRAP_GAP_LINES &&
+        getAlignmentError(other, cell) <= MAX_WRAP_OFFSET_POINTS,
+    );
+  return upperCell ? joinSpans([upperCell, cell]) : cell;
+}
+
+// The headings of narrow columns run together in one cell.
+function takeOwnWords(heading, figure, sharers) {
+  const words = heading.words.filter(word =>
+    sharers.every(
+      other =>
+        getHorizontalOverlap(word, other) <= getHorizontalOverlap(word, figure),
+    ),
+  );
+  return words.length > 0 ? createSpan(words, heading) : null;
+}
