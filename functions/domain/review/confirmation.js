@@ -1,80 +1,45 @@
 import {
   getFieldDefinition,
-  getLines,
   getText,
   isEntityReturn,
   isLowConfidence,
 } from '../documents/index.js';
+import { listMissingValues } from '../income/index.js';
 import { formatCents } from '../money.js';
 import { lowerFirst } from '../text.js';
 import { findEarningsMismatch } from './earnings-mismatch.js';
 
-// Each inner list names alternatives: a document counts when it has any one of them.
-const ENTITY_RETURN_REQUIREMENTS = [['financialYear'], ['businessNet']];
-const INDIVIDUAL_RETURN_REQUIREMENTS = [
-  ['financialYear'],
-  ['taxableIncome', 'salaryAndWages', 'businessNet'],
-];
+// Values that a document needs to corroborate others, beyond those that it needs to count.
+// Each inner list names alternatives, of which one is enough.
 const REQUIRED_FIELDS_BY_TYPE = {
-  payslip: [['periodEnd', 'payDate']],
   bankStatement: [['periodStart'], ['periodEnd']],
-  taxReturn: INDIVIDUAL_RETURN_REQUIREMENTS,
-  individualReturn: INDIVIDUAL_RETURN_REQUIREMENTS,
-  companyReturn: ENTITY_RETURN_REQUIREMENTS,
-  trustReturn: ENTITY_RETURN_REQUIREMENTS,
-  partnershipReturn: ENTITY_RETURN_REQUIREMENTS,
-  noticeOfAssessment: [['financialYear'], ['taxableIncome']],
+  individualReturn: [['taxableIncome', 'salaryAndWages', 'businessNet']],
+  noticeOfAssessment: [['taxableIncome']],
   incomeStatement: [['financialYear'], ['grossPay']],
-  profitAndLoss: [['financialYear', 'periodEnd'], ['businessNet']],
 };
 
-function hasValue(document, fieldName) {
-  return getText(document, fieldName) !== null;
-}
-
-function listRequiredFields(document) {
-  const requirements = [
-    ...(REQUIRED_FIELDS_BY_TYPE[document.subtype ?? document.kind] ?? []),
-  ];
-  if (
-    document.kind === 'payslip' &&
-    getLines(document, 'earning').length === 0
-  ) {
-    requirements.push(['grossPay']);
-  }
-  const isBusinessNetRequired = requirements.some(
-    ([name]) => name === 'businessNet',
-  );
-  if (hasValue(document, 'businessIncome') && !isBusinessNetRequired) {
-    requirements.push(['businessNet']);
-  }
-  return requirements;
-}
-
-function listMissingValues(document) {
-  return listRequiredFields(document)
-    .filter(fieldNames => !fieldNames.some(name => hasValue(document, name)))
+function listMissingRequiredValues(document) {
+  const requirements =
+    REQUIRED_FIELDS_BY_TYPE[document.subtype ?? document.kind] ?? [];
+  const unmetRequirements = requirements
+    .filter(fieldNames =>
+      fieldNames.every(name => getText(document, name) === null),
+    )
     .map(([fieldName]) => ({
+      fieldName,
+      message: `Enter the ${lowerFirst(getFieldDefinition(fieldName).label)}`,
+    }));
+  return [...listMissingValues(document), ...unmetRequirements].map(
+    ({ fieldName, message }) => ({
       code: 'valueMissing',
       fieldName,
-      message: `Enter the ${lowerFirst(getFieldDefinition(fieldName).label)} to confirm`,
-    }));
-}
-
-function listUnknownFrequency(document) {
-  if (document.kind !== 'payslip' || hasValue(document, 'payFrequency'))
-    return [];
-  return [
-    {
-      code: 'frequencyUnknown',
-      fieldName: 'payFrequency',
-      message: 'Choose the pay frequency to confirm',
-    },
-  ];
+      message: `${message} to confirm`,
+    }),
+  );
 }
 
 function listMissingOwnership(document) {
-  if (!isEntityReturn(document) || hasValue(document, 'ownershipPct'))
+  if (!isEntityReturn(document) || getText(document, 'ownershipPct') !== null)
     return [];
   return [
     {
@@ -112,9 +77,8 @@ function listUnmatchedGross(document) {
 }
 
 const BLOCKER_RULES = [
-  listUnknownFrequency,
   listMissingOwnership,
-  listMissingValues,
+  listMissingRequiredValues,
   listReversedPeriod,
   listUnmatchedGross,
 ];

@@ -5,7 +5,13 @@ export { listLineTypes } from './line-types.js';
 export {
   changesSchema,
   flagNoteSchema,
+  formatRateText,
   lineFormSchema,
   transactionFormSchema,
 } from './schemas.js';
 export { formatOriginalValues, getLineCategoryLabel } from './row-changes.js';
+export { createRowItem, listReviewSections } from './sections.js';
+export {
+  TRANSACTION_VIEWS,
+  filterTransactions,
+} from './transaction-filters.js';

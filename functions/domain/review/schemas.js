@@ -107,6 +107,11 @@ function parseTypedDecimal(text) {
     : rejectInput('Enter a number such as 38.5');
 }
 
+/** An hourly rate as `lineFormSchema` reads it back, with all of its decimals: "39.4737". */
+export function formatRateText(rateCents) {
+  return Big(rateCents).div(100).round(6).toString();
+}
+
 function parseTypedRate(text) {
   const { value, error } = parseTypedDecimal(text);
   return error

@@ -37,7 +37,7 @@ describe('listConfirmBlockers', () => {
     [
       'an unknown pay frequency',
       buildPayslip({ payFrequency: null }),
-      'frequencyUnknown:payFrequency',
+      'valueMissing:payFrequency',
     ],
     [
       'a company return with no share',
