@@ -3,3 +3,4 @@ import './platform/global-options.js';
 // Each `functions.js` declares options only and imports its handlers on first
 // use, so that an instance loads no library that its function does not run.
 export * from './auth/functions.js';
+export * from './teams/functions.js';

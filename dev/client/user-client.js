@@ -162,7 +162,6 @@ export class UserClient {
         applicantId,
         documentId,
         kind,
-        fileName,
         partIndex,
         partCount,
         assessedOn: getToday(),
@@ -170,7 +169,10 @@ export class UserClient {
       {
         method: 'POST',
         body: bytes,
-        headers: { 'Content-Type': 'application/octet-stream' },
+        headers: {
+          'Content-Type': 'application/octet-stream',
+          'X-File-Name': encodeURIComponent(fileName),
+        },
       },
     );
     await requireSuccess(response);

@@ -29,6 +29,8 @@ export function writeLocalSettings({ projectId, ports, directory }) {
   writeEnvFile(`functions/.env.${projectId}`, {
     SMTP_URL: `smtp://attesta@127.0.0.1:${ports.smtp}`,
     MAIL_FROM: 'Attesta <no-reply@attesta.example>',
+    // The emulator starts one process for each concurrent analysis.
+    ANALYSIS_CONCURRENCY: 2,
   });
   writeEnvFile(path.join(directory, 'portal.env'), {
     PLAN_WEBHOOK_URL: getFunctionUrl('writePlanStatus'),

@@ -1,8 +1,8 @@
 import { getAuth } from 'firebase-admin/auth';
 import { HttpsError } from 'firebase-functions/https';
-import { error as logError } from 'firebase-functions/logger';
 import { requireUser } from './caller.js';
 import { firebaseApp } from './database.js';
+import { logFailure } from './log-failure.js';
 
 /** Returns the User record of the ID token in the request's Authorization header. */
 export async function authenticateRequest(request) {
@@ -46,7 +46,7 @@ export async function handleRequest({ method, handler }, request, response) {
       sendError(response, error);
       return;
     }
-    logError('Unhandled error in HTTP handler', error);
+    logFailure('Unhandled error in HTTP handler', error);
     sendError(
       response,
       new HttpsError('internal', 'Something went wrong. Try again.'),

@@ -1,6 +1,6 @@
 import { HttpsError } from 'firebase-functions/https';
-import { error as logError } from 'firebase-functions/logger';
 import { createTransport } from 'nodemailer';
+import { logFailure } from './log-failure.js';
 import { MAIL_FROM, SMTP_PASSWORD, SMTP_URL, readSetting } from './settings.js';
 
 const SMTP_TIMEOUT_MS = 10_000;
@@ -20,9 +20,7 @@ export async function sendEmail({ to, subject, text }) {
   try {
     await createTransport(smtpUrl.href).sendMail({ from, to, subject, text });
   } catch (error) {
-    // An SMTP error message can quote the recipient, so only its codes are logged.
-    logError('SMTP delivery failed', {
-      code: error.code,
+    logFailure('SMTP delivery failed', error, {
       responseCode: error.responseCode,
     });
     throw new HttpsError(

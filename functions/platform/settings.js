@@ -1,3 +1,4 @@
+import { error as logError } from 'firebase-functions/logger';
 import { defineSecret, defineString } from 'firebase-functions/params';
 
 /** Comma-separated `keyId:base64Key` pairs of 32-byte keys. The first wraps new file keys. */
@@ -20,7 +21,10 @@ export const MAIL_FROM = defineString('MAIL_FROM', {
 export function readSetting(parameter) {
   const value = parameter.value();
   if (!value) {
-    throw new Error(`Missing required setting ${parameter.name}`);
+    const message = `Missing required setting ${parameter.name}`;
+    // Logged here because `logFailure` omits error messages.
+    logError(message);
+    throw new Error(message);
   }
   return value;
 }

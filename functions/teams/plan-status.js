@@ -1,8 +1,9 @@
 import { timingSafeEqual } from 'node:crypto';
 import { HttpsError } from 'firebase-functions/https';
 import { z } from 'zod';
-import { emailSchema } from '../domain/teams/schemas.js';
+import { writeAuditEvent } from '../applicants/audit-events.js';
 import { findUserByEmail } from '../auth/accounts.js';
+import { emailSchema } from '../domain/teams/schemas.js';
 import { getTeamRef } from '../platform/caller.js';
 import { database, readRecord } from '../platform/database.js';
 import { handleRequest } from '../platform/http.js';
@@ -13,11 +14,9 @@ import {
   TIMESTAMP_HEADER,
   computePlanSignature,
 } from './plan-signature.js';
-import { writeTeamAuditEvent } from './team-records.js';
 
 const MAX_CLOCK_SKEW_MS = 5 * 60_000;
 const MAX_SEAT_LIMIT = 1000;
-const PORTAL_ACTOR = { id: null, displayName: 'Web portal' };
 
 const planEventSchema = z
   .object({
@@ -120,9 +119,9 @@ async function applyPlanEvent(event, transaction) {
     ...plan,
     planChangedAt: new Date(occurredAt),
   });
-  writeTeamAuditEvent(transaction, {
+  writeAuditEvent(transaction, {
     teamId: team.id,
-    actor: PORTAL_ACTOR,
+    actor: null,
     action: 'planChanged',
     detail: plan,
   });

@@ -1,4 +1,3 @@
-import { FieldValue } from 'firebase-admin/firestore';
 import { HttpsError } from 'firebase-functions/https';
 import {
   createAccessDeniedError,
@@ -55,18 +54,4 @@ export async function deleteEmptyTeam(teamId) {
     invitations.map(({ id }) => invitationsCollection.doc(id).delete()),
   );
   await database.recursiveDelete(getTeamRef(teamId));
-}
-
-export function writeTeamAuditEvent(
-  transaction,
-  { teamId, actor, action, detail = {} },
-) {
-  transaction.create(getTeamRef(teamId).collection('auditEvents').doc(), {
-    applicantId: null,
-    actorId: actor.id,
-    actorName: actor.displayName,
-    action,
-    detail,
-    at: FieldValue.serverTimestamp(),
-  });
 }
