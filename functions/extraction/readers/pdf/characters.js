@@ -1,4 +1,5 @@
 import { transformRectangle } from '../geometry.js';
+import { isAngled } from './angled-text.js';
 import { OUTPUT, pdfium, readOutputDouble, readOutputFloat } from './pdfium.js';
 
 /** Stands for a glyph whose font does not say which character it is. */
@@ -39,7 +40,7 @@ export function readCharacters(pageHandle, viewport, texts) {
         textPage,
         index,
         viewport.matrix,
-        object.fontSize,
+        object,
       );
       characters.push({ text, left, top, right, bottom, followsSpace, object });
       followsSpace = false;
@@ -80,7 +81,7 @@ function normaliseCharacter(character) {
   return isLigature ? character.normalize('NFKC') : character;
 }
 
-function readRectangle(textPage, index, matrix, fontSize) {
+function readRectangle(textPage, index, matrix, object) {
   pdfium.FPDFText_GetLooseCharBox(textPage, index, OUTPUT);
   const rectangle = transformRectangle(
     matrix,
@@ -89,6 +90,8 @@ function readRectangle(textPage, index, matrix, fontSize) {
     readOutputFloat(2),
     readOutputFloat(3),
   );
+  if (isAngled(object)) return rectangle;
+  const { fontSize } = object;
   const glyphHeight = rectangle.bottom - rectangle.top;
   const height =
     glyphHeight > fontSize * MAX_GLYPH_HEIGHT_EM ? glyphHeight : fontSize;

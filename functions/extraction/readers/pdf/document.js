@@ -35,25 +35,34 @@ export async function withDocument(bytes, callback) {
 }
 
 /**
- * Calls the synchronous `callback(pageHandle)` on a page as a viewer shows it:
- * form values and annotations are flattened into its content, in memory only.
+ * Calls the synchronous `callback(pageHandle)` on a page as a viewer shows it,
+ * form values and annotations included.
  */
 export function withPage(document, pageNumber, callback) {
-  let pageHandle = loadPage(document, pageNumber);
-  if (hasDrawnAnnotation(pageHandle)) {
+  flattenPage(document, pageNumber);
+  return withUnflattenedPage(document, pageNumber, callback);
+}
+
+/** Moves a page's form values and annotations into its content, in memory only. */
+export function flattenPage(document, pageNumber) {
+  if (!hasDrawnAnnotation(document, pageNumber)) return;
+  withUnflattenedPage(document, pageNumber, pageHandle => {
     // The form environment generates the appearance of fields that lack one.
     pdfium.FORM_OnAfterLoadPage(pageHandle, document.formHandle);
     pdfium.FORM_OnBeforeClosePage(pageHandle, document.formHandle);
     pdfium.FPDFPage_Flatten(pageHandle, FLAT_NORMALDISPLAY);
-    pdfium.FPDF_ClosePage(pageHandle);
-    pageHandle = loadPage(document, pageNumber);
-  }
-  return runAndClosePage(pageHandle, callback);
+  });
 }
 
 /** Like `withPage`, but on the page's own content, without its annotations. */
 export function withUnflattenedPage(document, pageNumber, callback) {
-  return runAndClosePage(loadPage(document, pageNumber), callback);
+  const pageHandle = pdfium.FPDF_LoadPage(document.handle, pageNumber - 1);
+  if (!pageHandle) throw new UnreadableFileError('corrupt');
+  try {
+    return callback(pageHandle);
+  } finally {
+    pdfium.FPDF_ClosePage(pageHandle);
+  }
 }
 
 /**
@@ -93,24 +102,17 @@ export function getViewport(pageHandle, rotation) {
   return { width, height, rotation, matrix: [a, b, c, d, e, f] };
 }
 
-function loadPage(document, pageNumber) {
-  const pageHandle = pdfium.FPDF_LoadPage(document.handle, pageNumber - 1);
-  if (!pageHandle) throw new UnreadableFileError('corrupt');
-  return pageHandle;
-}
-
-function runAndClosePage(pageHandle, callback) {
-  try {
-    return callback(pageHandle);
-  } finally {
-    pdfium.FPDF_ClosePage(pageHandle);
-  }
-}
-
-function hasDrawnAnnotation(pageHandle) {
-  const annotationCount = pdfium.FPDFPage_GetAnnotCount(pageHandle);
+function hasDrawnAnnotation({ handle }, pageNumber) {
+  const annotationCount = pdfium.EPDFPage_GetAnnotCountRaw(
+    handle,
+    pageNumber - 1,
+  );
   for (let index = 0; index < annotationCount; index += 1) {
-    const annotation = pdfium.FPDFPage_GetAnnot(pageHandle, index);
+    const annotation = pdfium.EPDFPage_GetAnnotRaw(
+      handle,
+      pageNumber - 1,
+      index,
+    );
     const subtype = pdfium.FPDFAnnot_GetSubtype(annotation);
     pdfium.FPDFPage_CloseAnnot(annotation);
     if (subtype !== FPDF_ANNOT_LINK) return true;

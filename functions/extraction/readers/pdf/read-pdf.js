@@ -66,13 +66,21 @@ function inspectPages(document, pageNumbers) {
 
 function inspectPage(document, pageNumber) {
   const textLayer = withPage(document, pageNumber, readTextLayer);
-  const { viewport } = textLayer;
+  const { viewport, angledTexts } = textLayer;
   const { width, height, rotation } = viewport;
   const words = isGarbled(textLayer.words)
     ? []
     : textLayer.words.filter(word => !word.text.includes(UNMAPPED_CHARACTER));
   return {
-    page: { pageNumber, width, height, rotation, textSource: 'text', words },
+    page: {
+      pageNumber,
+      width,
+      height,
+      rotation,
+      textSource: 'text',
+      words,
+      angledTexts,
+    },
     viewport,
     needsOcr: needsOcr(textLayer),
     editSignals: findCoveredFigures(pageNumber, textLayer),

@@ -1,33 +1,34 @@
+import { buildAngledTexts, isAngled } from './angled-text.js';
 import { readCharacters } from './characters.js';
 import { getViewport } from './document.js';
 import { listPageObjects, withoutObjects } from './page-objects.js';
 import { findHiddenCharacters } from './visibility.js';
 import { buildWords } from './words.js';
 
-// Steeper text is a watermark or a margin note, which belongs to no row.
-const MAX_TEXT_ANGLE_DEGREES = 10;
-
 /**
  * Reads a page's text layer, turned so that most of its text is upright.
- * @returns {{ viewport, words, hiddenWords, graphics }} `words` are the visible ones.
+ * @returns {{ viewport, words, hiddenWords, angledTexts, graphics }} `words` are
+ *   the visible, level ones.
  */
 export function readTextLayer(pageHandle) {
   const { viewport, texts, graphics } = listUprightObjects(pageHandle);
   const readByVisibility = () => {
-    const characters = readCharacters(pageHandle, viewport, texts).filter(
-      ({ object }) => Math.abs(object.angleDegrees) <= MAX_TEXT_ANGLE_DEGREES,
+    const [angled, level] = partitionCharacters(
+      readCharacters(pageHandle, viewport, texts),
+      character => isAngled(character.object),
     );
-    const hidden = findHiddenCharacters(
+    const hiddenCharacters = findHiddenCharacters(
       pageHandle,
       viewport,
-      characters,
+      level,
       graphics,
     );
-    if (hidden.size === 0) return { visible: characters, hidden: [] };
-    return {
-      visible: characters.filter(character => !hidden.has(character)),
-      hidden: characters.filter(character => hidden.has(character)),
-    };
+    if (hiddenCharacters.size === 0)
+      return { visible: level, hidden: [], angled };
+    const [hidden, visible] = partitionCharacters(level, character =>
+      hiddenCharacters.has(character),
+    );
+    return { visible, hidden, angled };
   };
 
   const characters = readByVisibility();
@@ -42,8 +43,17 @@ export function readTextLayer(pageHandle) {
     viewport,
     words: buildWords(visible, viewport),
     hiddenWords: buildWords(characters.hidden, viewport),
+    angledTexts: buildAngledTexts(characters.angled, viewport),
     graphics,
   };
+}
+
+function partitionCharacters(characters, isMatch) {
+  const matches = [];
+  const others = [];
+  for (const character of characters)
+    (isMatch(character) ? matches : others).push(character);
+  return [matches, others];
 }
 
 function listUprightObjects(pageHandle) {
