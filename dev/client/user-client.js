@@ -16,6 +16,7 @@ import {
   getFirestore,
   serverTimestamp,
   setDoc,
+  setLogLevel,
   updateDoc,
 } from 'firebase/firestore/lite';
 import {
@@ -35,6 +36,9 @@ import { waitUntil } from './wait-until.js';
 
 const ACTION_TIMEOUT_MS = 300_000;
 const PENDING_STATUSES = ['queued', 'uploading', 'analysing'];
+
+// The SDK logs each refusal as well as throwing it.
+setLogLevel('silent');
 
 const getToday = () => format(new Date(), 'yyyy-MM-dd');
 
@@ -213,6 +217,16 @@ export class UserClient {
       changes: {},
       confirm: true,
     });
+  }
+
+  async downloadPageImage(applicantId, documentId, pageNumber) {
+    const response = await this.fetchFunction('downloadPageImage', {
+      applicantId,
+      documentId,
+      pageNumber,
+    });
+    await requireSuccess(response);
+    return Buffer.from(await response.arrayBuffer());
   }
 
   /** Downloads a stored file range by range. */

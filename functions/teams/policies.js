@@ -47,7 +47,7 @@ async function reassessPolicyApplicants(policyId) {
 function requirePolicy(policies, policyId) {
   const policy = policies.find(({ id }) => id === policyId);
   if (!policy) {
-    throw new HttpsError('not-found', 'This policy no longer exists.');
+    throw new HttpsError('permission-denied', 'This policy no longer exists.');
   }
   return policy;
 }
