@@ -68,6 +68,10 @@ export function isWithinPercent(actual, reference, percent) {
   return Big(actual).minus(reference).abs().lte(tolerance);
 }
 
+export function isWithinOneDollar(leftCents, rightCents) {
+  return Math.abs(leftCents - rightCents) <= CENTS_PER_DOLLAR;
+}
+
 /**
  * Parses an amount as people type it: "3,000", "$3000.00", "-500", "(500)".
  *

@@ -106,6 +106,17 @@ function createUnauditedFinding(business, year) {
   });
 }
 
+function createConflictFinding(business, year) {
+  const [other] = year.alternatives;
+  return createYearsFinding(business, [other, year], {
+    code: 'yearFiguresDiffer',
+    severity: 'info',
+    title: `Two figures for ${formatFinancialYear(year.financialYear)}`,
+    message: `One document shows ${describeYear(year)} and another ${formatDollars(other.total)}, and the lower counts. One may be a draft or an amendment. If they are separate businesses, enter each one’s ABN.`,
+    subjects: [year.document.id],
+  });
+}
+
 function createOwnershipFinding(business, document) {
   const netCents = getCents(document, 'businessNet');
   return createFinding({
@@ -134,6 +145,9 @@ export function listBusinessFindings({
       .slice(-2)
       .filter(year => isProfitAndLoss(year.document))
       .map(year => createUnauditedFinding(business, year)),
+    ...years
+      .filter(year => year.alternatives.length > 0)
+      .map(year => createConflictFinding(business, year)),
     ...business.documents
       .filter(
         document =>

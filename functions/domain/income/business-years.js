@@ -71,7 +71,8 @@ function buildYear(context, business, document) {
 
 /**
  * One entry per financial year, oldest first, in exact cents of the applicant's
- * share. A return wins over a profit and loss statement, then the lower total.
+ * share. A return wins over a profit and loss statement, then the lower total;
+ * `alternatives` are the higher figures that lost to it.
  */
 export function listBusinessYears(context, business) {
   const candidates = sortBy(
@@ -81,7 +82,16 @@ export function listBusinessYears(context, business) {
     year => year.total.toNumber(),
     year => year.net.toNumber(),
   );
-  return groupBy(candidates, year => year.financialYear).map(([year]) => year);
+  return groupBy(candidates, year => year.financialYear).map(
+    ([year, ...others]) => ({
+      ...year,
+      alternatives: others.filter(
+        other =>
+          other.document.kind === year.document.kind &&
+          !other.total.eq(year.total),
+      ),
+    }),
+  );
 }
 
 /** 'declined' or 'increased' for a change of more than 20% of the prior year's absolute total, else 'steady'. */

@@ -1,0 +1,116 @@
+import { groupBy, sortBy } from '../collections.js';
+import { getCents, getText, getTransactions } from '../documents/index.js';
+import { isSamePerson, listOrganisationKeys, listWords } from '../names.js';
+
+// Banks truncate the payer's name, so only its start is compared.
+const EMPLOYER_PREFIX_LENGTH = 8;
+const MAX_NAME_WORD_COUNT = 6;
+
+// These patterns match the lower-case words of a description joined by spaces.
+const CASH_DEPOSIT_PATTERN =
+  /\b(cash ?dep(osit)?|dep(osit)? (of )?cash|cash (in|credit)|atm|(branch|counter|teller) (cash|dep(osit)?)|bank (at )?post)\b|^cash( \d+)*$/;
+const OWN_ACCOUNT_PATTERN =
+  /\b(savings?|\w*saver|offset|redraw|(own|my|linked) (acc(oun)?t|acc|a c)|internal (transfer|tfr)|between accounts|x{2,}\d+)\b/;
+export const SALARY_PATTERN = /\b(salary|wages?|payroll|pay)\b/;
+
+function indexOfEmployer(words, employerKeys) {
+  return words.findIndex((word, index) => {
+    const text = words
+      .slice(index)
+      .join('')
+      .replace(/ptyltd/, '');
+    return employerKeys.some(key =>
+      text.startsWith(key.slice(0, EMPLOYER_PREFIX_LENGTH)),
+    );
+  });
+}
+
+/**
+ * The words that can name the payer: those after any "from" and before the
+ * employer or a word such as "salary". Later words are the reference, where
+ * payroll puts the employee's name and a sender can type anything.
+ */
+function listPayerWords(words, employerKeys) {
+  const afterFrom = words.slice(words.indexOf('from') + 1);
+  const endIndexes = [
+    indexOfEmployer(afterFrom, employerKeys),
+    afterFrom.findIndex(word => SALARY_PATTERN.test(word)),
+  ];
+  return afterFrom.slice(
+    0,
+    Math.min(afterFrom.length, ...endIndexes.filter(index => index >= 0)),
+  );
+}
+
+export function listEmployerNameKeys(employers) {
+  const names = new Set(
+    employers.flatMap(employer =>
+      employer.documents.map(document => getText(document, 'employerName')),
+    ),
+  );
+  return [...names].flatMap(listOrganisationKeys);
+}
+
+export function hasEmployerName(description, employerKeys) {
+  return indexOfEmployer(listWords(description), employerKeys) >= 0;
+}
+
+/** True for a cash deposit or a transfer from the applicant's own account: anyone can make those for any amount. */
+export function isSelfFunded(description, applicant, employerKeys) {
+  const words = listWords(description);
+  const payerWords = listPayerWords(words, employerKeys);
+  return (
+    CASH_DEPOSIT_PATTERN.test(words.join(' ')) ||
+    OWN_ACCOUNT_PATTERN.test(payerWords.join(' ')) ||
+    payerWords.some((word, index) =>
+      isSamePerson(
+        payerWords.slice(index, index + MAX_NAME_WORD_COUNT).join(' '),
+        applicant,
+      ),
+    )
+  );
+}
+
+/** False when balances moved or are unknown and no transaction was read: that is a failed reading, not an empty account. */
+export function hasReadTransactions(statement) {
+  const openingCents = getCents(statement, 'openingBalance');
+  return (
+    getTransactions(statement).length > 0 ||
+    (openingCents !== null &&
+      openingCents === getCents(statement, 'closingBalance'))
+  );
+}
+
+/** True when `date` lies in the statement's period, or between its transactions when it prints none. */
+export function isDateCovered(statement, date) {
+  const transactions = getTransactions(statement);
+  const periodStart = getText(statement, 'periodStart');
+  const periodEnd = getText(statement, 'periodEnd');
+  return (
+    (periodStart
+      ? periodStart <= date
+      : transactions.some(row => row.date <= date)) &&
+    (periodEnd ? periodEnd >= date : transactions.some(row => row.date >= date))
+  );
+}
+
+/**
+ * Every `{ statement, transaction }` that adds money, by date. A credit that two
+ * overlapping statements both print is listed once; identical credits within one
+ * statement are all kept.
+ */
+export function listCredits(statements) {
+  const credits = statements.flatMap(statement =>
+    getTransactions(statement)
+      .filter(transaction => transaction.amountCents > 0 && transaction.date)
+      .map(transaction => ({ statement, transaction })),
+  );
+  const distinctCredits = groupBy(
+    credits,
+    ({ transaction }) =>
+      `${transaction.date}/${transaction.amountCents}/${transaction.balanceCents ?? transaction.description}`,
+  ).flatMap(copies =>
+    copies.filter(copy => copy.statement === copies[0].statement),
+  );
+  return sortBy(distinctCredits, credit => credit.transaction.date);
+}

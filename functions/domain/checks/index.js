@@ -1,0 +1,2 @@
+export * from './flags.js';
+export { runChecks } from './run-checks.js';
