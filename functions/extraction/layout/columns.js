@@ -1,6 +1,7 @@
 import {
   createSpan,
   getAlignmentError,
+  getHeight,
   getHorizontalOverlap,
   getLineGap,
   joinSpans,
@@ -8,6 +9,7 @@ import {
 
 // A right-aligned figure under a left-aligned heading can miss it by most of a column's width.
 const MAX_COLUMN_OFFSET_POINTS = 45;
+const MIN_HEADING_GAP_LINES = 0.45;
 const MAX_WRAP_GAP_LINES = 0.7;
 const MAX_GROUP_GAP_LINES = 1.6;
 const FIGURE_PATTERN = /\d[.,]\d\d(?![\d%])|\$ ?\d/;
@@ -85,7 +87,12 @@ function splitHeadings(cell, getKey) {
     headings.push(createSpan(words.slice(0, length), cell));
     words = words.slice(length);
   }
-  return headings;
+  // "Base Pay" is two headings only when more than a space parts them.
+  const isOnePhrase =
+    headings.length === 2 &&
+    headings[1].left - headings[0].right <
+      MIN_HEADING_GAP_LINES * getHeight(cell);
+  return isOnePhrase ? cell : headings;
 }
 
 function joinWrappedHeading(heading, upperCells, getKey) {

@@ -38,8 +38,9 @@ export function readEntries(page, { getColumnKey, getSectionKey }) {
       entry.section = findSection(entry, upperRows, getSectionKey);
     }
     const freeCells = tokens.filter(
-      token =>
+      (token, index) =>
         !token.isInline &&
+        !(tokens[index - 1]?.figure && UNIT_PATTERN.test(token.text)) &&
         entries.every(entry => getHorizontalOverlap(entry, token) <= 0),
     );
     // A heading that wraps beside single-line ones puts a row between its two lines.
@@ -47,8 +48,8 @@ export function readEntries(page, { getColumnKey, getSectionKey }) {
       .slice(0, 2)
       .reverse()
       .flatMap(upper => upper.freeCells);
-    const headings = readColumns(freeCells, upperCells, getColumnKey);
-    upperRows.unshift({ entries, freeCells, headings });
+    const columns = readColumns(freeCells, upperCells, getColumnKey);
+    upperRows.unshift({ entries, freeCells, columns });
   }
   return upperRows.reverse().flatMap(row => row.entries);
 }
@@ -131,9 +132,9 @@ function dropForeignCells(cells, figures, nearRows) {
     return cells;
   }
   const extent = { left: cells.at(-1).left, right: figures.at(-1).right };
-  for (const { entries, headings } of nearRows) {
+  for (const { entries, columns } of nearRows) {
     const neighbour =
-      findNeighbour(entries, extent) ?? findTitle(headings, extent);
+      findNeighbour(entries, extent) ?? findTitle(columns, extent);
     if (neighbour) {
       const startIndex = cells.findIndex(
         cell => Math.abs(cell.left - neighbour.left) <= MAX_LABEL_OFFSET_POINTS,
@@ -155,11 +156,11 @@ function findTitle(headings, extent) {
 }
 
 function findCaption(span, nearRows) {
-  for (const { entries, headings } of nearRows) {
+  for (const { entries, freeCells } of nearRows) {
     if (findNeighbour(entries, span)) {
       return null;
     }
-    const caption = findNeighbour(headings, span);
+    const caption = findNeighbour(freeCells, span);
     if (caption) {
       return getLineGap(caption, span) <= MAX_CAPTION_GAP_LINES
         ? caption

@@ -15,11 +15,14 @@ const MAX_HEADING_OFFSET_POINTS = 20;
 
 /** Returns the column over `figure`. It stays in force down the page until a header row replaces it. */
 export function findFigureColumn(figure, upperRows) {
-  for (const { headings, entries } of upperRows) {
-    const keyCount = headings.filter(heading => heading.key).length;
-    const column = keyCount > 0 ? findColumn(headings, figure) : null;
+  for (const { columns, entries } of upperRows) {
+    const keyCount = columns.filter(column => column.key).length;
+    const column =
+      keyCount > 0 && !findNeighbour(entries, figure)
+        ? findColumn(columns, figure)
+        : null;
     const isHeaderRow =
-      keyCount > 1 || (entries.length === 0 && headings.length > 2);
+      keyCount > 1 || (entries.length === 0 && columns.length > 2);
     if (column?.key || (column && isHeaderRow)) {
       return column;
     }

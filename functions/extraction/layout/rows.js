@@ -3,6 +3,8 @@ import { createSpan, getHeight, sliceWord } from './spans.js';
 // Both are fractions of the text height.
 const MAX_ROW_SPREAD = 0.6;
 const MAX_WORD_GAP = 0.95;
+// A monospace space can be wider than the text is high.
+const MAX_WORD_GAP_CHARACTERS = 1.6;
 
 // Table rules and leaders that are drawn with characters. They end a cell and carry no text.
 const RULE_PATTERN = /[|│┃║¦]+|[.·…_=─═-]{3,}/g;
@@ -102,7 +104,19 @@ function isWordGap(previous, word, textHeight) {
     textHeight,
     Math.min(getHeight(previous), getHeight(word)),
   );
-  return word.left - previous.right <= MAX_WORD_GAP * height;
+  const characterWidth = Math.min(
+    getCharacterWidth(previous),
+    getCharacterWidth(word),
+    height,
+  );
+  return (
+    word.left - previous.right <=
+    Math.max(MAX_WORD_GAP * height, MAX_WORD_GAP_CHARACTERS * characterWidth)
+  );
+}
+
+function getCharacterWidth(word) {
+  return (word.right - word.left) / word.text.length;
 }
 
 // Returns the parts of `word`, with null in place of each rule.

@@ -15,7 +15,7 @@ const MAX_BLOCK_GAP_LINES = 3;
 /**
  * Returns the section of `entry` by searching upwards within its own horizontal extent, so that
  * tables standing side by side each keep their heading.
- * @param {object[]} upperRows The rows above, nearest first, each with `entries` and `headings`.
+ * @param {object[]} upperRows The rows above, nearest first, each with `entries`, `freeCells` and `columns`.
  */
 export function findSection(entry, upperRows, getSectionKey) {
   const extent = { left: entry.left - MAX_INDENT_POINTS, right: entry.right };
@@ -24,20 +24,30 @@ export function findSection(entry, upperRows, getSectionKey) {
   let hasHeader = false;
   let { top } = entry;
   for (const row of upperRows) {
-    const headings = row.headings.filter(isAbove);
-    const key = findHeadingKey(headings, entry, getSectionKey);
+    const headings = row.freeCells.filter(
+      cell => isAbove(cell) && /[a-z]{2}|\$/i.test(cell.text),
+    );
+    const columns = row.columns.filter(column => column.key && isAbove(column));
+    const key = findHeadingKey(headings, columns, entry, getSectionKey);
     if (key) {
       keys.push(key);
-      top = headings[0].top;
     }
-    hasHeader ||= headings.some(heading => heading.key);
+    if (key || columns.length > 0) {
+      top = (columns[0] ?? headings[0]).top;
+    }
+    hasHeader ||= columns.length > 0;
     const neighbour = findNeighbour(row.entries, entry);
     if (neighbour && keys.length === 0 && !hasHeader) {
       return getLineGap(neighbour, entry) > MAX_BLOCK_GAP_LINES
         ? { ...neighbour.section, isDetached: true }
         : neighbour.section;
     }
-    if (neighbour || (keys.length > 0 && !key && headings.length > 0)) {
+    const isPastHeading =
+      (keys.length > 0 || hasHeader) &&
+      !key &&
+      columns.length === 0 &&
+      headings.length > 0;
+    if (neighbour || isPastHeading) {
       break;
     }
   }
@@ -59,10 +69,12 @@ export function findNeighbour(spans, extent) {
 }
 
 // In a header row only the cells over the labels can name the section. The rest name columns.
-function findHeadingKey(headings, entry, getSectionKey) {
+function findHeadingKey(headings, columns, entry, getSectionKey) {
   const labelRight = (entry.label ?? entry).right;
   const isTitle = heading =>
-    heading.left < labelRight || !heading.key || headings.length === 1;
+    heading.left < labelRight ||
+    !findNeighbour(columns, heading) ||
+    headings.length === 1;
   return headings
     .filter(isTitle)
     .map(heading => getSectionKey(heading.text))

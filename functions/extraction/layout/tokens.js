@@ -7,7 +7,10 @@ const SIGN = /^[-−–+]$/;
 // "Gross:$1,200.00": OCR and some PDF writers drop the space between a label and its amount.
 const LABEL_BEFORE_AMOUNT =
   /^[a-z][a-z./()-]*[a-z.)][:=]?(?=-?\$?\d[\d,.]*\d\.\d\d$)/i;
-const SURROUNDING_PUNCTUATION = /^[=:*[@×]+|[.,;:*#^!\]]+$/g;
+const SURROUNDING_PUNCTUATION =
+  /^(?:[=:*[@×'‘"~_]|[.,](?=\d+[.,]))+|[.,;:*#^!'’\]]+$/g;
+// OCR reads a decimal point with a speck over it as a colon. A time has at most two digits before one.
+const COLON_AS_DECIMAL_POINT = /(?<=\d{3}):(?=\d\d-?$)/;
 
 /**
  * Splits a row into text tokens and figure tokens. A number is a figure when it fills a cell, or
@@ -57,8 +60,14 @@ function groupAmountWords(words) {
   words.forEach((word, index) => {
     const isSigned =
       index === 1 && SIGN.test(words[0].text) && /^[$\d]/.test(word.text);
+    const hasSpaceSeparator =
+      index === 1 &&
+      /^-?\$?[1-9]\d? \d{3}\.\d\d-?$/.test(
+        words.map(({ text }) => text).join(' '),
+      );
     if (
       isSigned ||
+      hasSpaceSeparator ||
       (index > 0 && isAmountContinued(words[index - 1].text, word.text))
     ) {
       groups.at(-1).push(word);
@@ -86,7 +95,9 @@ function parseFigure(words) {
     return null;
   }
   const text = removeUnpairedBracket(
-    joinedText.replace(SURROUNDING_PUNCTUATION, ''),
+    joinedText
+      .replace(SURROUNDING_PUNCTUATION, '')
+      .replace(COLON_AS_DECIMAL_POINT, '.'),
   );
   const isPrecise = /^[^.]*\d\.\d{3,}[-)]?$/.test(text);
   const amount = isPrecise ? null : parseAmount(text);

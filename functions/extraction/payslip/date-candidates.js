@@ -40,11 +40,7 @@ export function listLabelledPeriods(pairs, nearDate) {
     .filter(pair =>
       ['period', 'periodStart', 'periodEnd', 'frequency'].includes(pair.key),
     )
-    .flatMap(({ page, label, values }) =>
-      values.map(value =>
-        extendValue(page, { rowIndex: label.rowIndex, ...value }),
-      ),
-    )
+    .flatMap(pair => pair.values.map(extendValue))
     .map(span => readRange(span) ?? readDatePair(span, nearDate))
     .filter(isPayPeriod);
 }
@@ -89,7 +85,8 @@ function readDate(span, match, nearDate) {
 }
 
 // The second date of a range can be in a later cell of the row, or wrapped onto the next line.
-function extendValue(page, value) {
+function extendValue(value) {
+  const { page } = value;
   const laterCells = page.rows[value.rowIndex].cells
     .filter(cell => cell.left >= value.right)
     .slice(0, 2);

@@ -3,6 +3,7 @@ import {
   findCellBelow,
   findPairs,
   getAlignmentError,
+  sliceSpan,
 } from '../layout/index.js';
 import { DETAIL_LABELS } from './vocabulary/detail-labels.js';
 
@@ -10,7 +11,14 @@ const MAX_STACK_OFFSET_POINTS = 6;
 
 /** Finds the labels of names, dates and terms on a page. Each pair also holds its `page`. */
 export function readDetailPairs(page) {
-  return findPairs(page, DETAIL_LABELS).map(pair => ({ ...pair, page }));
+  return findPairs(page, DETAIL_LABELS).map(({ key, label, values }) => ({
+    key,
+    label,
+    page,
+    values: values.map(value =>
+      completeValue({ rowIndex: label.rowIndex, ...value, page }),
+    ),
+  }));
 }
 
 /** Lists every cell of `pages`, each with its `page`. */
@@ -27,12 +35,12 @@ export function listCells(pages) {
 export function listTextValues(pairs, key) {
   return pairs
     .filter(pair => pair.key === key && isFreestanding(pair))
-    .flatMap(({ page, label, values }) => {
+    .flatMap(({ label, values }) => {
       const inlineValues = values.filter(
         value => value.relation === 'inline' && /[a-z]{2}/i.test(value.text),
       );
       return (inlineValues.length > 0 ? inlineValues : values)
-        .map(value => ({ rowIndex: label.rowIndex, ...value, page }))
+
         .filter(value => value.relation === 'inline' || !isLabel(value.text))
         .filter(
           (value, index) =>
@@ -103,4 +111,18 @@ function isFreestanding({ page, label }) {
     cell.text.includes(`${label.text}:`) ||
     /\b(?:for|to|by|of|with)$/i.test(label.text)
   );
+}
+
+// Names and ranges hold label words ("… Trading Company", "1 July to 14 July"), so only a label
+// with a colon ends a value.
+function completeValue(value) {
+  if (value.relation !== 'inline') {
+    return value;
+  }
+  const cell = findOwnCell(value);
+  const start = cell.text.indexOf(value.text);
+  const isEnded = /^[a-z .]+:(?! ?\d\d?\W\w+\W\d\d)/i.test(
+    cell.text.slice(start + value.text.length),
+  );
+  return isEnded ? value : { ...value, ...sliceSpan(cell, start) };
 }

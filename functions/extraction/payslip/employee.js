@@ -14,6 +14,7 @@ import {
   listTextValues,
 } from './details.js';
 import { classifyLabel } from './labels.js';
+import { repairName } from './name-repair.js';
 import { DETAIL_LABELS } from './vocabulary/detail-labels.js';
 
 const MIN_SCORE = 0.5;
@@ -72,15 +73,22 @@ export function buildEmployeeField(pages, pairs, employerName = '') {
 }
 
 function readNames(source) {
-  return [...source.text.matchAll(NAME_RUN)]
-    .map(match => ({
+  return [...repairName(source.text, source).matchAll(NAME_RUN)]
+    .map(({ 0: text, index }) => ({
       source,
-      span: sliceSpan(source, match.index, match.index + match[0].length),
-      score: scorePersonName(match[0]),
+      span: { ...sliceSpan(source, index, index + text.length), text },
+      score: scorePersonName(text),
     }))
     .filter(
-      ({ span, score }) => score > 0 && !DETAIL_LABELS.matchWhole(span.text),
+      ({ span, score }) =>
+        score > 0 &&
+        !isLetterSpaced(span.text) &&
+        !DETAIL_LABELS.matchWhole(span.text),
     );
+}
+
+function isLetterSpaced(text) {
+  return !/\p{Ll}|\p{Lu}{3}|,/u.test(text);
 }
 
 function listSplitNames(pairs) {

@@ -8,6 +8,7 @@ import {
 } from '../layout/index.js';
 import {
   cleanName,
+  findDates,
   hasLegalSuffix,
   isAddressLine,
   scoreBusinessName,
@@ -23,6 +24,7 @@ import {
   listCellsBelow,
   listTextValues,
 } from './details.js';
+import { repairName } from './name-repair.js';
 import { DETAIL_LABELS } from './vocabulary/detail-labels.js';
 
 const LETTERHEAD_ROW_COUNT = 4;
@@ -121,7 +123,6 @@ function listCellsNearAbn(cell) {
 }
 
 function readName(cell, labelledValues) {
-  // A name can hold label words ("… Trading Company"), so an inline value runs to the cell's end.
   const inlineValue = labelledValues.find(
     value =>
       value.relation === 'inline' && isSamePosition(findOwnCell(value), cell),
@@ -145,7 +146,7 @@ function readName(cell, labelledValues) {
   const offset = whole.text.indexOf(name);
   return {
     cell,
-    name,
+    name: repairName(name, cell),
     span:
       (offset >= 0 && sliceSpan(whole, offset, offset + name.length)) || whole,
   };
@@ -161,6 +162,7 @@ function scoreEmployer(
   const isOtherParty = OTHER_PARTY.test(cell.text) || isAmong(otherValues);
   if (
     isAddressLine(name) ||
+    findDates(name).length > 0 ||
     STARTS_AS_CONTINUATION.test(name) ||
     (wordingScore === 0 && !isLabelled)
   ) {

@@ -1,6 +1,7 @@
 import { getAlignmentError, getHorizontalOverlap } from '../layout/index.js';
 
 const AMOUNT_COLUMN_KEYS = ['period', 'amount', 'earning', 'deduction'];
+const MAX_HOURS = 400;
 const PENALTY_MULTIPLIERS = [1, 1.5, 2, 2.5];
 const QUANTITY_SUFFIX =
   /^(?:(?:hours?|hrs?|h|days?|units?|weeks?|shifts?|kms?|x)\b|[@×])/i;
@@ -14,13 +15,22 @@ const YTD_SUFFIX = /^\(?(?:ytd|year to date)\)?$/i;
  * @returns {{ hours, rate, amount, ytd, isProduct: boolean }} Each figure may be undefined.
  */
 export function assignFigures(entry, siblings) {
-  const product = findProduct(entry.figures);
+  const figures = dropStaleColumns(entry);
+  const product = findProduct(figures);
   const findByRole = role =>
-    findBestAligned(entry.figures.filter(figure => getRole(figure) === role));
+    findBestAligned(figures.filter(figure => getRole(figure) === role));
   const hours = product?.hours ?? findByRole('hours');
   const rate = product?.rate ?? findByRole('rate');
-  const moneyFigures = entry.figures.filter(
-    figure => figure.cents !== null && figure !== hours && figure !== rate,
+  const isBeforeQuantity = figure =>
+    getRole(figure) === 'amount' &&
+    figure.left < hours?.left &&
+    figures.at(-1).left > (rate ?? hours).left;
+  const moneyFigures = figures.filter(
+    figure =>
+      figure.cents !== null &&
+      figure !== hours &&
+      figure !== rate &&
+      !isBeforeQuantity(figure),
   );
   const findMoney = role =>
     findBestAligned(moneyFigures.filter(figure => getRole(figure) === role));
@@ -38,6 +48,21 @@ export function assignFigures(entry, siblings) {
     isProduct: Boolean(product),
     ...assignUnplaced({ amount, ytd }, unplaced, siblings),
   };
+}
+
+// A header from an earlier section does not govern an entry that plainly does not fit it.
+function dropStaleColumns({ figures, section }) {
+  const isMisfit = ({ column, value, text }) =>
+    column?.bottom < section.top &&
+    (column.key === 'description' ||
+      (column.key === 'hours' &&
+        (Math.abs(value) > MAX_HOURS || text.includes('$'))));
+  const isStale =
+    figures.some(isMisfit) &&
+    !figures.some(figure => getRole(figure) === 'ytd');
+  return isStale
+    ? figures.map(figure => ({ ...figure, column: null }))
+    : figures;
 }
 
 function getRole(figure) {

@@ -40,9 +40,17 @@ export function readItems(page) {
       items.at(-1).ytd = entry.figures[0];
     } else {
       const siblings = entries.filter(other => other.section === entry.section);
-      items.push(
-        buildItem(entry, meaning, assignFigures(entry, siblings), rowScope),
+      const item = buildItem(
+        entry,
+        meaning,
+        assignFigures(entry, siblings),
+        rowScope,
       );
+      items.push({
+        ...item,
+        sectionRole:
+          getLineType(entry, item.amount, siblings) ?? item.sectionRole,
+      });
     }
   });
   return items;
@@ -147,7 +155,7 @@ function buildItem(entry, meaning, figures, rowScope) {
     ...figures,
     figures: entry.figures,
     timing: meaning.timing ?? key?.timing ?? null,
-    sectionRole: getLineType(entry, figures.amount) ?? key?.role ?? null,
+    sectionRole: key?.role ?? null,
     block: entry.section,
     isYtdInferred: meaning.scope !== 'ytd',
   };
@@ -196,17 +204,18 @@ function getOnlyMoney(entry) {
   return figures.length === 1 ? figures[0] : undefined;
 }
 
-function getLineType({ labelCells, figures }, amount) {
-  const { suffix } = figures.at(-1);
-  const typeCells = [
-    ...(suffix?.column?.key === 'type' ? [suffix] : []),
-    ...(labelCells.length > 1 ? labelCells : []),
-  ];
+// A "Type" cell, or separate columns for payments and deductions, can stand in for section headings.
+function getLineType(entry, amount, siblings) {
+  const getType = cell => cell && LINE_TYPES.matchWhole(cell.text)?.key;
+  const getTrailingType = ({ figures }) =>
+    figures.at(-1).suffix?.isLast && getType(figures.at(-1).suffix);
+  const hasTypeColumn = siblings.filter(getTrailingType).length > 1;
   const columnKey = amount?.column?.key;
-  return (
-    typeCells
-      .map(cell => LINE_TYPES.matchWhole(cell.text)?.key)
-      .find(Boolean) ??
-    (columnKey === 'earning' || columnKey === 'deduction' ? columnKey : null)
-  );
+  return [
+    hasTypeColumn && getTrailingType(entry),
+    ...(entry.labelCells.length > 1 ? entry.labelCells.map(getType) : []),
+    ['earning', 'deduction'].includes(columnKey) &&
+      amount.column.bottom > entry.section.top &&
+      columnKey,
+  ].find(Boolean);
 }

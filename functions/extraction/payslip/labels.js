@@ -1,3 +1,4 @@
+import { hasLegalSuffix } from '../text/index.js';
 import {
   LABEL_RULES,
   SCOPE_WORDS,
@@ -8,6 +9,12 @@ import {
 import { COLUMN_HEADINGS, SECTION_RULES } from './vocabulary/headings.js';
 
 const MAX_HEADING_WORD_COUNT = 6;
+const LEAVE_LOADING_RATE = /loading\W+17\.50? ?%?|17\.50? ?% loading/i;
+// The vocabulary reads digits as the letters that OCR mistakes for them, so "551" would be "SSL".
+const NUMBER = /\b\d+\b/g;
+// Pay items and tax settings that are printed without an amount look like headings.
+const NOT_A_HEADING =
+  /^\W*(?:tax (?:scale|code|file|free|table|status)|(?:annual|sick|personal|long service|carer).{0,12}leave(?: loading)?\W*$)/i;
 const LINE_ROLES = new Set(['earning', 'deduction', 'tax', 'payment']);
 // "Tax (incl. STSL)" is tax and "Overtime (exempt from super)" is overtime.
 const QUALIFIER =
@@ -21,7 +28,10 @@ const QUALIFIER =
  */
 export function classifyLabel(text) {
   const scope = SCOPE_WORDS.matchWithin(text);
-  const subject = removeMatch(text, scope).replace(QUALIFIER, '');
+  const subject = removeMatch(text, scope)
+    .replace(QUALIFIER, '')
+    .replace(LEAVE_LOADING_RATE, 'leave loading')
+    .replace(NUMBER, ' ');
   const timing = TIMING_WORDS.matchWithin(subject);
   const name = removeMatch(subject, timing);
   const wholeRole = matchWholeLabel(subject) ?? matchWholeLabel(name);
@@ -61,32 +71,22 @@ export function getSectionKey(text) {
   const scope = SCOPE_WORDS.matchWithin(text);
   const subject = removeMatch(text, scope).replace(/\(.*/, '');
   const wordCount = subject.match(/[a-z]{2,}/gi)?.length ?? 0;
-  const isLabelledValue =
-    /:\s*\w/.test(subject) ||
-    /^\W*tax (?:scale|code|file|free|table|status)/i.test(text);
-  if (wordCount > MAX_HEADING_WORD_COUNT || (isLabelledValue && !scope)) {
+  const isLabelledValue = !scope && /:\s*\w/.test(subject);
+  if (
+    wordCount > MAX_HEADING_WORD_COUNT ||
+    isLabelledValue ||
+    NOT_A_HEADING.test(text) ||
+    hasLegalSuffix(text)
+  ) {
     return null;
   }
   const role = /^tax deductions$/i.test(text)
     ? 'tax'
-    : SECTION_RULES.map(rule => rule.matchWithin(subject)).find(
-        isWholeWordMatch,
-      )?.key;
+    : SECTION_RULES.map(rule => rule.matchWithin(subject)).find(Boolean)?.key;
   const timing = TIMING_WORDS.matchWithin(text)?.key ?? null;
   return role || scope
     ? { role: role ?? null, scope: scope?.key ?? null, timing }
     : null;
-}
-
-// "Payment details" heads bank accounts as often as earnings, so it must not pass for "Payments".
-function isWholeWordMatch(match) {
-  return (
-    match &&
-    !(
-      match.phrase === 'payments' &&
-      match.end - match.start < match.phrase.length
-    )
-  );
 }
 
 function removeMatch(text, match) {
@@ -96,22 +96,20 @@ function removeMatch(text, match) {
 }
 
 function matchWholeLabel(text) {
-  return WHOLE_LABELS.matchWhole(
-    text.replace(/^\W*(?:less|plus|add)\b|\b\d+\b/gi, ''),
-  )?.key;
+  return WHOLE_LABELS.matchWhole(text.replace(/^\W*(?:less|plus|add)\b/i, ''))
+    ?.key;
 }
 
-// An approximate match gives way to an exact one of the same words: "Leading" is not "loading".
+// An approximate match gives way to a closer one of the same words in a later rule.
 function findRule(text) {
   const matches = LABEL_RULES.map(rule => ({
     rule,
     ...rule.vocabulary.matchWithin(text),
   })).filter(match => match.phrase);
   const isOverruled = match =>
-    match.distance > 0 &&
     matches.some(
       other =>
-        other.distance === 0 &&
+        other.distance < match.distance &&
         other.start <= match.start &&
         other.end >= match.end,
     );

@@ -25,8 +25,11 @@ export function buildTotalFields(items, reading) {
 /** Returns the confidence of the `role` total of `reading`: 'gross', 'tax' or 'net'. */
 export function getTotalConfidence(role, reading) {
   const candidate = reading[role];
+  // Taxable gross leads to net pay as well as gross does, so only the earnings can tell them apart.
+  const isFromTaxable = candidate.items[0].role === 'taxableGross';
   const isBalanced =
-    reading.isNetBalanced || (role === 'gross' && reading.isGrossBalanced);
+    (reading.isNetBalanced && !isFromTaxable) ||
+    (role === 'gross' && reading.isGrossBalanced);
   const hasRival = reading.candidates[role].some(
     other =>
       other !== candidate &&
@@ -40,7 +43,8 @@ export function getTotalConfidence(role, reading) {
   if (!reading.isPlausible || candidate.rank <= RANK.derived) {
     return CONFIDENCE.doubtful;
   }
-  return !hasRival &&
+  return candidate.rank === RANK.labelled &&
+    !hasRival &&
     candidate.items.every(item => isClearlyPrinted(item.amount))
     ? CONFIDENCE.likely
     : CONFIDENCE.uncertain;

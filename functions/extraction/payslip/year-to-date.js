@@ -61,7 +61,7 @@ function findPrinted(ytdItems, { gross }) {
   const isRestated = item.amount && item.amount.cents !== gross?.cents;
   const { added = [], removed = [] } = (isRestated && gross) || {};
   return {
-    cents: item.ytd.cents + sumYtd(added) - sumYtd(removed),
+    cents: sumYtd([item, ...added]) - sumYtd(removed),
     figures: [item.ytd],
     isComplete: [...added, ...removed].every(line => line.ytd),
   };

@@ -63,6 +63,11 @@ export const LABEL_RULES = [
   ],
   ['ignored', null, 'net adjustment, safety net'],
   [
+    'earning',
+    'other',
+    'adjustments from previous, prior period adjustment, previous period adjustment',
+  ],
+  [
     'net',
     null,
     `net, nett, take home, took home, amount paid, amount deposited, amount banked, amount credited,
@@ -73,7 +78,7 @@ export const LABEL_RULES = [
   [
     'gross',
     null,
-    'gross, grs, total earnings, earnings total, total payments, tot earn, tot earnings',
+    'gross, grs, total earning, earnings total, total payments, tot earn, tot earnings',
   ],
   [
     'tax',
@@ -113,7 +118,7 @@ export const LABEL_RULES = [
     'earning',
     'other',
     `leave loading, leave load, lve loading, lve load, lve ldg, lv load, a/l loading, a/l load,
-    l/loading, l/load, holiday loading 17.5, hol loading, hol load, loading 17.5, 17.5 loading,
+    l/loading, l/load, annual loading,
     back pay, back payment, b/pay, backdated, arrears, retro, retrospective, cash out, cashed out,
     cashed in, cashed up, encashment, payout, paid out, unused leave, unused annual leave,
     termination, redundancy, lieu of notice, lump sum, ex gratia`,
@@ -189,7 +194,7 @@ export const LABEL_RULES = [
     'earning',
     'overtime',
     `overtime, o/time, ot, ovt, time and a half, time and half, time and one half, time half, t/half,
-    time 1/2, double time, dbl, d/time, double, triple time, penalty, penalties, pen, pens, shift,
+     double time, dbl, d/time, double, triple time, penalty, penalties, pen, pens, shift,
     shft, saturday, sat, sunday, sun, weekend, w/end, wkend, wknd, night, nights, evening, eve,
     afternoon, aft, arvo, early morning, late, after hours, holiday worked, hol worked, ph worked,
     hol wkd, ph wkd, holiday work, holiday rate, worked public holiday, recall, call out, call back,

@@ -39,17 +39,17 @@ export const SECTION_RULES = [
   ],
   [
     'reimbursement',
-    `reimbursements, expenses repaid, expense claims, after tax allowances, after tax additions,
+    `reimbursement, expenses repaid, expense claims, after tax allowances, after tax additions,
     non taxable allowances, non taxable earnings, non taxable payments`,
   ],
   ['tax', 'tax deducted, statutory deductions'],
   [
     'deduction',
-    'deductions, dedns, deds, salary packaging, salary sacrifice, taken out, less, money out',
+    'deduction, dedns, deds, salary packaging, salary sacrifice, taken out, less, money out',
   ],
   [
     'super',
-    'super, superannuation, contributions, benefits, employer paid, employer costs, subsidy',
+    'super, superannuation, contribution, benefits, employer paid, employer costs, subsidy',
   ],
   ['reimbursement', 'expenses'],
   ['tax', 'tax, taxes, taxation, withholding, withheld, payg'],
@@ -61,7 +61,7 @@ export const SECTION_RULES = [
   ['summary', 'summary, totals, reconciliation, at a glance'],
   [
     'earning',
-    `earnings, earned, income, wages, salary and wages, payments, pay items, pay components,
+    `earning, earned, income, wages, salary and wages, payments, pay items, pay components,
     pay elements, elements, allowances, additions, gross pay, money in, overtime, penalties`,
   ],
   [

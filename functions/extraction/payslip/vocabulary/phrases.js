@@ -1,13 +1,48 @@
 import { createVocabulary } from '../../text/index.js';
 
-/** Compiles `{ key: 'phrase, phrase, …' }`. Comma-separated text keeps long lists readable. */
+// Every word of every compiled phrase. It is complete once the vocabulary modules have loaded.
+const knownWords = new Set();
+
+/**
+ * Compiles `{ key: 'phrase, phrase, …' }` into the matchers of `createVocabulary`.
+ *
+ * Payslip terms are often one letter apart ("employer", "employee"; "OT worked", "not worked"), so
+ * an approximate match counts only for a plural, or for text with a word that no phrase has.
+ */
 export function compilePhrases(phraseListByKey) {
-  return createVocabulary(
-    Object.fromEntries(
-      Object.entries(phraseListByKey).map(([key, list]) => [
-        key,
-        list.trim().split(/,\s*/),
-      ]),
-    ),
+  const phrasesByKey = Object.fromEntries(
+    Object.entries(phraseListByKey).map(([key, list]) => [
+      key,
+      list.trim().split(/,\s*/),
+    ]),
+  );
+  for (const word of Object.values(phraseListByKey).flatMap(listWords)) {
+    knownWords.add(word);
+  }
+  const tolerant = createVocabulary(phrasesByKey);
+  const exact = createVocabulary(phrasesByKey, { isExact: true });
+  const buildMatcher = name => text => {
+    const match = tolerant[name](text);
+    return match?.distance > 0 &&
+      !isVariant(text.slice(match.start, match.end), match.phrase)
+      ? exact[name](text)
+      : match;
+  };
+  return {
+    matchWhole: buildMatcher('matchWhole'),
+    matchStart: buildMatcher('matchStart'),
+    matchWithin: buildMatcher('matchWithin'),
+  };
+}
+
+function listWords(text) {
+  return text.toLowerCase().match(/[a-z]+/g) ?? [];
+}
+
+function isVariant(text, phrase) {
+  const words = listWords(text);
+  const isPlural = words.join('') === `${listWords(phrase).join('')}s`;
+  return (
+    isPlural || words.some(word => word.length > 1 && !knownWords.has(word))
   );
 }
