@@ -1,4 +1,4 @@
-import Big from 'big.js';
+import { Big } from 'big.js';
 import { acceptValue, rejectInput } from './parse-result.js';
 
 const CENTS_PER_DOLLAR = 100;

@@ -1,6 +1,6 @@
 // Keyed by the year in which the financial year ends. Add each new year when the
 // ATO publishes it: until then, the checks report "not run" for that year.
-import Big from 'big.js';
+import { Big } from 'big.js';
 import { PERIODS_PER_YEAR } from '../documents/index.js';
 
 // Schedule 1, scale 2 (tax-free threshold claimed): [weekly earnings below, a, b].

@@ -1,4 +1,4 @@
-import Big from 'big.js';
+import { Big } from 'big.js';
 import { sumBy } from '../collections.js';
 import { formatDate, getFinancialYear } from '../dates.js';
 import { getCents } from '../documents/index.js';

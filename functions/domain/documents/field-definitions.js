@@ -1,4 +1,4 @@
-import Big from 'big.js';
+import { Big } from 'big.js';
 import { formatAbn, hasAbnFormat, normaliseAbn } from '../abn.js';
 import {
   formatDate,

@@ -2,7 +2,6 @@ import { buildApplicantFile } from '../checks/applicant-file.js';
 import { isRecent } from '../checks/payslip-age.js';
 import { listUnique } from '../collections.js';
 import {
-  formatDate,
   formatDateRange,
   formatFinancialYear,
   getFinancialYear,

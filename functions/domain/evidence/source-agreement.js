@@ -1,4 +1,4 @@
-import Big from 'big.js';
+import { Big } from 'big.js';
 import { YTD_TOLERANCE_PCT } from '../checks/year-to-date.js';
 import { sumBy } from '../collections.js';
 import { PERIODS_PER_YEAR, getCents } from '../documents/index.js';

@@ -1,4 +1,4 @@
-import Big from 'big.js';
+import { Big } from 'big.js';
 import { listUnique, sumBy } from '../collections.js';
 import { PERIODS_PER_YEAR } from '../documents/index.js';
 import { formatCents, formatDollars } from '../money.js';

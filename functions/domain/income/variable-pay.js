@@ -1,4 +1,4 @@
-import Big from 'big.js';
+import { Big } from 'big.js';
 import { sumBy } from '../collections.js';
 import { getFinancialYear } from '../dates.js';
 import { PERIODS_PER_YEAR } from '../documents/index.js';

@@ -1,0 +1,6 @@
+export { compareReports } from './compare-reports.js';
+export {
+  DISCLAIMER,
+  buildReportModel,
+  getReportBlocker,
+} from './report-model.js';

@@ -1,0 +1,204 @@
+import { APPLICANT_TYPE_LABELS, getFullName } from '../applicants/index.js';
+import { describeAuditEvent } from '../audit/index.js';
+import {
+  CHECK_STATUS_LABELS,
+  isOpen,
+  reconcileFlags,
+  runChecks,
+  sortFlags,
+  summariseFlags,
+} from '../checks/index.js';
+import { sortBy, sumBy } from '../collections.js';
+import { describeDocument, isVerified } from '../documents/index.js';
+import { listCommitments } from '../evidence/index.js';
+import { assessIncome } from '../income/index.js';
+import { STANDARD_POLICY } from '../policies/index.js';
+import {
+  buildEvidenceRegister,
+  formatReferences,
+  listExcludedDocuments,
+  summariseEvidence,
+} from './evidence-register.js';
+
+export const DISCLAIMER =
+  'Figures in this report were extracted by an automated AI engine and reviewed by the preparer. AI output is for reference only and may be wrong; every result must be checked against the source documents. This report is not financial, legal or credit advice, and Attesta makes no lending decisions. Annual amounts are rounded to whole Australian dollars.';
+
+/** Why a report cannot be generated, fit to show beside the button, or null. */
+export function getReportBlocker({ applicant, documents }) {
+  if (!applicant.consentGiven) return 'The client has withdrawn consent';
+  return documents.some(isVerified)
+    ? null
+    : 'Verify at least one document first';
+}
+
+function assessAndCheck(input) {
+  const assessment = assessIncome(input);
+  return { assessment, ...runChecks({ ...input, assessment }) };
+}
+
+/**
+ * The flags that a report shows: every finding on the verified documents, every
+ * decision on one, and every risk of the applicant, whichever document carries it.
+ */
+function listReportFlags({
+  storedFlags,
+  documents,
+  allFindings,
+  verifiedFindings,
+}) {
+  const listIds = someDocuments => someDocuments.map(document => document.id);
+  const current = reconcileFlags(storedFlags, allFindings, listIds(documents));
+  const verified = reconcileFlags(
+    current.flags,
+    verifiedFindings,
+    listIds(documents.filter(isVerified)),
+  );
+  const otherRisks = [...verified.withdrawn, ...verified.removed].filter(
+    flag => flag.severity === 'risk',
+  );
+  return sortFlags([...verified.flags, ...otherRisks]);
+}
+
+function buildNote(flag, index, { documents, register }) {
+  const reference = formatReferences(register, [flag.documentId]) || null;
+  const { name } = describeDocument(
+    documents.find(document => document.id === flag.documentId),
+  );
+  return {
+    ...flag,
+    noteNumber: index + 1,
+    reference,
+    documentName: reference ? name : `${name} (not verified)`,
+  };
+}
+
+/** An open risk from an unverified document must not stand beside a check that reads as passed. */
+function attachNotes({ findingIds, ...check }, notes, register) {
+  const checkNotes = notes.filter(
+    note =>
+      note.aliasIds.some(id => findingIds.includes(id)) ||
+      (note.code === check.code && isOpen(note)),
+  );
+  const isFlaggedElsewhere =
+    check.status !== 'flagged' && checkNotes.length > 0;
+  return {
+    ...check,
+    ...(isFlaggedElsewhere && {
+      status: 'flagged',
+      summary: 'Flagged on evidence that is not verified',
+    }),
+    references: formatReferences(
+      register,
+      checkNotes.map(note => note.documentId),
+    ),
+    noteNumbers: checkNotes.map(note => note.noteNumber),
+    hasOpenFlag: checkNotes.some(isOpen),
+  };
+}
+
+function buildAuditTrail(auditEvents, register) {
+  const documentNames = Object.fromEntries(
+    register.map(entry => [
+      entry.documentId,
+      `${entry.name} (${entry.reference})`,
+    ]),
+  );
+  return sortBy(auditEvents, event => event.at).map(event => ({
+    id: event.id,
+    at: event.at,
+    actorName: event.actorName,
+    text: describeAuditEvent(event, { documentNames }),
+  }));
+}
+
+/** Only the settings: a stored team policy also carries bookkeeping fields. */
+function freezePolicy(policy) {
+  return Object.fromEntries(
+    Object.keys(STANDARD_POLICY).map(key => [key, policy[key]]),
+  );
+}
+
+/**
+ * Everything that a report says, as plain JSON. The preview and the PDF both
+ * render this, so their totals are equal. Pass all of the applicant's
+ * `documents`: only verified ones count, and the others are named as left out.
+ */
+export function buildReportModel({
+  applicant,
+  documents,
+  flags: storedFlags = [],
+  auditEvents = [],
+  policy = STANDARD_POLICY,
+  assessedOn,
+  version = (applicant.reportCount ?? 0) + 1,
+  preparer = null,
+  timeZone = null,
+}) {
+  const input = { applicant, policy, assessedOn };
+  const verified = assessAndCheck({
+    ...input,
+    documents: documents.filter(isVerified),
+  });
+  const all = documents.every(isVerified)
+    ? verified
+    : assessAndCheck({ ...input, documents });
+  const { assessment } = verified;
+  const register = buildEvidenceRegister(documents, assessment.sources);
+  const addReferences = item => ({
+    ...item,
+    references: formatReferences(register, item.documentIds),
+  });
+  const notes = listReportFlags({
+    storedFlags,
+    documents,
+    allFindings: all.findings,
+    verifiedFindings: verified.findings,
+  }).map((flag, index) => buildNote(flag, index, { documents, register }));
+  const checks = verified.checks.map(check =>
+    attachNotes(check, notes, register),
+  );
+
+  return {
+    version,
+    assessedOn,
+    timeZone,
+    preparer,
+    applicant: {
+      name: getFullName(applicant),
+      typeLabel: APPLICANT_TYPE_LABELS[applicant.type],
+      consentDate: applicant.consentDate,
+    },
+    annualIncomeCents: assessment.annualIncomeCents,
+    assessment,
+    components: assessment.components.map(addReferences),
+    policy: freezePolicy(policy),
+    commitments: listCommitments({
+      applicant,
+      documents: documents.filter(isVerified),
+    }).map(addReferences),
+    checks,
+    checkCounts: Object.fromEntries(
+      Object.keys(CHECK_STATUS_LABELS).map(status => [
+        status,
+        checks.filter(check => check.status === status).length,
+      ]),
+    ),
+    notes,
+    openRisks: notes.filter(note => isOpen(note) && note.severity === 'risk'),
+    ...summariseFlags(notes),
+    evidence: register,
+    evidenceSummary: summariseEvidence(register),
+    documentIds: register.map(entry => entry.documentId),
+    excludedDocuments: listExcludedDocuments(documents),
+    counts: {
+      documentCount: register.length,
+      payPeriodCount: sumBy(
+        assessment.sources,
+        source => source.periods.length,
+      ),
+      correctionCount: sumBy(register, entry => entry.corrections.length),
+    },
+    auditTrail: buildAuditTrail(auditEvents, register),
+    disclaimer: DISCLAIMER,
+  };
+}
