@@ -1,5 +1,7 @@
+import { scanTaxFileNumbers } from '../redaction/tax-file-numbers.js';
 import { extractBankStatements } from './bank-statement/index.js';
 import { buildLayoutPages } from './layout/index.js';
+import { maskDocument } from './mask-document.js';
 import { extractPayslips } from './payslip/index.js';
 import { readPages } from './readers/index.js';
 
@@ -27,16 +29,19 @@ export function extractFromPages(
   { kind },
 ) {
   const layoutPages = buildLayoutPages(pages);
+  const { boxes, maskText } = scanTaxFileNumbers(pages);
   const documents = EXTRACTORS[kind](layoutPages).map(document => {
     const isInDocument = ({ pageNumber }) =>
       pageNumber === null ||
       (pageNumber >= document.firstPage && pageNumber <= document.lastPage);
-    return {
+    const extracted = {
       kind,
       ...document,
       pages: pages.filter(isInDocument).map(describePage),
       editSignals: editSignals.filter(isInDocument),
+      taxFileNumberBoxes: boxes.filter(isInDocument),
     };
+    return maskDocument(extracted, maskText);
   });
   return { pageCount, detectedKind: null, documents };
 }
