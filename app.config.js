@@ -54,6 +54,7 @@ module.exports = {
           'Attesta uses Face ID to keep your clients’ files locked.',
       },
     ],
+    // Its backup rules also keep files and databases out of Android's device-to-device transfer.
     'expo-secure-store',
     [
       'expo-splash-screen',

@@ -5,18 +5,21 @@ import {
   SecurityLevel,
 } from 'expo-local-authentication';
 
+// What iOS and Android report, in that order, for a phone with no screen lock.
+const NO_SCREEN_LOCK_ERRORS = ['passcode_not_set', 'not_enrolled'];
+
 export const biometrics = {
   isEnrolled: () => isEnrolledAsync(),
 
   /** Resolves to true when the phone's owner passes the face, fingerprint or passcode check. */
   async authenticate() {
-    // Only the owner can remove the phone's screen lock, and no check can pass after that.
-    if ((await getEnrolledLevelAsync()) === SecurityLevel.NONE) {
-      return true;
-    }
-    const { success } = await authenticateAsync({
+    const { success, error } = await authenticateAsync({
       promptMessage: 'Unlock Attesta',
     });
+    if (NO_SCREEN_LOCK_ERRORS.includes(error)) {
+      // Only the owner can remove the screen lock, and no check can pass after that.
+      return (await getEnrolledLevelAsync()) === SecurityLevel.NONE;
+    }
     return success;
   },
 };
