@@ -9,6 +9,7 @@ const nativeSentry = {
   closeNativeSdk: jest.fn(async () => {}),
   captureEnvelope: jest.fn(async () => true),
   addBreadcrumb: jest.fn(),
+  disableNativeFramesTracking() {},
   fetchModules: async () => null,
   fetchNativeSdkInfo: async () => null,
   fetchNativePackageName: () => 'au.com.attesta.app',

@@ -19,6 +19,7 @@ const STORED_QUERY_NAMES = [
   'policies',
   'applicants',
   'documentRows',
+  'evidenceChecklist',
   'incomeComponents',
   'flags',
   'reports',

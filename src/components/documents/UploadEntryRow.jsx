@@ -1,0 +1,57 @@
+import { describeDocument } from '../../../functions/domain/documents';
+import { ListRow } from '../ui/ListRow';
+import { StatusChip } from '../ui/StatusChip';
+import { formatFileSize, formatFileType } from '../upload/file-labels';
+import { FailedRow } from './FailedRow';
+import { KIND_ICONS } from './kind-icons';
+import { RowProgress } from './RowProgress';
+
+/** The row of an upload queue `entry`, which the server does not hold yet. */
+export function UploadEntryRow({
+  entry,
+  title = describeDocument(entry).title,
+  onPress,
+  onRetry,
+}) {
+  if (entry.status === 'failed') {
+    return (
+      <FailedRow
+        title={title}
+        fileName={entry.fileName}
+        reason={entry.failureReason}
+        retry={{ onPress: onRetry }}
+        onPress={onPress}
+      />
+    );
+  }
+
+  const rowProps = {
+    title,
+    icon: KIND_ICONS[entry.kind],
+    trailing: <StatusChip status={entry.status} />,
+    onPress,
+  };
+  if (entry.status === 'uploading') {
+    return (
+      <ListRow {...rowProps}>
+        <RowProgress
+          label="Upload progress"
+          color="info"
+          progress={entry.progress}
+          text={`${Math.floor(entry.progress * 100)}%`}
+        />
+      </ListRow>
+    );
+  }
+  return (
+    <ListRow
+      {...rowProps}
+      tone="neutral"
+      subtitle={
+        entry.isRetrying
+          ? 'Trying again soon'
+          : `${formatFileType(entry)} · ${formatFileSize(entry.sizeBytes)}`
+      }
+    />
+  );
+}
