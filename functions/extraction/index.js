@@ -1,13 +1,18 @@
 import { scanTaxFileNumbers } from '../redaction/tax-file-numbers.js';
 import { extractBankStatements } from './bank-statement/index.js';
+import { detectKind } from './classification/index.js';
 import { buildLayoutPages } from './layout/index.js';
 import { maskDocument } from './mask-document.js';
+import { extractOtherDocuments } from './other/index.js';
 import { extractPayslips } from './payslip/index.js';
 import { readPages } from './readers/index.js';
+import { extractTaxReturns } from './tax-return/index.js';
 
 const EXTRACTORS = {
   payslip: extractPayslips,
   bankStatement: extractBankStatements,
+  taxReturn: extractTaxReturns,
+  other: extractOtherDocuments,
 };
 
 /**
@@ -43,7 +48,9 @@ export function extractFromPages(
     };
     return maskDocument(extracted, maskText);
   });
-  return { pageCount, detectedKind: null, documents };
+  const plainKind = detectKind(layoutPages);
+  const detectedKind = plainKind === kind ? null : plainKind;
+  return { pageCount, detectedKind, documents };
 }
 
 function describePage({ pageNumber, width, height, rotation, textSource }) {

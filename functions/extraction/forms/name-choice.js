@@ -2,10 +2,18 @@ import {
   buildTextField,
   CONFIDENCE,
   getReadingConfidence,
+  joinSpans,
+  sliceSpan,
 } from '../layout/index.js';
+import { cleanName, scorePersonName } from '../text/index.js';
 
 const MIN_CLEAR_SCORE = 1;
 const AGREEMENT_SCORE = 0.5;
+const NAME_PARTS_SCORE = 2;
+const MAX_TITLE_SCORE = 0.9;
+const TITLE_ROW_COUNT = 8;
+// The text between separators, as in "Tax summary – Sarah Nguyen".
+const TITLE_PART = /(?<=^| [-–—·•] |: ).+?(?=$| [-–—·•] |: )/g;
 const IGNORED_WORDS = /\b(?:mr|mrs|ms|miss|mx|dr|and|the|pty|ltd|limited)\b/g;
 
 function listWords(text) {
@@ -43,9 +51,57 @@ export function chooseNameField(name, candidates) {
   if (!best) {
     return null;
   }
+  const clearConfidence = isRepeated(best, candidates)
+    ? CONFIDENCE.printed
+    : getReadingConfidence(best.span);
   const confidence =
-    best.score >= MIN_CLEAR_SCORE
-      ? getReadingConfidence(best.span)
-      : CONFIDENCE.uncertain;
+    best.score >= MIN_CLEAR_SCORE ? clearConfidence : CONFIDENCE.uncertain;
   return buildTextField(name, best.text, confidence, best.span);
+}
+
+/**
+ * Lists as candidates the unlabelled names at the top of `pages`, each scored
+ * by `scoreName(text)`, so that it is clear only when it is also repeated.
+ */
+export function listTitleNames(pages, scoreName) {
+  return pages
+    .flatMap(page => page.rows.slice(0, TITLE_ROW_COUNT))
+    .flatMap(row => row.cells)
+    .flatMap(cell =>
+      [...cell.text.matchAll(TITLE_PART)].map(match =>
+        sliceSpan(cell, match.index, match.index + match[0].length),
+      ),
+    )
+    .filter(Boolean)
+    .map(span => {
+      const text = cleanName(span.text);
+      return { text, span, score: MAX_TITLE_SCORE * scoreName(text) };
+    })
+    .filter(({ score }) => score > 0);
+}
+
+/** Reports whether `text` can be a given or family name on its own. */
+export function isNamePart(text) {
+  // A title makes a single word testable as a name.
+  return scorePersonName(`Mx ${text}`) === 1;
+}
+
+/** Joins the given, middle and family names among labelled `names` into a list of one candidate, or of none. */
+export function joinNameParts(names) {
+  const [given, middle, family] = ['givenName', 'middleName', 'familyName'].map(
+    key => names.find(name => name.key === key),
+  );
+  if (!given || !family) {
+    return [];
+  }
+  const parts = [given, middle, family].filter(
+    part => part?.span.pageNumber === given.span.pageNumber,
+  );
+  return [
+    {
+      text: parts.map(part => part.text).join(' '),
+      span: joinSpans(parts.map(part => part.span)),
+      score: NAME_PARTS_SCORE,
+    },
+  ];
 }

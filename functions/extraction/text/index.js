@@ -10,4 +10,5 @@ export {
   scoreBusinessName,
   scorePersonName,
 } from './names.js';
+export { repairDigits } from './ocr-digits.js';
 export { createVocabulary } from './vocabulary.js';

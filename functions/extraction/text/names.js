@@ -18,7 +18,12 @@ const STATE_AND_POSTCODE =
 const POSTAL_BOX = /\b(?:G?P\.? ?O\.? ?Box|Locked Bag|Private Bag)/i;
 
 function listLowerCaseWords(text) {
-  return text.toLowerCase().match(/[\p{L}'’]+/gu) ?? [];
+  return (
+    text
+      .toLowerCase()
+      .replace(/['’]s\b/g, '')
+      .match(/[\p{L}'’]+/gu) ?? []
+  );
 }
 
 /** Reports whether `text` has "Pty Ltd" or a like mark of a legal entity. */

@@ -3,7 +3,7 @@ const DIGIT_BY_LETTER = { O: 0, o: 0, I: 1, l: 1, '|': 1, S: 5, B: 8 };
 // A lookalike counts as a digit only beside a digit and with no other letter
 // adjacent, so "2O26" is repaired and "12Oct" is not.
 const LOOKALIKE_RUN =
-  /(?<=\d[.,/-]?)[OoIl|SB]{1,2}(?![A-Za-z])|(?<![A-Za-z])[OoIl]{1,2}(?=[.,/-]?\d)/g;
+  /(?<=\d(?:,[Oo]{3})?[.,/-]?)(?:[Oo]{3}|[OoIl|SB]{1,2})(?![A-Za-z])|(?<![A-Za-z])[OoIl]{1,2}(?=[.,/-]?\d)/g;
 
 /**
  * Replaces the letters that OCR confuses with digits, inside numbers only.

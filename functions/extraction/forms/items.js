@@ -1,0 +1,138 @@
+import { groupBy } from '../../domain/collections.js';
+import { findCellAbove, findColumn, getLineGap } from '../layout/index.js';
+import { findAbns } from '../text/index.js';
+import { findItemCode, splitRowItems } from './row-amounts.js';
+import { readValueColumns, selectAmount } from './value-columns.js';
+
+const MAX_WRAP_GAP_LINES = 0.6;
+const MAX_HEADING_WORD_COUNT = 10;
+const LABEL_PREFIX =
+  /^(?:(?:item )?[A-Z]{0,2}\d{1,2}[a-z]?[.)]?|[A-Z]|less:?|plus:?) /i;
+
+/**
+ * One labelled line of a form or report.
+ * @typedef {object} Item
+ * @property {number} index Its position among the document's items.
+ * @property {object} row
+ * @property {string} label Without item and box codes; '' when there is none.
+ * @property {string|null} code The number of the form's item, such as '1' or 'D5'.
+ * @property {{ cents, isSigned, span }|null} amount This year's value.
+ * @property {object[]} amounts Every amount, each with its `heading` or null.
+ * @property {boolean} isHeading
+ * @property {string|null} sectionKey The key of the last heading that `sections` recognised.
+ */
+
+/**
+ * Reads every row of `pages` as items, with or without an amount.
+ * @param sections A vocabulary of section headings.
+ * @returns {Item[]}
+ */
+export function readItems(pages, sections) {
+  const items = [];
+  let columns = [];
+  let sectionKey = null;
+  let block = { hasHeader: false };
+  for (const page of pages) {
+    const rowItems = page.rows.map(splitRowItems);
+    restoreDecimalPoints(rowItems.flat().flatMap(item => item.amounts));
+    for (const row of page.rows) {
+      const header = readValueColumns(row);
+      const headingKey = findHeadingKey(
+        row,
+        rowItems[row.index],
+        header,
+        sections,
+      );
+      if (header || headingKey) {
+        block = { hasHeader: Boolean(header) };
+      }
+      columns = header ?? columns;
+      sectionKey = headingKey ?? sectionKey;
+      const parts = header
+        ? [{ label: row.cells[0].text, amounts: [] }]
+        : rowItems[row.index].flatMap(item =>
+            labelItem(item, row, page, rowItems),
+          );
+      for (const { label, amounts, isTile } of parts) {
+        items.push({
+          index: items.length,
+          row,
+          label: cleanLabel(label),
+          code: findItemCode(row),
+          amounts,
+          isHeading: Boolean(headingKey),
+          sectionKey,
+          columns: isTile ? [] : columns,
+          block,
+        });
+      }
+    }
+  }
+  return groupBy(items, item => item.block).flatMap(selectBlockAmounts);
+}
+
+// On a page that groups thousands, OCR's "57500" is "575.00" without its point.
+function restoreDecimalPoints(amounts) {
+  const isGrouped = amounts.some(({ span }) => /,\d{3}[. ]*00/.test(span.text));
+  for (const amount of isGrouped ? amounts : []) {
+    if (amount.span.isOcr && /^\$?\d{2,3}00$/.test(amount.span.text)) {
+      amount.cents /= 100;
+    }
+  }
+}
+
+function cleanLabel(label) {
+  return label.replace(LABEL_PREFIX, '').replace(/(?: [A-Z$]|[\s:$])+$/, '');
+}
+
+function findHeadingKey(row, items, header, sections) {
+  const cells = row.cells.filter(cell => /\p{L}{2}/u.test(cell.text));
+  const isHeading =
+    (header || (cells.length === 1 && items[0].amounts.length === 0)) &&
+    cells[0]?.words.length <= MAX_HEADING_WORD_COUNT;
+  return isHeading ? sections.matchStart(cleanLabel(cells[0].text))?.key : null;
+}
+
+// A label can wrap around the row of its amounts, or stand above each as in a tile.
+function labelItem({ labelSpan, amounts }, row, page, rowItems) {
+  const readWrappedLine = (index, maxGap) => {
+    const other = page.rows[index];
+    const [item] = rowItems[index] ?? [];
+    const isWrapped =
+      item?.amounts.length === 0 &&
+      Math.max(getLineGap(other, row), getLineGap(row, other)) < maxGap &&
+      item.labelSpan?.right < amounts[0].span.left;
+    return isWrapped ? item.labelSpan.text : '';
+  };
+  if (amounts.length === 0 || /^[^a-z]/.test(labelSpan?.text ?? '')) {
+    return [{ label: labelSpan?.text ?? '', amounts }];
+  }
+  const label = [
+    readWrappedLine(row.index - 1, MAX_WRAP_GAP_LINES),
+    labelSpan?.text ?? readWrappedLine(row.index + 1, 0),
+  ]
+    .join(' ')
+    .trim();
+  if (label || findAbns(row.text).length > 0) {
+    return [{ label, amounts }];
+  }
+  return amounts.map(amount => ({
+    label: findCellAbove(page, amount.span)?.text ?? '',
+    amounts: [amount],
+    isTile: true,
+  }));
+}
+
+// Headings from an earlier block do not apply to one that has a single column.
+function selectBlockAmounts(items) {
+  const hasColumns =
+    items[0].block.hasHeader || items.some(item => item.amounts.length > 1);
+  return items.map(({ block, columns, ...item }) => ({
+    ...item,
+    amount: selectAmount(item.amounts, hasColumns ? columns : []),
+    amounts: item.amounts.map(amount => ({
+      ...amount,
+      heading: findColumn(columns, amount.span)?.text ?? null,
+    })),
+  }));
+}

@@ -1,0 +1,145 @@
+import {
+  buildTextField,
+  CONFIDENCE,
+  findCellAbove,
+  findPairs,
+  getHorizontalOverlap,
+  sliceSpan,
+} from '../layout/index.js';
+import { cleanName, findAbns } from '../text/index.js';
+import { compilePhrases } from './phrases.js';
+
+const MAX_HEADING_DISTANCE_ROWS = 5;
+const MAX_HEADING_WORD_COUNT = 6;
+const MAX_LABEL_OFFSET_CHARACTERS = 5;
+
+/** Whom a label or heading is about. */
+const PARTY_WORDS = compilePhrases({
+  employer: `employer, employers, payer, payers, salary or wages,
+    salary and wages`,
+  employee: 'employee, employees, payee, payees',
+  adviser: `agent, agents, accountant, accountants, accounting, tax partners,
+    advisory, advisers, prepared by, preparer, bookkeeping, cpa, taxation,
+    tax services`,
+  relative: `spouse, spouses, dependant, beneficiary, beneficiaries, trustee,
+    partner, distribution, public officer, financial institution, bank`,
+  subject: `personal details, your details, taxpayer, client, business details,
+    main business, sole trader, business schedule, business and professional`,
+});
+
+/** Returns the key of PARTY_WORDS for `text`, or null. */
+export function findParty(text) {
+  return PARTY_WORDS.matchWithin(text)?.key ?? null;
+}
+
+/** Returns whom the nearest heading or label above `span` is about, or null. */
+export function findPartyAbove(page, span) {
+  const firstIndex = Math.max(span.rowIndex - MAX_HEADING_DISTANCE_ROWS, 0);
+  return (
+    page.rows
+      .slice(firstIndex, span.rowIndex)
+      .flatMap(row => row.cells)
+      .filter(
+        cell =>
+          cell.words.length <= MAX_HEADING_WORD_COUNT &&
+          getHorizontalOverlap(cell, span) > 0,
+      )
+      .map(cell => findParty(cell.text))
+      .findLast(Boolean) ?? null
+  );
+}
+
+/**
+ * Lists the names that follow a label of `vocabulary` at the start of a cell.
+ * `isName(text, key)` accepts a value. `party` is whom the heading above is about.
+ * @returns {{ key: string, label: string, text: string, span: Span, party: string|null }[]}
+ */
+export function findLabelledNames(pages, vocabulary, isName) {
+  return pages.flatMap(page =>
+    findPairs(page, vocabulary).flatMap(({ key, label, values }) => {
+      const cell = page.rows[label.rowIndex].cells.findLast(
+        other => other.left <= label.left,
+      );
+      const offset = cell.text.indexOf(label.text);
+      const hasColon = cell.text[offset + label.text.length] === ':';
+      const isLabel = hasColon || offset <= MAX_LABEL_OFFSET_CHARACTERS;
+      // Words after a phrase make it another label: "Name of bank".
+      const inline = values.find(({ relation }) => relation === 'inline');
+      const span = (/^[^(]/.test(inline?.text ?? '') ? [inline] : values).find(
+        ({ text }) =>
+          !vocabulary.matchWhole(text) && isName(cleanName(text), key),
+      );
+      if (!isLabel || !span) {
+        return [];
+      }
+      const party = findPartyAbove(page, label);
+      return {
+        key,
+        label: label.text,
+        text: cleanName(span.text),
+        span,
+        party,
+      };
+    }),
+  );
+}
+
+/**
+ * Lists the ABNs on `pages`. `context` is the text before and above each, and
+ * `party` is whom that text, or else the heading above, is about.
+ * @returns {{ abn, isValid, span, context: string, party: string|null }[]}
+ */
+export function listAbns(pages) {
+  return pages.flatMap(page =>
+    page.rows.flatMap(row =>
+      findAbns(row.text).map(({ abn, isValid, start, end }) => {
+        const span = sliceSpan(row, start, end);
+        const leadingCells = row.cells.filter(cell => cell.left < span.left);
+        const label = leadingCells.at(-1) ?? { ...span, rowIndex: row.index };
+        const textBefore = row.text.slice(0, start);
+        const textAbove = findCellAbove(page, label)?.text ?? '';
+        return {
+          abn,
+          isValid,
+          span,
+          context: `${textAbove} ${textBefore}`,
+          party:
+            findParty(label.text) ??
+            findParty(textBefore) ??
+            findPartyAbove(page, label),
+        };
+      }),
+    ),
+  );
+}
+
+/**
+ * Builds the field `name` from the first of `candidates`, or returns null.
+ * It is uncertain when they differ, or when OCR may have broken its checksum.
+ */
+export function buildAbnField(name, candidates) {
+  const legible = candidates.filter(
+    ({ isValid, span }) => isValid || !span.isOcr,
+  );
+  const best = legible[0] ?? candidates[0];
+  if (!best) {
+    return null;
+  }
+  const isClear =
+    legible.length > 0 && legible.every(({ abn }) => abn === best.abn);
+  const clearConfidence = best.isValid
+    ? CONFIDENCE.verified
+    : CONFIDENCE.printed;
+  const confidence = isClear ? clearConfidence : CONFIDENCE.uncertain;
+  return buildTextField(name, best.abn, confidence, best.span);
+}
+
+/** Narrows `abns` to those printed beside one of `names`, when there are any. */
+export function preferNamedAbns(abns, names) {
+  const named = abns.filter(({ context }) =>
+    names.some(
+      name => name && context.toLowerCase().includes(name.toLowerCase()),
+    ),
+  );
+  return named.length > 0 ? named : abns;
+}

@@ -1,0 +1,92 @@
+import { joinSpans, sliceSpan } from '../layout/index.js';
+import { findAbns, parseAmount, repairDigits } from '../text/index.js';
+
+const NUMBER = new RegExp(
+  String.raw`(?<![\d,./]|[a-z\d]-?(?=\d)|[a-z\d](?=-))` +
+    String.raw`(?<prefix>[-–(]?(?:\$ ?)?[-(]?)` +
+    String.raw`(?<dollars>\d{1,3}(?:[,.] ?\d{3})+|\d{1,3}(?: \d{3})+(?![,\d])|\d+)` +
+    // Forms print ".00" in a box of its own, and OCR can lose its point.
+    String.raw`(?: ?[.,] ?(?<cents>\d\d)| ?00)?(?<suffix>\)|-(?!\S))?` +
+    String.raw`(?![\d%a-z]|[.,/–-]\d| %)`,
+  'g',
+);
+const LOSS_MARKER =
+  /^(?:\s?[.,]?00)?\s?(?:[/1I]\s?L\b|\(?(?:loss|LOSS|Loss)\)?$|L$)/;
+const LEADING_ITEM_CODE = /^(?:item )?[A-Z]{0,2}\d{1,2}[a-z]?[.)]?\s/i;
+
+/**
+ * Splits a row into items: each is a label and the amounts that follow it.
+ * Whole dollars count as amounts, and a loss marker makes one negative.
+ * @returns {{ labelSpan: Span|null, amounts: { cents, isSigned, span }[] }[]}
+ */
+export function splitRowItems(row) {
+  const items = [{ labelSpans: [], amounts: [] }];
+  let rowOffset = 0;
+  for (const cell of row.cells) {
+    let offset = 0;
+    for (const match of [...listAmountMatches(cell, row), null]) {
+      const text = sliceSpan(cell, offset, match?.index);
+      if (text && !isFurniture(text.text)) {
+        if (items.at(-1).amounts.length > 0) {
+          items.push({ labelSpans: [], amounts: [] });
+        }
+        items.at(-1).labelSpans.push(text);
+      }
+      if (match) {
+        offset = match.index + match[0].length;
+        const followingText = row.text.slice(rowOffset + offset);
+        items.at(-1).amounts.push(...readAmount(match, cell, followingText));
+      }
+    }
+    rowOffset += cell.text.length + 1;
+  }
+  return items.map(({ labelSpans, amounts }) => ({
+    labelSpan: labelSpans.length > 0 ? joinSpans(labelSpans) : null,
+    amounts,
+  }));
+}
+
+/** Returns the number of the form's item that `row` starts ("1", "D5"), or null. */
+export function findItemCode(row) {
+  const code = LEADING_ITEM_CODE.exec(row.text)?.[0];
+  const isBeforeText = code && /^\p{L}/u.test(row.text.slice(code.length));
+  return isBeforeText ? code.trim() : null;
+}
+
+// What a form prints around its amounts: box codes, "$", ".00" and the loss box.
+function isFurniture(text) {
+  return !/\p{L}{3}|\p{L}\p{Ll}/u.test(text.replace(/AUD|loss|nil/gi, ''));
+}
+
+// Among words, only a number that is written as money is an amount.
+function listAmountMatches(cell, row) {
+  const abns = findAbns(cell.text);
+  const isItemCode = cell === row.cells[0] && findItemCode(row) !== null;
+  const text = cell.isOcr ? repairDigits(cell.text) : cell.text;
+  // OCR reads the letter of a box as a digit.
+  const isBoxCode = cell.isOcr && /^[1-9]$/.test(text);
+  const isBare = isFurniture(text) && !isItemCode && !isBoxCode;
+  return [...text.matchAll(NUMBER)].filter(
+    match =>
+      (isBare || /\$|\d[,.] ?\d\d/.test(match[0])) &&
+      !abns.some(({ start, end }) => match.index >= start && match.index < end),
+  );
+}
+
+function readAmount(match, cell, followingText) {
+  const { prefix, dollars, cents = '00', suffix = '' } = match.groups;
+  const amount = parseAmount(`${dollars}.${cents}`);
+  if (!amount || /^0\d/.test(dollars)) {
+    return [];
+  }
+  const isSigned =
+    /[-–()]/.test(prefix + suffix) || LOSS_MARKER.test(followingText);
+  const span = sliceSpan(cell, match.index, match.index + match[0].length);
+  return [
+    {
+      cents: isSigned && amount.cents > 0 ? -amount.cents : amount.cents,
+      isSigned,
+      span: { ...span, rowIndex: cell.rowIndex },
+    },
+  ];
+}

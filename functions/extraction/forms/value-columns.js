@@ -1,0 +1,70 @@
+import { findColumn } from '../layout/index.js';
+import { findDates, findFinancialYears } from '../text/index.js';
+import { compilePhrases } from './phrases.js';
+
+const MAX_HEADING_WORD_COUNT = 7;
+const BARE_YEAR = /^(?:[a-z]+ )?(20\d\d)(?: ?\(?\$\)?| [a-z]+)?$/i;
+
+const COLUMN_HEADINGS = compilePhrases({
+  current: `this year, current year, current, amended, year to date, ytd, total,
+    totals, full year`,
+  value: `amount, income, gross, gross income, gross payment, gross payments,
+    actual, actuals, selected period, non primary production`,
+  ignored: `last year, prior year, previous year, prior, previous, original,
+    comparative, budget, variance, change, difference, movement, note, notes,
+    tax withheld, total tax withheld, withheld, tax, payg withheld, this month,
+    current month, this quarter, primary production, of sales, of income,
+    last year to date, ytd last year, prior ytd`,
+});
+
+function readHeading(cell) {
+  if (cell.words.length > MAX_HEADING_WORD_COUNT) {
+    return { ...cell, key: null, year: null };
+  }
+  const year =
+    findFinancialYears(cell.text).at(-1)?.year ??
+    findDates(cell.text).at(-1)?.year ??
+    Number(BARE_YEAR.exec(cell.text)?.[1]);
+  const key = cell.text.includes('%')
+    ? 'ignored'
+    : COLUMN_HEADINGS.matchStart(cell.text)?.key;
+  return { ...cell, key: key ?? null, year: year || null };
+}
+
+/**
+ * Reads `row` as the headings of amount columns, or returns null. Each heading
+ * has a `key`: 'current' (this year or the total), 'value', 'ignored' (a
+ * comparison, a note, tax withheld) or null. Of several years, the latest is current.
+ */
+export function readValueColumns(row) {
+  if (
+    row.cells.length < 2 ||
+    /\d,\d{3}|\d\.\d\d(?![.\d])|\$\d/.test(row.text)
+  ) {
+    return null;
+  }
+  const headings = row.cells.map(readHeading);
+  const years = headings.map(({ year }) => year).filter(Boolean);
+  const latestYear = Math.max(...years);
+  const isComparison = years.some(year => year < latestYear);
+  const columns = headings.map(heading => {
+    if (!isComparison || !heading.year || heading.key === 'ignored') {
+      return heading;
+    }
+    const key = heading.year === latestYear ? 'current' : 'ignored';
+    return { ...heading, key };
+  });
+  const knownColumns = columns.filter(({ key, year }) => key || year);
+  return knownColumns.length >= 2 ? columns : null;
+}
+
+/** Returns the one of a row's `amounts` that is this year's value, or null. */
+export function selectAmount(amounts, columns) {
+  const getKey = amount => findColumn(columns, amount.span)?.key;
+  return (
+    amounts.findLast(amount => getKey(amount) === 'current') ??
+    amounts.find(amount => getKey(amount) === 'value') ??
+    amounts.findLast(amount => getKey(amount) !== 'ignored') ??
+    null
+  );
+}

@@ -1,0 +1,88 @@
+import { buildFigureFields } from '../forms/figures.js';
+import { buildAbnField, listAbns, preferNamedAbns } from '../forms/parties.js';
+import {
+  buildTextField,
+  CONFIDENCE,
+  getReadingConfidence,
+  sliceSpan,
+} from '../layout/index.js';
+import { findDates } from '../text/index.js';
+import { findLetterParties } from './letter-parties.js';
+import { findAnnualSalary } from './letter-salary.js';
+import { addContexts, listCueKeys, listSentences } from './sentences.js';
+import { EMPLOYMENT_BASES, START_DATE_CUES } from './vocabulary.js';
+
+const CURRENT_ROLE = /\b(?:current|present|this|new) (?:role|position)|promot/i;
+
+/** Reads an employment letter, whether it is written as prose or as a table. */
+export function readEmploymentLetter(pages) {
+  const sentences = listSentences(pages);
+  const { employerName, employeeName } = findLetterParties(pages, sentences);
+  const employmentBasis = findEmploymentBasis(sentences);
+  const annualSalary = findAnnualSalary(sentences, {
+    isCasual: employmentBasis?.valueText === 'casual',
+  });
+  const abns = preferNamedAbns(listAbns(pages), [employerName?.valueText]);
+  return {
+    fields: [
+      employerName,
+      employeeName,
+      buildAbnField('employerAbn', abns),
+      ...buildFigureFields({ annualSalary }),
+      findStartDate(sentences),
+      employmentBasis,
+    ],
+  };
+}
+
+// The first candidate is taken, and is uncertain when another differs from it.
+function buildUnanimousField(name, candidates) {
+  if (candidates.length === 0) {
+    return null;
+  }
+  const [{ value, span }] = candidates;
+  const confidence = candidates.every(other => other.value === value)
+    ? getReadingConfidence(span)
+    : CONFIDENCE.uncertain;
+  return buildTextField(name, value, confidence, span);
+}
+
+function findStartDate(sentences) {
+  const mentions = sentences
+    .flatMap(sentence => addContexts(sentence, findDates(sentence.text)))
+    .filter(({ date }) => date)
+    .map(mention => ({
+      ...mention,
+      value: mention.date,
+      keys: listCueKeys(mention.textBefore, START_DATE_CUES),
+    }));
+  const stated = mentions.filter(
+    ({ keys }) => keys.findLast(key => key !== 'weak') === 'start',
+  );
+  const implied = mentions.filter(
+    ({ keys, sentence }) =>
+      keys.at(-1) === 'weak' &&
+      !keys.includes('unrelated') &&
+      /employ|position|role|appoint/i.test(sentence.text),
+  );
+  const candidates = [
+    stated.filter(({ textBefore }) => !CURRENT_ROLE.test(textBefore)),
+    stated,
+    implied,
+  ].find(tier => tier.length > 0);
+  return buildUnanimousField('startDate', candidates ?? []);
+}
+
+function findEmploymentBasis(sentences) {
+  const candidates = sentences.flatMap(sentence => {
+    const keys = listCueKeys(sentence.text, EMPLOYMENT_BASES);
+    const match = EMPLOYMENT_BASES.matchWithin(sentence.text);
+    return keys
+      .filter(key => key !== 'unrelated')
+      .map(value => ({
+        value,
+        span: sliceSpan(sentence, match.start, match.end),
+      }));
+  });
+  return buildUnanimousField('employmentBasis', candidates);
+}

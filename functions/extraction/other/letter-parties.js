@@ -1,0 +1,110 @@
+import { findAddressees } from '../forms/addressees.js';
+import { chooseNameField, listTitleNames } from '../forms/name-choice.js';
+import { sliceSpan } from '../layout/index.js';
+import {
+  cleanName,
+  hasLegalSuffix,
+  scoreBusinessName,
+  scorePersonName,
+} from '../text/index.js';
+import { listLabelledParties } from './labelled-parties.js';
+
+const SCORES = { cued: 1.4, legalName: 1.55, letterhead: 0.4 };
+
+const WORD = String.raw`(?:\p{Lu}[\p{L}\d'’-]*|\(\p{Lu}\p{L}*\.?\))`;
+const JOINER = String.raw`(?:(?<=\b(?:Mr|Mrs|Ms|Dr|Pty|St|\p{Lu}))\.)? (?:(?:&|de|da|di|van|von|der|den|la|le) )*`;
+const PERSON_RUN = new RegExp(`${WORD}(?:${JOINER}${WORD})+`, 'gu');
+const BUSINESS_RUN = new RegExp(
+  `${WORD}(?:(?:${JOINER}| and |(?<=Department|University|City|Shire|Bank|Institute|College) of )${WORD})*`,
+  'gu',
+);
+const BEFORE_EMPLOYEE =
+  /(?:\b(?:that|employment (?:of|for)|regarding|employee|employs|confirm|certify),?|^(?:re|subject)\b.*[:–—-]|^(?:re|subject)\b.*\b(?:for|of)|(?:employment|income|verification|confirmation) ?[:–—-]) ?$/i;
+const AFTER_EMPLOYEE =
+  /^,? ?(?:\(.*?\) )?(?:has been|has worked|is (?:currently |presently )?(?:employed|engaged|an? )|was employed|commenced|joined|started|began|works)/i;
+const BEFORE_EMPLOYER =
+  /\b(?:(?:employed|engaged|employment|work(?:s|ed|ing)?|position|role|been|commenced|started)\b.{0,60}\b(?:by|with|at|for)|employee of|behalf of|join(?:ed|ing)?)(?: the)? ?$/i;
+const SIGN_OFF =
+  /^(?:yours |kind |warm |best )?(?:sincerely|faithfully|regards|truly)\b/i;
+const LENDER_NAME =
+  /\b(?:bank|lend(?:er|ing)|mortgages?|brok(?:er|ing)|loans?)/i;
+
+function listRuns(sentences, pattern) {
+  return sentences.flatMap(sentence =>
+    [...sentence.text.matchAll(pattern)].map(match => {
+      const end = match.index + match[0].length;
+      return {
+        text: cleanName(match[0].replace(/^Dear |['’]s$/g, '')),
+        span: sliceSpan(sentence, match.index, end),
+        isSalutation: match[0].startsWith('Dear '),
+        textBefore: sentence.text.slice(0, match.index),
+        textAfter: sentence.text.slice(end),
+      };
+    }),
+  );
+}
+
+// The addressee is the employee only in a letter that speaks of "your" employment.
+function listEmployees(pages, sentences) {
+  const signOffIndex = sentences.findIndex(({ text }) => SIGN_OFF.test(text));
+  const body =
+    signOffIndex === -1 ? sentences : sentences.slice(0, signOffIndex);
+  const isToEmployee = body.some(({ text }) =>
+    /\byour (?:\w+ ){0,2}(?:employment|salary|position|role|remuneration)|offer you/i.test(
+      text,
+    ),
+  );
+  const addresseeScore = isToEmployee ? SCORES.cued : 0;
+  const runs = listRuns(body, PERSON_RUN)
+    .filter(({ text }) => scorePersonName(text) > 0)
+    .map(run => {
+      const isCued =
+        BEFORE_EMPLOYEE.test(run.textBefore) ||
+        AFTER_EMPLOYEE.test(run.textAfter);
+      const salutationScore = run.isSalutation ? addresseeScore / 2 : 0;
+      const cueScore = isCued ? SCORES.cued : salutationScore;
+      return { ...run, score: cueScore + scorePersonName(run.text) / 4 };
+    });
+  const addressees = findAddressees(
+    pages[0],
+    text => scorePersonName(text) > 0,
+  ).map(([span]) => ({
+    text: span.text,
+    span,
+    score: addresseeScore + scorePersonName(span.text) / 4,
+  }));
+  return [...addressees, ...runs];
+}
+
+function listEmployers(pages, sentences) {
+  const runs = listRuns(sentences, BUSINESS_RUN).flatMap(run => {
+    const nameScore = scoreBusinessName(run.text);
+    if (nameScore > 0 && BEFORE_EMPLOYER.test(run.textBefore)) {
+      return { ...run, score: SCORES.cued / 2 + nameScore };
+    }
+    return hasLegalSuffix(run.text) && !LENDER_NAME.test(run.text)
+      ? { ...run, score: SCORES.legalName }
+      : [];
+  });
+  const letterheads = listTitleNames(pages.slice(0, 1), scoreBusinessName)
+    .filter(({ span }) => span.top <= pages[0].rows[1]?.bottom)
+    .map(name => ({ ...name, score: name.score + SCORES.letterhead }));
+  return [...runs, ...letterheads];
+}
+
+/** Finds the employer and the employee of a letter, by label, wording and position. */
+export function findLetterParties(pages, sentences) {
+  const { employers, employees } = listLabelledParties(pages);
+  const employerName = chooseNameField('employerName', [
+    ...employers,
+    ...listEmployers(pages, sentences),
+  ]);
+  const employerText = employerName?.valueText.toLowerCase() ?? '';
+  const people = [...employees, ...listEmployees(pages, sentences)].filter(
+    ({ text }) => !employerText.includes(text.toLowerCase()),
+  );
+  return {
+    employerName,
+    employeeName: chooseNameField('employeeName', people),
+  };
+}

@@ -1,0 +1,164 @@
+import { CONFIDENCE, getReadingConfidence } from '../layout/index.js';
+import { parseAmount, repairDigits } from '../text/index.js';
+import { addContexts, listCueKeys } from './sentences.js';
+import { PAY_PERIOD_CUES, SALARY_CUES } from './vocabulary.js';
+
+const PERIODS_PER_YEAR = { year: 1, month: 12, fortnight: 26, week: 52 };
+const MIN_ANNUAL_CENTS = 1_000_000;
+const MAX_ANNUAL_CENTS = 500_000_000;
+const MAX_ROUNDING_SHARE = 0.005;
+const SCORE_BY_KEY = { base: 4, pay: 3, package: 1, fullTimeEquivalent: 0 };
+
+const MONEY =
+  /(?:AUD ?\$?|A?\$|\bS(?=\d)) ?\d+(?:[,. ] ?\d{3}(?!\d))*(?:\.\d\d)?k?|(?<![\d,.])\d{1,3}(?:,\d{3})+(?:\.\d\d)?/g;
+const SUPER = String.raw`[^$]{0,40}?\bsuper(?:annuation)?\b`;
+const INCLUDES_SUPER = new RegExp(String.raw`\binc(?:l|\b)${SUPER}`, 'i');
+const EXCLUDES_SUPER = new RegExp(
+  String.raw`(?:\bex(?:cl|\b)|\bplus\b|\+|\bbefore\b|\bnot incl)${SUPER}`,
+  'i',
+);
+// The words after an amount describe it only as far as the next clause.
+const CLAUSE_END =
+  /[,;(+]|\b(?:plus|and|with|incl|excl|inc\b|ex\b|before|paid|payable|which|made|compris|for|based|working)/i;
+const PAST_PAY = /\b(?:previous|former|prior|was|old)\b|\bfrom $/i;
+const FUTURE_PAY = /\b(?:will|to|due to) (?:increase|rise|be increased)\b/i;
+const WORKING_HOURS =
+  /(?<hours>\d+(?:\.\d+)?) ?(?:ordinary )?(?:hours|hrs) ?(?:per|a|each|\/) ?(?<period>week|fortnight)|hours (?:per|a|each) (?<labelPeriod>week|fortnight):? (?<labelHours>\d+(?:\.\d+)?)/i;
+const SUPER_RATE =
+  /(\d+(?:\.\d+)?) ?%[^.%]{0,20}super|super[^.%$]{0,40}?(\d+(?:\.\d+)?) ?%/i;
+
+/**
+ * Finds the annual base salary, before super, that a letter states. Pay for a
+ * shorter period is annualised. A salary that had to be worked out from an
+ * hourly rate or a package is uncertain, as is one of two that compete.
+ * @returns {Figure|null}
+ */
+export function findAnnualSalary(sentences, { isCasual }) {
+  const letterText = sentences.map(sentence => sentence.text).join(' ');
+  const mentions = sentences.flatMap(listMentions);
+  // A casual's hours are not assured, so an hourly rate gives no annual figure.
+  const annualHours = isCasual ? null : findAnnualHours(letterText);
+  const [best, ...others] = mentions
+    .filter(mention => mention.key in SCORE_BY_KEY)
+    .map(mention => ({
+      ...mention,
+      annualCents: annualiseMention(mention, annualHours),
+      score: scoreMention(mention),
+    }))
+    .filter(
+      ({ annualCents }) =>
+        annualCents >= MIN_ANNUAL_CENTS && annualCents <= MAX_ANNUAL_CENTS,
+    )
+    .sort((first, second) => second.score - first.score);
+  if (!best) {
+    return null;
+  }
+  const hasRival = others.some(
+    other =>
+      other.score >= best.score - 1 &&
+      Math.abs(other.annualCents / best.annualCents - 1) > MAX_ROUNDING_SHARE,
+  );
+  const isClear =
+    !hasRival &&
+    !PAST_PAY.test(best.textBefore) &&
+    best.period !== 'hour' &&
+    ['base', 'pay'].includes(best.key) &&
+    !/pro[ -]?rat/i.test(best.textAfter);
+  return {
+    cents:
+      best.key === 'package'
+        ? removeSuper(best.annualCents, mentions, letterText)
+        : best.annualCents,
+    span: best.span,
+    confidence: isClear
+      ? getReadingConfidence(best.span)
+      : CONFIDENCE.uncertain,
+  };
+}
+
+function listMentions(sentence) {
+  const amounts = [...repairDigits(sentence.text).matchAll(MONEY)].map(
+    match => ({
+      cents:
+        (parseAmount(match[0].replace(/k$/, ''))?.cents ?? 0) *
+        (match[0].endsWith('k') ? 1000 : 1),
+      start: match.index,
+      end: match.index + match[0].length,
+    }),
+  );
+  const mentions = [];
+  for (const amount of addContexts(sentence, amounts)) {
+    const [clauseAfter] = amount.textAfter.split(CLAUSE_END);
+    const period =
+      listCueKeys(clauseAfter, PAY_PERIOD_CUES)[0] ??
+      listCueKeys(
+        amount.textBefore.replace(WORKING_HOURS, ''),
+        PAY_PERIOD_CUES,
+      ).at(-1);
+    // In "from $80,000 to $85,000" the second amount is of the first's kind.
+    const key =
+      classifyAmount(amount, clauseAfter) ??
+      (/\bto $/.test(amount.textBefore) ? mentions.at(-1)?.key : null) ??
+      (period ? 'pay' : null);
+    mentions.push({ ...amount, key, period: period ?? 'year' });
+  }
+  return mentions;
+}
+
+function classifyAmount({ textBefore, textAfter, start }, clauseAfter) {
+  // "Salary (excluding super): $x" qualifies the amount; "$x plus super of $y" introduces another.
+  const isFirst = textBefore.length === start;
+  const label = isFirst
+    ? textBefore.replace(EXCLUDES_SUPER, '').replace(INCLUDES_SUPER, '')
+    : textBefore;
+  const qualifiers = isFirst ? `${textBefore}$${textAfter}` : textAfter;
+  const keysBefore = listCueKeys(label, SALARY_CUES);
+  const key =
+    listCueKeys(clauseAfter, SALARY_CUES).find(other => other !== 'pay') ??
+    keysBefore.slice(-2).findLast(other => other !== 'pay') ??
+    keysBefore.at(-1);
+  if (!['base', 'pay', 'package'].includes(key)) {
+    return key ?? null;
+  }
+  if (EXCLUDES_SUPER.test(qualifiers)) {
+    return 'base';
+  }
+  return INCLUDES_SUPER.test(qualifiers) ? 'package' : key;
+}
+
+function scoreMention({ key, period, textBefore }) {
+  return (
+    SCORE_BY_KEY[key] +
+    (period === 'year' ? 0.5 : 0) -
+    (period === 'hour' ? 1.5 : 0) +
+    (/\b(?:new|revised)\b/i.test(textBefore) ? 1 : 0) -
+    (FUTURE_PAY.test(textBefore) ? 1.5 : 0) -
+    (PAST_PAY.test(textBefore) ? 3 : 0)
+  );
+}
+
+function annualiseMention({ cents, period }, annualHours) {
+  const multiplier = period === 'hour' ? annualHours : PERIODS_PER_YEAR[period];
+  return Math.round(cents * (multiplier ?? 0));
+}
+
+function findAnnualHours(letterText) {
+  const groups = WORKING_HOURS.exec(letterText)?.groups;
+  if (!groups) {
+    return null;
+  }
+  const period = (groups.period ?? groups.labelPeriod).toLowerCase();
+  return Number(groups.hours ?? groups.labelHours) * PERIODS_PER_YEAR[period];
+}
+
+// With neither the amount nor the rate of super printed, the package is returned for the user to correct.
+function removeSuper(packageCents, mentions, letterText) {
+  const superMention = mentions.find(
+    ({ key, textBefore }) => key === 'unrelated' && /super/i.test(textBefore),
+  );
+  if (superMention) {
+    return packageCents - superMention.cents;
+  }
+  const percent = SUPER_RATE.exec(letterText)?.slice(1).find(Boolean) ?? 0;
+  return Math.round(packageCents / (1 + Number(percent) / 100));
+}

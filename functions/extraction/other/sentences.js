@@ -1,0 +1,95 @@
+import {
+  findCellAbove,
+  getLineGap,
+  joinSpans,
+  sliceSpan,
+} from '../layout/index.js';
+
+const MAX_LINE_GAP_LINES = 1.1;
+const MIN_WRAPPED_LINE_SHARE = 0.7;
+const MAX_LABEL_WORD_COUNT = 6;
+const SENTENCE_END =
+  /(?<!\b(?:Mr|Mrs|Ms|Dr|Pty|St|No|incl|excl|[A-Z]))[.!?](?= ?\p{Lu}\p{Ll}| [AI] )/gu;
+
+/**
+ * Splits a letter into sentences. Wrapped lines are joined; a row of a table is
+ * a sentence, and so is a value with the label above it.
+ * @returns {Span[]}
+ */
+export function listSentences(pages) {
+  return pages.flatMap(listParagraphs).flatMap(splitSentences);
+}
+
+function listParagraphs(page) {
+  const textWidth = Math.max(...page.rows.map(row => row.right - row.left));
+  const paragraphs = [];
+  for (const row of page.rows) {
+    const previous = page.rows[row.index - 1];
+    if (previous && isWrapped(previous, row, textWidth)) {
+      paragraphs.at(-1).push(row);
+    } else {
+      paragraphs.push(...(listCaptionedValues(page, row) ?? [[row]]));
+    }
+  }
+  return paragraphs.map(joinSpans);
+}
+
+function isWrapped(previous, row, textWidth) {
+  const isFullLine =
+    previous.cells.length === 1 &&
+    previous.right - previous.left >= MIN_WRAPPED_LINE_SHARE * textWidth;
+  const isListItem = /^[•·*–-] |^[\p{L} ]{3,30}:/u.test(row.text);
+  return (
+    getLineGap(previous, row) <= MAX_LINE_GAP_LINES &&
+    (/^[a-z(]/.test(row.text) ||
+      (isFullLine && row.cells.length === 1 && !isListItem))
+  );
+}
+
+// Returns each cell with its label when the row holds values under a row of labels, else null.
+function listCaptionedValues(page, row) {
+  const captions = row.cells.map(cell => findCellAbove(page, cell));
+  const isCaption = cell =>
+    cell && !/\d/.test(cell.text) && cell.words.length <= MAX_LABEL_WORD_COUNT;
+  // Two cells that start with text are a label and its value.
+  const isValueRow = /^[$\d]/.test(row.text) || row.cells.length > 2;
+  return isValueRow && captions.every(isCaption) && !row.text.includes(':')
+    ? row.cells.map((cell, index) => [captions[index], cell])
+    : null;
+}
+
+function splitSentences(paragraph) {
+  const ends = [...paragraph.text.matchAll(SENTENCE_END)].map(
+    match => match.index + 1,
+  );
+  return [0, ...ends]
+    .map((start, index) => sliceSpan(paragraph, start, ends[index]))
+    .filter(Boolean);
+}
+
+/**
+ * Adds to each of `matches` (`{ start, end }` in `sentence`, in order) its
+ * `span` and the text between it and its neighbours.
+ */
+export function addContexts(sentence, matches) {
+  return matches.map((match, index) => ({
+    ...match,
+    sentence,
+    span: sliceSpan(sentence, match.start, match.end),
+    textBefore: sentence.text.slice(matches[index - 1]?.end ?? 0, match.start),
+    textAfter: sentence.text.slice(match.end, matches[index + 1]?.start),
+  }));
+}
+
+/** Lists every phrase of `vocabulary` in `text` by its key, from left to right. */
+export function listCueKeys(text, vocabulary) {
+  const match = vocabulary.matchWithin(text);
+  if (!match) {
+    return [];
+  }
+  return [
+    ...listCueKeys(text.slice(0, match.start), vocabulary),
+    match.key,
+    ...listCueKeys(text.slice(match.end), vocabulary),
+  ];
+}

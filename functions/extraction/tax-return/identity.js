@@ -1,0 +1,86 @@
+import { findAddressees } from '../forms/addressees.js';
+import {
+  chooseNameField,
+  isNamePart,
+  joinNameParts,
+  listTitleNames,
+} from '../forms/name-choice.js';
+import {
+  buildAbnField,
+  findLabelledNames,
+  findParty,
+  listAbns,
+  preferNamedAbns,
+} from '../forms/parties.js';
+import { scoreBusinessName, scorePersonName } from '../text/index.js';
+import { NAME_LABELS } from './vocabulary.js';
+
+const NAME_PART_KEYS = ['givenName', 'middleName', 'familyName'];
+const OTHER_PARTIES = ['employer', 'adviser', 'relative'];
+const SCORES = { entityLabel: 2, label: 1.3, addressee: 1.1 };
+
+function scoreEntityName(text) {
+  return findParty(text) === 'adviser' ? 0 : scoreBusinessName(text);
+}
+
+function isLabelledName(text, key) {
+  if (NAME_PART_KEYS.includes(key)) {
+    return isNamePart(text);
+  }
+  if (key === 'entity') {
+    return /\p{L}{2}/u.test(text);
+  }
+  return (
+    /\p{L}{3}/u.test(text) &&
+    (scorePersonName(text) > 0 || scoreBusinessName(text) > 0)
+  );
+}
+
+function scoreNames(names, key, score) {
+  return names
+    .filter(name => name.key === key)
+    .map(name => ({ ...name, score }));
+}
+
+/**
+ * Finds the taxpayer's name and the business name. For a company, trust or
+ * partnership (`isEntity`) the taxpayer is that entity.
+ */
+export function findNameFields(pages, { isEntity }) {
+  const scoreName = isEntity ? scoreEntityName : scorePersonName;
+  const names = findLabelledNames(pages, NAME_LABELS, isLabelledName);
+  // A bare "Name" is about whomever the heading above it names.
+  const ownNames = names.filter(
+    ({ party, label }) =>
+      party !== 'relative' &&
+      !(OTHER_PARTIES.includes(party) && /^(?:full )?name$/i.test(label)),
+  );
+  const addressees = findAddressees(pages[0], text => scoreName(text) > 0).map(
+    ([span]) => ({ text: span.text, span, score: SCORES.addressee }),
+  );
+  return {
+    taxpayerName: chooseNameField('taxpayerName', [
+      ...(isEntity
+        ? scoreNames(names, 'entity', SCORES.entityLabel)
+        : joinNameParts(ownNames)),
+      ...scoreNames(ownNames, 'taxpayer', SCORES.label).filter(
+        ({ text }) => scoreName(text) > 0,
+      ),
+      ...addressees,
+      ...listTitleNames(pages, scoreName),
+    ]),
+    businessName: chooseNameField(
+      'businessName',
+      scoreNames(names, 'business', SCORES.label),
+    ),
+  };
+}
+
+/** Finds the taxpayer's own ABN, never that of a payer, a tax agent or a beneficiary. */
+export function findAbnField(pages, nameFields) {
+  const abns = listAbns(pages).filter(
+    ({ party }) => !OTHER_PARTIES.includes(party),
+  );
+  const names = nameFields.map(field => field?.valueText);
+  return buildAbnField('abn', preferNamedAbns(abns, names));
+}

@@ -1,0 +1,123 @@
+import { findBusinessFigures } from '../forms/business-figures.js';
+import { joinCharacterBoxes } from '../forms/character-boxes.js';
+import { buildDocument, splitDocuments } from '../forms/documents.js';
+import { buildFigureFields, keyItems } from '../forms/figures.js';
+import {
+  findFinancialYearField,
+  listYearMentions,
+} from '../forms/financial-year.js';
+import { readItems } from '../forms/items.js';
+import { findTitleKey } from '../forms/titles.js';
+import { findAbnField, findNameFields } from './identity.js';
+import { findSalary } from './salary.js';
+import { findTaxableIncome } from './taxable-income.js';
+import {
+  FOREIGN_FIGURE_WORDS,
+  GENERIC_TITLES,
+  RETURN_LABELS,
+  SECTION_HEADINGS,
+  TITLES,
+} from './vocabulary.js';
+
+const ENTITY_SUBTYPES = ['companyReturn', 'trustReturn', 'partnershipReturn'];
+const BUSINESS_LABEL =
+  /business|sole trader|(?:interest|depreciation) ?expense/i;
+
+/**
+ * Extracts one document for each return or notice of assessment in `pages`.
+ * @returns {{ subtype, firstPage, lastPage, fields, lines, transactions }[]}
+ */
+export function extractTaxReturns(pages) {
+  return splitDocuments(pages.map(joinCharacterBoxes), identifyPage).map(
+    document => {
+      const subtype = document.identity.subtype ?? inferSubtype(document.pages);
+      const fields = findFields(document.pages, subtype);
+      return buildDocument(document.pages, { subtype, fields });
+    },
+  );
+}
+
+function identifyPage(page) {
+  const subtype = findTitleKey(page, TITLES);
+  const titleKey = subtype ?? findTitleKey(page, GENERIC_TITLES);
+  const mention = listYearMentions(page).find(({ isInTitle }) => isInTitle);
+  return {
+    subtype,
+    form: titleKey && (titleKey === 'noticeOfAssessment' ? 'notice' : 'return'),
+    year: titleKey && mention?.year,
+  };
+}
+
+// Without a title that says so, a return is an entity's when only an entity is named.
+function inferSubtype(pages) {
+  const [person, entity] = [false, true].map(
+    isEntity => findNameFields(pages, { isEntity }).taxpayerName,
+  );
+  if (!entity || person?.confidence >= entity.confidence) {
+    return 'individualReturn';
+  }
+  if (/\btrust\b/i.test(entity.valueText)) {
+    return 'trustReturn';
+  }
+  return /\bpartnership\b/i.test(entity.valueText)
+    ? 'partnershipReturn'
+    : 'companyReturn';
+}
+
+function findFields(pages, subtype) {
+  const isEntity = ENTITY_SUBTYPES.includes(subtype);
+  const items = keyItems(readItems(pages, SECTION_HEADINGS), RETURN_LABELS)
+    .filter(item => !FOREIGN_FIGURE_WORDS.matchWithin(item.label))
+    .map(item =>
+      item.key === 'entityNet' && !(isEntity && item.isWholeLabel)
+        ? { ...item, key: 'otherIncome' }
+        : item,
+    );
+  const { taxpayerName, businessName } = findNameFields(pages, { isEntity });
+  const business = findBusinessFigures(selectBusinessItems(items, isEntity));
+  const taxableIncome = findTaxableIncome(
+    items,
+    isEntity ? business.businessNet : null,
+  );
+  const commonFields = [
+    taxpayerName,
+    findFinancialYearField(pages),
+    ...buildFigureFields({ taxableIncome }),
+  ];
+  if (subtype === 'noticeOfAssessment') {
+    return commonFields;
+  }
+  const salaryAndWages = isEntity
+    ? null
+    : findSalary(selectPersonalItems(items));
+  const hasBusiness =
+    isEntity || business.businessNet?.cents || business.businessIncome?.cents;
+  const businessFields = [
+    businessName,
+    findAbnField(pages, [businessName, taxpayerName]),
+    ...buildFigureFields(business),
+  ];
+  return [
+    ...commonFields,
+    ...buildFigureFields({ salaryAndWages }),
+    ...(hasBusiness ? businessFields : []),
+  ];
+}
+
+// A person's return has income, interest and depreciation that are not the business's.
+function selectBusinessItems(items, isEntity) {
+  return items.filter(({ sectionKey, label }) => {
+    if (sectionKey === 'rental') {
+      return /business/i.test(label);
+    }
+    return isEntity || sectionKey === 'business' || BUSINESS_LABEL.test(label);
+  });
+}
+
+// Wages in a business schedule are an expense.
+function selectPersonalItems(items) {
+  return items.filter(
+    ({ sectionKey, isHeading, code }) =>
+      isHeading || code === '1' || !['business', 'spouse'].includes(sectionKey),
+  );
+}

@@ -1,0 +1,108 @@
+import {
+  areCentsClose,
+  buildFigure,
+  selectItems,
+  sumItems,
+} from '../forms/figures.js';
+import { findAbns, scoreBusinessName } from '../text/index.js';
+
+const SALARY_KEYS = ['salary', 'grossPayment'];
+const MIN_PAYER_NAME_SCORE = 0.7;
+
+/**
+ * Finds salary and wages: a printed total, or the sum over the payers listed
+ * under the salary item. The income lines summing to total income confirm it.
+ * @returns {Figure|null}
+ */
+export function findSalary(items) {
+  const [total] = selectItems(items, 'totalSalary');
+  const payments = total
+    ? [total]
+    : items
+        .filter(item => SALARY_KEYS.includes(item.key))
+        .map(start => listPayments(items.slice(items.indexOf(start))))
+        .find(found => found.length > 0);
+  if (!payments || sumItems(payments) === 0) {
+    return null;
+  }
+  return buildFigure(payments, testTotalIncome(items, payments));
+}
+
+function endsSalaryBlock(item, start) {
+  if (SALARY_KEYS.includes(item.key)) {
+    return false;
+  }
+  const isNextItem = item.code !== null && item.code !== start.code;
+  return (
+    isNextItem ||
+    item.isHeading ||
+    (!isPayerRow(item) &&
+      ![null, 'payerDetail', 'unrelated'].includes(item.key))
+  );
+}
+
+function isPayerRow({ label, row }) {
+  return (
+    findAbns(row.text).length > 0 ||
+    scoreBusinessName(label) >= MIN_PAYER_NAME_SCORE
+  );
+}
+
+function listPayments([start, ...followingItems]) {
+  const endIndex = followingItems.findIndex(item =>
+    endsSalaryBlock(item, start),
+  );
+  const payments = [];
+  let isUnderSalary = true;
+  for (const item of followingItems.slice(
+    0,
+    endIndex === -1 ? undefined : endIndex,
+  )) {
+    const isSalary = SALARY_KEYS.includes(item.key);
+    // Payers that are listed under "Allowances" paid those, not salary.
+    isUnderSalary =
+      isSalary || (isUnderSalary && !/^allowance/i.test(item.label));
+    const isPayer = isPayerRow(item) || (!start.amount && item.key === null);
+    if (item.amount && (isSalary || (isUnderSalary && isPayer))) {
+      payments.push(item);
+    }
+  }
+  return removeSubtotal(start.amount ? [start, ...payments] : payments);
+}
+
+// The first or last row of the block may be the total of the others.
+function removeSubtotal(payments) {
+  const [first, ...rest] = payments;
+  if (rest.length === 0) {
+    return payments;
+  }
+  const isHeadedByTotal =
+    areCentsClose(first.amount.cents, sumItems(rest)) ||
+    (first.key === 'salary' && rest[0].key === 'grossPayment');
+  if (isHeadedByTotal) {
+    return rest;
+  }
+  const leading = payments.slice(0, -1);
+  return areCentsClose(payments.at(-1).amount.cents, sumItems(leading))
+    ? leading
+    : payments;
+}
+
+function testTotalIncome(items, payments) {
+  const total = selectItems(items, 'totalIncome').find(
+    item => item.index > payments.at(-1).index,
+  );
+  const otherLines = items.filter(
+    item =>
+      item.amount &&
+      item.index > payments.at(-1).index &&
+      item.index < total?.index,
+  );
+  const incomeCents = sumItems([...payments, ...otherLines]);
+  if (total && areCentsClose(incomeCents, total.amount.cents)) {
+    return true;
+  }
+  // Rows that neither a label nor a payer identifies need the arithmetic.
+  const isIdentified = payments.every(item => item.key || isPayerRow(item));
+  return isIdentified ? null : false;
+}
