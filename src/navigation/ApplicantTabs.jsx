@@ -1,10 +1,12 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import Files from 'lucide-react-native/icons/files';
 import { ApplicantFallback } from '../components/applicants/ApplicantFallback';
 import { ApplicantHeader } from '../components/applicants/ApplicantHeader';
 import { Screen } from '../components/layout/Screen';
 import { TabBar } from '../components/layout/TabBar';
 import { useApplicant } from '../hooks/use-applicant';
 import { useEditAccess } from '../hooks/use-edit-access';
+import { DocumentsScreen } from '../screens/main/DocumentsScreen';
 import { SCREEN_OPTIONS } from './stack';
 
 const Tab = createBottomTabNavigator();
@@ -30,6 +32,12 @@ export function ApplicantTabs({ navigation, route }) {
         screenOptions={SCREEN_OPTIONS}
         tabBar={props => <TabBar {...props} action={action} />}
       >
+        <Tab.Screen
+          name="Documents"
+          component={DocumentsScreen}
+          initialParams={params}
+          options={{ icon: Files }}
+        />
       </Tab.Navigator>
     </Screen>
   );

@@ -10,11 +10,18 @@ import { ErrorBanner } from '../ui/ErrorBanner';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 
-/** The button that runs the `submission` mutation, under the consent that the upload relies on. */
-export function UploadFooter({ consentDate, fileCount, submission, disabled }) {
+/** The Upload button, under the consent that the upload relies on. */
+export function UploadFooter({
+  consentDate,
+  fileCount,
+  error,
+  isSubmitting,
+  disabled,
+  onSubmit,
+}) {
   return (
     <ActionFooter>
-      <ErrorBanner error={submission.error} />
+      <ErrorBanner error={error} />
       <View style={styles.note}>
         <Icon icon={Lock} size={13} color="textSecondary" />
         <Text variant="caption" color="textSecondary" style={styles.noteText}>
@@ -28,9 +35,9 @@ export function UploadFooter({ consentDate, fileCount, submission, disabled }) {
             : 'Add a file to upload'
         }
         icon={Upload}
-        loading={submission.isPending || submission.isSuccess}
+        loading={isSubmitting}
         disabled={disabled || fileCount === 0}
-        onPress={() => submission.mutate()}
+        onPress={onSubmit}
       />
     </ActionFooter>
   );

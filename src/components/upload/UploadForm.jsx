@@ -4,6 +4,7 @@ import {
   MAX_FILE_BYTES,
   MAX_FILES_PER_UPLOAD,
 } from '../../../functions/domain/limits';
+import { useScreenExit } from '../../hooks/use-screen-exit';
 import { useUploadDrafts } from '../../hooks/use-upload-drafts';
 import { Screen } from '../layout/Screen';
 import { UnsavedChangesGuard } from '../layout/UnsavedChangesGuard';
@@ -32,23 +33,17 @@ function useScrollToNewCard(cardCount) {
   return scrollRef;
 }
 
-/** Collects files and camera pages for `applicant`, and calls `onQueued` once they are in the upload queue. */
-export function UploadForm({ applicant, header, onQueued }) {
+/** Collects files and camera pages for `applicant`, and goes back once they are in the upload queue. */
+export function UploadForm({ applicant, header }) {
   const { draftList, drafts, refusedFiles, capture, submission } =
     useUploadDrafts(applicant);
+  const { isExiting, exitScreen } = useScreenExit();
   const cardCount = drafts.length + refusedFiles.length;
   const scrollRef = useScrollToNewCard(cardCount);
-  const isBusy =
-    capture.isPending || submission.isPending || submission.isSuccess;
+  const isBusy = capture.isPending || submission.isPending || isExiting;
   const isFull = drafts.length === MAX_FILES_PER_UPLOAD;
   const isCameraDenied = capture.error?.reason === 'cameraDenied';
   const pickFiles = () => capture.mutate(draftList.pickFiles);
-
-  useEffect(() => {
-    if (submission.isSuccess) {
-      onQueued();
-    }
-  }, [submission.isSuccess, onQueued]);
 
   return (
     <Screen
@@ -58,7 +53,11 @@ export function UploadForm({ applicant, header, onQueued }) {
         <UploadFooter
           consentDate={applicant.consentDate}
           fileCount={drafts.length}
-          submission={submission}
+          error={submission.error}
+          isSubmitting={submission.isPending || isExiting}
+          onSubmit={() =>
+            submission.mutate(undefined, { onSuccess: () => exitScreen() })
+          }
           disabled={capture.isPending}
         />
       }
@@ -121,7 +120,7 @@ export function UploadForm({ applicant, header, onQueued }) {
         onClose={capture.reset}
       />
       <UnsavedChangesGuard
-        hasUnsavedChanges={drafts.length > 0 && !submission.isSuccess}
+        hasUnsavedChanges={drafts.length > 0 && !isExiting}
         message="The files and photos you added haven’t been uploaded."
       />
     </Screen>

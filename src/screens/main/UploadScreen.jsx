@@ -21,13 +21,7 @@ export function UploadScreen({ navigation, route }) {
   );
 
   if (canUpload) {
-    return (
-      <UploadForm
-        applicant={applicant}
-        header={header}
-        onQueued={navigation.goBack}
-      />
-    );
+    return <UploadForm applicant={applicant} header={header} />;
   }
   return (
     <Screen header={header}>
