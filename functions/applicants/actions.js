@@ -6,7 +6,7 @@ import {
 import { deleteDocument, saveDocument } from '../documents/document-edits.js';
 import { kindSchema } from '../documents/document-record.js';
 import { DELETE_CONFIRMATION } from '../domain/actions.js';
-import { changesSchema } from '../domain/review/index.js';
+import { changesSchema, flagNoteSchema } from '../domain/review/index.js';
 import { dispatchUserAction } from '../platform/action-router.js';
 import { idSchema } from '../platform/input.js';
 import { requirePlan } from './access.js';
@@ -20,14 +20,6 @@ import {
 import { commitChange } from './commit-change.js';
 import { purgeApplicant, startApplicantDeletion } from './deletion.js';
 import { applicantRequestSchema } from './request-schema.js';
-
-const MAX_NOTE_LENGTH = 2000;
-
-const noteSchema = z
-  .string('Enter a note')
-  .trim()
-  .min(1, 'Enter a note')
-  .max(MAX_NOTE_LENGTH, `Use ${MAX_NOTE_LENGTH} characters or fewer`);
 
 const documentRequestSchema = applicantRequestSchema.extend({
   documentId: idSchema,
@@ -69,7 +61,7 @@ const ACTIONS = {
     schema: applicantRequestSchema.extend({
       flagId: z.string(),
       state: z.enum(['resolved', 'dismissed']),
-      note: noteSchema,
+      note: flagNoteSchema,
       fingerprint: z.string(),
     }),
     run: createChangeAction(decideFlag, requirePlan),

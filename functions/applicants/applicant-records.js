@@ -1,8 +1,6 @@
 import { groupBy } from '../domain/collections.js';
 import { attachTransactions } from '../domain/documents/index.js';
-import { BUILT_IN_POLICIES, resolvePolicy } from '../domain/policies/index.js';
-import { getTeamRef } from '../platform/caller.js';
-import { readRecord, readRecords } from '../platform/database.js';
+import { readRecords } from '../platform/database.js';
 import { getSubcollection } from './references.js';
 
 /** Reads the records that a reassessment may replace. Statements have their `transactions` attached. */
@@ -18,15 +16,6 @@ export async function readApplicantRecords(applicantId) {
     flags,
     components,
   };
-}
-
-/** Returns the built-in or team policy with `policyId`, or Standard when there is none. */
-export async function readPolicy({ teamId, policyId }) {
-  if (!policyId || BUILT_IN_POLICIES.some(({ id }) => id === policyId)) {
-    return resolvePolicy(policyId);
-  }
-  const policyRef = getTeamRef(teamId).collection('policies').doc(policyId);
-  return (await readRecord(policyRef)) ?? resolvePolicy(null);
 }
 
 /** Reverses `attachTransactions` for one document. A whole statement can exceed Firestore's 1 MiB per record. */

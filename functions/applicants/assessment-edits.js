@@ -5,7 +5,6 @@ import {
   findComponentById,
   updateInclusionOverrides,
 } from '../domain/income/index.js';
-import { readPolicy } from './applicant-records.js';
 import { getUserName } from './audit-events.js';
 import { createConflictError } from './commit-change.js';
 import { pickFormFields } from './form-changes.js';
@@ -94,23 +93,11 @@ export async function setInclusion(change, payload) {
 }
 
 export async function choosePolicy(change, { policyId, assessedOn }) {
-  const { applicant } = change;
-  const [currentPolicy, policy] = await Promise.all([
-    readPolicy(applicant),
-    readPolicy({ teamId: applicant.teamId, policyId }),
-  ]);
+  change.updateApplicant({ policyId });
+  const { policy } = await stageReassessment(change, { assessedOn });
   if (policy.id !== policyId) {
     throw new HttpsError('not-found', 'This policy no longer exists.');
   }
-  if (policy.id !== currentPolicy.id) {
-    change.updateApplicant({ policyId });
-    change.addAuditEvent('policyChosen', {
-      policyId,
-      fromName: currentPolicy.name,
-      toName: policy.name,
-    });
-  }
-  await stageReassessment(change, { assessedOn });
 }
 
 /** Brings the date-dependent flags up to the user's `assessedOn`. */

@@ -1,13 +1,10 @@
 import { reconcileFlags, runChecks } from '../domain/checks/index.js';
 import { assessIncome } from '../domain/income/index.js';
-import {
-  readApplicantRecords,
-  readPolicy,
-  stageDocuments,
-} from './applicant-records.js';
+import { readApplicantRecords, stageDocuments } from './applicant-records.js';
 import { resolveAssessmentDate } from './assessment-date.js';
 import { getUserName } from './audit-events.js';
 import { commitChange } from './commit-change.js';
+import { readPolicy, stagePolicy } from './policy.js';
 import { buildSummary } from './summary.js';
 
 /** Returns the `detail` that identifies `flag` in an audit event. */
@@ -57,6 +54,7 @@ export async function stageReassessment(change, { assessedOn, editRecords }) {
   const documentIds = documents.map(document => document.id);
   const reconciled = reconcileFlags(flags, findings, documentIds);
 
+  stagePolicy(change, policy);
   stageDocuments(change, stored, documents);
   stageFlags(change, stored.flags, reconciled);
   change.replaceRecords(
@@ -67,7 +65,6 @@ export async function stageReassessment(change, { assessedOn, editRecords }) {
   change.updateApplicant({
     ...(user && { ownerName: getUserName(user) }),
     assessedOn: input.assessedOn,
-    policyId: policy.id,
     inclusionOverrides: applicant.inclusionOverrides ?? {},
     reportCount: applicant.reportCount ?? 0,
     summary: buildSummary({ documents, flags: reconciled.flags, assessment }),

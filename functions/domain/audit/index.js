@@ -29,10 +29,11 @@ function describeCorrection({ documentName, label, from, to }) {
   return `${subject} corrected from ${from} to ${to}`;
 }
 
-function describeInclusion({ label, fromPct, toPct, isDefault }) {
-  return isDefault
+function describeInclusion({ label, sourceName, fromPct, toPct, isDefault }) {
+  const text = isDefault
     ? `${label} inclusion reset from ${fromPct}% to the default ${toPct}%`
     : `${label} inclusion changed from ${fromPct}% to ${toPct}%`;
+  return sourceName ? `${text} (${sourceName})` : text;
 }
 
 /** Every action by category, as a function of the event's `detail`. */
@@ -77,6 +78,9 @@ const DESCRIPTIONS_BY_CATEGORY = {
     inclusionChanged: describeInclusion,
     policyChosen: ({ fromName, toName }) =>
       `Policy changed from ${fromName} to ${toName}`,
+    policyUpdated: ({ toName }) => `Settings of the ${toName} policy changed`,
+    policyRemoved: ({ fromName, toName }) =>
+      `Policy ${fromName} is no longer available, so ${toName} applies`,
   },
   report: {
     reportGenerated: ({ version, annualIncomeCents }) =>
