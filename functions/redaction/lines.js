@@ -43,17 +43,18 @@ export function getTextAbove(lines, lineIndex, words) {
   const height = getHeight(words[0]);
   const left = words[0].left - height * MAX_HEADING_INDENT;
   const { right } = words.at(-1);
-  return lines
-    .slice(0, lineIndex)
-    .filter(
-      line =>
-        lines[lineIndex].centreY - line.centreY <=
-        height * MAX_HEADING_DISTANCE,
-    )
-    .map(line =>
-      getCellText(line, word => word.left < right && word.right > left),
-    )
-    .join(' ');
+  const minCentreY = lines[lineIndex].centreY - height * MAX_HEADING_DISTANCE;
+  const texts = [];
+  for (
+    let index = lineIndex - 1;
+    index >= 0 && lines[index].centreY >= minCentreY;
+    index -= 1
+  ) {
+    texts.unshift(
+      getCellText(lines[index], word => word.left < right && word.right > left),
+    );
+  }
+  return texts.join(' ');
 }
 
 function getCellText({ text, words, offsets }, isSelected) {

@@ -3,7 +3,7 @@ import { listSubstrings, passesChecksum } from './checksum.js';
 import { CELL_SEPARATOR } from './lines.js';
 
 // The patterns allow for OCR, which loses spaces and confuses i, l and 1.
-export const TAX_FILE_NUMBER_LABEL =
+const TAX_FILE_NUMBER_LABEL =
   /\bT\.? ?F\.? ?N(?![a-z]{3})|tax\s*f[il1]{1,2}e(?![a-mo-z])/i;
 const TAX_OFFICE_NAME = /\bATO(?![a-z])|tax(ation)?\s*office/i;
 const TAX_DOCUMENT_TITLE =
@@ -20,12 +20,13 @@ const NUMBER =
   /(?<![\d$]|\d[.,/:])\d(?:(?:[ |-]| [|-] )?\d){6,}(?!\d|[.,/:]\d)/g;
 // What OCR may make of a tax file number: look-alike letters, specks and box borders.
 const MISREAD_NUMBER =
-  /(?<![\w$])[\dOIlSB](?:[ .,|/-]{0,3}[\dOoIlSB]){6,}(?!\w)/g;
+  /(?<![\w$])[\dOIlSB](?:[\s.,|/-]{0,3}[\dOoIlSB]){6,}(?!\w)/g;
 const AMOUNT_OR_DATE = /\.\d\d$|^\d{1,2}([/.-])\d{1,2}\1\d{2,4}$/;
 const MIN_MISREAD_DIGIT_COUNT = 6;
 
 const MAX_LABEL_DISTANCE_CHARACTERS = 60;
 const ABN_LENGTH = 11;
+export const MIN_PAYMENT_REFERENCE_LENGTH = 14;
 const TAX_FILE_NUMBER_LENGTHS = [8, 9];
 
 /**
@@ -39,15 +40,23 @@ const TAX_FILE_NUMBER_LENGTHS = [8, 9];
 /** @returns {Candidate[]} */
 export function listCandidates(lineText) {
   const candidates = matchCandidates(lineText, NUMBER);
-  if (!TAX_FILE_NUMBER_LABEL.test(lineText)) return candidates;
-  const misreadCandidates = matchCandidates(lineText, MISREAD_NUMBER).filter(
+  const hasValidNumber = candidates.some(({ digits }) =>
+    passesChecksum(digits),
+  );
+  if (hasValidNumber || !TAX_FILE_NUMBER_LABEL.test(lineText))
+    return candidates;
+  const misreadCandidate = matchCandidates(lineText, MISREAD_NUMBER).find(
     ({ text, digits, label }) =>
       digits.length >= MIN_MISREAD_DIGIT_COUNT &&
       !AMOUNT_OR_DATE.test(text) &&
-      isTaxFileNumberLabel(label) &&
-      !candidates.some(candidate => candidate.text === text),
+      isTaxFileNumberLabel(label),
   );
-  return [...misreadCandidates, ...candidates];
+  if (!misreadCandidate) return candidates;
+  const { start, end } = misreadCandidate;
+  return [
+    misreadCandidate,
+    ...candidates.filter(other => other.start < start || other.end > end),
+  ];
 }
 
 /** Whether a line is the title of a document that normally carries a tax file number. */
@@ -72,7 +81,9 @@ export function holdsTaxFileNumber(
     const isTaxReference =
       namesTaxOffice ||
       PAYMENT_REFERENCE_LABEL.test(`${textAbove} ${label}`) ||
-      (isTaxDocument && !OTHER_NUMBER_LABEL.test(label));
+      (isTaxDocument &&
+        digits.length >= MIN_PAYMENT_REFERENCE_LENGTH &&
+        !OTHER_NUMBER_LABEL.test(label));
     return isTaxReference && containsValidNumber(digits);
   }
   if (OTHER_NUMBER_LABEL.test(label) || AMOUNT_OR_DATE.test(text)) return false;
@@ -96,7 +107,7 @@ export function repeatsNumber(digits, knownDigits) {
 }
 
 /** Whether the label is in `text`, with no number or other identifier's label after it. */
-export function isTaxFileNumberLabel(text) {
+function isTaxFileNumberLabel(text) {
   const match = TAX_FILE_NUMBER_LABEL.exec(text);
   if (!match) return false;
   const remainder = text.slice(match.index + match[0].length);

@@ -8,12 +8,12 @@ import {
   holdsTaxFileNumber,
   isTaxDocumentTitle,
   listCandidates,
+  MIN_PAYMENT_REFERENCE_LENGTH,
   repeatsNumber,
 } from './rules.js';
 
 const MASK_CHARACTER = '*';
 const MIN_NUMBER_LENGTH = 8;
-const MIN_REFERENCE_LENGTH = 12;
 // In text heights. The vertical padding is small so that the next row stays legible.
 const HORIZONTAL_PADDING = 0.3;
 const VERTICAL_PADDING = 0.1;
@@ -132,7 +132,7 @@ function getRedactionBox({ page, words, digits }) {
     right: right + textHeight * HORIZONTAL_PADDING,
     bottom: bottom + textHeight * VERTICAL_PADDING,
   };
-  if (digits.length >= MIN_REFERENCE_LENGTH)
+  if (digits.length >= MIN_PAYMENT_REFERENCE_LENGTH)
     rectangle.top = findBarcodeTop(page, rectangle, textHeight);
   return toBoundingBox(rectangle, page);
 }

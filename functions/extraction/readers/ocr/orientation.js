@@ -10,7 +10,7 @@ const MIN_INVERTED_SCORE_RATIO = 1.2;
 /** Returns the clockwise rotation, 0, 90, 180 or 270, that makes the text upright. */
 export async function findRotation(bitmap, segments) {
   const horizontalLines = segments.filter(isLine);
-  const verticalLines = segments.map(readFromBottomToTop).filter(isLine);
+  const verticalLines = segments.map(toUpwardSegment).filter(isLine);
   const isSideways = sumWidths(verticalLines) > sumWidths(horizontalLines);
   const samples = (isSideways ? verticalLines : horizontalLines)
     .sort((first, second) => getSampleCost(first) - getSampleCost(second))
@@ -36,7 +36,8 @@ async function scoreLegibility(bitmap, segments) {
   return score;
 }
 
-function readFromBottomToTop(segment) {
+/** Describes a tall segment as text that runs up the page. */
+export function toUpwardSegment(segment) {
   return {
     ...segment,
     width: segment.height,
@@ -45,7 +46,8 @@ function readFromBottomToTop(segment) {
   };
 }
 
-function invertSegment(segment) {
+/** Describes a segment as text that runs the opposite way. */
+export function invertSegment(segment) {
   return { ...segment, angle: segment.angle + Math.PI };
 }
 

@@ -1,12 +1,16 @@
-import { containsCentre, toBoundingBox, toRectangle } from '../geometry.js';
+import {
+  containsCentre,
+  toBoundingBox,
+  toRectangle,
+  transformRectangle,
+} from '../geometry.js';
 import { openBitmap, rotateBitmap, toBitmap } from '../image.js';
 import { estimateSkew } from './deskew.js';
 import { detectSegments } from './detection.js';
-import { findRotation } from './orientation.js';
-import { recogniseSegment } from './recognition.js';
+import { findRotation, invertSegment, toUpwardSegment } from './orientation.js';
+import { recogniseOnce, recogniseSegment } from './recognition.js';
+import { alignSegments, listVerticalSegments } from './segments.js';
 
-// A shorter segment's own angle is mostly rounding error.
-const MIN_RELIABLE_ASPECT_RATIO = 12;
 // The detector pads its boxes; this share of their height is about the font size.
 const FONT_SIZE_SHARE = 0.8;
 
@@ -17,7 +21,7 @@ const FONT_SIZE_SHARE = 0.8;
  *   Gives the size in points of the page once it is upright.
  * @param {Word[]} [textLayerWords] Exact words of a partial text layer, which replace
  *   OCR's reading of the same pixels.
- * @returns {Promise<{ width, height, rotation, words }>}
+ * @returns {Promise<{ width, height, rotation, words, angledTexts }>}
  */
 export async function recognisePage(
   pageBitmap,
@@ -28,27 +32,72 @@ export async function recognisePage(
     await detectUprightSegments(pageBitmap);
   const skew = estimateSkew(segments, bitmap);
   const pageSize = getPageSize(bitmap);
+  const verticalSegments = listVerticalSegments(segments);
+  const levelSegments = segments.filter(
+    segment => !verticalSegments.includes(segment),
+  );
   const words = [];
-  for (const segment of segments) {
-    const isAngleReliable =
-      segment.width >= segment.height * MIN_RELIABLE_ASPECT_RATIO;
-    const angle = isAngleReliable ? segment.angle : skew.getRowAngle(segment);
-    for (const word of await recogniseSegment(bitmap, { ...segment, angle })) {
+  for (const segment of alignSegments(levelSegments, skew)) {
+    for (const word of await recogniseSegment(bitmap, segment)) {
       words.push(createWord(word, { bitmap, pageSize, skew }));
     }
   }
   // On a page that had to be turned, the text layer is no longer upright.
   const exactWords = (rotation === 0 ? textLayerWords : []).map(word =>
-    createWord(toPixelWord(word, bitmap), { bitmap, pageSize, skew }),
+    createWord(
+      { ...word, ...toSegment(word.boundingBox, bitmap) },
+      { bitmap, pageSize, skew },
+    ),
   );
-  return { ...pageSize, rotation, words: replaceWords(words, exactWords) };
+  return {
+    ...pageSize,
+    rotation,
+    words: replaceWords(words, exactWords),
+    angledTexts: await recogniseVerticalSegments(bitmap, verticalSegments),
+  };
 }
 
-function toPixelWord({ text, confidence, boundingBox }, bitmap) {
+/**
+ * Reads the text at the positions of text-layer words, without detection.
+ * @returns {Promise<{ text: string, confidence: number }[][]>} The words in each box.
+ */
+export async function recogniseRegions(pageBitmap, boundingBoxes) {
+  const bitmap = await toGreyBitmap(pageBitmap);
+  const readings = [];
+  for (const boundingBox of boundingBoxes) {
+    readings.push(
+      await recogniseSegment(bitmap, toSegment(boundingBox, bitmap)),
+    );
+  }
+  return readings;
+}
+
+/** Vertical text may run either way, so both readings are kept for redaction to search. */
+async function recogniseVerticalSegments(bitmap, segments) {
+  const angledTexts = [];
+  for (const segment of segments) {
+    const upwardSegment = toUpwardSegment(segment);
+    for (const directedSegment of [
+      upwardSegment,
+      invertSegment(upwardSegment),
+    ]) {
+      const words = await recogniseOnce(bitmap, directedSegment);
+      angledTexts.push({
+        text: words.map(word => word.text).join(' '),
+        boundingBox: getBoundingBox(segment, bitmap),
+      });
+    }
+  }
+  return angledTexts;
+}
+
+function toGreyBitmap(bitmap) {
+  return toBitmap(openBitmap(bitmap).removeAlpha().greyscale());
+}
+
+function toSegment(boundingBox, bitmap) {
   const { left, top, right, bottom } = toRectangle(boundingBox, bitmap);
   return {
-    text,
-    confidence,
     x: (left + right) / 2,
     y: (top + bottom) / 2,
     width: right - left,
@@ -67,9 +116,7 @@ function replaceWords(words, replacements) {
 }
 
 async function detectUprightSegments(pageBitmap) {
-  const greyBitmap = await toBitmap(
-    openBitmap(pageBitmap).removeAlpha().greyscale(),
-  );
+  const greyBitmap = await toGreyBitmap(pageBitmap);
   const segments = await detectSegments(greyBitmap);
   const rotation = await findRotation(greyBitmap, segments);
   if (rotation === 0) return { bitmap: greyBitmap, segments, rotation };
@@ -82,8 +129,6 @@ function createWord(word, { bitmap, pageSize, skew }) {
   const pointsPerPixel = pageSize.width / bitmap.width;
   const centre = skew.deskewPoint(word);
   const fontSize = word.height * FONT_SIZE_SHARE;
-  const radiusY =
-    (word.height + word.width * Math.abs(Math.sin(word.angle))) / 2;
   return {
     text: word.text,
     left: (centre.x - word.width / 2) * pointsPerPixel,
@@ -91,14 +136,21 @@ function createWord(word, { bitmap, pageSize, skew }) {
     right: (centre.x + word.width / 2) * pointsPerPixel,
     bottom: (centre.y + fontSize / 2) * pointsPerPixel,
     confidence: word.confidence,
-    boundingBox: toBoundingBox(
-      {
-        left: word.x - word.width / 2,
-        top: word.y - radiusY,
-        right: word.x + word.width / 2,
-        bottom: word.y + radiusY,
-      },
-      bitmap,
-    ),
+    boundingBox: getBoundingBox(word, bitmap),
   };
+}
+
+function getBoundingBox({ x, y, width, height, angle }, bitmap) {
+  const matrix = [
+    Math.cos(angle),
+    Math.sin(angle),
+    -Math.sin(angle),
+    Math.cos(angle),
+    x,
+    y,
+  ];
+  return toBoundingBox(
+    transformRectangle(matrix, -width / 2, -height / 2, width / 2, height / 2),
+    bitmap,
+  );
 }

@@ -1,12 +1,16 @@
 import { containsCentre, getArea } from '../geometry.js';
 import { UNMAPPED_CHARACTER } from './characters.js';
 
-// A scanner app's footer or a mail header has fewer words than this.
-const SPARSE_PAGE_WORD_COUNT = 40;
 const MAX_GARBLED_WORD_SHARE = 0.4;
-// A logo or a signature is smaller. Shares are of the page's area.
-const MIN_PICTURE_SHARE = 0.15;
-const MIN_PICTURE_SHARE_ON_SPARSE_PAGE = 0.02;
+// One or two unmapped words are usually a barcode font.
+const MAX_UNMAPPED_WORD_COUNT = 2;
+// The share of the page at which images may be the document, not a logo or an
+// advertisement. It rises with the number of words that the text layer already has.
+const PICTURE_THRESHOLDS = [
+  { maxWordCount: 40, minShare: 0.04 },
+  { maxWordCount: 150, minShare: 0.15 },
+  { maxWordCount: Infinity, minShare: 0.3 },
+];
 // An image beneath this many words is stationery, and the words are the content.
 const STATIONERY_WORD_COUNT = 80;
 // A coarser image is a stretched fill or gradient: 0.3 is about 40 dpi.
@@ -28,7 +32,7 @@ export function isGarbled(words) {
 /** Whether a page may show text that its text layer lacks. */
 export function needsOcr({ viewport, words, graphics }) {
   return (
-    words.some(isUnmappedWord) ||
+    words.filter(isUnmappedWord).length > MAX_UNMAPPED_WORD_COUNT ||
     isGarbled(words) ||
     hasPicture(viewport, words, graphics) ||
     hasOutlinedText(words, graphics)
@@ -61,10 +65,9 @@ function hasPicture(viewport, words, graphics) {
     if (overlaidWordCount < STATIONERY_WORD_COUNT)
       pictureArea += getArea(bounds);
   }
-  const minShare =
-    words.length < SPARSE_PAGE_WORD_COUNT
-      ? MIN_PICTURE_SHARE_ON_SPARSE_PAGE
-      : MIN_PICTURE_SHARE;
+  const { minShare } = PICTURE_THRESHOLDS.find(
+    ({ maxWordCount }) => words.length <= maxWordCount,
+  );
   return pictureArea >= viewport.width * viewport.height * minShare;
 }
 

@@ -14,6 +14,7 @@ import {
 const OBJECT_TYPES = [null, 'text', 'path', 'image', 'shading', 'form'];
 const FPDF_FILLMODE_NONE = 0;
 const FPDF_TEXTRENDERMODE_INVISIBLE = 3;
+const OPTIONAL_CONTENT_MARK = Buffer.from('OC\0', 'utf16le');
 // A thinner stroke is a rule or a border, which cannot cover a character.
 const MIN_COVERING_STROKE_POINTS = 4;
 
@@ -31,7 +32,7 @@ export function listPageObjects(pageHandle, viewport) {
     right: viewport.width,
     bottom: viewport.height,
   };
-  const parent = { matrix: viewport.matrix, clip };
+  const parent = { matrix: viewport.matrix, clip, isConditional: false };
   const objectCount = pdfium.FPDFPage_CountObjects(pageHandle);
   for (let index = 0; index < objectCount; index += 1) {
     collectObject(
@@ -62,6 +63,8 @@ function collectObject(handle, parent, objects) {
     const form = {
       matrix: readMatrix(handle, parent),
       clip: readClip(handle, parent),
+      isConditional:
+        isConditional(handle, parent) || readFill(handle).alpha < 255,
     };
     const childCount = pdfium.FPDFFormObj_CountObjects(handle);
     for (let index = 0; index < childCount; index += 1) {
@@ -87,6 +90,7 @@ function describeText(handle, parent, zIndex) {
       pdfium.FPDFTextObj_GetTextRenderMode(handle) !==
       FPDF_TEXTRENDERMODE_INVISIBLE,
     fill: readFill(handle),
+    isConditional: isConditional(handle, parent),
     bounds: readBounds(handle, parent),
     clip: readClip(handle, parent),
   };
@@ -105,6 +109,25 @@ function describeGraphic(handle, type, parent, zIndex) {
     segmentCount: type === 'path' ? pdfium.FPDFPath_CountSegments(handle) : 0,
     pixelCount: type === 'image' ? readPixelCount(handle) : 0,
   };
+}
+
+/** Whether an optional layer or a translucent parent decides if the object shows. */
+function isConditional(handle, parent) {
+  const markCount = pdfium.FPDFPageObj_CountMarks(handle);
+  for (let index = 0; index < markCount; index += 1) {
+    const mark = pdfium.FPDFPageObj_GetMark(handle, index);
+    pdfium.FPDFPageObjMark_GetName(
+      mark,
+      OUTPUT,
+      OPTIONAL_CONTENT_MARK.length,
+      OUTPUT + 8,
+    );
+    const isOptionalContent =
+      readOutputInteger(2) === OPTIONAL_CONTENT_MARK.length &&
+      readOutputInteger(0) === OPTIONAL_CONTENT_MARK.readInt32LE();
+    if (isOptionalContent) return true;
+  }
+  return parent.isConditional;
 }
 
 function paintsArea(pathHandle) {

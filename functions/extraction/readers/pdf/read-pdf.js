@@ -1,18 +1,21 @@
 import { MAX_OCR_PAGE_COUNT, MAX_PAGE_COUNT } from '../limits.js';
 import { UnreadableFileError } from '../unreadable-file-error.js';
 import { UNMAPPED_CHARACTER } from './characters.js';
-import { withDocument, withPage } from './document.js';
 import {
   findCoveredFigures,
-  findEditorMetadata,
-  findLaterRevisions,
-} from './edit-signals.js';
+  findCoveredPixelFigures,
+  listPixelOverlaps,
+} from './covered-figures.js';
+import { withDocument, withPage } from './document.js';
+import { findEditorMetadata } from './editor-metadata.js';
+import { findLaterRevisions } from './later-revisions.js';
 import { isGarbled, needsOcr } from './ocr-need.js';
 import { renderBitmap } from './render.js';
 import { readTextLayer } from './text-layer.js';
 
 // About 220 dpi on A4.
 const OCR_RENDER_SIDE_PIXELS = 2600;
+const PARTLY_MAPPED_WORD_CONFIDENCE = 0.3;
 
 /**
  * Implements `readPages` for a PDF. Every text layer is read first, so a file with
@@ -36,7 +39,16 @@ export function readPdf(bytes, { onProgress, firstPage, lastPage }) {
     let completedPageCount = totalPageCount - pendingInspections.length;
     await onProgress?.({ completedPageCount, totalPageCount });
     for (const inspection of pendingInspections) {
-      inspection.page = await recognisePdfPage(document, inspection);
+      const { page, viewport, pixelOverlaps, editSignals } = inspection;
+      inspection.page = await recognisePdfPage(document, page, viewport);
+      editSignals.push(
+        ...(await findCoveredPixelFigures(
+          document,
+          page.pageNumber,
+          viewport,
+          pixelOverlaps,
+        )),
+      );
       completedPageCount += 1;
       await onProgress?.({ completedPageCount, totalPageCount });
     }
@@ -70,7 +82,10 @@ function inspectPage(document, pageNumber) {
   const { width, height, rotation } = viewport;
   const words = isGarbled(textLayer.words)
     ? []
-    : textLayer.words.filter(word => !word.text.includes(UNMAPPED_CHARACTER));
+    : textLayer.words
+        .map(removeUnmappedCharacters)
+        .filter(word => word.text !== '');
+  const pixelOverlaps = listPixelOverlaps(textLayer);
   return {
     page: {
       pageNumber,
@@ -82,12 +97,23 @@ function inspectPage(document, pageNumber) {
       angledTexts,
     },
     viewport,
-    needsOcr: needsOcr(textLayer),
+    pixelOverlaps,
+    needsOcr: needsOcr(textLayer) || pixelOverlaps.patchedWords.length > 0,
     editSignals: findCoveredFigures(pageNumber, textLayer),
   };
 }
 
-async function recognisePdfPage(document, { page, viewport }) {
+/** The missing glyph may be a ligature, but also a minus sign or a digit. */
+function removeUnmappedCharacters(word) {
+  if (!word.text.includes(UNMAPPED_CHARACTER)) return word;
+  return {
+    ...word,
+    text: word.text.replaceAll(UNMAPPED_CHARACTER, ''),
+    confidence: PARTLY_MAPPED_WORD_CONFIDENCE,
+  };
+}
+
+async function recognisePdfPage(document, page, viewport) {
   const { recognisePage } = await import('../ocr/recognise-page.js');
   const bitmap = withPage(document, page.pageNumber, pageHandle =>
     renderBitmap(pageHandle, viewport, OCR_RENDER_SIDE_PIXELS),
@@ -99,7 +125,7 @@ async function recognisePdfPage(document, { page, viewport }) {
       width: width * pointsPerPixel,
       height: height * pointsPerPixel,
     }),
-    page.words,
+    page.words.filter(word => word.confidence === 1),
   );
   return {
     ...page,

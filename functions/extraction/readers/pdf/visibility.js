@@ -86,6 +86,7 @@ function describeContext(object, areas) {
 
 function mayBeHidden(character, { object, covers, contrast }) {
   return (
+    object.isConditional ||
     contrast < MIN_CERTAIN_CONTRAST ||
     !containsCentre(object.clip, character) ||
     covers.some(cover => containsCentre(cover.bounds, character))
