@@ -1,4 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import ChartColumn from 'lucide-react-native/icons/chart-column';
+import FileCheck from 'lucide-react-native/icons/file-check';
 import Files from 'lucide-react-native/icons/files';
 import { ApplicantFallback } from '../components/applicants/ApplicantFallback';
 import { ApplicantHeader } from '../components/applicants/ApplicantHeader';
@@ -7,6 +9,8 @@ import { TabBar } from '../components/layout/TabBar';
 import { useApplicant } from '../hooks/use-applicant';
 import { useEditAccess } from '../hooks/use-edit-access';
 import { DocumentsScreen } from '../screens/main/DocumentsScreen';
+import { IncomeScreen } from '../screens/main/IncomeScreen';
+import { ReportsScreen } from '../screens/main/ReportsScreen';
 import { SCREEN_OPTIONS } from './stack';
 
 const Tab = createBottomTabNavigator();
@@ -37,6 +41,18 @@ export function ApplicantTabs({ navigation, route }) {
           component={DocumentsScreen}
           initialParams={params}
           options={{ icon: Files }}
+        />
+        <Tab.Screen
+          name="Income"
+          component={IncomeScreen}
+          initialParams={params}
+          options={{ icon: ChartColumn }}
+        />
+        <Tab.Screen
+          name="Reports"
+          component={ReportsScreen}
+          initialParams={params}
+          options={{ icon: FileCheck }}
         />
       </Tab.Navigator>
     </Screen>

@@ -1,0 +1,74 @@
+import Info from 'lucide-react-native/icons/info';
+import { StyleSheet, View } from 'react-native';
+import { isAnalysed } from '../../../functions/domain/documents';
+import { formatCents } from '../../../functions/domain/money';
+import { spacing, useTheme } from '../../theme';
+import { KIND_ICONS } from '../documents/kind-icons';
+import { ListCard } from '../ui/ListCard';
+import { ListRow } from '../ui/ListRow';
+import { Text } from '../ui/Text';
+
+const SEVERITY_TONES = { info: 'info', warning: 'warning', risk: 'danger' };
+
+/** The values behind a flag. Each opens its document's page, and the difference follows them. */
+export function FlagEvidence({ flag, documents, onOpen }) {
+  const { colors } = useTheme();
+  const tone = SEVERITY_TONES[flag.severity];
+  if (flag.evidence.length === 0) return null;
+
+  return (
+    <ListCard>
+      {flag.evidence.map((evidence, index) => {
+        const document = documents
+          .filter(isAnalysed)
+          .find(({ id }) => id === evidence.documentId);
+        return (
+          <ListRow
+            key={index}
+            size="compact"
+            icon={document ? KIND_ICONS[document.kind] : Info}
+            tone="neutral"
+            title={evidence.label}
+            subtitle={evidence.detail}
+            trailing={
+              evidence.valueCents !== null && (
+                <Text weight="semibold" tabular>
+                  {formatCents(evidence.valueCents)}
+                </Text>
+              )
+            }
+            showChevron={Boolean(document)}
+            accessibilityHint="Opens the page"
+            onPress={document && (() => onOpen(evidence))}
+          />
+        );
+      })}
+      {flag.differenceCents != null && (
+        <View
+          accessible
+          style={[
+            styles.difference,
+            { backgroundColor: colors[`${tone}Subtle`] },
+          ]}
+        >
+          <Text weight="semibold" color={tone}>
+            Difference
+          </Text>
+          <Text weight="semibold" color={tone} tabular>
+            {formatCents(flag.differenceCents, { isSigned: true })}
+          </Text>
+        </View>
+      )}
+    </ListCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  difference: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    paddingHorizontal: spacing.card,
+    paddingVertical: 10,
+  },
+});

@@ -1,0 +1,57 @@
+import { randomUUID } from 'expo-crypto';
+import { useMemo, useState } from 'react';
+import { getLocalDate } from '../../functions/domain/dates';
+import { buildReportModel } from '../../functions/domain/reports';
+import { useSession } from '../contexts/session-context';
+import { useAction } from './use-action';
+import { useTeam } from './use-team';
+
+/**
+ * Builds the next report's model as the server will, and generates it. The server
+ * refuses when its total differs from this model's, so the PDF matches the preview.
+ */
+export function useReportPreview(file, auditEvents) {
+  const { user } = useSession();
+  const teamName = useTeam().data?.name;
+  const action = useAction('generateReport');
+  const [previewId] = useState(randomUUID);
+  const [timeZone] = useState(
+    () => Intl.DateTimeFormat().resolvedOptions().timeZone,
+  );
+  const preparerName = user.displayName;
+
+  const model = useMemo(
+    () =>
+      file &&
+      auditEvents &&
+      buildReportModel({
+        ...file,
+        auditEvents,
+        assessedOn: getLocalDate(),
+        version: (file.applicant.reportCount ?? 0) + 1,
+        preparer: { name: preparerName, teamName },
+        timeZone,
+      }),
+    [file, auditEvents, preparerName, teamName, timeZone],
+  );
+
+  function generateReport(onSuccess) {
+    action.mutate(
+      {
+        applicantId: file.applicant.id,
+        // A retry of the same total returns the same report; a changed total is a new request.
+        requestId: `${previewId}_${model.annualIncomeCents}`,
+        expectedIncomeCents: model.annualIncomeCents,
+        timeZone,
+      },
+      { onSuccess },
+    );
+  }
+
+  return {
+    model,
+    generateReport,
+    isGenerating: action.isPending,
+    error: action.error,
+  };
+}

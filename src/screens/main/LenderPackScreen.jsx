@@ -1,0 +1,69 @@
+import FileX from 'lucide-react-native/icons/file-x';
+import { getFullName } from '../../../functions/domain/applicants';
+import { isAnalysed } from '../../../functions/domain/documents';
+import { Screen } from '../../components/layout/Screen';
+import { ScreenHeader } from '../../components/layout/ScreenHeader';
+import { LenderPackEditor } from '../../components/reports/LenderPackEditor';
+import { EmptyState } from '../../components/ui/EmptyState';
+import { QueryFallback } from '../../components/ui/QueryState';
+import { useApplicantFile } from '../../hooks/use-applicant-file';
+import { useEditAccess } from '../../hooks/use-edit-access';
+import { useReports } from '../../hooks/use-reports';
+
+export function LenderPackScreen({ navigation, route }) {
+  const { applicantId, reportId } = route.params;
+  const fileQuery = useApplicantFile(applicantId);
+  const reportsQuery = useReports(applicantId);
+  const file = fileQuery.data;
+  const report = reportsQuery.data?.find(({ id }) => id === reportId);
+  const access = useEditAccess(file?.applicant);
+
+  if (!file || !report) {
+    return (
+      <Screen header={<ScreenHeader title="Lender pack" />}>
+        <QueryFallback query={file ? reportsQuery : fileQuery} />
+      </Screen>
+    );
+  }
+
+  const header = (
+    <ScreenHeader
+      title="Lender pack"
+      subtitle={`${getFullName(file.applicant)} · version ${report.version}`}
+    />
+  );
+  const documents = report.documentIds.map(documentId =>
+    file.documents.filter(isAnalysed).find(({ id }) => id === documentId),
+  );
+  if (documents.includes(undefined)) {
+    return (
+      <Screen header={header}>
+        <EmptyState
+          isCentered
+          icon={FileX}
+          tone="warning"
+          title="This report’s evidence has changed"
+          message="A document that it relies on was deleted or analysed again. Generate a new version to make a lender pack."
+          action={{
+            label: 'Preview a new version',
+            onPress: () => navigation.replace('ReportPreview', { applicantId }),
+          }}
+        />
+      </Screen>
+    );
+  }
+
+  return (
+    <LenderPackEditor
+      header={header}
+      applicant={file.applicant}
+      report={report}
+      documents={documents}
+      disabledReason={
+        file.applicant.consentGiven
+          ? access.disabledReason
+          : 'The client has withdrawn consent.'
+      }
+    />
+  );
+}
