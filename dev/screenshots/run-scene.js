@@ -1,0 +1,50 @@
+import path from 'node:path';
+import { openApp, signIn } from '../browser/driver.js';
+
+// Light comes last, so the scene continues in it.
+const COLOR_SCHEMES = ['dark', 'light'];
+const TRANSITION_WAIT_MS = 350;
+
+/**
+ * Runs one scene in a new installation, and returns its problems as text.
+ *
+ * A scene is `{ name, login, createAccount, search, run }`. It starts signed in
+ * as the seeded `login`, or as the account that `createAccount()` returns, or
+ * else signed out. `run({ page, account, capture })` drives the app, and each
+ * `capture(stateName)` saves the screen in light and dark. A scene that changes
+ * data creates its own account.
+ */
+export async function runScene(scene, { browser, device, outputDirectory }) {
+  const problems = new Set();
+  const page = await openApp(browser, {
+    device,
+    search: scene.search,
+    onProblem: problem => problems.add(problem),
+  });
+  const saveScreenshot = suffix =>
+    page.screenshot({
+      path: path.join(outputDirectory, `${scene.name}-${suffix}.png`),
+    });
+
+  async function capture(stateName) {
+    // A phone has no pointer, so nothing may be hovered.
+    await page.mouse.move(0, 0);
+    for (const colorScheme of COLOR_SCHEMES) {
+      await page.emulateMedia({ colorScheme });
+      await page.waitForTimeout(TRANSITION_WAIT_MS);
+      await saveScreenshot(`${stateName}-${colorScheme}`);
+    }
+  }
+
+  try {
+    const account = scene.login ?? (await scene.createAccount?.());
+    if (account) await signIn(page, account.email);
+    await scene.run({ page, account, capture });
+  } catch (error) {
+    problems.add(error.message);
+    await saveScreenshot('failure');
+  } finally {
+    await page.close();
+  }
+  return [...problems];
+}
