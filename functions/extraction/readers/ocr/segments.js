@@ -4,6 +4,7 @@ import { getMedian } from '../geometry.js';
 const MIN_RELIABLE_ASPECT_RATIO = 12;
 // Distances and sizes are in text heights.
 const MIN_VERTICAL_LENGTH = 2.5;
+const MAX_JOIN_GAP = 0.2;
 const MAX_ROW_OFFSET = 0.3;
 const MAX_HEIGHT_RATIO = 1.5;
 const MAX_CHARACTER_ASPECT_RATIO = 1.5;
@@ -21,8 +22,8 @@ export function listVerticalSegments(segments) {
 }
 
 /**
- * Aligns segments with the page's rows, and joins those that overlap: read apart,
- * both would report the digit that they share.
+ * Aligns segments with the page's rows, and joins those that touch: read apart,
+ * both would report the character where they meet.
  */
 export function alignSegments(segments, skew) {
   const joinedSegments = [];
@@ -46,7 +47,7 @@ export function alignSegments(segments, skew) {
 function continuesSegment(previous, next) {
   const height = Math.min(previous.height, next.height);
   return (
-    getLeft(next) < getRight(previous) &&
+    getLeft(next) - getRight(previous) < height * MAX_JOIN_GAP &&
     Math.abs(getYAt(previous, getLeft(next)) - getYAt(next, getLeft(next))) <=
       height * MAX_ROW_OFFSET &&
     (Math.max(previous.height, next.height) <= height * MAX_HEIGHT_RATIO ||
