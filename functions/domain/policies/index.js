@@ -124,8 +124,8 @@ export function resolvePolicy(policyId, teamPolicies = []) {
   );
 }
 
-/** Every setting of a policy as `{ label, value }` text: four methods, then the default percentages. */
-export function describePolicy(policy) {
+/** The settings other than percentages, as `{ label, value }` text. */
+export function describePolicyMethods(policy) {
   return [
     {
       label: 'Variable pay from',
@@ -140,6 +140,13 @@ export function describePolicy(policy) {
       label: 'Growth cap',
       value: policy.growthCapPct === null ? 'None' : `${policy.growthCapPct}%`,
     },
+  ];
+}
+
+/** Every setting as `{ label, value }` text: the methods, then each default percentage. */
+export function describePolicy(policy) {
+  return [
+    ...describePolicyMethods(policy),
     ...Object.entries(POLICY_CATEGORY_LABELS).map(([category, label]) => ({
       label,
       value: `${policy.defaultPcts[category]}%`,
