@@ -1,4 +1,4 @@
-import Big from 'big.js';
+import { Big } from 'big.js';
 import { listUnique, sortBy, sumBy } from '../collections.js';
 import { LINE_CATEGORY_LABELS } from '../documents/index.js';
 import { formatPercentOf, isWithinPercent, roundToCents } from '../money.js';
