@@ -46,6 +46,8 @@ export async function openApp(
     if (message.type() === 'error' && !isRequestLog) onProblem(message.text());
   });
 
+  // Fast Refresh would draw its indicator over the app whenever a file changes.
+  await page.routeWebSocket('**/hot', () => {});
   const devtools = await page.context().newCDPSession(page);
   await devtools.send('Emulation.setSafeAreaInsetsOverride', { insets });
   await page.goto(`http://localhost:${getInstance().ports.web}/${search}`);

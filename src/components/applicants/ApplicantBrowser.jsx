@@ -5,6 +5,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { formatCount } from '../../../functions/domain/text';
 import { useSession } from '../../contexts/session-context';
 import { spacing } from '../../theme';
+import { WaitingUploadsBanner } from '../documents/WaitingUploadsBanner';
 import { ReceivedInvitations } from '../team/ReceivedInvitations';
 import { Button } from '../ui/Button';
 import { CacheNote } from '../ui/CacheNote';
@@ -30,6 +31,7 @@ export function ApplicantBrowser({ query, onOpen }) {
   const header = (
     <>
       <ReceivedInvitations />
+      <WaitingUploadsBanner />
       <WorkloadHero applicants={query.data} onOpen={onOpen} />
       <SearchField
         placeholder="Search name, employer or ABN"

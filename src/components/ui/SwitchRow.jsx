@@ -1,7 +1,7 @@
-import { Switch } from 'react-native-paper';
+import { StyleSheet } from 'react-native';
+import Animated, { useReducedMotion } from 'react-native-reanimated';
 import { useHaptics } from '../../hooks/use-haptics';
-import { useTheme } from '../../theme';
-import { StyleSheet, View } from 'react-native';
+import { createThemedStyles, durationsMs, radii } from '../../theme';
 import { ListRow } from './ListRow';
 
 /** A ListRow that acts as one switch, for touch and for screen readers. */
@@ -13,7 +13,6 @@ export function SwitchRow({
   onChange,
   disabled = false,
 }) {
-  const { colors } = useTheme();
   const haptics = useHaptics();
 
   function handlePress() {
@@ -33,19 +32,52 @@ export function SwitchRow({
       icon={icon}
       disabled={disabled}
       onPress={handlePress}
-      trailing={
-        <View aria-hidden style={styles.switch}>
-          <Switch
-            value={value}
-            disabled={disabled}
-            thumbColor={colors.paper}
-            trackColor={{ false: colors.borderStrong, true: colors.primary }}
-            ios_backgroundColor={colors.borderStrong}
-          />
-        </View>
-      }
+      trailing={<SwitchIndicator isOn={value} disabled={disabled} />}
     />
   );
 }
 
-const styles = StyleSheet.create({ switch: { pointerEvents: 'none' } });
+// React Native's own Switch still has the Material 2 shape on Android.
+function SwitchIndicator({ isOn, disabled }) {
+  const styles = useStyles();
+  const isMotionReduced = useReducedMotion();
+  const transition = {
+    transitionProperty: ['backgroundColor', 'marginLeft'],
+    transitionDuration: isMotionReduced ? 0 : durationsMs.indicator,
+  };
+  return (
+    <Animated.View
+      style={[
+        styles.track,
+        isOn && styles.trackOn,
+        disabled && styles.disabled,
+        transition,
+      ]}
+    >
+      <Animated.View
+        style={[styles.thumb, isOn && styles.thumbOn, transition]}
+      />
+    </Animated.View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) =>
+  StyleSheet.create({
+    track: {
+      width: 50,
+      padding: 3,
+      borderRadius: radii.pill,
+      backgroundColor: colors.borderStrong,
+    },
+    trackOn: { backgroundColor: colors.primary },
+    disabled: { opacity: 0.4 },
+    thumb: {
+      width: 24,
+      height: 24,
+      marginLeft: 0,
+      borderRadius: radii.pill,
+      backgroundColor: colors.paper,
+    },
+    thumbOn: { marginLeft: 20, backgroundColor: colors.onPrimary },
+  }),
+);

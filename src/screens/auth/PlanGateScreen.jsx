@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { AuthLayout } from '../../components/auth/AuthLayout';
 import { PlanSummary } from '../../components/auth/PlanSummary';
 import { Wordmark } from '../../components/auth/Wordmark';
+import { WaitingUploadsBanner } from '../../components/documents/WaitingUploadsBanner';
 import { SignOutControl } from '../../components/settings/SignOutControl';
 import { ReceivedInvitations } from '../../components/team/ReceivedInvitations';
 import { Banner } from '../../components/ui/Banner';
@@ -59,6 +60,7 @@ export function PlanGateScreen({ navigation }) {
         }
       />
       <ReceivedInvitations />
+      <WaitingUploadsBanner />
       <EmptyState
         icon={Lock}
         titleVariant="titleLarge"

@@ -2,6 +2,7 @@ import { useCallback } from 'react';
 import { ApplicantBrowser } from '../../components/applicants/ApplicantBrowser';
 import { ApplicantsSkeleton } from '../../components/applicants/ApplicantsSkeleton';
 import { NoApplicants } from '../../components/applicants/NoApplicants';
+import { WaitingUploadsBanner } from '../../components/documents/WaitingUploadsBanner';
 import { HomeHeader } from '../../components/layout/HomeHeader';
 import { Screen } from '../../components/layout/Screen';
 import { ReceivedInvitations } from '../../components/team/ReceivedInvitations';
@@ -31,6 +32,7 @@ export function ApplicantsScreen({ navigation }) {
           ) : (
             <>
               <ReceivedInvitations />
+              <WaitingUploadsBanner />
               <NoApplicants
                 onCreate={() => navigation.navigate('ApplicantForm')}
               />

@@ -50,7 +50,7 @@ export function DataHandlingScreen() {
     <InformationPage
       title="How client data is handled"
       label="Your clients’ documents"
-      headline="Private unless you share them"
+      headline="Private until you share"
       topics={TOPICS}
     />
   );
