@@ -79,7 +79,7 @@ function groupTokens(tokens, upperRows) {
       group.cells.push(token);
     } else if (isLabelContinued(group.figures, token)) {
       group.cells.push(group.figures.pop(), token);
-    } else if (!isInsideEntry(token, group.figures.at(-1))) {
+    } else if (!isInsideEntry(token, group)) {
       groups.push({ cells: [token], figures: [] });
     }
   });
@@ -106,9 +106,15 @@ function isLabelContinued(figures, token) {
   );
 }
 
-function isInsideEntry(token, lastFigure) {
+// Text does not begin a new entry while a bracket is open or only a rate has been printed.
+function isInsideEntry(token, { cells, figures }) {
+  const isBracketOpen = /\([^)]*$/.test(joinSpans([...cells, ...figures]).text);
   return (
-    (!token.figure && UNIT_PATTERN.test(token.text)) || lastFigure.isPrecise
+    (!token.figure && UNIT_PATTERN.test(token.text)) ||
+    (token.isInline && isBracketOpen) ||
+    (cells.length > 0 &&
+      figures.at(-1).isPrecise &&
+      figures.at(-1).column !== null)
   );
 }
 
@@ -121,7 +127,10 @@ function buildEntry({ cells, figures }, upperRows) {
     rowIndex: figures[0].rowIndex,
     label: labelCells.length > 0 ? joinSpans(labelCells) : null,
     labelCells,
-    caption: findCaption(span, nearRows),
+    caption: findCaption(
+      labelCells.length > 0 ? span : { ...span, left: 0 },
+      nearRows,
+    ),
     figures: attachHeadings(figures, nearRows),
   };
 }
@@ -155,15 +164,18 @@ function findTitle(headings, extent) {
   return title && isHeaderRow ? headings[0] : title;
 }
 
-function findCaption(span, nearRows) {
+function findCaption(extent, nearRows) {
   for (const { entries, freeCells } of nearRows) {
-    if (findNeighbour(entries, span)) {
+    if (findNeighbour(entries, extent)) {
       return null;
     }
-    const caption = findNeighbour(freeCells, span);
-    if (caption) {
-      return getLineGap(caption, span) <= MAX_CAPTION_GAP_LINES
-        ? caption
+    const cells = freeCells.filter(
+      cell => getHorizontalOverlap(cell, extent) > 0,
+    );
+    if (cells.length > 0) {
+      return cells.length === 1 &&
+        getLineGap(cells[0], extent) <= MAX_CAPTION_GAP_LINES
+        ? cells[0]
         : null;
     }
   }

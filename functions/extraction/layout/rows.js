@@ -89,7 +89,12 @@ function splitAtGaps(words, textHeight) {
   const groups = [];
   let previous = null;
   for (const word of words.flatMap(splitAtRules)) {
-    if (word && previous && isWordGap(previous, word, textHeight)) {
+    if (
+      word &&
+      previous &&
+      (isWordGap(previous, word, textHeight) ||
+        isAccountingFormat(previous, word))
+    ) {
       groups.at(-1).push(word);
     } else if (word) {
       groups.push([word]);
@@ -113,6 +118,11 @@ function isWordGap(previous, word, textHeight) {
     word.left - previous.right <=
     Math.max(MAX_WORD_GAP * height, MAX_WORD_GAP_CHARACTERS * characterWidth)
   );
+}
+
+// Spreadsheets put the currency symbol at the left edge of a column and the digits at the right.
+function isAccountingFormat(previous, word) {
+  return /^-?\$$/.test(previous.text) && /^[-(]?[\d,]*\.\d\d/.test(word.text);
 }
 
 function getCharacterWidth(word) {

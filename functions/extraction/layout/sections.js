@@ -1,13 +1,13 @@
 import { getHorizontalOverlap, getLineGap } from './spans.js';
 
-const MAX_INDENT_POINTS = 25;
+const MAX_INDENT_POINTS = 50;
 const MAX_BLOCK_GAP_LINES = 3;
 
 /**
  * A block of entries with nothing between them but small gaps.
  * @typedef {object} Section
  * @property {string|null} key The key of its heading, or null under an unrecognised one.
- * @property {string|null} parentKey The key of a heading stacked directly above its own.
+ * @property {string|null} parentKey The key of a heading stacked above its own or an earlier sibling's.
  * @property {number} top Where its heading begins, in points.
  * @property {boolean} isDetached True when a wide gap separates it from that heading.
  */
@@ -18,43 +18,19 @@ const MAX_BLOCK_GAP_LINES = 3;
  * @param {object[]} upperRows The rows above, nearest first, each with `entries`, `freeCells` and `columns`.
  */
 export function findSection(entry, upperRows, getSectionKey) {
-  const extent = { left: entry.left - MAX_INDENT_POINTS, right: entry.right };
-  const isAbove = span => getHorizontalOverlap(span, extent) > 0;
-  const keys = [];
-  let hasHeader = false;
-  let { top } = entry;
-  for (const row of upperRows) {
-    const headings = row.freeCells.filter(
-      cell => isAbove(cell) && /[a-z]{2}|\$/i.test(cell.text),
-    );
-    const columns = row.columns.filter(column => column.key && isAbove(column));
-    const key = findHeadingKey(headings, columns, entry, getSectionKey);
-    if (key) {
-      keys.push(key);
-    }
-    if (key || columns.length > 0) {
-      top = (columns[0] ?? headings[0]).top;
-    }
-    hasHeader ||= columns.length > 0;
-    const neighbour = findNeighbour(row.entries, entry);
-    if (neighbour && keys.length === 0 && !hasHeader) {
-      return getLineGap(neighbour, entry) > MAX_BLOCK_GAP_LINES
-        ? { ...neighbour.section, isDetached: true }
-        : neighbour.section;
-    }
-    const isPastHeading =
-      (keys.length > 0 || hasHeader) &&
-      !key &&
-      columns.length === 0 &&
-      headings.length > 0;
-    if (neighbour || isPastHeading) {
-      break;
-    }
+  const { rows, neighbour } = listHeadingRows(entry, upperRows, getSectionKey);
+  if (neighbour && rows.length === 0) {
+    return getLineGap(neighbour, entry) > MAX_BLOCK_GAP_LINES
+      ? { ...neighbour.section, isDetached: true }
+      : neighbour.section;
   }
+  const [title, parentTitle] = rows.filter(row => row.key);
+  const inheritedKey = title ? neighbour?.section.parentKey : null;
   return {
-    key: keys[0] ?? null,
-    parentKey: keys[1] ?? null,
-    top,
+    key: title?.key ?? null,
+    parentKey:
+      (parentTitle?.isOverLabel ? parentTitle.key : inheritedKey) ?? null,
+    top: (rows.at(-1) ?? entry).top,
     isDetached: false,
   };
 }
@@ -68,15 +44,55 @@ export function findNeighbour(spans, extent) {
   return neighbour;
 }
 
-// In a header row only the cells over the labels can name the section. The rest name columns.
-function findHeadingKey(headings, columns, entry, getSectionKey) {
-  const labelRight = (entry.label ?? entry).right;
-  const isTitle = heading =>
-    heading.left < labelRight ||
-    !findNeighbour(columns, heading) ||
-    headings.length === 1;
-  return headings
-    .filter(isTitle)
-    .map(heading => getSectionKey(heading.text))
-    .find(Boolean);
+// Returns the nearest run of title and header rows over `entry`, and the entry above those.
+function listHeadingRows(entry, upperRows, getSectionKey) {
+  const rows = [];
+  for (const row of upperRows) {
+    const headingRow = readHeadingRow(row, entry, getSectionKey);
+    if (headingRow?.key || headingRow?.isHeader) {
+      rows.push(headingRow);
+    } else if (headingRow && rows.length > 0) {
+      break;
+    }
+    const neighbour = findNeighbour(row.entries, entry);
+    if (neighbour) {
+      return { rows, neighbour };
+    }
+  }
+  return { rows, neighbour: null };
+}
+
+function readHeadingRow(row, entry, getSectionKey) {
+  const textCells = row.freeCells.filter(cell =>
+    /[a-z]{2}|\$/i.test(cell.text),
+  );
+  const cells = textCells.filter(
+    cell =>
+      getHorizontalOverlap(cell, entry) > 0 ||
+      (cell.left < entry.left && cell.left > entry.left - MAX_INDENT_POINTS),
+  );
+  if (cells.length === 0) {
+    return null;
+  }
+  const columns = row.columns.filter(
+    column => column.key && findNeighbour(cells, column),
+  );
+  const isOverLabel = cell => cell.left < (entry.label ?? entry).right;
+  // Beyond the labels, the cells of a header row name columns and not the section.
+  const title = cells
+    .filter(
+      (cell, index) =>
+        isOverLabel(cell) || (index === 0 && !isColumnOf(entry, cell, cells)),
+    )
+    .find(cell => getSectionKey(cell.text));
+  return {
+    key: title && getSectionKey(title.text),
+    isOverLabel: title && isOverLabel(title),
+    isHeader: columns.length > 0,
+    top: cells[0].top,
+  };
+}
+
+function isColumnOf(entry, cell, rowCells) {
+  return rowCells.length > 1 && findNeighbour(entry.figures, cell) !== null;
 }

@@ -4,9 +4,22 @@ import { createSpan, sliceWord } from './spans.js';
 const AMOUNT_PREFIX = /^[-−–+(]?(?:AUD|AU?\$|\$)[-−–(]?$/;
 const AMOUNT_SUFFIX = /^(?:CR|DR|AUD)$/i;
 const SIGN = /^[-−–+]$/;
-// "Gross:$1,200.00": OCR and some PDF writers drop the space between a label and its amount.
-const LABEL_BEFORE_AMOUNT =
-  /^[a-z][a-z./()-]*[a-z.)][:=]?(?=-?\$?\d[\d,.]*\d\.\d\d$)/i;
+// OCR and some PDF writers drop the spaces around amounts. Each pattern matches a missing space.
+const MISSING_SPACE = new RegExp(
+  [
+    // Gross:1,200.00
+    /(?<=[a-z]{2}[.):=]*)(?<!AUD?)(?=-?\$?\d[\d,]*(?:\.\d{3})?\.\d\d(?![\d.%]))/,
+    // 38x$28.26 and $40.00$3,040.00
+    /(?<=\d[x×@=]?)(?=\$\d)/,
+    // 76.00hrs and $40.00/hr
+    /(?<=\d\.\d\d)(?=[a-z]{3}|\/[a-z])/,
+    // 3,040.0030,400.00
+    /(?<=\d\.\d\d)(?=[1-9]\d{0,2},\d{3}\.\d\d$)/,
+  ]
+    .map(pattern => pattern.source)
+    .join('|'),
+  'gi',
+);
 const SURROUNDING_PUNCTUATION =
   /^(?:[=:*[@×'‘"~_]|[.,](?=\d+[.,]))+|[.,;:*#^!'’\]]+$/g;
 // OCR reads a decimal point with a speck over it as a colon. A time has at most two digits before one.
@@ -23,7 +36,7 @@ export function splitRow(row) {
 }
 
 function splitCell(cell) {
-  const groups = groupAmountWords(cell.words.flatMap(separateLabel));
+  const groups = groupAmountWords(cell.words.flatMap(separateAmounts));
   const figures = groups.map(parseFigure);
   const isNumeric = figures.every(Boolean);
   const runs = [];
@@ -47,11 +60,14 @@ function splitCell(cell) {
   }));
 }
 
-function separateLabel(word) {
-  const length = LABEL_BEFORE_AMOUNT.exec(word.text)?.[0].length;
-  return length
-    ? [sliceWord(word, 0, length), sliceWord(word, length, word.text.length)]
-    : word;
+function separateAmounts(word) {
+  const starts = [
+    0,
+    ...Array.from(word.text.matchAll(MISSING_SPACE), match => match.index),
+  ];
+  return starts.map((start, index) =>
+    sliceWord(word, start, starts[index + 1] ?? word.text.length),
+  );
 }
 
 // One amount can be several words: "$ 1,200.00", "- 45.00", "13, 883.85", "52796. 50".

@@ -8,6 +8,7 @@ export const RANK = { labelled: 3, implied: 2, derived: 1, misplaced: 0 };
 
 const MAX_CANDIDATE_COUNT = 4;
 const REPEAT_SCORE = 0.4;
+const TOTAL_SCORE = 0.3;
 
 /**
  * One possible value of a total.
@@ -105,12 +106,15 @@ export function listNetCandidates(items) {
       RANK.implied,
     ),
     ...groupByBlock(payments).map(block => sumCandidate(block, RANK.derived)),
-    ...listMisplaced(items, 'net'),
+    ...listMisplaced(items, 'net').map(candidate => ({
+      ...candidate,
+      rank: RANK.derived,
+    })),
     ...listPrinted(
       items,
-      item => item.role === null && item.amount.isMoney,
+      item => (item.role === null || item.isTotal) && item.amount.isMoney,
       RANK.misplaced,
-    ),
+    ).reverse(),
   ]);
 }
 
@@ -198,7 +202,10 @@ function rankCandidates(allCandidates) {
       return {
         ...candidate,
         printCount,
-        score: candidate.rank + REPEAT_SCORE * Math.min(printCount - 1, 2),
+        score:
+          candidate.rank +
+          REPEAT_SCORE * Math.min(printCount - 1, 2) +
+          (candidate.items[0].isTotal ? TOTAL_SCORE : 0),
       };
     })
     .sort((first, second) => second.score - first.score)

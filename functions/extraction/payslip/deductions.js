@@ -11,7 +11,10 @@ import {
  * less net. `earnings` are the items already counted in gross.
  * @returns {{ deductions: Item[], reimbursements: Item[], isBalanced: boolean, changeCount: number }}
  */
-export function selectDeductions(items, earnings, gapCents) {
+export function selectDeductions(
+  items,
+  { earnings, gapCents, isGrossLabelled },
+) {
   const isCounted = item =>
     earnings.some(earning => earning.figures === item.figures);
   const available = items.filter(
@@ -40,7 +43,9 @@ export function selectDeductions(items, earnings, gapCents) {
         block => buildChange(block, 1),
       ),
       ...possibleDeductions.map(item => buildChange([item], 1)),
-      ...others.filter(isPossibleAddition).map(item => buildChange([item], -1)),
+      ...others
+        .filter(item => isPossibleAddition(item, isGrossLabelled))
+        .map(item => buildChange([item], -1)),
       ...deductions
         .filter(item => isPossibleRefund(item, deductions))
         .map(item => buildChange([item], -1)),
@@ -96,16 +101,22 @@ function isRemovable(item) {
   );
 }
 
-function isPossibleDeduction(item) {
-  return [null, 'unplaced', 'deduction', 'earning', 'reimbursement'].includes(
-    item.role,
-  )
-    ? !(item.role === 'earning' && item.isTotal)
-    : item.role === 'super' && item.category !== 'guarantee';
+function isPossibleDeduction({ role, labelRole, category, isTotal }) {
+  if (role === 'tax' || role === 'payment') {
+    return labelRole !== 'tax' && !isTotal;
+  }
+  if (role === 'super' || role === 'earning') {
+    return category !== 'guarantee' && !isTotal;
+  }
+  return [null, 'unplaced', 'deduction', 'reimbursement'].includes(role);
 }
 
-function isPossibleAddition(item) {
-  return [null, 'unplaced', 'earning', 'reimbursement'].includes(item.role);
+// An untaxed allowance can be paid on top of gross, but a mere subtotal must not pass for gross by
+// leaving earnings out of it.
+function isPossibleAddition({ role, isTotal, timing }, isGrossLabelled) {
+  return role === 'earning'
+    ? timing === 'postTax' || (isGrossLabelled && !isTotal)
+    : [null, 'unplaced', 'reimbursement'].includes(role);
 }
 
 function isPossibleRefund(item, deductions) {

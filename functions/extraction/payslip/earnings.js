@@ -1,11 +1,6 @@
 import { sumBy } from '../../domain/collections.js';
 import { findClosingChanges, groupByBlock } from './amounts.js';
 
-const MIN_PENALTY_RATE_RATIO = 1.2;
-const PENALTY_MULTIPLIER =
-  /(?<![\d.$])(?:1\.[2-9]\d*|2\.[05]0*|[x×t] ?2|2 ?[x×]|(?:1[5-9]|2\d)\d ?%)(?![\d.]| ?h)/i;
-const PUBLIC_HOLIDAY = /pub(?:lic)?\.? ?hol|\bp\/?h(?:ol)?\b/i;
-
 /**
  * Chooses the earnings lines that add up to `grossCents`. A line of the earnings table is never
  * left out to make the sum work, because a wrong sum is what the checks look for.
@@ -68,7 +63,11 @@ export function listEarnings(items) {
       item.amount.cents !== 0,
   );
   const itemised = lines.filter(item => item.sectionRole !== 'summary');
-  return itemised.length > 0 ? itemised : lines;
+  // Beside a real table, a stray "Base hours 38.00" counts only if the sum needs it.
+  const tabulated = groupByBlock(itemised)
+    .filter(block => block.some(isTabulated))
+    .flat();
+  return [tabulated, itemised].find(list => list.length > 0) ?? lines;
 }
 
 export function sumEarnings(items) {
@@ -84,48 +83,12 @@ export function isInEarningsTable(item) {
   );
 }
 
-/**
- * Returns the category of an earnings line, using its rate beside those of the other `lines` where
- * the label does not decide. `isGuess` is true when neither does.
- */
-export function categoriseEarning(item, lines) {
-  const baseLine = lines.find(
-    line => line.category === 'base' && !PUBLIC_HOLIDAY.test(line.label),
+function isTabulated(item) {
+  return (
+    isInEarningsTable(item) ||
+    Boolean(item.amount.column?.key) ||
+    /[$,]/.test(item.amount.text)
   );
-  const rateRatio = getPaidRate(item) / getPaidRate(baseLine);
-  const hasPenaltyRate = rateRatio >= MIN_PENALTY_RATE_RATIO;
-  const hasMultiplier = PENALTY_MULTIPLIER.test(item.label);
-  const isWorkedHoliday =
-    PUBLIC_HOLIDAY.test(item.label) && (hasPenaltyRate || hasMultiplier);
-  if (
-    item.category === 'base' &&
-    (isWorkedHoliday || (hasPenaltyRate && hasMultiplier))
-  ) {
-    return { category: 'overtime', isGuess: false };
-  }
-  if (item.labelRole === 'earning' && item.labelCategory) {
-    return { category: item.labelCategory, isGuess: false };
-  }
-  if (hasMultiplier || hasPenaltyRate) {
-    return {
-      category: 'overtime',
-      isGuess: !(hasMultiplier && hasPenaltyRate),
-    };
-  }
-  const isLargest = lines.every(line => line.amount.cents <= item.amount.cents);
-  if (Math.abs(rateRatio - 1) < 0.01 || (!baseLine && isLargest)) {
-    return { category: 'base', isGuess: !item.isProduct };
-  }
-  return {
-    category: /\ball\.?$/i.test(item.label) ? 'allowance' : 'other',
-    isGuess: true,
-  };
-}
-
-function getPaidRate(item) {
-  return item?.hours?.value
-    ? Math.abs(item.amount.value / item.hours.value)
-    : NaN;
 }
 
 function countDetails(block) {
@@ -136,7 +99,9 @@ function isPossibleEarning(item) {
   const isUnclaimed =
     item.role === null ||
     item.role === 'unplaced' ||
-    item.labelRole === 'earning';
+    item.labelRole === 'earning' ||
+    (item.role === 'ignored' && item.sectionRole === 'earning') ||
+    item.role === 'earning';
   const isImplied =
     item.role === 'deduction' &&
     item.sectionRole !== 'deduction' &&

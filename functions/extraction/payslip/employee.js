@@ -15,13 +15,17 @@ import {
 } from './details.js';
 import { classifyLabel } from './labels.js';
 import { repairName } from './name-repair.js';
-import { DETAIL_LABELS } from './vocabulary/detail-labels.js';
+import { DETAIL_LABELS, OCCUPATIONS } from './vocabulary/detail-labels.js';
 
 const MIN_SCORE = 0.5;
+const MIN_CONFIDENT_SCORE = 0.65;
 const MIN_CONFIDENT_LEAD = 0.3;
 // A run of capitalised words, with the particles and the comma that names can have.
 const NAME_RUN =
   /(?<![\p{L}\d])(?:(?:van|von|de|der|den|da|di|del|la|le|du|bin|al) )*\p{Lu}[\p{L}'’.-]*(?:(?:, ?| )(?:(?:van|von|de|der|den|da|di|del|la|le|du|bin|al) )*(?:d['’])?\p{Lu}[\p{L}'’.-]*(?![\p{L}\d]))+/gu;
+
+const AFTER_NAME =
+  /(?<=\p{L}{4,} \p{L}{3,}), \p{Lu}\p{Ll}+ \p{Lu}|(?<=\p{L} ?\W? \S*\p{L})\W+(?:ID|Emp|Employee|Staff|Position|Pay|Period|Date|Dept)\b/u;
 
 /** Builds the employee's name field, or returns null. `employerName` may be undefined. */
 export function buildEmployeeField(pages, pairs, employerName = '') {
@@ -33,7 +37,7 @@ export function buildEmployeeField(pages, pairs, employerName = '') {
   const candidates = [
     ...listSplitNames(pairs),
     ...labelledValues
-      .flatMap(value => readNames(value).slice(0, 1))
+      .flatMap(value => readNames(cutAfterName(value)).slice(0, 1))
       .map(scoreLabelled),
     ...listTextValues(pairs, 'to')
       .flatMap(readNames)
@@ -61,9 +65,10 @@ export function buildEmployeeField(pages, pairs, employerName = '') {
       !isSameName(other.span, best.span) &&
       getScore(best) - getScore(other) < MIN_CONFIDENT_LEAD,
   );
-  const confidence = isRivalled
-    ? CONFIDENCE.uncertain
-    : getReadingConfidence(best.span);
+  const confidence =
+    isRivalled || getScore(best) < MIN_CONFIDENT_SCORE
+      ? CONFIDENCE.uncertain
+      : getReadingConfidence(best.span);
   return buildTextField(
     'employeeName',
     best.span.text.replace(/(?<=\p{L}{2})\.$/u, ''),
@@ -85,6 +90,12 @@ function readNames(source) {
         !isLetterSpaced(span.text) &&
         !DETAIL_LABELS.matchWhole(span.text),
     );
+}
+
+// "Tarni Okafor, Forklift Driver" or "Tarni Okafor Employee No 4417"
+function cutAfterName(value) {
+  const end = value.text.search(AFTER_NAME);
+  return end > 0 ? { ...value, ...sliceSpan(value, 0, end) } : value;
 }
 
 function isLetterSpaced(text) {
@@ -135,7 +146,9 @@ function scoreUnlabelled(name, otherValues) {
     (hasAddress ? 0.8 : 0) +
     (span.text === cell.text ? 0.2 : 0) -
     (0.4 * cell.rowIndex) / cell.page.rows.length -
-    (classifyLabel(span.text).role ? 0.5 : 0) -
+    (classifyLabel(span.text).role || OCCUPATIONS.matchWithin(span.text)
+      ? 0.5
+      : 0) -
     (isOtherText ? 1.5 : 0);
   return { ...name, score };
 }

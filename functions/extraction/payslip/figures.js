@@ -1,4 +1,5 @@
 import { getAlignmentError, getHorizontalOverlap } from '../layout/index.js';
+import { findBest } from './amounts.js';
 
 const AMOUNT_COLUMN_KEYS = ['period', 'amount', 'earning', 'deduction'];
 const MAX_HOURS = 400;
@@ -7,6 +8,8 @@ const QUANTITY_SUFFIX =
   /^(?:(?:hours?|hrs?|h|days?|units?|weeks?|shifts?|kms?|x)\b|[@×])/i;
 const RATE_SUFFIX =
   /^(?:\/ ?[a-z]|(?:per|an) (?:hour|hr|day|km|shift|unit)|p\/?h\b|each\b)/i;
+const RATE_INTRODUCTION =
+  /(?:(\d+(?:\.\d+)?) ?[a-z]* ?)?(?:[@×]|\bat|(?<![a-z])x)$/i;
 const YTD_SUFFIX = /^\(?(?:ytd|year to date)\)?$/i;
 
 /**
@@ -15,7 +18,7 @@ const YTD_SUFFIX = /^\(?(?:ytd|year to date)\)?$/i;
  * @returns {{ hours, rate, amount, ytd, isProduct: boolean }} Each figure may be undefined.
  */
 export function assignFigures(entry, siblings) {
-  const figures = dropStaleColumns(entry);
+  const figures = addLabelQuantity(dropStaleColumns(entry), entry.label);
   const product = findProduct(figures);
   const findByRole = role =>
     findBestAligned(figures.filter(figure => getRole(figure) === role));
@@ -65,7 +68,24 @@ function dropStaleColumns({ figures, section }) {
     : figures;
 }
 
+// In "76 hrs @ $40.00" the quantity is part of the label, and the first figure is its rate.
+function addLabelQuantity(figures, label) {
+  const match =
+    figures.length > 1 && label && RATE_INTRODUCTION.exec(label.text);
+  if (!match || !figures[0].isInline) {
+    return figures;
+  }
+  const [rate, ...others] = figures;
+  const quantities = match[1]
+    ? [{ ...label, value: Number(match[1]), cents: null, role: 'hours' }]
+    : [];
+  return [...quantities, { ...rate, role: 'rate' }, ...others];
+}
+
 function getRole(figure) {
+  if (figure.role) {
+    return figure.role;
+  }
   const suffix = figure.suffix?.text ?? '';
   const isAttached = figure.suffix?.isInline || /^\S+$/.test(suffix);
   if (
@@ -125,33 +145,37 @@ function assignUnplaced({ amount, ytd }, figures, siblings) {
   return { amount: smaller, ytd: ytd ?? larger };
 }
 
+// Timesheet days, multipliers and year-to-date hours form products too. The one in the amount
+// column wins, then the largest that does not merely multiply by one.
 function findProduct(figures) {
-  for (let index = figures.length - 1; index >= 2; index -= 1) {
-    const amount = figures[index];
+  const products = figures.flatMap((amount, index) => {
     const factors = figures.slice(Math.max(index - 3, 0), index);
-    const pairs = [
-      factors.slice(-2),
-      factors.slice(0, 2),
-      [factors[0], factors.at(-1)],
-    ];
-    const pair =
-      amount.isMoney &&
-      pairs.find(([first, second]) => isProduct(first, second, amount));
-    if (pair && !['hours', 'rate'].includes(getRole(amount))) {
-      const isRateFirst =
-        getRole(pair[0]) === 'rate' || getRole(pair[1]) === 'hours';
-      const [hours, rate] = isRateFirst ? [pair[1], pair[0]] : pair;
-      // With a quantity of one, the amount times that quantity can also equal the year to date.
-      return (
-        findProduct(figures.slice(0, index).slice(-3)) ?? {
-          hours,
-          rate,
-          amount,
-        }
-      );
-    }
-  }
-  return null;
+    const isAmount =
+      amount.isMoney && [null, ...AMOUNT_COLUMN_KEYS].includes(getRole(amount));
+    const pairs =
+      isAmount && factors.length > 1
+        ? [factors.slice(-2), factors.slice(0, 2), [factors[0], factors.at(-1)]]
+        : [];
+    const pair = pairs.find(([first, second]) =>
+      isProduct(first, second, amount),
+    );
+    const isRateFirst =
+      pair && (getRole(pair[0]) === 'rate' || getRole(pair[1]) === 'hours');
+    const [hours, rate] = isRateFirst ? [pair[1], pair[0]] : (pair ?? []);
+    return pair ? { hours, rate, amount } : [];
+  });
+  const hasAmountColumn = figures.some(figure =>
+    AMOUNT_COLUMN_KEYS.includes(getRole(figure)),
+  );
+  const getSize = ({ hours, rate, amount }) =>
+    hours.value === 1 || rate.value === 1 ? 0 : Math.abs(amount.cents);
+  return (
+    products.find(({ amount }) => getRole(amount)) ??
+    findBest(
+      products.filter(({ amount }) => !(hasAmountColumn && amount.column)),
+      getSize,
+    )
+  );
 }
 
 // A printed rate is rounded to the cent, so the error grows with the quantity.

@@ -1,14 +1,12 @@
 import { readEntries } from '../layout/index.js';
+import { findDates } from '../text/index.js';
+import { classifyEntry, classifyFigure } from './entry-labels.js';
 import { assignFigures } from './figures.js';
-import { classifyLabel, getColumnKey, getSectionKey } from './labels.js';
+import { getColumnKey, getSectionKey, isSummaryRole } from './labels.js';
 import { LINE_TYPES } from './vocabulary/headings.js';
 
-const SUMMARY_ROLES = new Set(['gross', 'taxableGross', 'net', 'annualSalary']);
 const ANNUAL_SUFFIX =
   /^\W*(?:a year|per year|per annum|p\.? ?a\b|annually|year\W*$|yr\b)/i;
-// "$612.00 in tax was withheld": in a sentence the label can follow its amount.
-const TRAILING_LABEL =
-  /^(?:in|of|for|as|was|has been|gross|net|tax)\b.*?(?=[,.;(]| and |$)/;
 
 /**
  * One labelled amount of a payslip.
@@ -27,15 +25,17 @@ const TRAILING_LABEL =
 
 /** Reads every labelled amount of a page, in reading order. */
 export function readItems(page) {
-  const entries = readEntries(page, { getColumnKey, getSectionKey });
+  const entries = readEntries(page, { getColumnKey, getSectionKey }).filter(
+    entry => !isEarlierPay(entry),
+  );
   const items = [];
   let rowScope = null;
   entries.forEach((entry, index) => {
     const isRowContinued = entries[index - 1]?.rowIndex === entry.rowIndex;
-    const meaning = classifyEntry(entry);
+    const meaning = classifyEntry(entry, page);
     rowScope = meaning.scope ?? (isRowContinued ? rowScope : null);
-    if (isSummaryRow(entry, meaning)) {
-      items.push(...readSummaryRow(entry, meaning));
+    if (isSummaryRow(entry, meaning, page)) {
+      items.push(...readSummaryRow(entry, meaning, page));
     } else if (isYtdOfPrevious(entry, meaning, items.at(-1))) {
       items.at(-1).ytd = entry.figures[0];
     } else {
@@ -56,47 +56,17 @@ export function readItems(page) {
   return items;
 }
 
-function classifyEntry({ label, labelCells, caption, figures }) {
-  const { suffix } = figures.at(-1);
-  const trailingLabel = suffix?.isInline
-    ? TRAILING_LABEL.exec(suffix.text)?.[0]
-    : null;
-  const [trailing, lastCell, whole, above] = [
-    trailingLabel,
-    labelCells.at(-1)?.text,
-    label?.text,
-    caption?.text,
-  ].map(text => {
-    const clause = getLastClause(text ?? '');
-    return { ...classifyLabel(clause), label: clause };
-  });
-  if (trailing.role && trailing.role !== 'payment') {
-    return trailing;
-  }
-  if (SUMMARY_ROLES.has(lastCell.role)) {
-    return { ...lastCell, scope: whole.scope };
-  }
-  const isQuantityOnly = !/[a-z]{2}/i.test(
-    whole.label.replace(/\b(?:hours?|hrs?|days?|units?|at)\b/gi, ''),
-  );
-  const isWrapped =
-    !whole.role && !whole.isTotal && /^[a-z(]/.test(whole.label);
-  return caption && (isQuantityOnly || isWrapped) && !getColumnKey(caption.text)
-    ? above
-    : whole;
-}
-
-// In a sentence only the clause next to the amount describes it.
-function getLastClause(text) {
-  const isSentence = (text.match(/\b[a-z]+\b/g) ?? []).length >= 5;
-  const clauses = isSentence ? text.split(/[.,;] | and (?=[a-z]+ )/) : [text];
-  return clauses.findLast(clause => classifyLabel(clause).role) ?? text;
+function isEarlierPay({ section, label }) {
+  const text = label?.text ?? '';
+  return section.key?.role === 'history'
+    ? findDates(text).length > 0
+    : /^(?:last|previous) (?:pay|period)$/i.test(text);
 }
 
 // A row whose figures are named by the headings over them: "Gross | Tax | Net".
-function isSummaryRow(entry, meaning) {
+function isSummaryRow(entry, meaning, page) {
   const roles = new Set(
-    entry.figures.map(figure => classifyHeading(figure).role),
+    entry.figures.map(figure => classifyFigure(figure, page).role),
   );
   roles.delete(null);
   roles.delete('ignored');
@@ -110,18 +80,9 @@ function isSummaryRow(entry, meaning) {
   );
 }
 
-function classifyHeading(figure) {
-  const label = (figure.isMoney && figure.heading?.text) || '';
-  const meaning = classifyLabel(label);
-  const isQuantity =
-    /\b(?:hours|hrs|rate|units)\W*$/i.test(label) &&
-    meaning.role !== 'annualSalary';
-  return { ...meaning, label, role: isQuantity ? 'ignored' : meaning.role };
-}
-
-function readSummaryRow(entry, rowMeaning) {
+function readSummaryRow(entry, rowMeaning, page) {
   return entry.figures.flatMap(figure => {
-    const meaning = classifyHeading(figure);
+    const meaning = classifyFigure(figure, page);
     const scope = rowMeaning.scope ?? meaning.scope;
     const item = buildItem(
       { ...entry, figures: [figure] },
@@ -192,7 +153,7 @@ function isUnderOwnPeriodColumn({ amount, block }) {
 // Totals are often set apart from the table above them, under whichever column happens to be there.
 function isStandalone({ role }) {
   return (
-    SUMMARY_ROLES.has(role) ||
+    isSummaryRole(role) ||
     role === 'tax' ||
     role === 'super' ||
     role === 'payment'

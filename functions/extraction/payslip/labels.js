@@ -6,10 +6,16 @@ import {
   TOTAL_WORDS,
   WHOLE_LABELS,
 } from './vocabulary/amount-labels.js';
-import { COLUMN_HEADINGS, SECTION_RULES } from './vocabulary/headings.js';
+import {
+  CATEGORY_HEADINGS,
+  COLUMN_HEADINGS,
+  SECTION_RULES,
+} from './vocabulary/headings.js';
 
 const MAX_HEADING_WORD_COUNT = 6;
 const LEAVE_LOADING_RATE = /loading\W+17\.50? ?%?|17\.50? ?% loading/i;
+const DATED_WEEKDAY =
+  /\b(?:sat|sun)[a-z]*,? \d\d?(?:\/\d|\w* (?:jan|feb|ma|apr|ju|aug|sep|oct|nov|dec))/gi;
 // The vocabulary reads digits as the letters that OCR mistakes for them, so "551" would be "SSL".
 const NUMBER = /\b\d+\b/g;
 // Pay items and tax settings that are printed without an amount look like headings.
@@ -31,6 +37,7 @@ export function classifyLabel(text) {
   const subject = removeMatch(text, scope)
     .replace(QUALIFIER, '')
     .replace(LEAVE_LOADING_RATE, 'leave loading')
+    .replace(DATED_WEEKDAY, ' ')
     .replace(NUMBER, ' ');
   const timing = TIMING_WORDS.matchWithin(subject);
   const name = removeMatch(subject, timing);
@@ -47,8 +54,13 @@ export function classifyLabel(text) {
       TOTAL_WORDS.matchWithin(name) !== null,
     scope: scope?.key ?? null,
     timing: timing?.key ?? null,
-    isEmpty: !/[a-z]{2}/i.test(subject),
+    isEmpty: !/[a-z]/i.test(subject),
   };
+}
+
+/** Reports whether `role` is that of a figure for the whole payslip, as against one of its lines. */
+export function isSummaryRole(role) {
+  return ['gross', 'taxableGross', 'net', 'annualSalary'].includes(role);
 }
 
 /** Returns the meaning of a column heading, or null. */
@@ -66,7 +78,7 @@ export function getColumnKey(text) {
   );
 }
 
-/** Returns `{ role, scope, timing }` for a section heading, or null for other text. */
+/** Returns `{ role, scope, timing, category }` for a section heading, or null for other text. */
 export function getSectionKey(text) {
   const scope = SCOPE_WORDS.matchWithin(text);
   const subject = removeMatch(text, scope).replace(/\(.*/, '');
@@ -84,8 +96,9 @@ export function getSectionKey(text) {
     ? 'tax'
     : SECTION_RULES.map(rule => rule.matchWithin(subject)).find(Boolean)?.key;
   const timing = TIMING_WORDS.matchWithin(text)?.key ?? null;
+  const category = CATEGORY_HEADINGS.matchWhole(subject)?.key ?? null;
   return role || scope
-    ? { role: role ?? null, scope: scope?.key ?? null, timing }
+    ? { role: role ?? null, scope: scope?.key ?? null, timing, category }
     : null;
 }
 

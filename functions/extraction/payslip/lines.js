@@ -2,7 +2,8 @@ import { sumBy } from '../../domain/collections.js';
 import { buildLines, CONFIDENCE } from '../layout/index.js';
 import { dropRepeats, getMagnitude, groupByBlock } from './amounts.js';
 import { categoriseDeduction, isPreTax } from './deductions.js';
-import { categoriseEarning, isInEarningsTable } from './earnings.js';
+import { categoriseEarning } from './earning-categories.js';
+import { isInEarningsTable } from './earnings.js';
 import { getTotalConfidence, isClearlyPrinted } from './totals.js';
 
 const DEFAULT_LABELS = {
@@ -25,7 +26,7 @@ export function buildPayslipLines(items, reading) {
     );
   const preTaxItems = listPreTaxItems(items, reading);
   return buildLines([
-    ...reading.earnings.map(item => draftEarning(item, reading)),
+    ...draftEarnings(reading),
     ...listTaxItems(items, reading).map(item => ({
       ...draftLine('tax', item, getTotalConfidence('tax', reading)),
       category: item.category ?? 'payg',
@@ -56,6 +57,21 @@ function draftLine(type, item, confidence) {
     confidence,
     span: item.amount,
   };
+}
+
+// Gross with no itemised earnings is taken for base pay, for the user to confirm.
+function draftEarnings(reading) {
+  const { earnings, gross } = reading;
+  if (earnings.length > 0 || !gross?.cents) {
+    return earnings.map(item => draftEarning(item, reading));
+  }
+  return [
+    {
+      ...draftLine('earning', gross.items[0], CONFIDENCE.uncertain),
+      category: 'base',
+      amountCents: gross.cents,
+    },
+  ];
 }
 
 function draftEarning(item, reading) {

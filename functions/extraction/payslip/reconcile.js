@@ -14,7 +14,7 @@ const CHANGE_PENALTY = 0.6;
 const IMPLAUSIBLE_PENALTY = 2;
 const MISPLACED_PENALTY = 1;
 const MAX_TAX_TO_GROSS_RATIO = 0.65;
-const MAX_NET_TO_GROSS_RATIO = 1.3;
+const MAX_PAID_TO_GROSS_RATIO = 1.35;
 
 /**
  * One consistent choice of totals and lines.
@@ -59,12 +59,16 @@ function listOptions(candidates) {
 function buildReading(items, totals, earnings) {
   const { gross, tax, net } = totals;
   const gapCents = gross?.cents - (tax?.cents ?? 0) - net?.cents;
-  const outgoings = selectDeductions(items, earnings.items, gapCents);
+  const outgoings = selectDeductions(items, {
+    earnings: earnings.items,
+    gapCents,
+    isGrossLabelled: gross?.rank === RANK.labelled,
+  });
   const { deductions, reimbursements } = outgoings;
   const isGrossBalanced = earnings.isBalanced && !gross.isSum;
   const isPlausible = !(
     tax?.cents > MAX_TAX_TO_GROSS_RATIO * gross?.cents ||
-    net?.cents > MAX_NET_TO_GROSS_RATIO * gross?.cents
+    net?.cents + (tax?.cents ?? 0) > MAX_PAID_TO_GROSS_RATIO * gross?.cents
   );
   const errorCents =
     gapCents -

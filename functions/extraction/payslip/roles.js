@@ -1,14 +1,13 @@
 import { sumBy } from '../../domain/collections.js';
 import { getMagnitude, groupByBlock } from './amounts.js';
+import { isSummaryRole } from './labels.js';
+import {
+  markAnnualSalaries,
+  markSubtotals,
+  markYtdBlocks,
+  MIN_ANNUAL_SALARY_CENTS,
+} from './magnitudes.js';
 
-const FIXED_ROLES = new Set([
-  'gross',
-  'taxableGross',
-  'net',
-  'annualSalary',
-  'ignored',
-  'tax',
-]);
 const LINE_ROLES = new Set([
   'earning',
   'deduction',
@@ -17,10 +16,6 @@ const LINE_ROLES = new Set([
   'reimbursement',
   'payment',
 ]);
-const MIN_ANNUAL_SALARY_CENTS = 1_500_000;
-const MIN_SALARY_TO_NET_RATIO = 8;
-// From the second pay of a year, its total is about twice one pay or more.
-const MIN_YTD_RATIO = 1.6;
 
 /** Settles each item's role from its label, its section and its position in its table. */
 export function resolveRoles(items) {
@@ -33,24 +28,34 @@ export function resolveRoles(items) {
 // Tables run from earnings through gross to tax and deductions, so an unknown label takes its role
 // from the point in that order where it stands.
 function resolveBlock(items) {
-  const isEarning = item => item.role === 'earning' || item.isProduct;
-  let impliedRole = items.some(isEarning) ? 'earning' : null;
-  let isAfterTotal = false;
-  return items.map((item, index) => {
-    const isHeadingSpent =
-      isAfterTotal && item.sectionRole === item.block.key?.role;
-    const sectionRole =
-      isHeadingSpent && item.sectionRole !== 'leave' ? null : item.sectionRole;
-    const role =
-      resolveRole({ ...item, sectionRole }) ??
-      (item.isEmpty ? null : impliedRole);
+  const resolvedItems = [];
+  let impliedRole = items.some(
+    item => item.role === 'earning' || item.isProduct,
+  )
+    ? 'earning'
+    : null;
+  let isHeadingSpent = false;
+  for (const item of items) {
+    const isUnderSpentHeading =
+      isHeadingSpent && item.sectionRole === item.block.key?.role;
+    const sectionRole = isUnderSpentHeading ? null : item.sectionRole;
+    const role = isBaseLabelledGross(item, items)
+      ? 'earning'
+      : resolveRole({ ...item, sectionRole }, impliedRole);
+    const hasEarnings = resolvedItems.some(other => other.role === 'earning');
     const isClosing =
-      index > 0 && ['gross', 'taxableGross', 'net'].includes(role);
-    isAfterTotal ||= isClosing || (role === 'tax' && sectionRole === 'earning');
-    if (isClosing || role === 'tax') {
-      impliedRole = role === 'net' ? null : 'deduction';
-    }
-    return {
+      role === 'net' ||
+      (hasEarnings && ['gross', 'taxableGross', 'tax'].includes(role));
+    isHeadingSpent ||=
+      isClosing ||
+      (sectionRole === 'details' &&
+        role !== 'annualSalary' &&
+        isSummaryRole(role));
+    impliedRole =
+      role === 'gross' && !hasEarnings
+        ? impliedRole
+        : getNextImpliedRole(role, impliedRole);
+    resolvedItems.push({
       ...item,
       role,
       labelRole: item.role,
@@ -58,19 +63,43 @@ function resolveBlock(items) {
       sectionRole,
       category:
         role === item.role ? item.category : getForeignCategory(item, role),
-    };
-  });
+    });
+  }
+  return resolvedItems;
 }
 
-function resolveRole({
-  role,
-  category,
-  sectionRole,
-  label,
-  timing,
-  isProduct,
-  block,
-}) {
+function getNextImpliedRole(role, impliedRole) {
+  if (['gross', 'taxableGross', 'tax', 'deduction'].includes(role)) {
+    return 'deduction';
+  }
+  if (role === 'earning') {
+    return role;
+  }
+  return ['net', 'super', 'payment'].includes(role) ? null : impliedRole;
+}
+
+// "Gross salary" can name base pay, with overtime and a true total under it.
+function isBaseLabelledGross(item, items) {
+  const later = items
+    .slice(items.indexOf(item) + 1)
+    .filter(other => other.amount);
+  const totalIndex = later.findIndex(
+    other => other.isTotal || other.role !== 'earning',
+  );
+  return (
+    item.role === 'gross' &&
+    item.amount?.cents > 0 &&
+    totalIndex > 0 &&
+    later[totalIndex].amount.cents > item.amount.cents &&
+    later[totalIndex].isTotal &&
+    /salary|wages/i.test(item.label) &&
+    sumBy([item, ...later.slice(0, totalIndex)], line => line.amount.cents) ===
+      later[totalIndex].amount.cents
+  );
+}
+
+function resolveRole(item, impliedRole) {
+  const { role, category, sectionRole, label, timing, isProduct, block } = item;
   if (
     role === 'gross' &&
     sectionRole === 'payment' &&
@@ -78,10 +107,18 @@ function resolveRole({
   ) {
     return 'payment';
   }
-  if ((role === 'ignored' || role === 'annualSalary') && isProduct) {
+  if (
+    (role === 'ignored' || role === 'annualSalary') &&
+    (isProduct || isPaidLine(item))
+  ) {
     return 'earning';
   }
-  if (FIXED_ROLES.has(role) || category === 'guarantee') {
+  if (
+    isSummaryRole(role) ||
+    role === 'ignored' ||
+    role === 'tax' ||
+    category === 'guarantee'
+  ) {
     return role;
   }
   if (role === 'super' && sectionRole !== 'super') {
@@ -89,28 +126,51 @@ function resolveRole({
       category === 'voluntary' || timing || sectionRole === 'deduction';
     return isFromPay && !/employer/i.test(label) ? 'deduction' : 'super';
   }
-  if (sectionRole === 'leave' || sectionRole === 'details') {
-    return role === 'earning' && (isProduct || block.isDetached)
-      ? role
-      : 'unplaced';
+  if (['leave', 'details', 'history'].includes(sectionRole)) {
+    const isNamedLine =
+      role !== 'earning' ||
+      isProduct ||
+      block.isDetached ||
+      (sectionRole !== 'leave' && item.amount?.text.includes('$'));
+    return role && isNamedLine ? role : 'unplaced';
   }
-  if (
-    role === 'reimbursement' &&
-    sectionRole !== 'deduction' &&
-    sectionRole !== 'super'
-  ) {
-    return role;
+  if (LINE_ROLES.has(sectionRole) && !isLabelDecisive(item)) {
+    return sectionRole;
   }
-  if (
-    role === 'deduction' &&
-    (sectionRole === 'tax' ||
-      (sectionRole === 'earning' && category !== 'other'))
-  ) {
-    return role;
+  // After tax, "Meals" or "Uniform" is a charge and not an allowance.
+  const isCharge =
+    category === 'allowance' &&
+    impliedRole === 'deduction' &&
+    !isProduct &&
+    !/\ball/i.test(label);
+  return (
+    (isCharge ? null : role) ??
+    (item.isEmpty && !isProduct ? null : impliedRole)
+  );
+}
+
+// "Base rate" and "Annual salary" name the wage itself when they stand in the amount column.
+function isPaidLine({ label, sectionRole, amount, block }) {
+  return (
+    /base rate|ordinary rate|hourly rate|salary/i.test(label) &&
+    sectionRole === 'earning' &&
+    amount?.column?.bottom > block.top &&
+    amount.cents < MIN_ANNUAL_SALARY_CENTS
+  );
+}
+
+function isLabelDecisive({ role, category, sectionRole, block, isTotal }) {
+  if (role === 'reimbursement') {
+    return sectionRole !== 'deduction' && sectionRole !== 'super';
   }
-  return LINE_ROLES.has(sectionRole) && !(role && block.isDetached)
-    ? sectionRole
-    : role;
+  const isNamedDeduction =
+    sectionRole === 'tax' ||
+    isTotal ||
+    (sectionRole === 'earning' && category !== 'other');
+  return (
+    (role === 'deduction' && isNamedDeduction) ||
+    (role !== null && block.isDetached)
+  );
 }
 
 // The category of an item whose section overrules its label.
@@ -121,92 +181,4 @@ function getForeignCategory(item, role) {
       : 'other';
   }
   return role === 'super' && item.role === 'deduction' ? 'voluntary' : null;
-}
-
-// A line that equals the sum of its neighbours is their total, whatever its label says.
-function markSubtotals(items) {
-  const lines = items.filter(item => item.amount && !item.isTotal);
-  return items.map(item => {
-    const index = lines.indexOf(item);
-    if (
-      index === -1 ||
-      item.isProduct ||
-      !(item.role === null || LINE_ROLES.has(item.role))
-    ) {
-      return item;
-    }
-    const parts =
-      findParts(item, lines.slice(0, index).reverse()) ??
-      findParts(item, lines.slice(index + 1));
-    return parts ? { ...item, role: parts[0].role, isTotal: true } : item;
-  });
-}
-
-function findParts(total, neighbours) {
-  const minCount = total.isEmpty ? 1 : 2;
-  for (let count = minCount; count <= neighbours.length; count += 1) {
-    const parts = neighbours.slice(0, count);
-    const isOneKind = parts.every(
-      part =>
-        part.role === (total.labelRole ? total.role : parts[0].role) &&
-        (part.role !== 'earning' ||
-          !total.category ||
-          part.category === total.category),
-    );
-    const isNamedDeduction = total.role === 'deduction' && !total.isEmpty;
-    if (
-      isOneKind &&
-      !isNamedDeduction &&
-      Math.abs(sumBy(parts, part => part.amount.cents)) === getMagnitude(total)
-    ) {
-      return parts;
-    }
-  }
-  return null;
-}
-
-// A second set of totals, each much larger than the first, is the year to date under a heading
-// that was not recognised.
-function markYtdBlocks(items) {
-  const totals = items.filter(
-    item =>
-      item.amount?.cents &&
-      (['gross', 'net'].includes(item.role) || item.category === 'payg'),
-  );
-  const listPeers = item =>
-    totals.filter(
-      other => other.role === item.role && other.block !== item.block,
-    );
-  const isCumulative = item =>
-    !item.ytd &&
-    listPeers(item).every(
-      peer => getMagnitude(item) > MIN_YTD_RATIO * getMagnitude(peer),
-    );
-  const ytdBlocks = groupByBlock(
-    totals.filter(item => listPeers(item).length > 0),
-  )
-    .filter(block => block.length > 1 && block.every(isCumulative))
-    .map(([item]) => item.block);
-  return items.map(item =>
-    ytdBlocks.includes(item.block) && !item.ytd
-      ? { ...item, amount: undefined, ytd: item.amount }
-      : item,
-  );
-}
-
-// "Salary: $78,000.00" among an employee's details is a yearly rate, not this pay's earnings.
-function markAnnualSalaries(items) {
-  const net = items.find(item => item.role === 'net' && item.amount?.cents > 0);
-  const minCents = Math.max(
-    MIN_ANNUAL_SALARY_CENTS,
-    MIN_SALARY_TO_NET_RATIO * net?.amount.cents,
-  );
-  const isAnnual = item =>
-    (item.category === 'base' ||
-      /\b(?:base|pay) rate|salary\W*$/i.test(item.label)) &&
-    item.figures.length === 1 &&
-    item.amount?.cents >= minCents;
-  return items.map(item =>
-    isAnnual(item) ? { ...item, role: 'annualSalary', category: null } : item,
-  );
 }

@@ -5,7 +5,8 @@ import {
   getReadingConfidence,
 } from '../layout/index.js';
 import { findBest, getMagnitude, groupByBlock } from './amounts.js';
-import { categoriseEarning, sumEarnings } from './earnings.js';
+import { categoriseEarning } from './earning-categories.js';
+import { sumEarnings } from './earnings.js';
 import { locateFigures } from './totals.js';
 
 // The guarantee rates since 2014, and those of the public service and universities.
@@ -53,12 +54,15 @@ export function buildSuperannuationField(items, reading) {
   return buildMoneyField('superannuation', candidate.cents, confidence, span);
 }
 
+function isEmployerSuper({ role, category, labelRole, labelCategory, timing }) {
+  const isListedAsDeduction =
+    role === 'deduction' && labelRole === 'super' && !labelCategory && !timing;
+  return isListedAsDeduction || (role === 'super' && category !== 'voluntary');
+}
+
 function listPrinted(items) {
   const lines = items.filter(
-    item =>
-      item.role === 'super' &&
-      item.category !== 'voluntary' &&
-      item.amount?.isMoney,
+    item => isEmployerSuper(item) && item.amount?.isMoney,
   );
   const guaranteeLines = lines.filter(
     item => item.category === 'guarantee' && !item.isTotal,

@@ -31,6 +31,12 @@ export const TIMING_WORDS = compilePhrases({
     not taxed, non taxed, untaxed, tax free, no tax`,
 });
 
+/** Pay items that employers count under more than one category. */
+export const AMBIGUOUS_EARNINGS = compilePhrases({
+  ambiguous: `shift allowance, shift allow, shift allce, shift allw, additional hours, extra hours,
+    excess hours, workers comp, workers compensation, workcover`,
+});
+
 export const TOTAL_WORDS = compilePhrases({
   total: 'total, totals, tot, subtotal, sum',
 });
@@ -111,7 +117,7 @@ export const LABEL_RULES = [
   [
     'reimbursement',
     null,
-    `reimbursement, reimbursed, reimburse, reimb, reimbs, expense, expenses, exp claim,
+    `reimbursement, reimbursed, reimburse, reimb, reimbs, exp claim,
     out of pocket, petty cash`,
   ],
   [
@@ -130,6 +136,7 @@ export const LABEL_RULES = [
     `bonus, incentive, sti, stip, lti, profit share, performance pay, performance payment,
     performance award, recognition award, reward, kpi, gratuity`,
   ],
+  ['earning', 'allowance', 'broken shift, split shift'],
   [
     'earning',
     'overtime',
@@ -140,6 +147,7 @@ export const LABEL_RULES = [
     'allowance',
     'allowance, allow, allce, allw, allwnce, allwce, alwnce, alw, alwc, allc',
   ],
+  ['reimbursement', null, 'expense'],
   [
     'super',
     'voluntary',
@@ -185,11 +193,7 @@ export const LABEL_RULES = [
     `casual loading, casual load, cas loading, cas load, cas ldg, not worked, unworked, not wkd,
     time in lieu, time off in lieu, toil, leave, lve, lwop, day shift, weekday ordinary`,
   ],
-  [
-    'earning',
-    'allowance',
-    'meal, meals, leading hand, l/hand, broken shift, split shift',
-  ],
+  ['earning', 'allowance', 'meal, meals, leading hand, l/hand'],
   [
     'earning',
     'overtime',

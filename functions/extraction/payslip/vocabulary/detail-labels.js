@@ -39,7 +39,7 @@ export const DETAIL_LABELS = compilePhrases({
   employee: `employee, employee name, employee's name, emp name, emp, name, full name, name of employee,
     employee details, staff member, staff name, team member, worker, worker name, candidate,
     candidate name, contractor, associate, colleague, crew member, payee, payee name, payslip for,
-    pay advice for, statement for, prepared for, issued to, dear, recipient, temp`,
+    pay advice for, statement for, prepared for, issued to, dear, hi, hello, recipient, temp`,
   givenName: 'first name, given name, given names, forename',
   familyName: 'surname, last name, family name',
   employer: `employer, employer name, employer's name, name of employer, employer details, company,
@@ -81,4 +81,14 @@ export const BASIS_WORDS = compilePhrases({
     'part time, part time employment, permanent part time, ongoing part time, ppt',
   casual: 'casual, casual employment, casual employee',
   contract: 'contract, contractor, fixed term, fixed term contract',
+});
+
+/** Words of job titles and departments, which are capitalised like names and printed beside them. */
+export const OCCUPATIONS = compilePhrases({
+  occupation: `accountant, admin, aide, apprentice, architect, attendant, barista, bartender, bookkeeper,
+    carer, cashier, chef, cleaner, clerk, controller, crew, designer, developer, driver, educator,
+    electrician, executive, fitter, foreman, hand, kitchen, labourer, lead, leader, lecturer, machinist,
+    mechanic, member, midwife, nurse, packer, paramedic, pharmacist, physiotherapist, picker, planner,
+    plumber, production, receptionist, representative, sales, scientist, specialist, staff, storeperson,
+    support, teacher, team, therapist, trainee, tutor, waiter, warehouse, welder, worker, pro rata`,
 });

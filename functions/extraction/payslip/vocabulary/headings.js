@@ -30,6 +30,10 @@ export const COLUMN_HEADINGS = compilePhrases({
 /** A heading belongs to the first of these with a phrase in it: "Leave payments" are earnings. */
 export const SECTION_RULES = [
   [
+    'history',
+    'history, previous pays, recent pays, earlier pays, previous payslips, recent payslips',
+  ],
+  [
     'earning',
     'leave payments, leave paid, paid leave, taxable earnings, before tax earnings',
   ],
@@ -45,7 +49,7 @@ export const SECTION_RULES = [
   ['tax', 'tax deducted, statutory deductions'],
   [
     'deduction',
-    'deduction, dedns, deds, salary packaging, salary sacrifice, taken out, less, money out',
+    'deduction, dedns, deds, salary packaging, salary sacrifice, taken out, came out, less, money out',
   ],
   [
     'super',
@@ -67,9 +71,16 @@ export const SECTION_RULES = [
   [
     'details',
     `employment details, employee details, personal details, job details, position details,
-    remuneration structure, package, timesheet, roster, history, previous pays, messages, notes`,
+    remuneration structure, package, timesheet, roster, messages, notes`,
   ],
 ].map(([key, phrases]) => compilePhrases({ [key]: phrases }));
+
+/** Headings that give the lines under them their earnings category. */
+export const CATEGORY_HEADINGS = compilePhrases({
+  allowance: 'allowances, taxable allowances, other allowances',
+  overtime:
+    'overtime, penalties, overtime and penalties, penalties and overtime, shift penalties',
+});
 
 /** The values of a "Type" column, which some systems print in place of section headings. */
 export const LINE_TYPES = compilePhrases({

@@ -1,0 +1,81 @@
+import { AMBIGUOUS_EARNINGS } from './vocabulary/amount-labels.js';
+
+const MIN_PENALTY_RATE_RATIO = 1.15;
+const RATE_RATIO_TOLERANCE = 0.01;
+const PENALTY_MULTIPLIER =
+  /(?<![\d.$]|(?:level|grade|step|band) )(?:1\.[2-9]\d*|2\.[05]0*|[x×t] ?2|2 ?[x×]|(?:1[5-9]|2\d)\d ?%|1\/2)(?![\d./]| ?h)/i;
+const PENALTY_DAY = /pub(?:lic)?\.? ?hol|\bp\/?h(?:ol)?\b|\b(?:sat|sun)/i;
+
+/**
+ * Returns the category of an earnings line from its label, its heading, and its rate beside that of
+ * the ordinary hours among `lines`. `isGuess` is true when none of them decides.
+ */
+export function categoriseEarning(item, lines) {
+  const baseLines = lines.filter(
+    line => line.labelCategory === 'base' && !PENALTY_DAY.test(line.label),
+  );
+  const rateRatio =
+    getPaidRate(item) /
+    getPaidRate(baseLines.find(line => !/load|ldg/i.test(line.label)));
+  const hasPenaltyRate = rateRatio >= MIN_PENALTY_RATE_RATIO;
+  const hasBaseRate = Math.abs(rateRatio - 1) < RATE_RATIO_TOLERANCE;
+  const hasMultiplier = PENALTY_MULTIPLIER.test(item.label);
+  const category = getWordedCategory(item);
+  // A public holiday or weekend day is base pay unless it was worked at a penalty rate.
+  const penaltySignCount = [
+    PENALTY_DAY.test(item.label),
+    hasPenaltyRate,
+    hasMultiplier,
+  ].filter(Boolean).length;
+  if ((category === 'base' || !category) && penaltySignCount >= 2) {
+    return { category: 'overtime', isGuess: false };
+  }
+  if (
+    category === 'overtime' &&
+    hasBaseRate &&
+    /ordinary|additional|extra/i.test(item.label)
+  ) {
+    return { category: 'base', isGuess: true };
+  }
+  if (category) {
+    return {
+      category,
+      isGuess: AMBIGUOUS_EARNINGS.matchWithin(item.label) !== null,
+    };
+  }
+  if (hasMultiplier || hasPenaltyRate) {
+    return { category: 'overtime', isGuess: true };
+  }
+  const isLargest = lines.every(line => line.amount.cents <= item.amount.cents);
+  if (
+    hasBaseRate ||
+    (isLargest && baseLines.every(line => /leave|lve/i.test(line.label)))
+  ) {
+    return { category: 'base', isGuess: !item.isProduct && !item.labelRole };
+  }
+  return {
+    category: /\ball\.?$/i.test(item.label) ? 'allowance' : 'other',
+    isGuess: true,
+  };
+}
+
+function getWordedCategory({
+  labelRole,
+  labelCategory,
+  block,
+  sectionRole,
+  label,
+}) {
+  const category = labelRole === 'earning' ? labelCategory : null;
+  const isGeneric =
+    !category || (category === 'base' && !/leave|ordinary|salary/i.test(label));
+  return (
+    (isGeneric && sectionRole === 'earning' && block.key?.category) || category
+  );
+}
+
+function getPaidRate(item) {
+  return item?.hours?.value
+    ? Math.abs(item.amount.value / item.hours.value)
+    : NaN;
+}

@@ -1,0 +1,94 @@
+import { sumBy } from '../../domain/collections.js';
+import { getMagnitude, groupByBlock } from './amounts.js';
+import { isSummaryRole } from './labels.js';
+
+export const MIN_ANNUAL_SALARY_CENTS = 1_500_000;
+const MIN_SALARY_TO_NET_RATIO = 8;
+// From the second pay of a year, its total is about twice one pay or more.
+const MIN_YTD_RATIO = 1.6;
+
+/** A line that equals the sum of its neighbours is their total, whatever its label says. */
+export function markSubtotals(items) {
+  const lines = items.filter(item => item.amount && !item.isTotal);
+  return items.map(item => {
+    const index = lines.indexOf(item);
+    if (index === -1 || item.isProduct || isSummaryRole(item.role)) {
+      return item;
+    }
+    const parts =
+      findParts(item, lines.slice(0, index).reverse()) ??
+      findParts(item, lines.slice(index + 1));
+    return parts ? { ...item, role: parts[0].role, isTotal: true } : item;
+  });
+}
+
+function findParts(total, neighbours) {
+  const minCount = total.isEmpty ? 1 : 2;
+  for (let count = minCount; count <= neighbours.length; count += 1) {
+    const parts = neighbours.slice(0, count);
+    const isOneKind = parts.every(
+      part =>
+        part.role === (total.labelRole ? total.role : parts[0].role) &&
+        (part.role !== 'earning' ||
+          !total.category ||
+          part.category === total.category),
+    );
+    const isNamedDeduction = total.role === 'deduction' && !total.isEmpty;
+    if (
+      isOneKind &&
+      !isNamedDeduction &&
+      Math.abs(sumBy(parts, part => part.amount.cents)) === getMagnitude(total)
+    ) {
+      return parts;
+    }
+  }
+  return null;
+}
+
+/**
+ * A second set of totals, each much larger than the first, is the year to date under a heading
+ * that was not recognised.
+ */
+export function markYtdBlocks(items) {
+  const totals = items.filter(
+    item =>
+      item.amount?.cents &&
+      (['gross', 'net'].includes(item.role) || item.category === 'payg'),
+  );
+  const listPeers = item =>
+    totals.filter(
+      other => other.role === item.role && other.block !== item.block,
+    );
+  const isCumulative = item =>
+    !item.ytd &&
+    listPeers(item).every(
+      peer => getMagnitude(item) > MIN_YTD_RATIO * getMagnitude(peer),
+    );
+  const ytdBlocks = groupByBlock(
+    totals.filter(item => listPeers(item).length > 0),
+  )
+    .filter(block => block.length > 1 && block.every(isCumulative))
+    .map(([item]) => item.block);
+  return items.map(item =>
+    ytdBlocks.includes(item.block) && !item.ytd
+      ? { ...item, amount: undefined, ytd: item.amount }
+      : item,
+  );
+}
+
+/** "Salary: $78,000.00" among an employee's details is a yearly rate, not this pay's earnings. */
+export function markAnnualSalaries(items) {
+  const net = items.find(item => item.role === 'net' && item.amount?.cents > 0);
+  const minCents = Math.max(
+    MIN_ANNUAL_SALARY_CENTS,
+    MIN_SALARY_TO_NET_RATIO * net?.amount.cents,
+  );
+  const isAnnual = item =>
+    (item.category === 'base' ||
+      /\b(?:base|pay) rate|salary\W*$/i.test(item.label)) &&
+    item.figures.length === 1 &&
+    item.amount?.cents >= minCents;
+  return items.map(item =>
+    isAnnual(item) ? { ...item, role: 'annualSalary', category: null } : item,
+  );
+}
