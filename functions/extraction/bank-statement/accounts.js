@@ -2,7 +2,11 @@ import { sumBy } from '../../domain/collections.js';
 import { inferColumns } from './columns.js';
 import { groupEntries } from './entries.js';
 import { maskRows } from './pages.js';
-import { reconcileEntries, solveMovement } from './reconciliation.js';
+import {
+  isReadingSound,
+  reconcileEntries,
+  solveMovement,
+} from './reconciliation.js';
 import { applySigns } from './signs.js';
 import {
   chooseBalances,
@@ -11,8 +15,6 @@ import {
 } from './summary.js';
 import { readTable } from './table.js';
 import { areDatesDescending } from './transaction-dates.js';
-
-const INFERRED_WEIGHT = 0.9;
 
 /**
  * The ledger of one account.
@@ -33,7 +35,7 @@ const INFERRED_WEIGHT = 0.9;
  */
 export function readAccounts({ pages, rowParts, headers }) {
   let best = readLayout(pages, rowParts, { headers });
-  if (best.accounts.every(isFullyConfirmed)) {
+  if (best.accounts.every(isReadingSound)) {
     return best;
   }
   const firstDatedIndex = rowParts.findIndex(({ dates }) => dates.length > 0);
@@ -41,7 +43,11 @@ export function readAccounts({ pages, rowParts, headers }) {
   for (const isStacked of columns ? [false, true] : []) {
     const reading = readLayout(pages, rowParts, { columns, isStacked });
     const isBestEmpty = best.accounts[0].transactions.length === 0;
-    if (isBestEmpty || scoreReading(reading) > scoreReading(best)) {
+    if (
+      isBestEmpty ||
+      sumBy(reading.accounts, countConfirmed) >
+        sumBy(best.accounts, countConfirmed)
+    ) {
       best = reading;
     }
   }
@@ -50,17 +56,6 @@ export function readAccounts({ pages, rowParts, headers }) {
 
 function countConfirmed({ transactions }) {
   return transactions.filter(entry => entry.outcome === 'confirmed').length;
-}
-
-function isFullyConfirmed(account) {
-  const { length } = account.transactions;
-  return length > 0 && countConfirmed(account) === length;
-}
-
-// Inferred columns leave signs open, so they could explain away an altered row.
-// They must therefore do clearly better than the printed headings.
-function scoreReading({ accounts, isInferred }) {
-  return sumBy(accounts, countConfirmed) * (isInferred ? INFERRED_WEIGHT : 1);
 }
 
 function isPosted(entry) {
@@ -84,7 +79,7 @@ function readLayout(pages, rowParts, layout) {
   const accounts = splitAccounts(entries).map(accountEntries =>
     readAccount(accountEntries, summaryValues),
   );
-  return { accounts, summaryPages, isInferred: !layout.headers };
+  return { accounts, summaryPages };
 }
 
 // An opening balance that does not continue the rows above starts another account.

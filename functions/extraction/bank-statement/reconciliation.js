@@ -2,6 +2,8 @@ import { sumBy } from '../../domain/collections.js';
 
 // Bounds the search for signs, and with it the chance of a coincidental total.
 const MAX_SIGN_COMBINATIONS = 1024;
+const MAX_ISOLATED_BREAK_COUNT = 2;
+const MAX_ISOLATED_BREAK_SHARE = 0.2;
 const STANDING_TIERS = [
   ['regular'],
   ['regular', 'detached'],
@@ -155,4 +157,29 @@ function settleUnsolved(entries, previousCents, balanceCents) {
     previousCents -
     sumBy(transactions, entry => entry.amountCents);
   return [...transactions, { ...last, amountCents, outcome: 'derived' }];
+}
+
+/**
+ * Reports whether a reconciled account was read correctly: it has no break, or
+ * a few in a text layer that otherwise reconciles. Those are in the document,
+ * and the checks must see them as printed. Any other break may be a misreading.
+ */
+export function isReadingSound({ transactions, breakCount }) {
+  const confirmedCount = transactions.filter(
+    entry => entry.outcome === 'confirmed',
+  ).length;
+  const isClearlyPrinted = entry =>
+    entry.outcome === 'confirmed' ||
+    (entry.signBasis === 'printed' &&
+      entry.standing === 'regular' &&
+      !entry.amount.span.isOcr);
+  return (
+    confirmedCount > 0 &&
+    transactions.every(isClearlyPrinted) &&
+    breakCount <=
+      Math.max(
+        MAX_ISOLATED_BREAK_COUNT,
+        MAX_ISOLATED_BREAK_SHARE * confirmedCount,
+      )
+  );
 }

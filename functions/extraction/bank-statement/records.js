@@ -5,35 +5,12 @@ import {
   getBoundingBox,
   getReadingConfidence,
 } from '../layout/index.js';
+import { isReadingSound } from './reconciliation.js';
 import { findHintedSign } from './signs.js';
 import { deriveBalances } from './summary.js';
 
 // A card purchase can be dated a few days before the period in which it posts.
 const MAX_POSTING_DELAY_DAYS = 7;
-const MAX_ISOLATED_BREAK_COUNT = 2;
-const MAX_ISOLATED_BREAK_SHARE = 0.2;
-
-// A few breaks in a text layer that otherwise reconciles are in the document,
-// and the checks must see them as printed. Any other break may be a misreading.
-function areBreaksPrinted({ transactions, breakCount }) {
-  const confirmedCount = transactions.filter(
-    entry => entry.outcome === 'confirmed',
-  ).length;
-  const isClearlyPrinted = entry =>
-    entry.outcome === 'confirmed' ||
-    (entry.signBasis === 'printed' &&
-      entry.standing === 'regular' &&
-      !entry.amount.span.isOcr);
-  return (
-    confirmedCount > 0 &&
-    transactions.every(isClearlyPrinted) &&
-    breakCount <=
-      Math.max(
-        MAX_ISOLATED_BREAK_COUNT,
-        MAX_ISOLATED_BREAK_SHARE * confirmedCount,
-      )
-  );
-}
 
 function getAmountConfidence(entry, isBreakPrinted) {
   if (entry.outcome === 'confirmed') {
@@ -82,7 +59,7 @@ function listDateDoubts(transactions, dates, period) {
  * `dates` holds the calendar date of each of its transactions.
  */
 export function buildTransactions(account, dates, period) {
-  const isBreakPrinted = areBreaksPrinted(account);
+  const isBreakPrinted = isReadingSound(account);
   const dateDoubts = listDateDoubts(account.transactions, dates, period);
   const drafts = account.transactions
     .map((entry, index) => ({
@@ -120,7 +97,7 @@ export function buildBalanceFields(account, { isIncomplete }) {
   const { opening, closing, transactions, breakCount } = account;
   const { openingCents, closingCents } = deriveBalances(transactions);
   const isDoubtful =
-    isIncomplete || (breakCount > 0 && !areBreaksPrinted(account));
+    isIncomplete || (breakCount > 0 && !isReadingSound(account));
   const balanceSpans = transactions.map(entry => entry.balance?.span);
   return [
     buildBalanceField('openingBalance', opening, {

@@ -24,10 +24,24 @@ const MAX_LEAD_WORD_COUNT = 6;
 export function findSummaryValues(page) {
   return findPairs(page, SUMMARY_LABELS).flatMap(pair => {
     const spans = listValueSpans(page, pair);
-    const amount = spans.map(readAmount).find(Boolean);
+    const valueSpan = spans.find(readAmount);
     const date = spans.map(readDate).find(Boolean) ?? null;
-    return amount ? [{ key: pair.key, ...amount, date }] : [];
+    const isBelow = valueSpan?.top > pair.label.bottom;
+    return (isBelow ? listColumnCells(page, valueSpan) : [valueSpan])
+      .filter(Boolean)
+      .map(span => ({ key: pair.key, ...readAmount(span), date }));
   });
+}
+
+// A summary of several accounts has one amount under the label for each.
+function listColumnCells(page, firstCell) {
+  const cells = [];
+  let cell = firstCell;
+  while (cell && readAmount(cell)) {
+    cells.push(cell);
+    cell = findCellBelow(page, cell);
+  }
+  return cells;
 }
 
 // A date can stand between a label and its amount, beside the label or under it.

@@ -14,7 +14,7 @@ const PENDING_CELL = /^\(?pending\b/i;
  * page breaks until another header replaces them.
  *
  * Each line gets a `standing`: 'regular' inside the table, 'detached' after a
- * gap or page break with no date since, and 'excluded' in a section that does
+ * gap, heading or page break with no date since, and 'excluded' in a section that does
  * not list posted transactions. The running balance can overrule the last two.
  *
  * @param {object} layout `headers` from `findTableHeaders`, or `columns` for
@@ -45,7 +45,8 @@ export function readTable(rowParts, layout) {
       isClosed = false;
       return;
     }
-    const sectionKey = findSectionKey(parts, gap, columns);
+    const isHeading = isHeadingRow(parts, gap, columns);
+    const sectionKey = isHeading ? findSectionKey(row) : null;
     if (sectionKey) {
       section = { key: sectionKey, index };
     }
@@ -58,7 +59,10 @@ export function readTable(rowParts, layout) {
       layout.isStacked ? lines.at(-1) : null,
     );
     isDetached =
-      line.dates.length === 0 && (isDetached || gap > MAX_ROW_GAP_LINES);
+      line.dates.length === 0 &&
+      (isDetached ||
+        gap > MAX_ROW_GAP_LINES ||
+        (isHeading && columns[0].key === 'date'));
     isClosed &&= !isDateHeading(parts) && line.labelKey !== 'opening';
     line.sectionKey = isClosed ? 'excluded' : (section?.key ?? null);
     line.standing = getStanding(line, isDetached);
@@ -77,17 +81,21 @@ function isDateHeading({ dates, figures, texts }) {
   return dates.length > 0 && figures.length === 0 && texts.length === 0;
 }
 
-function findSectionKey({ row, dates, figures }, gap, columns) {
+function isHeadingRow({ row, dates, figures }, gap, columns) {
   const leftEdge = columns?.[0].left ?? Infinity;
-  const isHeading =
+  return (
     dates.length === 0 &&
     figures.length === 0 &&
     gap >= MIN_HEADING_GAP_LINES &&
     row.cells[0].words.length <= MAX_HEADING_WORD_COUNT &&
-    row.left <= leftEdge + MAX_HEADING_INDENT_POINTS;
-  const keys = isHeading
-    ? row.cells.map(cell => SECTION_HEADINGS.matchStart(cell.text)?.key)
-    : [];
+    row.left <= leftEdge + MAX_HEADING_INDENT_POINTS
+  );
+}
+
+function findSectionKey(row) {
+  const keys = row.cells.map(
+    cell => SECTION_HEADINGS.matchStart(cell.text)?.key,
+  );
   // "Money in" beside "Money out" labels a summary, not a section.
   return keys.filter(Boolean).length === 1 ? keys[0] : null;
 }

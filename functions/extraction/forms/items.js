@@ -31,7 +31,7 @@ export function readItems(pages, sections) {
   const items = [];
   let columns = [];
   let sectionKey = null;
-  let block = { hasHeader: false };
+  let blockIndex = 0;
   for (const page of pages) {
     const rowItems = page.rows.map(splitRowItems);
     restoreDecimalPoints(rowItems.flat().flatMap(item => item.amounts));
@@ -44,7 +44,7 @@ export function readItems(pages, sections) {
         sections,
       );
       if (header || headingKey) {
-        block = { hasHeader: Boolean(header) };
+        blockIndex += 1;
       }
       columns = header ?? columns;
       sectionKey = headingKey ?? sectionKey;
@@ -63,12 +63,12 @@ export function readItems(pages, sections) {
           isHeading: Boolean(headingKey),
           sectionKey,
           columns: isTile ? [] : columns,
-          block,
+          blockIndex,
         });
       }
     }
   }
-  return groupBy(items, item => item.block).flatMap(selectBlockAmounts);
+  return groupBy(items, item => item.blockIndex).flatMap(selectBlockAmounts);
 }
 
 // On a page that groups thousands, OCR's "57500" is "575.00" without its point.
@@ -123,11 +123,10 @@ function labelItem({ labelSpan, amounts }, row, page, rowItems) {
   }));
 }
 
-// Headings from an earlier block do not apply to one that has a single column.
+// Column headings choose nothing in a block that has a single column of amounts.
 function selectBlockAmounts(items) {
-  const hasColumns =
-    items[0].block.hasHeader || items.some(item => item.amounts.length > 1);
-  return items.map(({ block, columns, ...item }) => ({
+  const hasColumns = items.some(item => item.amounts.length > 1);
+  return items.map(({ blockIndex, columns, ...item }) => ({
     ...item,
     amount: selectAmount(item.amounts, hasColumns ? columns : []),
     amounts: item.amounts.map(amount => ({

@@ -5,6 +5,8 @@ import { compilePhrases } from './phrases.js';
 const MAX_HEADING_WORD_COUNT = 7;
 const BARE_YEAR = /^(?:[a-z]+ )?(20\d\d)(?: ?\(?\$\)?| [a-z]+)?$/i;
 
+const AMOUNT = /\d,\d{3}|\d\.\d\d(?![.\d])|\$ ?\d|^(?!20\d\d$)\d+$/;
+
 const COLUMN_HEADINGS = compilePhrases({
   current: `this year, current year, current, amended, year to date, ytd, total,
     totals, full year`,
@@ -27,7 +29,7 @@ function readHeading(cell) {
     Number(BARE_YEAR.exec(cell.text)?.[1]);
   const key = cell.text.includes('%')
     ? 'ignored'
-    : COLUMN_HEADINGS.matchStart(cell.text)?.key;
+    : COLUMN_HEADINGS.matchWhole(cell.text.replace(/\d|AUD|FY/g, ''))?.key;
   return { ...cell, key: key ?? null, year: year || null };
 }
 
@@ -37,10 +39,7 @@ function readHeading(cell) {
  * comparison, a note, tax withheld) or null. Of several years, the latest is current.
  */
 export function readValueColumns(row) {
-  if (
-    row.cells.length < 2 ||
-    /\d,\d{3}|\d\.\d\d(?![.\d])|\$\d/.test(row.text)
-  ) {
+  if (row.cells.length < 2 || row.cells.some(({ text }) => AMOUNT.test(text))) {
     return null;
   }
   const headings = row.cells.map(readHeading);

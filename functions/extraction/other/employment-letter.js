@@ -9,7 +9,12 @@ import {
 import { findDates } from '../text/index.js';
 import { findLetterParties } from './letter-parties.js';
 import { findAnnualSalary } from './letter-salary.js';
-import { addContexts, listCueKeys, listSentences } from './sentences.js';
+import {
+  addContexts,
+  listCueKeys,
+  listCues,
+  listSentences,
+} from './sentences.js';
 import { EMPLOYMENT_BASES, START_DATE_CUES } from './vocabulary.js';
 
 const CURRENT_ROLE = /\b(?:current|present|this|new) (?:role|position)|promot/i;
@@ -74,15 +79,13 @@ function findStartDate(sentences) {
 }
 
 function findEmploymentBasis(sentences) {
-  const candidates = sentences.flatMap(sentence => {
-    const keys = listCueKeys(sentence.text, EMPLOYMENT_BASES);
-    const match = EMPLOYMENT_BASES.matchWithin(sentence.text);
-    return keys
-      .filter(key => key !== 'unrelated')
-      .map(value => ({
-        value,
-        span: sliceSpan(sentence, match.start, match.end),
-      }));
-  });
+  const candidates = sentences.flatMap(sentence =>
+    listCues(sentence.text, EMPLOYMENT_BASES)
+      .filter(({ key }) => key !== 'unrelated')
+      .map(({ key, start, end }) => ({
+        value: key,
+        span: sliceSpan(sentence, start, end),
+      })),
+  );
   return buildUnanimousField('employmentBasis', candidates);
 }

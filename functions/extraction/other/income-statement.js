@@ -17,6 +17,7 @@ import { listLabelledParties } from './labelled-parties.js';
 import { INCOME_STATEMENT_LABELS, REPORT_SECTIONS } from './vocabulary.js';
 
 const ADDRESSEE_SCORE = 1.1;
+const MIN_EMPLOYER_NAME_SCORE = 0.7;
 const COMPONENT_KEYS = [
   'gross',
   'base',
@@ -110,7 +111,9 @@ function findNameFields(pages) {
     text => scorePersonName(text) > 0,
   ).map(([span]) => ({ text: span.text, span, score: ADDRESSEE_SCORE }));
   const titleEmployers = listTitleNames(pages, scoreBusinessName).filter(
-    ({ text }) => !/taxation office|australian government/i.test(text),
+    ({ text }) =>
+      scoreBusinessName(text) >= MIN_EMPLOYER_NAME_SCORE &&
+      !/taxation office|australian government/i.test(text),
   );
   return [
     chooseNameField('employerName', [...employers, ...titleEmployers]),

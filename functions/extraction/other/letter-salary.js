@@ -1,6 +1,6 @@
 import { CONFIDENCE, getReadingConfidence } from '../layout/index.js';
 import { parseAmount, repairDigits } from '../text/index.js';
-import { addContexts, listCueKeys } from './sentences.js';
+import { addContexts, listCueKeys, listCues } from './sentences.js';
 import { PAY_PERIOD_CUES, SALARY_CUES } from './vocabulary.js';
 
 const PERIODS_PER_YEAR = { year: 1, month: 12, fortnight: 26, week: 52 };
@@ -112,11 +112,10 @@ function classifyAmount({ textBefore, textAfter, start }, clauseAfter) {
     ? textBefore.replace(EXCLUDES_SUPER, '').replace(INCLUDES_SUPER, '')
     : textBefore;
   const qualifiers = isFirst ? `${textBefore}$${textAfter}` : textAfter;
-  const keysBefore = listCueKeys(label, SALARY_CUES);
+
   const key =
     listCueKeys(clauseAfter, SALARY_CUES).find(other => other !== 'pay') ??
-    keysBefore.slice(-2).findLast(other => other !== 'pay') ??
-    keysBefore.at(-1);
+    findLabelKey(label);
   if (!['base', 'pay', 'package'].includes(key)) {
     return key ?? null;
   }
@@ -124,6 +123,16 @@ function classifyAmount({ textBefore, textAfter, start }, clauseAfter) {
     return 'base';
   }
   return INCLUDES_SUPER.test(qualifiers) ? 'package' : key;
+}
+
+// The last cue decides, unless it is a general word that the cue before qualifies: "overtime pay".
+function findLabelKey(label) {
+  const [last, previous] = listCues(label, SALARY_CUES).reverse();
+  const isQualified =
+    last?.key === 'pay' &&
+    previous &&
+    /^\W*(?!and\b)\w*\W*$/.test(label.slice(previous.end, last.start));
+  return isQualified ? previous.key : last?.key;
 }
 
 function scoreMention({ key, period, textBefore }) {

@@ -81,15 +81,19 @@ export function addContexts(sentence, matches) {
   }));
 }
 
-/** Lists every phrase of `vocabulary` in `text` by its key, from left to right. */
-export function listCueKeys(text, vocabulary) {
+/** Lists every match of `vocabulary` in `text`, from left to right. */
+export function listCues(text, vocabulary, offset = 0) {
   const match = vocabulary.matchWithin(text);
   if (!match) {
     return [];
   }
   return [
-    ...listCueKeys(text.slice(0, match.start), vocabulary),
-    match.key,
-    ...listCueKeys(text.slice(match.end), vocabulary),
+    ...listCues(text.slice(0, match.start), vocabulary, offset),
+    { key: match.key, start: offset + match.start, end: offset + match.end },
+    ...listCues(text.slice(match.end), vocabulary, offset + match.end),
   ];
+}
+
+export function listCueKeys(text, vocabulary) {
+  return listCues(text, vocabulary).map(cue => cue.key);
 }

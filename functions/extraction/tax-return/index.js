@@ -8,6 +8,7 @@ import {
 } from '../forms/financial-year.js';
 import { readItems } from '../forms/items.js';
 import { findTitleKey } from '../forms/titles.js';
+import { CONFIDENCE } from '../layout/index.js';
 import { findAbnField, findNameFields } from './identity.js';
 import { findSalary } from './salary.js';
 import { findTaxableIncome } from './taxable-income.js';
@@ -53,7 +54,8 @@ function inferSubtype(pages) {
   const [person, entity] = [false, true].map(
     isEntity => findNameFields(pages, { isEntity }).taxpayerName,
   );
-  if (!entity || person?.confidence >= entity.confidence) {
+  const isClear = field => field?.confidence > CONFIDENCE.uncertain;
+  if (isClear(person) || !isClear(entity)) {
     return 'individualReturn';
   }
   if (/\btrust\b/i.test(entity.valueText)) {

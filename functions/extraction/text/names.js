@@ -110,7 +110,9 @@ export function scoreBusinessName(text) {
     word => DOCUMENT_WORDS.has(word) && !['of', 'for'].includes(word),
   );
   if (words.length > 1 && words.some(word => BUSINESS_WORDS.has(word))) {
-    return hasDocumentWord ? 0.3 : 0.7;
+    const isNamedTrade =
+      BUSINESS_WORDS.has(words.at(-1)) && !DOCUMENT_WORDS.has(words[0]);
+    return hasDocumentWord && !isNamedTrade ? 0.3 : 0.7;
   }
   return hasDocumentWord ? 0 : 0.3;
 }
