@@ -1,3 +1,5 @@
+import { groupBy } from './collections.js';
+
 /** "1 payslip", "4 payslips". */
 export function formatCount(count, singular, plural = `${singular}s`) {
   return `${count} ${count === 1 ? singular : plural}`;
@@ -14,4 +16,13 @@ export function lowerFirst(label) {
   return /^[A-Z]{2}/.test(label)
     ? label
     : label.charAt(0).toLowerCase() + label.slice(1);
+}
+
+/** Distinct ascending integers as "1–4, 6", or as "E1–E4, E6" with a `prefix`. */
+export function formatRanges(numbers, prefix = '') {
+  // A number minus its index is constant within a consecutive run.
+  return groupBy(numbers, number => number - numbers.indexOf(number))
+    .map(run => run.map(number => `${prefix}${number}`))
+    .map(run => (run.length > 2 ? `${run[0]}–${run.at(-1)}` : run.join(', ')))
+    .join(', ');
 }

@@ -121,7 +121,7 @@ export function checkBalances({ statements }) {
     code: 'balanceMismatch',
     title: 'Statement balances follow from transactions',
     subjectNoun: 'statement',
-    noSubjectReason: 'No bank statement was supplied',
+    noSubjectReason: 'No bank statement to check',
     outcomes: statements.map(compareBalances),
   });
 }

@@ -14,7 +14,7 @@ export function skipSubject(skipReason) {
 export const AWAITING_CONFIRMATION = skipSubject(
   'An uncertain reading needs confirming first',
 );
-export const NO_PAYSLIP_REASON = 'No payslip was supplied';
+export const NO_PAYSLIP_REASON = 'No payslip to check';
 
 /** True when any of the fields, lines or transactions in `values` is an unconfirmed low-confidence OCR reading. */
 export function hasUncertainReading(document, values) {

@@ -16,7 +16,7 @@ import {
 } from './deposit-matching.js';
 
 const SKIP_REASON_BY_STATUS = {
-  noStatement: 'No bank statement was supplied',
+  noStatement: 'No bank statement to check',
   uncertain: 'An uncertain or incomplete reading needs checking first',
   notCovered: 'No statement covers the pay date',
   partial: 'Part of the pay went to an account with no statement',

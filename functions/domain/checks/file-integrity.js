@@ -43,15 +43,13 @@ function inspectEditSignals(document) {
       values: edits
         .slice(0, MAX_SIGNALS_SHOWN)
         .map(signal => [signal.type, describeChange(signal)]),
-      evidence: edits
-        .slice(0, MAX_SIGNALS_SHOWN)
-        .map(signal =>
-          createEvidence(document, {
-            label: SIGNAL_LABELS[signal.type],
-            detail: describeChange(signal),
-            location: signal,
-          }),
-        ),
+      evidence: edits.slice(0, MAX_SIGNALS_SHOWN).map(signal =>
+        createEvidence(document, {
+          label: SIGNAL_LABELS[signal.type],
+          detail: describeChange(signal),
+          location: signal,
+        }),
+      ),
     });
   }
   if (signals.length > 0) {
@@ -76,7 +74,7 @@ export function checkFileEdits({ documents }) {
     code: 'fileEdited',
     title: 'PDFs show no later edits',
     subjectNoun: 'document',
-    noSubjectReason: 'No document was supplied',
+    noSubjectReason: 'No document to check',
     outcomes: documents.map(inspectEditSignals),
   });
 }
@@ -124,7 +122,7 @@ export function checkDuplicates({ suppliedDocuments, documents, periods }) {
     code: 'duplicateDocument',
     title: 'No document is supplied twice',
     subjectNoun: 'document',
-    noSubjectReason: 'No document was supplied',
+    noSubjectReason: 'No document to check',
     outcomes: suppliedDocuments.map(document => {
       const original = documents.find(
         other =>

@@ -29,13 +29,13 @@ export function isOpen(flag) {
   return flag.state === 'open';
 }
 
-/** Open flags first, then the most severe. */
+/** Open flags first, then the most severe, then by code. */
 export function sortFlags(flags) {
   return sortBy(
     flags,
     flag => !isOpen(flag),
     flag => SEVERITIES.indexOf(flag.severity),
-    flag => flag.id,
+    flag => flag.code,
   );
 }
 

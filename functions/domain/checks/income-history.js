@@ -28,7 +28,7 @@ export function checkVariablePayHistory({ assessment, periods }) {
 function inspectTrend(assessment, { sourceKey, years }) {
   const finding = findFinding(assessment, 'incomeDeclined', sourceKey);
   if (finding) return finding;
-  if (years.length < 2) return skipSubject('Only one tax year was supplied');
+  if (years.length < 2) return skipSubject('Only one tax year to check');
 
   const net = assessment.components.find(
     component => component.sourceKey === sourceKey,
@@ -44,7 +44,7 @@ export function checkBusinessTrend({ assessment }) {
     code: 'incomeDeclined',
     title: 'Business income has not fallen over 20%',
     subjectNoun: 'source',
-    noSubjectReason: 'No business income was supplied',
+    noSubjectReason: 'No business income to check',
     outcomes: assessment.sources
       .filter(source => source.type === 'business')
       .map(source => inspectTrend(assessment, source)),

@@ -136,7 +136,7 @@ export function checkUnexplainedCredits(file) {
     noSubjectReason:
       file.statements.length > 0
         ? 'No regular salary credits were found'
-        : 'No bank statement was supplied',
+        : 'No bank statement to check',
     outcomes: listSalaryPayers(file).map(payer =>
       payer.hasPayslip ? PASSED : createPayerFinding(payer),
     ),

@@ -23,9 +23,12 @@ const PERIOD_PHRASES = {
  */
 
 function formatTerms(amounts) {
+  const formatAmount = amounts.every(cents => cents % 100 === 0)
+    ? formatDollars
+    : formatCents;
   return amounts.length <= MAX_LISTED_TERMS
-    ? amounts.map(cents => formatCents(cents)).join(' + ')
-    : `${formatCents(sumBy(amounts, cents => cents))} over ${amounts.length} periods`;
+    ? amounts.map(cents => formatAmount(cents)).join(' + ')
+    : `${formatAmount(sumBy(amounts, cents => cents))} over ${amounts.length} periods`;
 }
 
 /** @returns {Calculation} An amount that is already annual. */

@@ -12,7 +12,7 @@ import {
 } from '../documents/index.js';
 import { formatCents } from '../money.js';
 import { formatOriginalValues, getLineCategoryLabel } from '../review/index.js';
-import { formatCount, lowerFirst } from '../text.js';
+import { formatCount, formatRanges, lowerFirst } from '../text.js';
 
 const KINDS = Object.keys(KIND_LABELS);
 const GROSS_FIELDS = [
@@ -146,20 +146,8 @@ export function summariseEvidence(register) {
 
 /** "E1–E4, E6". Documents that are not in the register are skipped. */
 export function formatReferences(register, documentIds) {
-  const entries = register
-    .map((entry, registerIndex) => ({ ...entry, registerIndex }))
-    .filter(entry => documentIds.includes(entry.documentId));
-  // The offset between the two indexes is constant within a consecutive run.
-  const runs = groupBy(
-    entries,
-    entry => entry.registerIndex - entries.indexOf(entry),
+  const entryNumbers = register.flatMap((entry, index) =>
+    documentIds.includes(entry.documentId) ? [index + 1] : [],
   );
-  return runs
-    .map(run => run.map(entry => entry.reference))
-    .map(references =>
-      references.length > 2
-        ? `${references[0]}–${references.at(-1)}`
-        : references.join(', '),
-    )
-    .join(', ');
+  return formatRanges(entryNumbers, 'E');
 }

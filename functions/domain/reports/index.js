@@ -1,4 +1,5 @@
 export { compareReports } from './compare-reports.js';
+export { formatReferences } from './evidence-register.js';
 export {
   DISCLAIMER,
   buildReportModel,

@@ -56,7 +56,7 @@ function listReportFlags({
   const otherRisks = [...verified.withdrawn, ...verified.removed].filter(
     flag => flag.severity === 'risk',
   );
-  return sortFlags([...verified.flags, ...otherRisks]);
+  return [...verified.flags, ...otherRisks];
 }
 
 function buildNote(flag, index, { documents, register }) {
@@ -148,12 +148,16 @@ export function buildReportModel({
     ...item,
     references: formatReferences(register, item.documentIds),
   });
-  const notes = listReportFlags({
+  const flags = listReportFlags({
     storedFlags,
     documents,
     allFindings: all.findings,
     verifiedFindings: verified.findings,
-  }).map((flag, index) => buildNote(flag, index, { documents, register }));
+  });
+  const documentIds = register.map(entry => entry.documentId);
+  const notes = sortFlags(
+    sortBy(flags, flag => documentIds.indexOf(flag.documentId)),
+  ).map((flag, index) => buildNote(flag, index, { documents, register }));
   const checks = verified.checks.map(check =>
     attachNotes(check, notes, register),
   );
@@ -188,7 +192,7 @@ export function buildReportModel({
     ...summariseFlags(notes),
     evidence: register,
     evidenceSummary: summariseEvidence(register),
-    documentIds: register.map(entry => entry.documentId),
+    documentIds,
     excludedDocuments: listExcludedDocuments(documents),
     counts: {
       documentCount: register.length,

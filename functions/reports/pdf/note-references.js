@@ -1,8 +1,6 @@
-const MAX_LISTED_NOTES = 3;
+import { formatRanges } from '../../domain/text.js';
 
-/** "note 2", "notes 2, 5" or "12 notes from 2". */
+/** "note 2" or "notes 2–5, 9". */
 export function formatNoteNumbers(noteNumbers) {
-  if (noteNumbers.length > MAX_LISTED_NOTES)
-    return `${noteNumbers.length} notes from ${noteNumbers[0]}`;
-  return `${noteNumbers.length === 1 ? 'note' : 'notes'} ${noteNumbers.join(', ')}`;
+  return `${noteNumbers.length === 1 ? 'note' : 'notes'} ${formatRanges(noteNumbers)}`;
 }

@@ -133,23 +133,36 @@ function createTotalPanel(model) {
   );
 }
 
-/** Many risks are grouped by title, so that each kind still appears on page 1. */
-function listRiskParagraphs(openRisks) {
-  if (openRisks.length <= MAX_DETAILED_RISKS) {
-    return openRisks.map(risk => ({
-      title: `Open risk: ${lowerFirst(risk.title)}`,
-      body: `${risk.documentName}${risk.reference ? ` (${risk.reference})` : ''}. ${risk.message}`,
-    }));
-  }
-  return groupBy(openRisks, risk => risk.title).map(risks => ({
-    title: `${formatCount(risks.length, 'open risk')}: ${lowerFirst(risks[0].title)}`,
-    body: `${listUnique(risks.map(risk => risk.reference ?? 'unverified evidence')).join(', ')}. See ${formatNoteNumbers(risks.map(risk => risk.noteNumber))}.`,
-  }));
+function describeRisks([risk, ...otherRisks], evidence) {
+  const reference = risk.reference ? ` (${risk.reference})` : '';
+  const body = `${risk.documentName}${reference}. ${risk.message}`;
+  if (otherRisks.length === 0)
+    return { title: `Open risk: ${lowerFirst(risk.title)}`, body };
+
+  const otherDocuments = [
+    formatReferences(
+      evidence,
+      otherRisks.map(other => other.documentId),
+    ),
+    otherRisks.some(other => !other.reference) && 'unverified evidence',
+  ].filter(Boolean);
+  const otherNotes = formatNoteNumbers(
+    otherRisks.map(other => other.noteNumber),
+  );
+  return {
+    title: `${otherRisks.length + 1} open risks: ${lowerFirst(risk.title)}`,
+    body: `${body} Also raised on ${formatList(otherDocuments)}: see ${otherNotes}.`,
+  };
 }
 
-function createRiskPanel(openRisks) {
-  const paragraphs = listRiskParagraphs(openRisks).map(
-    ({ title, body }, index) => ({
+/** Many risks are grouped by code, so that each kind still appears on page 1. */
+function createRiskPanel({ openRisks, evidence }) {
+  const groups = groupBy(openRisks, risk =>
+    openRisks.length > MAX_DETAILED_RISKS ? risk.code : risk.id,
+  );
+  const paragraphs = groups
+    .map(risks => describeRisks(risks, evidence))
+    .map(({ title, body }, index) => ({
       marginTop: index === 0 ? 0 : 6,
       columns: [
         { width: RISK_ICON_WIDTH, stack: [createIcon('risk', 14)] },
@@ -158,8 +171,7 @@ function createRiskPanel(openRisks) {
           stack: [createText(title, 'strong'), createText(body)],
         },
       ],
-    }),
-  );
+    }));
   return createPanel(createStack(paragraphs), { lineColor: COLORS.text });
 }
 
@@ -169,6 +181,6 @@ export function createOverview(model) {
     createText('Income assessment report', 'title'),
     createParties(model),
     createTotalPanel(model),
-    model.openRisks.length > 0 && createRiskPanel(model.openRisks),
+    model.openRisks.length > 0 && createRiskPanel(model),
   ]);
 }

@@ -14,7 +14,7 @@ const REGISTER_COLUMNS = [
   { title: 'Document' },
   { title: 'Gross', width: 62, alignment: 'right' },
   { title: 'Net', width: 62, alignment: 'right' },
-  { title: 'Verified', width: 54, alignment: 'right' },
+  { title: 'Verified', width: 58, alignment: 'right' },
 ];
 
 function describeCorrection({ label, from, to }) {
@@ -92,7 +92,7 @@ export function createAuditTrail({ auditTrail, timeZone }, sectionNumber) {
     ...createTable({
       heading: createHeading(sectionNumber, 'Audit trail'),
       columns: [
-        { title: 'Date', width: 50 },
+        { title: 'Date', width: 53 },
         { title: 'Time', width: 64 },
         { title: 'Action' },
         { title: 'By', width: 84, alignment: 'right' },
