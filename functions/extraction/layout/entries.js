@@ -145,8 +145,11 @@ function dropForeignCells(cells, figures, nearRows) {
     const neighbour =
       findNeighbour(entries, extent) ?? findTitle(columns, extent);
     if (neighbour) {
-      const startIndex = cells.findIndex(
-        cell => Math.abs(cell.left - neighbour.left) <= MAX_LABEL_OFFSET_POINTS,
+      const edges = [neighbour.left, neighbour.section?.left];
+      const startIndex = cells.findIndex(cell =>
+        edges.some(
+          edge => Math.abs(cell.left - edge) <= MAX_LABEL_OFFSET_POINTS,
+        ),
       );
       return cells.slice(Math.max(startIndex, 0));
     }

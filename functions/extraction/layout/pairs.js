@@ -7,7 +7,7 @@ import {
 
 const MAX_VALUE_GAP_LINES = 2.2;
 const MAX_LOOKAHEAD_ROWS = 4;
-const LEADING_SEPARATORS = /^[\s:;.,=#)–—-]*/;
+const LEADING_SEPARATORS = /^(?:[\s:;.,=#)]|[–—-](?![$\d]))*/;
 
 /**
  * Finds each label of `vocabulary` on a page, with the spans where its value may be: the rest of

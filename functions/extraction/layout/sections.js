@@ -9,6 +9,7 @@ const MAX_BLOCK_GAP_LINES = 3;
  * @property {string|null} key The key of its heading, or null under an unrecognised one.
  * @property {string|null} parentKey The key of a heading stacked above its own or an earlier sibling's.
  * @property {number} top Where its heading begins, in points.
+ * @property {number} left Where its first entry begins, in points.
  * @property {boolean} isDetached True when a wide gap separates it from that heading.
  */
 
@@ -31,6 +32,7 @@ export function findSection(entry, upperRows, getSectionKey) {
     parentKey:
       (parentTitle?.isOverLabel ? parentTitle.key : inheritedKey) ?? null,
     top: (rows.at(-1) ?? entry).top,
+    left: entry.left,
     isDetached: false,
   };
 }

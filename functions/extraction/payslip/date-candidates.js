@@ -1,4 +1,12 @@
-import { findCellBelow, joinSpans, sliceSpan } from '../layout/index.js';
+import {
+  CONFIDENCE,
+  findCellBelow,
+  getHorizontalOverlap,
+  getLineGap,
+  getReadingConfidence,
+  joinSpans,
+  sliceSpan,
+} from '../layout/index.js';
 import {
   findDateRange,
   findDates,
@@ -122,4 +130,36 @@ function readDatePair(span, nearDate) {
   const end = readDate(span, second, nearDate);
   const start = end && readDate(span, first, end.date);
   return start && inferFrequency(start.date, end.date) ? { start, end } : null;
+}
+
+/** Lists every date with a year on `pages`, except those inside `excludedValues`. */
+export function listOtherDates(pages, excludedValues = []) {
+  return pages
+    .flatMap(page => page.rows)
+    .flatMap(row => findDates(row.text).map(match => readDate(row, match)))
+    .filter(
+      value =>
+        value && !excludedValues.some(other => isSameDateText(value, other)),
+    );
+}
+
+/** Reports whether two dates were read from the same place on a page. */
+export function isSameDateText({ span: first }, { span: second }) {
+  return (
+    first.pageNumber === second.pageNumber &&
+    Math.max(getLineGap(first, second), getLineGap(second, first)) < -0.5 &&
+    getHorizontalOverlap(first, second) > 0
+  );
+}
+
+/** Adds a confidence to `value`, which may be undefined. */
+export function rateDate(value, isPlausible) {
+  return (
+    value && {
+      ...value,
+      confidence: isPlausible
+        ? getReadingConfidence(value.span)
+        : CONFIDENCE.uncertain,
+    }
+  );
 }

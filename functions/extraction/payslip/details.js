@@ -104,11 +104,16 @@ function isStacked(label, value) {
   return getAlignmentError(label, value) <= MAX_STACK_OFFSET_POINTS;
 }
 
-function isFreestanding({ page, label }) {
-  const cell = findOwnCell({ ...label, page });
+// "Department of Health" and "Team Logistics" begin with label words but are names.
+function isFreestanding({ key, page, label }) {
+  const text = findOwnCell({ ...label, page }).text.replace(/^[^a-z]+/i, '');
+  const hasMoreWords = /[a-z]{2}/i.test(text.slice(label.text.length));
+  const isPlainLabel =
+    key === 'employee' ||
+    /employer|name|occ|position|role|client|fund/i.test(label.text);
   return (
-    cell.text.replace(/^\W+/, '').startsWith(label.text) ||
-    cell.text.includes(`${label.text}:`) ||
+    (text.startsWith(label.text) && (!hasMoreWords || isPlainLabel)) ||
+    text.replaceAll(' :', ':').includes(`${label.text}:`) ||
     /\b(?:for|to|by|of|with)$/i.test(label.text)
   );
 }

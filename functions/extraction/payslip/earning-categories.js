@@ -62,15 +62,15 @@ export function categoriseEarning(item, lines) {
 function getWordedCategory({
   labelRole,
   labelCategory,
-  block,
   sectionRole,
+  sectionCategory,
   label,
 }) {
   const category = labelRole === 'earning' ? labelCategory : null;
   const isGeneric =
     !category || (category === 'base' && !/leave|ordinary|salary/i.test(label));
   return (
-    (isGeneric && sectionRole === 'earning' && block.key?.category) || category
+    (isGeneric && sectionRole === 'earning' && sectionCategory) || category
   );
 }
 

@@ -39,7 +39,9 @@ export function buildEmployeeField(pages, pairs, employerName = '') {
     ...labelledValues
       .flatMap(value => readNames(cutAfterName(value)).slice(0, 1))
       .map(scoreLabelled),
-    ...listTextValues(pairs, 'to')
+    ...['to', 'periodEnd']
+      .flatMap(key => listTextValues(pairs, key))
+      .filter(({ label }) => /to$/i.test(label.text))
       .flatMap(readNames)
       .map(name => ({ ...name, score: name.score + 0.5 })),
     ...cells.flatMap(readNames).map(name => scoreUnlabelled(name, otherValues)),

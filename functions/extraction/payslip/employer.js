@@ -24,6 +24,7 @@ import {
   listCellsBelow,
   listTextValues,
 } from './details.js';
+import { classifyLabel } from './labels.js';
 import { repairName } from './name-repair.js';
 import { DETAIL_LABELS } from './vocabulary/detail-labels.js';
 
@@ -176,7 +177,7 @@ function scoreEmployer(
     2.5 * wordingScore +
     (isLabelled &&
     /^[A-Z\d]/.test(name) &&
-    !/super|contrib|\bsgc?\b/i.test(name)
+    (hasLegalSuffix(name) || !isSuperWording(name))
       ? 2.5
       : 0) +
     (isAmong(abnCells) ? 1.2 : 0) +
@@ -193,4 +194,9 @@ function isSameName(first, second) {
     name.toLowerCase().replace(/\W/g, ''),
   );
   return firstKey.includes(secondKey) || secondKey.includes(firstKey);
+}
+
+// "Employer" also heads the employer's super contribution.
+function isSuperWording(text) {
+  return classifyLabel(`employer ${text}`).role === 'super';
 }

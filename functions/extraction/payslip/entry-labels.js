@@ -122,7 +122,8 @@ function joinNextLine(meaning, { label, caption, rowIndex }, page) {
     cell &&
     getLineGap(firstLine, cell) <= MAX_WRAP_GAP_LINES &&
     isFreeText(cell, page) &&
-    !meaning.isTotal;
+    !meaning.isTotal &&
+    !meaning.isEmpty;
   const isFragment =
     isWrapped &&
     (/^(?:[a-z(]|Loading$|Allowance$|Penalty$)/.test(cell.text) ||

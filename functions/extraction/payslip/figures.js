@@ -2,7 +2,7 @@ import { getAlignmentError, getHorizontalOverlap } from '../layout/index.js';
 import { findBest } from './amounts.js';
 
 const AMOUNT_COLUMN_KEYS = ['period', 'amount', 'earning', 'deduction'];
-const MAX_HOURS = 400;
+export const MAX_HOURS = 400;
 const PENALTY_MULTIPLIERS = [1, 1.5, 2, 2.5];
 const QUANTITY_SUFFIX =
   /^(?:(?:hours?|hrs?|h|days?|units?|weeks?|shifts?|kms?|x)\b|[@×])/i;

@@ -1,10 +1,11 @@
 import { readEntries } from '../layout/index.js';
 import { findDates } from '../text/index.js';
 import { classifyEntry, classifyFigure } from './entry-labels.js';
-import { assignFigures } from './figures.js';
+import { assignFigures, MAX_HOURS } from './figures.js';
 import { getColumnKey, getSectionKey, isSummaryRole } from './labels.js';
-import { LINE_TYPES } from './vocabulary/headings.js';
+import { readLineType } from './line-types.js';
 
+const MIN_LABELLED_SUMMARY_WIDTH = 3;
 const ANNUAL_SUFFIX =
   /^\W*(?:a year|per year|per annum|p\.? ?a\b|annually|year\W*$|yr\b)/i;
 
@@ -17,6 +18,7 @@ const ANNUAL_SUFFIX =
  * @property {boolean} isTotal
  * @property {'preTax'|'postTax'|null} timing
  * @property {string|null} sectionRole From its section heading, column or "Type" cell.
+ * @property {string|null} sectionCategory The earnings category that those imply.
  * @property {object} block The layout section. Items of one table share it.
  * @property {object} [amount] The figure for this pay.
  * @property {object} [ytd] The figure for the year to date.
@@ -38,6 +40,7 @@ export function readItems(page) {
       items.push(...readSummaryRow(entry, meaning, page));
     } else if (isYtdOfPrevious(entry, meaning, items.at(-1))) {
       items.at(-1).ytd = entry.figures[0];
+      rowScope = null;
     } else {
       const siblings = entries.filter(other => other.section === entry.section);
       const item = buildItem(
@@ -46,11 +49,7 @@ export function readItems(page) {
         assignFigures(entry, siblings),
         rowScope,
       );
-      items.push({
-        ...item,
-        sectionRole:
-          getLineType(entry, item.amount, siblings) ?? item.sectionRole,
-      });
+      items.push({ ...item, ...readLineType(entry, item.amount, siblings) });
     }
   });
   return items;
@@ -65,19 +64,32 @@ function isEarlierPay({ section, label }) {
 
 // A row whose figures are named by the headings over them: "Gross | Tax | Net".
 function isSummaryRow(entry, meaning, page) {
-  const roles = new Set(
-    entry.figures.map(figure => classifyFigure(figure, page).role),
-  );
-  roles.delete(null);
-  roles.delete('ignored');
-  if (!entry.label || (meaning.isEmpty && meaning.scope)) {
-    return roles.size > (entry.figures.length > 2 ? 1 : 0);
+  const isScopeOnly = !entry.label || (meaning.isEmpty && meaning.scope);
+  if (
+    meaning.role &&
+    !isScopeOnly &&
+    entry.figures.length < MIN_LABELLED_SUMMARY_WIDTH
+  ) {
+    return false;
   }
-  return (
-    (roles.has('annualSalary') && !meaning.role) ||
-    (roles.has('net') && roles.size > 2) ||
-    (roles.size > 1 && !meaning.role && (meaning.isTotal || roles.has('gross')))
-  );
+  const meanings = entry.figures
+    .map(figure => classifyFigure(figure, page))
+    .filter(({ role }) => role && role !== 'ignored');
+  const hasRole = role => meanings.some(other => other.role === role);
+  const kindCount = new Set(
+    meanings.map(({ role, category }) => `${role} ${category}`),
+  ).size;
+  if (isScopeOnly) {
+    return kindCount > (entry.figures.length > 2 ? 1 : 0);
+  }
+  if (meaning.role) {
+    return hasRole('net') && kindCount >= MIN_LABELLED_SUMMARY_WIDTH;
+  }
+  const isAmountRow =
+    meaning.isTotal ||
+    getColumnKey(meaning.label) === 'amount' ||
+    hasRole('gross');
+  return hasRole('annualSalary') || (kindCount > 1 && isAmountRow);
 }
 
 function readSummaryRow(entry, rowMeaning, page) {
@@ -117,9 +129,13 @@ function buildItem(entry, meaning, figures, rowScope) {
     figures: entry.figures,
     timing: meaning.timing ?? key?.timing ?? null,
     sectionRole: key?.role ?? null,
+    sectionCategory: key?.category ?? null,
     block: entry.section,
     isYtdInferred: meaning.scope !== 'ytd',
   };
+  if (isHourCount(item)) {
+    return { ...item, role: 'ignored' };
+  }
   if (annualFigure && annualFigure === entry.figures.at(-1)) {
     return {
       ...item,
@@ -160,23 +176,16 @@ function isStandalone({ role }) {
   );
 }
 
+function isHourCount({ label, isProduct, amount }) {
+  return (
+    /^(?:hours|hours worked)\W*$/i.test(label) &&
+    !isProduct &&
+    amount?.value <= MAX_HOURS &&
+    !amount.text.includes('$')
+  );
+}
+
 function getOnlyMoney(entry) {
   const figures = entry.figures.filter(figure => figure.isMoney);
   return figures.length === 1 ? figures[0] : undefined;
-}
-
-// A "Type" cell, or separate columns for payments and deductions, can stand in for section headings.
-function getLineType(entry, amount, siblings) {
-  const getType = cell => cell && LINE_TYPES.matchWhole(cell.text)?.key;
-  const getTrailingType = ({ figures }) =>
-    figures.at(-1).suffix?.isLast && getType(figures.at(-1).suffix);
-  const hasTypeColumn = siblings.filter(getTrailingType).length > 1;
-  const columnKey = amount?.column?.key;
-  return [
-    hasTypeColumn && getTrailingType(entry),
-    ...(entry.labelCells.length > 1 ? entry.labelCells.map(getType) : []),
-    ['earning', 'deduction'].includes(columnKey) &&
-      amount.column.bottom > entry.section.top &&
-      columnKey,
-  ].find(Boolean);
 }

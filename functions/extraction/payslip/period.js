@@ -14,6 +14,9 @@ const FREQUENCIES_BY_PRECEDENCE = [
   'halfMonthly',
 ];
 const MAX_PERIOD_DAYS = 35;
+// Monthly pay can come weeks before the period ends; pay in arrears comes soon after it.
+const MAX_DAYS_PAID_IN_ADVANCE = 31;
+const MAX_DAYS_PAID_IN_ARREARS = 21;
 
 /** Returns the pay frequency that a period's length shows, or null. */
 export function inferFrequency(startDate, endDate) {
@@ -46,4 +49,13 @@ export function isPayPeriod(period) {
     ? countDaysBetween(period.start.date, period.end.date)
     : NaN;
   return dayCount >= 0 && dayCount < MAX_PERIOD_DAYS;
+}
+
+/** Reports whether `payDate` is near enough to `endDate` to be the pay date of that period. */
+export function isNearPeriodEnd(payDate, endDate) {
+  const dayCount = countDaysBetween(endDate, payDate);
+  return (
+    dayCount >= -MAX_DAYS_PAID_IN_ADVANCE &&
+    dayCount <= MAX_DAYS_PAID_IN_ARREARS
+  );
 }

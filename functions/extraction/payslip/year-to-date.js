@@ -13,7 +13,7 @@ export function buildYtdGrossField(items, reading) {
   const ytdItems = items.filter(
     item => item.ytd?.isMoney && !usedFigures.includes(item.ytd),
   );
-  const lineSum = sumYtdLines(ytdItems, reading);
+  const lineSum = sumYtdLines(ytdItems);
   const fromTaxable = restateTaxable(ytdItems, reading);
   const printed = findPrinted(ytdItems, reading);
   const candidate = printed ?? lineSum ?? fromTaxable;
@@ -68,14 +68,11 @@ function findPrinted(ytdItems, { gross }) {
 }
 
 // Pay items that were not paid this period may be missing from the column, so the sum can be short.
-function sumYtdLines(ytdItems, { earnings }) {
+function sumYtdLines(ytdItems) {
   const figures = ytdItems
     .filter(item => item.role === 'earning' && !item.isTotal)
     .map(item => item.ytd);
-  const isUsable =
-    figures.length > 0 &&
-    figures.length >= new Set(earnings.map(item => item.label)).size;
-  return isUsable
+  return figures.length > 0
     ? { cents: sumBy(figures, figure => figure.cents), figures }
     : null;
 }

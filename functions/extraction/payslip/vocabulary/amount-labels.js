@@ -6,13 +6,14 @@ export const WHOLE_LABELS = compilePhrases({
     pay before tax, earnings before tax, total before tax, income before tax, wages before tax,
     before tax pay, total salary and wages, total remuneration paid`,
   taxableGross: 'taxable, total taxable, txbl, txble, subject to tax',
-  net: `after tax pay, pay after tax, total paid, you received, you receive, paid to you,
+  net: `after tax pay, pay after tax, total after tax, total paid, you received, you receive, paid to you,
     payable, total payable, balance due, total due`,
   earning: `earnings, earned, payments, income, before tax, salary and wages, wages and earnings,
     earnings and allowances, total entitlements, total payment`,
   deduction: 'deductions, deduction, dedns, deds, dedn, ded, taken out',
   tax: 'taxes, withholdings, employee taxes',
   payment: 'paid, after tax, your pay',
+  ignored: 'rate, units, qty, fte',
 });
 
 export const SCOPE_WORDS = compilePhrases({
@@ -208,7 +209,8 @@ export const LABEL_RULES = [
     'earning',
     'allowance',
     `first aid, laundry, uniform, tool, tools, travel, fares, vehicle, car, mileage, kilometres, km,
-    phone, on call, standby, availability, sleepover, higher duties, hda, in charge, site, district,
+    phone, telephone, mobile, internet, crib, height, dirt, cold work, clothing, industry,
+    on call, standby, availability, sleepover, higher duties, hda, in charge, site, district,
     locality, remote, living away, lafha, lafh, qualification, per diem, stipend`,
   ],
   [

@@ -85,7 +85,7 @@ export const CATEGORY_HEADINGS = compilePhrases({
 /** The values of a "Type" column, which some systems print in place of section headings. */
 export const LINE_TYPES = compilePhrases({
   earning:
-    'wages, income, earning, earnings, earn, payment, payments, addition',
+    'wages, income, earning, earnings, earn, payment, payments, addition, allowance',
   tax: 'tax, taxes',
   deduction: `deduction, deductions, ded, dedn, pre tax deduction, post tax deduction,
     before tax deduction, after tax deduction, superannuation deductions, super deduction,
