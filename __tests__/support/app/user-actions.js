@@ -5,6 +5,10 @@ export async function pressControl(name, role = 'button') {
   fireEvent.press(await screen.findByRole(role, { name, disabled: false }));
 }
 
+export async function fillField(label, text) {
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+}
+
 /** Opens an applicant from the Applicants list and waits for its Documents tab. */
 export async function openApplicant(fullName = 'Priya Raman') {
   fireEvent.press(await screen.findByText(fullName));

@@ -11,6 +11,7 @@ import {
 const DEFAULT_TIMEOUT_MS = 70_000;
 const LONG_TIMEOUT_MS = 540_000;
 const LONG_ACTIONS = [
+  'generateReport',
   'exportApplicant',
   'createLenderPack',
   'deleteApplicant',
