@@ -1,17 +1,16 @@
 import { HttpsError } from 'firebase-functions/https';
-import { describeDocument, isAnalysed } from '../domain/documents/index.js';
+import { isAnalysed } from '../domain/documents/index.js';
 
 /** Records the title and page range that each document has in a report's evidence register. */
-export function freezeEvidence(documentIds, documents) {
-  return documentIds.map((documentId, index) => {
-    const document = documents.find(({ id }) => id === documentId);
-    return {
+export function freezeEvidence(register) {
+  return register.map(
+    ({ documentId, reference, name, firstPage, lastPage }) => ({
       documentId,
-      title: `E${index + 1} ${describeDocument(document).name}`,
-      firstPage: document.firstPage,
-      lastPage: document.lastPage,
-    };
-  });
+      title: `${reference} ${name}`,
+      firstPage,
+      lastPage,
+    }),
+  );
 }
 
 function hasFrozenPages(document, { firstPage, lastPage }) {

@@ -48,7 +48,7 @@ async function stageReportModel(
       'The income has changed since this preview. Check the new total and generate again.',
     );
   }
-  return { model, documents: assessed.documents };
+  return model;
 }
 
 async function stageReport(change, payload) {
@@ -59,7 +59,7 @@ async function stageReport(change, payload) {
   if (existingReport) {
     return { reportId, version: existingReport.version };
   }
-  const { model, documents } = await stageReportModel(change, payload);
+  const model = await stageReportModel(change, payload);
   const { fileKey, sizeBytes } = await change.createFile({
     mimeType: 'application/pdf',
     content: await renderReportPdf(model),
@@ -79,7 +79,7 @@ async function stageReport(change, payload) {
     components: model.components,
     policy: model.policy,
     documentIds: model.documentIds,
-    evidence: freezeEvidence(model.documentIds, documents),
+    evidence: freezeEvidence(model.evidence),
   });
   return { reportId, version: model.version };
 }

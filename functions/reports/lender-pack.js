@@ -19,21 +19,32 @@ async function readPackRecords(applicant, reportId) {
   return { applicant, report, evidence: requireEvidence(report, documents) };
 }
 
-const isOnDocument = (box, document) =>
-  box.documentId === document.id &&
-  document.pages.some(page => page.pageNumber === box.pageNumber);
+const hasPage = (document, { pageNumber }) =>
+  document.pages.some(page => page.pageNumber === pageNumber);
 
-// Ignoring such a box would share what the user meant to remove.
-function requireBoxesOnEvidence(extraBoxes, evidence) {
-  const strayBox = extraBoxes.find(
-    box => !evidence.some(({ document }) => isOnDocument(box, document)),
+/** Returns the document that `box` was drawn on. Ignoring a box without one would share what the user meant to remove. */
+function requireBoxDocument(box, evidence) {
+  const entry = evidence.find(
+    ({ document }) => document.id === box.documentId && hasPage(document, box),
   );
-  if (strayBox) {
+  if (!entry) {
     throw new HttpsError(
       'invalid-argument',
       'A box is on a page that isn’t in this report. Remove it and try again.',
     );
   }
+  return entry.document;
+}
+
+// A page is in the pack twice when it holds two payslips or its file was
+// uploaded twice, so a box applies to every document with the same bytes.
+function listRedactionBoxes(document, evidence, extraBoxes) {
+  const userBoxes = extraBoxes.filter(
+    box =>
+      requireBoxDocument(box, evidence).sha256 === document.sha256 &&
+      hasPage(document, box),
+  );
+  return [...document.taxFileNumberBoxes, ...userBoxes];
 }
 
 /** Builds one PDF of a report version and its evidence, with tax file numbers and `extraBoxes` removed. */
@@ -43,7 +54,6 @@ export async function createLenderPack(payload, { user }) {
   const { applicant, report, evidence } = await commitChange(request, change =>
     readPackRecords(change.applicant, reportId),
   );
-  requireBoxesOnEvidence(extraBoxes, evidence);
   const { buildLenderPack } = await import('../redaction/index.js');
   const content = await buildLenderPack({
     reportPdf: await readFile({ applicantId, fileKey: report.pdfKey }),
@@ -51,10 +61,7 @@ export async function createLenderPack(payload, { user }) {
       title,
       loadBytes: () => readFile(document),
       pages: document.pages,
-      boxes: [
-        ...document.taxFileNumberBoxes,
-        ...extraBoxes.filter(box => isOnDocument(box, document)),
-      ],
+      boxes: listRedactionBoxes(document, evidence, extraBoxes),
     })),
   });
   const { version } = report;

@@ -1,0 +1,96 @@
+import '../../support/isolated-project.js';
+import { strFromU8, unzipSync } from 'fflate';
+import {
+  buildStatement,
+  renderBankStatement,
+} from '../../../dev/samples/bank-statement.js';
+import {
+  ApplicantFixture,
+  PAYSLIP,
+  buildOrdinaryPays,
+} from '../../support/applicant-fixture.js';
+
+let fixture;
+
+beforeEach(async () => {
+  fixture = await ApplicantFixture.create();
+});
+
+async function exportEntries() {
+  const { fileKey } = await fixture.callAction('exportApplicant');
+  return unzipSync(await fixture.readFile(fileKey));
+}
+
+test('holds the originals, figures, reports and audit trail', async () => {
+  await fixture.addVerifiedDocument({ ...PAYSLIP, fileName: 'Payslip.pdf' });
+  await fixture.generateReport();
+
+  const entries = await exportEntries();
+
+  expect(Object.keys(entries)).toEqual([
+    'figures.csv',
+    'transactions.csv',
+    'income.csv',
+    'flags.csv',
+    'audit-trail.csv',
+    'records.json',
+    'originals/1 Payslip.pdf',
+    'reports/Report version 1.pdf',
+  ]);
+  expect(strFromU8(entries['figures.csv'])).toContain('Net pay,2400,1,false');
+  expect(strFromU8(entries['audit-trail.csv'])).toContain(
+    'Applicant created and consent recorded,Hannah Whitlock',
+  );
+});
+
+test('keeps originals apart and inside their directory whatever their names', async () => {
+  await fixture.upload({ ...PAYSLIP, fileName: '../../Nguyễn 王.exe' });
+  await fixture.upload({ ...PAYSLIP, fileName: '\\Nguyễn 王?.pdf' });
+
+  const paths = Object.keys(await exportEntries());
+
+  expect(paths.slice(-2)).toEqual([
+    'originals/1 Nguyễn 王.pdf',
+    'originals/2 Nguyễn 王.pdf',
+  ]);
+});
+
+test('writes a formula as text and a negative amount as a number', async () => {
+  const statement = buildStatement(buildOrdinaryPays(1));
+  const documentId = await fixture.addDocument(
+    await renderBankStatement(statement),
+  );
+  const transaction = {
+    id: 'added-1',
+    date: statement.periodEnd,
+    description: '=1+1\n+1',
+    amountCents: -1250,
+  };
+  await fixture.saveDocument(documentId, {
+    changes: { transactions: [transaction] },
+  });
+
+  const entries = await exportEntries();
+
+  expect(strFromU8(entries['transactions.csv'])).toContain(
+    `,"'=1+1\n+1",-12.5,`,
+  );
+});
+
+test('exports 100 MB of originals unchanged', async () => {
+  const originals = [1, 2, 3, 4, 5].map(number =>
+    Buffer.alloc(20 * 1024 * 1024, `%PDF-1.7 scan ${number}`),
+  );
+  for (const bytes of originals) {
+    await fixture.upload({ kind: 'other', fileName: 'Scan.pdf', bytes });
+  }
+
+  const entries = await exportEntries();
+  // The emulator holds its data in memory.
+  await fixture.deleteApplicant();
+
+  const matches = originals.map((bytes, index) =>
+    bytes.equals(entries[`originals/${index + 1} Scan.pdf`]),
+  );
+  expect(matches).toEqual([true, true, true, true, true]);
+});
