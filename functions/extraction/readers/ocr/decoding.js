@@ -37,7 +37,7 @@ export function decodeWords({ data, dims: [, frameCount, classCount] }) {
   }
   if (words.length === 0) return [];
   const restoredWords = words.flatMap(word =>
-    splitAtDigitGaps(restoreSeparators(frames, word)),
+    splitCents(restoreSeparators(frames, word)),
   );
   restoreMinusSigns(frames, restoredWords[0], restoredWords.at(-1));
   return restoredWords.map(createWord);
@@ -96,23 +96,18 @@ function restoreSeparators(frames, characters) {
   });
 }
 
-/** Splits a number where its digits are unusually far apart, as at a form's cents box. */
-function splitAtDigitGaps(characters) {
-  const gaps = characters.map((character, index) => {
-    const previous = characters[index - 1];
-    return isDigitPair(previous, character)
-      ? getMiddleFrame(character) - getMiddleFrame(previous)
-      : 0;
-  });
-  const digitGaps = gaps.filter(gap => gap > 0);
-  if (digitGaps.length === 0) return [characters];
-  const minWordGap = getMedian(digitGaps) + MIN_EXTRA_DIGIT_GAP_FRAMES;
-  const words = [[]];
-  characters.forEach((character, index) => {
-    if (gaps[index] >= minWordGap) words.push([]);
-    words.at(-1).push(character);
-  });
-  return words;
+/** Splits the last two digits from a whole number when they stand apart, as in a cents box. */
+function splitCents(characters) {
+  if (!/^\$?[\d,]+\d{3}$/.test(joinText(characters))) return [characters];
+  const gaps = characters
+    .slice(1)
+    .map(
+      (character, index) =>
+        getMiddleFrame(character) - getMiddleFrame(characters[index]),
+    );
+  if (gaps.at(-2) < getMedian(gaps) + MIN_EXTRA_DIGIT_GAP_FRAMES)
+    return [characters];
+  return [characters.slice(0, -2), characters.slice(-2)];
 }
 
 /** Looks for a faint sign before a segment's first amount and after its last. */

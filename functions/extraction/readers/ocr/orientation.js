@@ -6,6 +6,10 @@ const IDEAL_SAMPLE_ASPECT_RATIO = 6;
 const MIN_LINE_ASPECT_RATIO = 2;
 // Digits and capitals are partly legible upside down, so a tie keeps the page as it is.
 const MIN_INVERTED_SCORE_RATIO = 1.2;
+// Inverted text does not read as several confident words, so these settle the direction.
+const CONCLUSIVE_WORD = /[a-z]{4}/i;
+const MIN_CONCLUSIVE_CONFIDENCE = 0.95;
+const CONCLUSIVE_WORD_COUNT = 2;
 
 /** Returns the clockwise rotation, 0, 90, 180 or 270, that makes the text upright. */
 export async function findRotation(bitmap, segments) {
@@ -16,24 +20,31 @@ export async function findRotation(bitmap, segments) {
     .sort((first, second) => getSampleCost(first) - getSampleCost(second))
     .slice(0, SAMPLE_COUNT);
   const score = await scoreLegibility(bitmap, samples);
-  const invertedScore = await scoreLegibility(
-    bitmap,
-    samples.map(invertSegment),
-  );
+  const invertedScore =
+    score === Infinity
+      ? 0
+      : await scoreLegibility(bitmap, samples.map(invertSegment));
   if (Math.max(score, invertedScore) < 1) return 0;
   const isInverted = invertedScore > score * MIN_INVERTED_SCORE_RATIO;
   return (isSideways ? 90 : 0) + (isInverted ? 180 : 0);
 }
 
-/** Estimates how many characters of `segments` are read correctly. */
+/** Estimates how many characters of `segments` are read correctly; Infinity is conclusive. */
 async function scoreLegibility(bitmap, segments) {
-  let score = 0;
+  const words = [];
   for (const segment of segments) {
-    for (const word of await recogniseOnce(bitmap, segment)) {
-      score += word.text.length * word.confidence;
-    }
+    words.push(...(await recogniseOnce(bitmap, segment)));
+    if (words.filter(isConclusive).length >= CONCLUSIVE_WORD_COUNT)
+      return Infinity;
   }
-  return score;
+  return words.reduce(
+    (total, word) => total + word.text.length * word.confidence,
+    0,
+  );
+}
+
+function isConclusive({ text, confidence }) {
+  return confidence >= MIN_CONCLUSIVE_CONFIDENCE && CONCLUSIVE_WORD.test(text);
 }
 
 /** Describes a tall segment as text that runs up the page. */
