@@ -1,10 +1,10 @@
 import { readColumns } from './columns.js';
 import { attachHeadings, findFigureColumn } from './figure-headings.js';
+import { dropForeignCells } from './panels.js';
 import { findNeighbour, findSection } from './sections.js';
 import { getHorizontalOverlap, getLineGap, joinSpans } from './spans.js';
 import { splitRow } from './tokens.js';
 
-const MAX_LABEL_OFFSET_POINTS = 8;
 const MAX_CAPTION_GAP_LINES = 1.6;
 const MAX_LOOKBACK_ROWS = 4;
 // Text that stands between the figures of one entry: "76.00 hours @ $35.35 per hour = $2,686.60".
@@ -29,10 +29,10 @@ const UNIT_PATTERN =
  */
 export function readEntries(page, { getColumnKey, getSectionKey }) {
   const upperRows = [];
-  for (const row of page.rows) {
-    const tokens = splitRow(row);
+  const tokenRows = page.rows.map(splitRow);
+  for (const [rowIndex, tokens] of tokenRows.entries()) {
     const entries = groupTokens(tokens, upperRows).map(group =>
-      buildEntry(group, upperRows),
+      buildEntry(group, upperRows, tokenRows[rowIndex + 1] ?? []),
     );
     for (const entry of entries) {
       entry.section = findSection(entry, upperRows, getSectionKey);
@@ -118,9 +118,9 @@ function isInsideEntry(token, { cells, figures }) {
   );
 }
 
-function buildEntry({ cells, figures }, upperRows) {
+function buildEntry({ cells, figures }, upperRows, lowerTokens) {
   const nearRows = upperRows.slice(0, MAX_LOOKBACK_ROWS);
-  const labelCells = dropForeignCells(cells, figures, nearRows);
+  const labelCells = dropForeignCells(cells, figures, nearRows, lowerTokens);
   const span = joinSpans([...labelCells, ...figures]);
   return {
     ...span,
@@ -133,38 +133,6 @@ function buildEntry({ cells, figures }, upperRows) {
     ),
     figures: attachHeadings(figures, nearRows),
   };
-}
-
-// Text from a panel on the left can share the row. The table above shows where this one begins.
-function dropForeignCells(cells, figures, nearRows) {
-  if (cells.length < 2) {
-    return cells;
-  }
-  const extent = { left: cells.at(-1).left, right: figures.at(-1).right };
-  for (const { entries, columns } of nearRows) {
-    const neighbour =
-      findNeighbour(entries, extent) ?? findTitle(columns, extent);
-    if (neighbour) {
-      const edges = [neighbour.left, neighbour.section?.left];
-      const startIndex = cells.findIndex(cell =>
-        edges.some(
-          edge => Math.abs(cell.left - edge) <= MAX_LABEL_OFFSET_POINTS,
-        ),
-      );
-      return cells.slice(Math.max(startIndex, 0));
-    }
-  }
-  return cells;
-}
-
-function findTitle(headings, extent) {
-  const title = headings.find(
-    heading => getHorizontalOverlap(heading, extent) > 0,
-  );
-  const isHeaderRow = headings.some(
-    heading => heading !== title && heading.key,
-  );
-  return title && isHeaderRow ? headings[0] : title;
 }
 
 function findCaption(extent, nearRows) {

@@ -15,19 +15,23 @@ const MAX_HEADING_OFFSET_POINTS = 20;
 
 /** Returns the column over `figure`. It stays in force down the page until a header row replaces it. */
 export function findFigureColumn(figure, upperRows) {
-  for (const { columns, entries } of upperRows) {
-    const keyCount = columns.filter(column => column.key).length;
-    const column =
-      keyCount > 0 && !findNeighbour(entries, figure)
-        ? findColumn(columns, figure)
-        : null;
-    const isHeaderRow =
-      keyCount > 1 || (entries.length === 0 && columns.length > 2);
-    if (column?.key || (column && isHeaderRow)) {
-      return column;
-    }
-  }
-  return null;
+  const index = upperRows.findIndex(row => findRowColumn(row, figure));
+  // A header can be spread over two rows, with the heading squarely over the figure in the upper.
+  const columns =
+    index === -1
+      ? []
+      : upperRows
+          .slice(index, index + 2)
+          .map(row => findRowColumn(row, figure));
+  const isSquarelyOver = column =>
+    column && getHorizontalOverlap(column, figure) > 0;
+  return (
+    (!isSquarelyOver(columns[0]) &&
+    columns[1]?.key &&
+    isSquarelyOver(columns[1])
+      ? columns[1]
+      : columns[0]) ?? null
+  );
 }
 
 /**
@@ -47,6 +51,17 @@ export function attachHeadings(figures, nearRows) {
         sharers.length > 1 ? takeOwnWords(heading, figure, sharers) : heading,
     };
   });
+}
+
+function findRowColumn({ columns, entries }, figure) {
+  const keyCount = columns.filter(column => column.key).length;
+  const column =
+    keyCount > 0 && !findNeighbour(entries, figure)
+      ? findColumn(columns, figure)
+      : null;
+  const isHeaderRow =
+    keyCount > 1 || (entries.length === 0 && columns.length > 2);
+  return column?.key || isHeaderRow ? column : null;
 }
 
 function findHeading(figure, nearRows) {

@@ -23,7 +23,10 @@ function buildRows(page) {
   const rows = [];
   for (const words of groupByLine(page.words, textHeight)) {
     words.sort((first, second) => first.left - second.left);
-    const cellWords = splitAtGaps(words, textHeight);
+    const cellWords = splitAtGaps(
+      words.filter((word, index) => !isOverprint(word, words[index - 1])),
+      textHeight,
+    );
     if (cellWords.length > 0) {
       const index = rows.length;
       const cells = cellWords.map(group =>
@@ -41,6 +44,14 @@ function getMedianHeight(words) {
   return Float64Array.from(words.map(getHeight)).sort()[
     Math.floor(words.length / 2)
   ];
+}
+
+// Some systems embolden text by printing it twice.
+function isOverprint(word, previous) {
+  return (
+    previous?.text === word.text &&
+    word.left < (previous.left + previous.right) / 2
+  );
 }
 
 function getMiddle(word) {
@@ -121,8 +132,11 @@ function isWordGap(previous, word, textHeight) {
 }
 
 // Spreadsheets put the currency symbol at the left edge of a column and the digits at the right.
+// OCR often reads that lone symbol as an S.
 function isAccountingFormat(previous, word) {
-  return /^-?\$$/.test(previous.text) && /^[-(]?[\d,]*\.\d\d/.test(word.text);
+  return (
+    /^-?[$Ss]$/.test(previous.text) && /^[-(]?[\d,]*\.\d\d/.test(word.text)
+  );
 }
 
 function getCharacterWidth(word) {

@@ -1,7 +1,7 @@
 import { parseAmount, parseNumber } from '../text/index.js';
 import { createSpan, sliceWord } from './spans.js';
 
-const AMOUNT_PREFIX = /^[-−–+(]?(?:AUD|AU?\$|\$)[-−–(]?$/;
+const AMOUNT_PREFIX = /^[-−–+(]?(?:AUD|AU?\$|[$Ss])[-−–(]?$/;
 const AMOUNT_SUFFIX = /^(?:CR|DR|AUD)$/i;
 const SIGN = /^[-−–+]$/;
 // OCR and some PDF writers drop the spaces around amounts. Each pattern matches a missing space.

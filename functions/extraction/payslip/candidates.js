@@ -82,7 +82,11 @@ export function listTaxCandidates(items) {
   ];
   return rankCandidates([
     ...totals,
-    ...groups.map(group => sumCandidate([...group, ...loans], RANK.labelled)),
+    ...groups.map(group => ({
+      cents: sumWithheld(group) + sumBy(loans, getMagnitude),
+      rank: RANK.labelled,
+      items: [...group, ...loans],
+    })),
     ...(loans.length > 0 ? groups : []).map(group => ({
       ...sumCandidate(group, RANK.implied),
       isVariant: true,
@@ -141,6 +145,15 @@ function listMisplaced(items, role) {
 
 function sumCandidate(items, rank) {
   return { cents: sumBy(items, getMagnitude), rank, items };
+}
+
+// A tax line with the opposite sign to the others is a refund, unless OCR may have lost the sign.
+function sumWithheld(lines) {
+  return Math.abs(
+    sumBy(lines, line =>
+      line.amount.isOcr ? getMagnitude(line) : line.amount.cents,
+    ),
+  );
 }
 
 function isContiguous(block, items) {

@@ -1,5 +1,3 @@
-import { AMBIGUOUS_EARNINGS } from './vocabulary/amount-labels.js';
-
 const MIN_PENALTY_RATE_RATIO = 1.15;
 const RATE_RATIO_TOLERANCE = 0.01;
 const PENALTY_MULTIPLIER =
@@ -37,20 +35,19 @@ export function categoriseEarning(item, lines) {
   ) {
     return { category: 'base', isGuess: true };
   }
+  // The largest line of a payslip with no ordinary hours is usually its base, whatever it is called.
+  const isMainPay =
+    lines.every(line => line.amount.cents <= item.amount.cents) &&
+    baseLines.every(line => /leave|lve/i.test(line.label));
   if (category) {
-    return {
-      category,
-      isGuess: AMBIGUOUS_EARNINGS.matchWithin(item.label) !== null,
-    };
+    const mayBeBase = isMainPay && ['allowance', 'overtime'].includes(category);
+    return { category, isGuess: item.isAmbiguous || mayBeBase };
   }
   if (hasMultiplier || hasPenaltyRate) {
     return { category: 'overtime', isGuess: true };
   }
-  const isLargest = lines.every(line => line.amount.cents <= item.amount.cents);
-  if (
-    hasBaseRate ||
-    (isLargest && baseLines.every(line => /leave|lve/i.test(line.label)))
-  ) {
+
+  if (hasBaseRate || isMainPay) {
     return { category: 'base', isGuess: !item.isProduct && !item.labelRole };
   }
   return {

@@ -43,6 +43,7 @@ const TRAILING_NOISE = new RegExp(
   'i',
 );
 const LINK = String.raw`(?:t\/as?|trading as|atf|as trustee for)`;
+const HAS_LINK = new RegExp(String.raw`\w ${LINK} \w`, 'i');
 const ENDS_UNFINISHED = new RegExp(
   String.raw`(?:\b(?:${LINK}|pty|of|and|the|for|trading)|&)$`,
   'i',
@@ -52,7 +53,7 @@ const STARTS_AS_CONTINUATION = new RegExp(
   'i',
 );
 const AFTER_LEGAL_SUFFIX = new RegExp(
-  String.raw`(?<=\b(?:ltd|limited))\b(?!.*\b(?:${LINK}|partnership)).*$`,
+  String.raw`(?<=\b(?:ltd|limited))\b(?!.*\b(?:${LINK}|partnership|ltd)).*$`,
   'i',
 );
 
@@ -159,7 +160,7 @@ function scoreEmployer(
 ) {
   const isAmong = spans => spans.some(span => isSamePosition(span, cell));
   const isLabelled = isAmong(labelledValues);
-  const wordingScore = scoreBusinessName(name);
+  const wordingScore = HAS_LINK.test(name) ? 1 : scoreBusinessName(name);
   const isOtherParty = OTHER_PARTY.test(cell.text) || isAmong(otherValues);
   if (
     isAddressLine(name) ||

@@ -120,6 +120,7 @@ function joinNextLine(meaning, { label, caption, rowIndex }, page) {
   const cell = firstLine && findCellBelow(page, firstLine);
   const isWrapped =
     cell &&
+    /[a-z]{2}/i.test(cell.text) &&
     getLineGap(firstLine, cell) <= MAX_WRAP_GAP_LINES &&
     isFreeText(cell, page) &&
     !meaning.isTotal &&
@@ -145,6 +146,6 @@ function isFreeText(cell, page) {
   );
   return (
     !/\d\.\d\d(?![\d.%])/.test(cell.text) &&
-    !/^[-($ ]*\d[\d,. ]*(?:hours|hrs)?[-)]?$/.test(nextCell?.text ?? '')
+    !/^[-($S ]*\d[\d,.$ ]*(?:hours|hrs)?[-)]?$/.test(nextCell?.text ?? '')
   );
 }

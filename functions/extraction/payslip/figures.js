@@ -60,9 +60,14 @@ function dropStaleColumns({ figures, section }) {
     (column.key === 'description' ||
       (column.key === 'hours' &&
         (Math.abs(value) > MAX_HOURS || text.includes('$'))));
+  const roles = figures.map(getRole);
+  // A rate with no quantity, amount or year to date beside it shows a header that was partly read.
+  const isPartial =
+    roles.includes('rate') &&
+    roles.includes(null) &&
+    roles.every(role => !role || role === 'rate');
   const isStale =
-    figures.some(isMisfit) &&
-    !figures.some(figure => getRole(figure) === 'ytd');
+    isPartial || (figures.some(isMisfit) && !roles.includes('ytd'));
   return isStale
     ? figures.map(figure => ({ ...figure, column: null }))
     : figures;

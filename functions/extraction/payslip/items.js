@@ -93,7 +93,7 @@ function isSummaryRow(entry, meaning, page) {
 }
 
 function readSummaryRow(entry, rowMeaning, page) {
-  return entry.figures.flatMap(figure => {
+  return entry.figures.map(figure => {
     const meaning = classifyFigure(figure, page);
     const scope = rowMeaning.scope ?? meaning.scope;
     const item = buildItem(
@@ -101,7 +101,7 @@ function readSummaryRow(entry, rowMeaning, page) {
       { ...meaning, scope },
       { amount: figure },
     );
-    return meaning.role ? { ...item, sectionRole: 'summary' } : [];
+    return { ...item, sectionRole: 'summary' };
   });
 }
 
@@ -136,7 +136,10 @@ function buildItem(entry, meaning, figures, rowScope) {
   if (isHourCount(item)) {
     return { ...item, role: 'ignored' };
   }
-  if (annualFigure && annualFigure === entry.figures.at(-1)) {
+  if (
+    annualFigure === entry.figures.at(-1) &&
+    !/super|package|remuneration/i.test(item.label)
+  ) {
     return {
       ...item,
       role: 'annualSalary',

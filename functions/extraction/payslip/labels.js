@@ -1,5 +1,6 @@
 import { hasLegalSuffix } from '../text/index.js';
 import {
+  AMBIGUOUS_PHRASE,
   LABEL_RULES,
   SCOPE_WORDS,
   TIMING_WORDS,
@@ -28,7 +29,7 @@ const QUALIFIER =
 
 /**
  * Says what an amount's label means.
- * @returns {{ role: string|null, category: string|null, isTotal: boolean,
+ * @returns {{ role: string|null, category: string|null, isTotal: boolean, isAmbiguous: boolean,
  *   scope: 'period'|'ytd'|null, timing: 'preTax'|'postTax'|null, isEmpty: boolean }}
  *   `isEmpty` is true when the label has no words besides its scope.
  */
@@ -42,9 +43,11 @@ export function classifyLabel(text) {
   const timing = TIMING_WORDS.matchWithin(subject);
   const name = removeMatch(subject, timing);
   const wholeRole = matchWholeLabel(subject) ?? matchWholeLabel(name);
-  const { role = null, category = null } = wholeRole
-    ? { role: wholeRole }
-    : (findRule(name) ?? {});
+  const {
+    role = null,
+    category = null,
+    phrase = '',
+  } = wholeRole ? { role: wholeRole } : (findRule(name) ?? {});
   return {
     role,
     category,
@@ -52,6 +55,7 @@ export function classifyLabel(text) {
       LINE_ROLES.has(wholeRole) ||
       (role === 'deduction' && !category) ||
       TOTAL_WORDS.matchWithin(name) !== null,
+    isAmbiguous: AMBIGUOUS_PHRASE.test(phrase),
     scope: scope?.key ?? null,
     timing: timing?.key ?? null,
     isEmpty: !/[a-z]/i.test(subject),
@@ -116,7 +120,7 @@ function matchWholeLabel(text) {
 // An approximate match gives way to a closer one of the same words in a later rule.
 function findRule(text) {
   const matches = LABEL_RULES.map(rule => ({
-    rule,
+    ...rule,
     ...rule.vocabulary.matchWithin(text),
   })).filter(match => match.phrase);
   const isOverruled = match =>
@@ -126,5 +130,5 @@ function findRule(text) {
         other.start <= match.start &&
         other.end >= match.end,
     );
-  return matches.find(match => !isOverruled(match))?.rule;
+  return matches.find(match => !isOverruled(match));
 }

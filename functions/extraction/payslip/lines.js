@@ -4,6 +4,7 @@ import { dropRepeats, getMagnitude, groupByBlock } from './amounts.js';
 import { categoriseDeduction, isPreTax } from './deductions.js';
 import { categoriseEarning } from './earning-categories.js';
 import { isInEarningsTable } from './earnings.js';
+import { listSplitPayments } from './payments.js';
 import { getTotalConfidence, isClearlyPrinted } from './totals.js';
 
 const DEFAULT_LABELS = {
@@ -15,6 +16,10 @@ const DEFAULT_LABELS = {
 };
 // Eight or more digits may be an account, member or tax file number, which a label must not store.
 const LONG_NUMBER = /\d(?:[ -]?\d){7,}/g;
+
+// A leading pay code, and a trailing quantity, date or separator.
+const LABEL_NOISE =
+  /^(?:\/?\d+ (?=[a-z])|[\s:=*-]+)|(?:[\s:=(,–-]|[\d.]+ ?[a-z]* ?(?:[@×x]|at)|\d\d[./]\d\d[./]\d{4})+$/gi;
 
 /** Builds the earning, tax, deduction, reimbursement and payment lines of a Reading. */
 export function buildPayslipLines(items, reading) {
@@ -48,7 +53,7 @@ export function buildPayslipLines(items, reading) {
 function draftLine(type, item, confidence) {
   const label = item.label
     .replace(LONG_NUMBER, '••••')
-    .replace(/^[\s:=-]+|[\s:=-]+$/g, '');
+    .replace(LABEL_NOISE, '');
   return {
     type,
     label: label || DEFAULT_LABELS[type],
@@ -137,34 +142,4 @@ function listPreTaxItems(items, { gross, deductions }) {
     item => !marked.includes(item) && getMagnitude(item) === unexplainedCents,
   );
   return unmarked ? [...marked, unmarked] : marked;
-}
-
-// Two or more neighbouring amounts, used for nothing else, that add up to net pay.
-function listSplitPayments(
-  items,
-  { net, earnings, deductions, reimbursements },
-) {
-  const usedFigures = [...earnings, ...deductions, ...reimbursements].map(
-    item => item.figures,
-  );
-  const parts = items
-    .filter(item => !item.isTotal && !usedFigures.includes(item.figures))
-    .filter(
-      item =>
-        !['gross', 'taxableGross', 'tax', 'annualSalary'].includes(item.role),
-    )
-    .map(item => ({
-      ...item,
-      amount: item.amount ?? item.figures.at(-1),
-      ytd: undefined,
-    }))
-    .filter(item => item.amount.isMoney && item.amount.cents !== 0);
-  for (let start = 0; start < parts.length; start += 1) {
-    for (let end = start + 2; end <= parts.length; end += 1) {
-      if (sumBy(parts.slice(start, end), getMagnitude) === net?.cents) {
-        return parts.slice(start, end);
-      }
-    }
-  }
-  return [];
 }

@@ -9,7 +9,7 @@ const MIN_YTD_RATIO = 1.6;
 
 /** A line that equals the sum of its neighbours is their total, whatever its label says. */
 export function markSubtotals(items) {
-  const lines = items.filter(item => item.amount && !item.isTotal);
+  const lines = items.filter(item => item.amount?.cents && !item.isTotal);
   return items.map(item => {
     const index = lines.indexOf(item);
     if (index === -1 || item.isProduct || isSummaryRole(item.role)) {
@@ -53,7 +53,8 @@ export function markYtdBlocks(items) {
   const totals = items.filter(
     item =>
       item.amount?.cents &&
-      (['gross', 'net'].includes(item.role) || item.category === 'payg'),
+      (['gross', 'taxableGross', 'net'].includes(item.role) ||
+        item.category === 'payg'),
   );
   const listPeers = item =>
     totals.filter(
@@ -67,7 +68,10 @@ export function markYtdBlocks(items) {
   const ytdBlocks = groupByBlock(
     totals.filter(item => listPeers(item).length > 0),
   )
-    .filter(block => block.length > 1 && block.every(isCumulative))
+    .filter(
+      block =>
+        block.filter(isCumulative).length > Math.max(1, block.length / 2),
+    )
     .map(([item]) => item.block);
   return items.map(item =>
     ytdBlocks.includes(item.block) && !item.ytd

@@ -20,10 +20,13 @@ const MAX_DAYS_PAID_IN_ARREARS = 21;
 
 /** Returns the pay frequency that a period's length shows, or null. */
 export function inferFrequency(startDate, endDate) {
+  const isMonthLong = [30, 31].includes(
+    countDaysBetween(startDate, endDate) + 1,
+  );
   return (
     FREQUENCIES_BY_PRECEDENCE.find(
       frequency => inferPeriodStart(endDate, frequency) === startDate,
-    ) ?? null
+    ) ?? (isMonthLong ? 'monthly' : null)
   );
 }
 

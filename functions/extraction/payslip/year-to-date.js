@@ -13,7 +13,7 @@ export function buildYtdGrossField(items, reading) {
   const ytdItems = items.filter(
     item => item.ytd?.isMoney && !usedFigures.includes(item.ytd),
   );
-  const lineSum = sumYtdLines(ytdItems);
+  const lineSum = sumYtdLines(ytdItems, reading);
   const fromTaxable = restateTaxable(ytdItems, reading);
   const printed = findPrinted(ytdItems, reading);
   const candidate = printed ?? lineSum ?? fromTaxable;
@@ -25,7 +25,7 @@ export function buildYtdGrossField(items, reading) {
     other => other !== candidate && other?.cents === candidate.cents,
   );
   const isPlausible =
-    printed?.isComplete && !(candidate.cents < reading.gross?.cents);
+    candidate.isComplete && isLargest(candidate.cents, ytdItems, reading);
   const unverifiedConfidence = isPlausible
     ? getReadingConfidence(span)
     : CONFIDENCE.uncertain;
@@ -35,6 +35,19 @@ export function buildYtdGrossField(items, reading) {
     isVerified ? CONFIDENCE.verified : unverifiedConfidence,
     span,
   );
+}
+
+// Year-to-date gross exceeds this pay's gross and each of its own parts.
+function isLargest(cents, ytdItems, { gross, tax }) {
+  const parts = ytdItems.filter(item =>
+    ['earning', 'taxableGross', 'tax', 'net'].includes(item.role),
+  );
+  const isFirstPay = parts.some(
+    item => item.role === 'tax' && sumYtd([item]) <= tax?.cents,
+  );
+  const exceedsGross =
+    !gross || cents > gross.cents || (cents === gross.cents && isFirstPay);
+  return exceedsGross && parts.every(item => sumYtd([item]) <= cents);
 }
 
 function sumYtd(items) {
@@ -54,7 +67,8 @@ function findPrinted(ytdItems, { gross }) {
       total =>
         gross?.items.includes(total) || total.amount?.cents === gross?.cents,
     ) ??
-    totals.find(total => !total.amount);
+    totals.find(total => !total.amount) ??
+    findSoleWages(ytdItems);
   if (!item) {
     return null;
   }
@@ -67,14 +81,30 @@ function findPrinted(ytdItems, { gross }) {
   };
 }
 
-// Pay items that were not paid this period may be missing from the column, so the sum can be short.
-function sumYtdLines(ytdItems) {
-  const figures = ytdItems
-    .filter(item => item.role === 'earning' && !item.isTotal)
-    .map(item => item.ytd);
-  return figures.length > 0
-    ? { cents: sumBy(figures, figure => figure.cents), figures }
-    : null;
+// "Wages" is the whole of gross in a year-to-date panel that lists no other earnings.
+function findSoleWages(ytdItems) {
+  const [line, otherLine] = ytdItems.filter(item => item.role === 'earning');
+  return line && !otherLine && !line.amount && /wages|salary/i.test(line.label)
+    ? line
+    : undefined;
+}
+
+// Some systems print a year to date for each pay item but no total.
+function sumYtdLines(ytdItems, { earnings }) {
+  const lines = ytdItems.filter(
+    item => item.role === 'earning' && !item.isTotal,
+  );
+  // OCR loses and invents minus signs, so there the sign is that of this pay's amount.
+  const getCents = ({ ytd, amount }) =>
+    ytd.isOcr ? Math.abs(ytd.cents) * (amount?.cents < 0 ? -1 : 1) : ytd.cents;
+  if (lines.length === 0) {
+    return null;
+  }
+  return {
+    cents: sumBy(lines, getCents),
+    figures: lines.map(item => item.ytd),
+    isComplete: earnings.every(item => item.ytd && !item.ytd.isOcr),
+  };
 }
 
 function restateTaxable(ytdItems, { deductions }) {

@@ -1,8 +1,8 @@
-import { compilePhrases } from './phrases.js';
+import { addPlurals, compilePhrases } from './phrases.js';
 
 /** Labels that have this meaning only when nothing else is in them. */
 export const WHOLE_LABELS = compilePhrases({
-  gross: `total pay, total wages, total income, total salary, total earned, you earned,
+  gross: `total pay, total payments, total wages, total income, total salary, total earned, you earned,
     pay before tax, earnings before tax, total before tax, income before tax, wages before tax,
     before tax pay, total salary and wages, total remuneration paid`,
   taxableGross: 'taxable, total taxable, txbl, txble, subject to tax',
@@ -11,7 +11,7 @@ export const WHOLE_LABELS = compilePhrases({
   earning: `earnings, earned, payments, income, before tax, salary and wages, wages and earnings,
     earnings and allowances, total entitlements, total payment`,
   deduction: 'deductions, deduction, dedns, deds, dedn, ded, taken out',
-  tax: 'taxes, withholdings, employee taxes',
+  tax: 'taxes, withholdings, employee taxes, statutory deductions',
   payment: 'paid, after tax, your pay',
   ignored: 'rate, units, qty, fte',
 });
@@ -32,11 +32,9 @@ export const TIMING_WORDS = compilePhrases({
     not taxed, non taxed, untaxed, tax free, no tax`,
 });
 
-/** Pay items that employers count under more than one category. */
-export const AMBIGUOUS_EARNINGS = compilePhrases({
-  ambiguous: `shift allowance, shift allow, shift allce, shift allw, additional hours, extra hours,
-    excess hours, workers comp, workers compensation, workcover`,
-});
+/** Phrases of LABEL_RULES for pay items that employers count under more than one category. */
+export const AMBIGUOUS_PHRASE =
+  /^(?:shift al|(?:additional|extra|excess) hours|work(?:ers comp|cover)|loading|premium|travel time)/;
 
 export const TOTAL_WORDS = compilePhrases({
   total: 'total, totals, tot, subtotal, sum',
@@ -66,7 +64,8 @@ export const LABEL_RULES = [
     'taxableGross',
     null,
     `taxable gross, gross taxable, taxable income, taxable earnings, taxable pay, taxable wages,
-    taxable payments, taxable amount, taxable salary, taxable total, txbl gross, txbl grs, tax gross`,
+    taxable payments, taxable amount, taxable salary, taxable remuneration,
+    taxable total, txbl gross, txbl grs, tax gross`,
   ],
   ['ignored', null, 'net adjustment, safety net'],
   [
@@ -121,10 +120,17 @@ export const LABEL_RULES = [
     `reimbursement, reimbursed, reimburse, reimb, reimbs, exp claim,
     out of pocket, petty cash`,
   ],
+  ['earning', 'base', 'casual leave loading'],
+  [
+    'earning',
+    'overtime',
+    'public holiday loading, pub hol loading, break penalty, missed meal',
+  ],
   [
     'earning',
     'other',
-    `leave loading, leave load, lve loading, lve load, lve ldg, lv load, a/l loading, a/l load,
+    `holiday loading, hol loading, vacation loading,
+    leave loading, leave load, lve loading, lve load, lve ldg, lv load, a/l loading, a/l load,
     l/loading, l/load, annual loading,
     back pay, back payment, b/pay, backdated, arrears, retro, retrospective, cash out, cashed out,
     cashed in, cashed up, encashment, payout, paid out, unused leave, unused annual leave,
@@ -135,7 +141,8 @@ export const LABEL_RULES = [
     'earning',
     'bonus',
     `bonus, incentive, sti, stip, lti, profit share, performance pay, performance payment,
-    performance award, recognition award, reward, kpi, gratuity`,
+    performance award, recognition award, reward, kpi, gratuity, sign on, referral,
+    retention payment`,
   ],
   ['earning', 'allowance', 'broken shift, split shift'],
   [
@@ -192,9 +199,15 @@ export const LABEL_RULES = [
     'earning',
     'base',
     `casual loading, casual load, cas loading, cas load, cas ldg, not worked, unworked, not wkd,
-    time in lieu, time off in lieu, toil, leave, lve, lwop, day shift, weekday ordinary`,
+    time in lieu, time off in lieu, toil, leave, lve, lwop, day shift, weekday ordinary,
+    ordinary shift, standard shift, normal shift, rostered shift, weekday shift`,
   ],
-  ['earning', 'allowance', 'meal, meals, leading hand, l/hand'],
+  [
+    'earning',
+    'allowance',
+    `meal, leading hand, l/hand, market loading, clinical loading, responsibility loading,
+    site loading, district loading, remote loading, overnight`,
+  ],
   [
     'earning',
     'overtime',
@@ -211,7 +224,7 @@ export const LABEL_RULES = [
     `first aid, laundry, uniform, tool, tools, travel, fares, vehicle, car, mileage, kilometres, km,
     phone, telephone, mobile, internet, crib, height, dirt, cold work, clothing, industry,
     on call, standby, availability, sleepover, higher duties, hda, in charge, site, district,
-    locality, remote, living away, lafha, lafh, qualification, per diem, stipend`,
+    locality, remote, living away, lafha, lafh, qualification, per diem, stipend, travel time`,
   ],
   [
     'earning',
@@ -231,5 +244,5 @@ export const LABEL_RULES = [
 ].map(([role, category, phrases]) => ({
   role,
   category,
-  vocabulary: compilePhrases({ [role]: phrases }),
+  vocabulary: compilePhrases({ [role]: addPlurals(phrases) }),
 }));

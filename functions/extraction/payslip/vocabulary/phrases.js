@@ -35,6 +35,14 @@ export function compilePhrases(phraseListByKey) {
   };
 }
 
+/** Adds the plurals that are too short for an approximate match to find: "Sundays", "Tools". */
+export function addPlurals(phraseList) {
+  const shortWords = phraseList
+    .split(/,\s*/)
+    .filter(phrase => /^[a-z]{3,5}[^s]$/.test(phrase));
+  return [phraseList, ...shortWords.map(word => `${word}s`)].join(', ');
+}
+
 function listWords(text) {
   return text.toLowerCase().match(/[a-z]+/g) ?? [];
 }

@@ -1,0 +1,57 @@
+import { findNeighbour } from './sections.js';
+import { getHorizontalOverlap } from './spans.js';
+
+const MAX_EDGE_OFFSET_POINTS = 8;
+
+/**
+ * Drops those of the label `cells` that belong to a panel on the left, such as a sidebar or the
+ * heading of another table. The rows above and below show where the table of `figures` begins.
+ */
+export function dropForeignCells(cells, figures, nearRows, lowerTokens) {
+  if (cells.length < 2) {
+    return cells;
+  }
+  const extent = { left: cells.at(-1).left, right: figures.at(-1).right };
+  const findStartIndex = edges =>
+    cells.findIndex(cell =>
+      edges.some(edge => Math.abs(cell.left - edge) <= MAX_EDGE_OFFSET_POINTS),
+    );
+  const startIndexes = [
+    listEdgesAbove(extent, nearRows),
+    listEdgesBelow(lowerTokens),
+  ].map(findStartIndex);
+  return cells.slice(Math.max(0, ...startIndexes));
+}
+
+function listEdgesAbove(extent, nearRows) {
+  for (const { entries, columns } of nearRows) {
+    const entry = findNeighbour(entries, extent);
+    if (entry) {
+      return [entry.left, entry.section.left];
+    }
+    const title = columns.find(
+      column => getHorizontalOverlap(column, extent) > 0,
+    );
+    if (title) {
+      const isHeaderRow = columns.some(
+        column => column !== title && column.key,
+      );
+      return [(isHeaderRow ? columns[0] : title).left];
+    }
+  }
+  return [];
+}
+
+// A label between two amounts is the left edge of a second table.
+function listEdgesBelow(tokens) {
+  const isAmount = index => tokens[index]?.figure?.isMoney;
+  return tokens
+    .filter(
+      (token, index) =>
+        !token.figure &&
+        !token.isInline &&
+        isAmount(index - 1) &&
+        isAmount(index + 1),
+    )
+    .map(token => token.left);
+}
