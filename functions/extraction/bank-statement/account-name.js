@@ -1,20 +1,22 @@
 import { findAddressees } from '../forms/addressees.js';
-import { chooseNameField } from '../forms/name-choice.js';
+import {
+  chooseNameField,
+  listNameWords,
+  takeLeadingName,
+} from '../forms/name-choice.js';
 import {
   findCellBelow,
   findPairs,
   getLineGap,
   joinSpans,
 } from '../layout/index.js';
-import {
-  cleanName,
-  scoreBusinessName,
-  scorePersonName,
-} from '../text/index.js';
+import { scoreBusinessName, scorePersonName } from '../text/index.js';
 import { HOLDER_LABELS } from './vocabulary.js';
 
+const ADDRESSED_LABEL_SCORE = 1.2;
 const LABEL_SCORE = 0.7;
 const ADDRESS_SCORE = 0.5;
+const UNLABELLED_SCORE = -0.2;
 const MIN_NAME_SCORE = 0.4;
 const MAX_WRAP_GAP_LINES = 0.7;
 const HOLDER_SEPARATOR = /\s*(?:&|\band\b|;|\/)\s*/i;
@@ -43,12 +45,12 @@ function scoreHolderName(text) {
 }
 
 function isHolderName(text) {
-  return scoreHolderName(cleanName(text)) >= MIN_NAME_SCORE;
+  return scoreHolderName(takeLeadingName(text)) >= MIN_NAME_SCORE;
 }
 
 // Joint holders are printed one to a line, with or without a conjunction.
 function buildCandidate(lines, positionScore) {
-  const names = lines.map(line => cleanName(line.text));
+  const names = lines.map(line => takeLeadingName(line.text));
   const areWholeNames = names.every(name => scorePersonName(name) > 0);
   const isJoined = names.some(name => /^and\b|\band$/i.test(name));
   return {
@@ -82,15 +84,29 @@ function findLabelledLines(page) {
 
 /** Finds the account holders by their label, above their address or, failing those, alone. */
 export function findAccountName(pages) {
-  const candidates = pages.flatMap(page => [
-    ...findLabelledLines(page).map(lines => buildCandidate(lines, LABEL_SCORE)),
-    ...findAddressees(page, isHolderName).map(lines =>
-      buildCandidate(lines, ADDRESS_SCORE),
-    ),
-    ...page.rows
-      .flatMap(row => row.cells)
-      .filter(cell => isHolderName(cell.text))
-      .map(cell => buildCandidate([cell], -0.2)),
+  const addressees = pages
+    .flatMap(page => findAddressees(page, isHolderName))
+    .map(lines => buildCandidate(lines, ADDRESS_SCORE));
+  const addressedWords = addressees.flatMap(({ text }) => listNameWords(text));
+  // The address block can shorten the names or leave out a joint holder.
+  const getLabelScore = lines =>
+    listNameWords(lines[0].text).some(word => addressedWords.includes(word))
+      ? ADDRESSED_LABEL_SCORE
+      : LABEL_SCORE;
+  const labelled = pages
+    .flatMap(findLabelledLines)
+    .map(lines => buildCandidate(lines, getLabelScore(lines)));
+  const unlabelled = pages
+    .flatMap(page => page.rows)
+    .flatMap(row => row.cells)
+    .filter(
+      ({ text }) =>
+        scoreHolderName(text.split(/ [·•|–-] /)[0]) >= MIN_NAME_SCORE,
+    )
+    .map(cell => buildCandidate([cell], UNLABELLED_SCORE));
+  return chooseNameField('accountName', [
+    ...labelled,
+    ...addressees,
+    ...unlabelled,
   ]);
-  return chooseNameField('accountName', candidates);
 }

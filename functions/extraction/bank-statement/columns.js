@@ -37,13 +37,15 @@ function isTextOnly(parts) {
 }
 
 function readHeader(rowParts, index) {
-  const { row } = rowParts[index];
-  if (row.cells.length < 2 || !isTextOnly(rowParts[index])) {
+  const { row, texts } = rowParts[index];
+  // A figure or date in a header row belongs to a panel beside the table.
+  const minTextCount = isTextOnly(rowParts[index]) ? 2 : 3;
+  if (texts.length < minTextCount || rowParts[index].figures.length > 1) {
     return null;
   }
   const nearCells = rowParts
     .slice(Math.max(index - 2, 0), index + 3)
-    .filter(isTextOnly)
+    .filter(parts => parts.row === row || isTextOnly(parts))
     .map(parts => parts.row)
     .filter(other => other.pageNumber === row.pageNumber)
     .filter(other => getVerticalGap(other, row) < MAX_WRAP_GAP_LINES)
@@ -60,7 +62,9 @@ function readHeader(rowParts, index) {
   const isHeader =
     hasKey(columns, ...AMOUNT_KEYS) &&
     hasKey(columns, 'date', 'description') &&
-    columns.filter(column => column.key).length * 2 >= columns.length;
+    columns.filter(column => column.key).length >=
+      Math.max(minTextCount, columns.length / 2) &&
+    (isTextOnly(rowParts[index]) || hasKey(columns, 'date'));
   return isHeader ? columns : null;
 }
 
@@ -157,7 +161,7 @@ export function findMoneyColumn(columns, { span, isInline, isPlain }) {
   );
   if (getOverlap(nearest) > 0) {
     return MONEY_KEYS.includes(nearest.key)
-      ? { key: nearest.key, isCertain: !nearest.isInferred }
+      ? { key: nearest.key, isCertain: !nearest.isInferred && !isInline }
       : null;
   }
   if (isInline || isPlain) {

@@ -1,5 +1,8 @@
+import { removeSpecks } from '../forms/specks.js';
 import { findDateRange } from '../text/index.js';
 import { findTableHeaders } from './columns.js';
+import { completeDayNumbers } from './day-numbers.js';
+import { splitSidebar, splitTwinTables } from './panels.js';
 import { findPeriods } from './period.js';
 import { splitRowParts } from './row-parts.js';
 
@@ -20,7 +23,7 @@ export function maskRows(page, isMasked) {
  * Splits the pages of a file into statements. Another statement begins, after
  * some transactions, on a page that is numbered 1 or that heads itself with a
  * period outside the current one.
- * @returns {{ pages, rowParts, headers, isPageMissing: boolean }[]}
+ * @returns {{ pages, rowParts, headers, isPageMissing: boolean }[]} A sidebar is a page of its own.
  */
 export function splitStatements(pages) {
   const groups = [];
@@ -35,18 +38,37 @@ export function splitStatements(pages) {
     current.hasTable ||= survey.hasTable;
   }
   return groups.map(({ surveys }) => ({
-    pages: surveys.map(survey => survey.page),
-    rowParts: surveys.flatMap(survey => survey.rowParts),
-    headers: new Map(surveys.flatMap(survey => [...survey.headers])),
+    pages: surveys.flatMap(survey => survey.pages),
+    rowParts: completeDayNumbers(surveys.flatMap(survey => survey.rowParts)),
+    headers: new Map(surveys.flatMap(survey => survey.headers)),
     isPageMissing: surveys.some(
       survey => survey.numbering?.pageCount > surveys.length,
     ),
   }));
 }
 
-function surveyPage(page) {
+function readRows(page) {
   const rowParts = page.rows.map(splitRowParts);
-  const headers = findTableHeaders(rowParts);
+  return { page, rowParts, headers: findTableHeaders(rowParts) };
+}
+
+// Returns the page's tables, each with its rows, and the panels beside them.
+function readPanels(page) {
+  const whole = readRows(page);
+  const [columns] = whole.headers.values();
+  const twinPages = columns && splitTwinTables(page, columns);
+  if (twinPages) {
+    return { tables: twinPages.map(readRows), sidebarPages: [] };
+  }
+  const split = columns && splitSidebar(page, whole.rowParts, columns);
+  return split
+    ? { tables: [readRows(split.tablePage)], sidebarPages: [split.sidebarPage] }
+    : { tables: [whole], sidebarPages: [] };
+}
+
+function surveyPage(printedPage) {
+  const { tables, sidebarPages } = readPanels(removeSpecks(printedPage));
+  const [{ page, rowParts, headers }] = tables;
   const tableIndex = rowParts.findIndex(
     (parts, index) =>
       headers.has(parts) || startsTransaction(parts, rowParts[index + 1]),
@@ -55,13 +77,13 @@ function surveyPage(page) {
     tableIndex === -1 ? MAX_PREAMBLE_ROW_COUNT : tableIndex;
   const preamble = maskRows(page, row => row.index >= preambleRowCount);
   return {
-    page,
-    rowParts,
-    headers,
+    pages: [...sidebarPages, ...tables.map(table => table.page)],
+    rowParts: tables.flatMap(table => table.rowParts),
+    headers: tables.flatMap(table => [...table.headers]),
     hasTable: tableIndex !== -1,
-    period: findPeriods(preamble).find(
-      period => period.isLabelled || !period.isWholeMonths,
-    ),
+    period: [preamble, ...sidebarPages]
+      .flatMap(findPeriods)
+      .find(period => period.isLabelled || !period.isWholeMonths),
     numbering: findNumbering([
       ...preamble.rows,
       ...page.rows.slice(-MARGIN_ROW_COUNT),

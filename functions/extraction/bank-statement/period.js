@@ -11,7 +11,7 @@ import { findDateRange, findDates, findMonthRange } from '../text/index.js';
 import { PERIOD_LABELS } from './vocabulary.js';
 
 const MAX_DATE_OFFSET_CHARACTERS = 12;
-const MAX_TITLE_WORD_COUNT = 8;
+const MAX_TITLE_WORD_COUNT = 12;
 const MIN_INSIDE_SHARE = 0.85;
 
 /**

@@ -30,14 +30,10 @@ export function reconcileEntries(entries, { openingCents, closingCents }) {
   let previousCents = openingCents;
   let pending = [];
   let breakCount = 0;
-  for (const printed of [...entries, closingEntry]) {
-    // Undated figures after the closing balance is reached belong to a summary.
-    const isAfterEnd =
-      previousCents !== null &&
-      previousCents === closingCents &&
-      !printed.balanceKey &&
-      !printed.hasOwnDate;
-    const entry = isAfterEnd ? { ...printed, standing: 'excluded' } : printed;
+  for (const entry of [
+    ...excludeAfterEnd(entries, closingCents),
+    closingEntry,
+  ]) {
     if (!entry.balanceKey) {
       pending.push(entry);
     }
@@ -71,6 +67,19 @@ export function reconcileEntries(entries, { openingCents, closingCents }) {
   return { transactions: segments.flat(), breakCount };
 }
 
+// Figures after the running balance has reached the closing balance belong to something else.
+function excludeAfterEnd(entries, closingCents) {
+  const endIndex = entries.findLastIndex(
+    entry =>
+      entry.amount && entry.balance && entry.balanceCents === closingCents,
+  );
+  return entries.map((entry, index) =>
+    endIndex !== -1 && index > endIndex
+      ? { ...entry, standing: 'excluded' }
+      : entry,
+  );
+}
+
 function setOutcome(entries, outcome) {
   return entries
     .filter(entry => entry.amountCents !== null)
@@ -79,8 +88,7 @@ function setOutcome(entries, outcome) {
 
 function solveBalance(entries, previousCents, balanceEntry) {
   const { balance, balanceCents } = balanceEntry;
-  const mayHaveLostSign = balance?.span.isOcr && !balance.signMarker;
-  const readings = mayHaveLostSign
+  const readings = balance?.span.isOcr
     ? [balanceCents, -balanceCents]
     : [balanceCents];
   for (const cents of readings) {

@@ -48,7 +48,8 @@ function listDateDoubts(transactions, dates, period) {
     const isOutsidePeriod =
       Boolean(period) && (date < earliestDate || date > period.endDate);
     const isOutOfOrder = date < dates[index - 1] || date > dates[index + 1];
-    const isUnread = isEveryRowDated && !entry.hasOwnDate;
+    const isUnread =
+      entry.dates[0].month === null || (isEveryRowDated && !entry.hasOwnDate);
     const { isOcr } = entry.lines[0].row;
     return isOutsidePeriod || (isOcr && (isOutOfOrder || isUnread));
   });

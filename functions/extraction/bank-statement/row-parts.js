@@ -16,7 +16,7 @@ const DATE_SUFFIX = new RegExp(
   'i',
 );
 const AMOUNT_END = /[.,] ?[\dOIlSB]{2}(?:[-+)*.$ ]|CR|DR|DB|OD|AUD)*$/i;
-const PLAIN_NUMBER = /^[-+($]*\d[\d,.]*\)?-?(?: ?[CD]R)?$/i;
+const PLAIN_NUMBER = /^[-+($]*\d[\d,.]*(?:[: ]\d\d)?\)?-?(?: ?[CD]R)?$/i;
 const SIGN_MARKERS = new Map([
   ...['c', 'cr', 'credit', 'in'].map(text => [text, 'credit']),
   ...['d', 'dr', 'db', 'od', 'debit', 'out'].map(text => [text, 'debit']),
@@ -117,7 +117,7 @@ function readTrailingAmount(span) {
   return null;
 }
 
-// A spreadsheet drops trailing zeros, whereas OCR drops the decimal point.
+// A spreadsheet drops trailing zeros, whereas OCR drops or misreads the decimal point.
 function readPlainNumber(span) {
   if (/^nil$/i.test(span.text)) {
     return { span, magnitudeCents: 0, signMarker: null, isPlain: false };
@@ -134,7 +134,8 @@ function readPlainNumber(span) {
   return {
     span,
     magnitudeCents: Math.round(Math.abs(dollars) * 100),
-    signMarker: /[-(]|DR/i.test(span.text) ? 'minus' : null,
+    signMarker:
+      parseAmount(span.text.replace(/\d.*\d/, '1'))?.signMarker ?? null,
     isPlain: true,
   };
 }

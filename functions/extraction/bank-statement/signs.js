@@ -21,7 +21,7 @@ export function applySigns(entries) {
   };
   for (const entry of entries.filter(({ amount }) => amount)) {
     const { sign, signBasis } = findSign(entry, conventions);
-    entry.amountCents = sign * entry.amount.magnitudeCents;
+    entry.amountCents = sign * entry.amount.magnitudeCents || 0;
     entry.signBasis = signBasis;
   }
 }

@@ -170,6 +170,18 @@ function sumAmounts(transactions) {
 export function chooseBalances({ openings, closings }, transactions) {
   const { openingCents, closingCents } = deriveBalances(transactions);
   const movementCents = sumAmounts(transactions);
+  // A credit card prints what is owed without a sign.
+  const isOwing =
+    openingCents === null &&
+    movementCents !== 0 &&
+    openings[0]?.cents - movementCents === closings[0]?.cents;
+  if (isOwing) {
+    const [opening, closing] = [openings[0], closings[0]].map(value => ({
+      ...negateValue(value),
+      isConfirmed: true,
+    }));
+    return { opening, closing };
+  }
   const opening = chooseCandidate(
     openings,
     openingCents === null
@@ -182,11 +194,16 @@ export function chooseBalances({ openings, closings }, transactions) {
   return { opening, closing };
 }
 
+function negateValue(value) {
+  return { ...value, cents: 0 - value.cents };
+}
+
 function chooseCandidate(candidates, expectedCents) {
-  const withLostSigns = candidates
-    .filter(({ span, cents }) => span.isOcr && cents > 0)
-    .map(candidate => ({ ...candidate, cents: -candidate.cents }));
-  const confirmed = [...candidates, ...withLostSigns].find(({ cents }) =>
+  // OCR can lose a minus sign, or read a speck as one.
+  const withOtherSigns = candidates
+    .filter(({ span }) => span.isOcr)
+    .map(negateValue);
+  const confirmed = [...candidates, ...withOtherSigns].find(({ cents }) =>
     expectedCents.includes(cents),
   );
   const candidate = confirmed ?? candidates[0];

@@ -5,10 +5,12 @@ import {
 } from '../layout/index.js';
 import { findDateRange } from '../text/index.js';
 import { findMoneyColumn } from './columns.js';
+import { findIllegibleDate } from './illegible-dates.js';
 import { ROW_LABELS, WHOLE_ROW_LABELS } from './vocabulary.js';
 
 const MAX_DATE_OFFSET_POINTS = 6;
 const MAX_STACK_GAP_LINES = 0.9;
+const MISREAD_AMOUNT = /^\D*[\d,]{1,6}\D?\d\d\D*$/;
 const BALANCE_CAPTION = /^(?:running )?bal(?:ance)?[.:]?$/i;
 
 /**
@@ -31,11 +33,12 @@ const BALANCE_CAPTION = /^(?:running )?bal(?:ance)?[.:]?$/i;
  * @returns {TableLine}
  */
 export function readTableLine(parts, columns, stackedLine) {
-  const dates = selectDates(parts, columns);
+  const illegibleDate = findIllegibleDate(parts, columns);
+  const dates = illegibleDate ? [illegibleDate] : selectDates(parts, columns);
   const spans = parts.dates
     .filter(date => !dates.includes(date))
     .map(date => date.span);
-  const amounts = [];
+  const columnAmounts = [];
   let balance = null;
   const caption = parts.texts.find(span => BALANCE_CAPTION.test(span.text));
   for (const figure of parts.figures) {
@@ -50,13 +53,18 @@ export function readTableLine(parts, columns, stackedLine) {
       isUnderAmount(figure, stackedLine)
     ) {
       balance = figure;
-    } else if (figure.magnitudeCents > 0) {
-      amounts.push(Object.assign(column, figure));
+    } else {
+      columnAmounts.push(Object.assign(column, figure));
     }
   }
+  // A zero can fill the unused one of the debit and credit columns.
+  const amounts = columnAmounts.filter(amount => amount.magnitudeCents > 0);
   spans.push(
     ...parts.texts.filter(
-      span => span !== caption && isDescriptive(span, columns),
+      span =>
+        span !== caption &&
+        !(span.right <= illegibleDate?.span.right) &&
+        isDescriptive(span, columns),
     ),
   );
   spans.sort((first, second) => first.left - second.left);
@@ -64,7 +72,8 @@ export function readTableLine(parts, columns, stackedLine) {
     row: parts.row,
     dates,
     text: spans.length > 0 ? joinSpans(spans) : null,
-    amount: amounts.at(-1) ?? null,
+    amount:
+      amounts.at(-1) ?? columnAmounts.find(({ isPlain }) => !isPlain) ?? null,
     balance,
     labelKey: null,
     standing: 'regular',
@@ -96,8 +105,12 @@ function isPeriodRow(row) {
 }
 
 // A page number or a year can stand under a money column.
-function isStrayNumber(figure, { dates, figures }) {
-  return figure.isPlain && dates.length === 0 && figures.length === 1;
+function isStrayNumber({ isPlain, span }, { dates, figures, texts }) {
+  const isMisreadAmount =
+    span.isOcr && texts.length > 0 && MISREAD_AMOUNT.test(span.text);
+  return (
+    isPlain && dates.length === 0 && figures.length === 1 && !isMisreadAmount
+  );
 }
 
 function isUnderAmount(figure, line) {

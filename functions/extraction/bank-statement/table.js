@@ -25,7 +25,7 @@ export function readTable(rowParts, layout) {
   const lines = [];
   let columns = layout.columns ?? null;
   let section = null;
-  let isDetached = true;
+  let detachedLines = [];
   let hasTransactions = false;
   let isClosed = false;
   rowParts.forEach((parts, index) => {
@@ -41,7 +41,7 @@ export function readTable(rowParts, layout) {
     }
     if (header) {
       columns = header;
-      isDetached = false;
+      detachedLines = null;
       isClosed = false;
       return;
     }
@@ -58,19 +58,31 @@ export function readTable(rowParts, layout) {
       columns,
       layout.isStacked ? lines.at(-1) : null,
     );
-    isDetached =
-      line.dates.length === 0 &&
-      (isDetached ||
-        gap > MAX_ROW_GAP_LINES ||
-        (isHeading && columns[0].key === 'date'));
+    const isInterruption =
+      gap > MAX_ROW_GAP_LINES || (isHeading && columns[0].key === 'date');
+    if (isInterruption) {
+      detachedLines = [];
+    }
+    if (line.dates.length > 0) {
+      reattachLines(detachedLines ?? []);
+      detachedLines = null;
+    }
+    detachedLines?.push(line);
     isClosed &&= !isDateHeading(parts) && line.labelKey !== 'opening';
     line.sectionKey = isClosed ? 'excluded' : (section?.key ?? null);
-    line.standing = getStanding(line, isDetached);
+    line.standing = getStanding(line, detachedLines !== null);
     lines.push(line);
     hasTransactions ||= line.standing === 'regular' && isTransactionLine(line);
     isClosed ||= hasTransactions && line.labelKey === 'closing';
   });
   return lines;
+}
+
+// Undated lines that run on into a dated one were inside the table after all.
+function reattachLines(lines) {
+  for (const line of lines.filter(({ standing }) => standing === 'detached')) {
+    line.standing = 'regular';
+  }
 }
 
 function isTransactionLine(line) {
@@ -108,5 +120,8 @@ function getStanding(line, isDetached) {
   ) {
     return 'excluded';
   }
-  return isDetached ? 'detached' : 'regular';
+  // A description that ends in a figure can run under a money column.
+  const mayBeText =
+    line.amount?.isInline && !line.balance && line.dates.length === 0;
+  return isDetached || mayBeText ? 'detached' : 'regular';
 }

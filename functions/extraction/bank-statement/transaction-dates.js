@@ -1,5 +1,6 @@
 import { addCalendarDays, countDaysBetween } from '../../domain/dates.js';
 import { inferDate } from '../text/index.js';
+import { estimateDate } from './illegible-dates.js';
 
 const DAYS_PER_YEAR = 365;
 const MAX_DAYS_BETWEEN_ROWS = 300;
@@ -57,6 +58,9 @@ export function resolveDates(transactions, { startDate, endDate }) {
     countDaysBetween(startDate, endDate) < DAYS_PER_YEAR;
   let nextDate = endDate ?? printedDates.findLast(({ date }) => date)?.date;
   const dates = printedDates.toReversed().map(printed => {
+    if (printed.month === null) {
+      return null;
+    }
     if (hasYears && printed.date) {
       nextDate = printed.date;
     } else if (isWithinOneYear) {
@@ -69,5 +73,23 @@ export function resolveDates(transactions, { startDate, endDate }) {
     }
     return nextDate ?? null;
   });
-  return dates.reverse();
+  return estimateIllegibleDates(dates.reverse(), printedDates, {
+    startDate,
+    endDate,
+  });
+}
+
+// An illegible date lies between those of its neighbours.
+function estimateIllegibleDates(dates, printedDates, period) {
+  return dates.map((date, index) => {
+    if (printedDates[index].month !== null) {
+      return date;
+    }
+    const earliest =
+      dates.slice(0, index).findLast(Boolean) ?? period.startDate;
+    const latest = dates.slice(index).find(Boolean) ?? period.endDate;
+    return earliest && latest
+      ? estimateDate(printedDates[index].span.text, earliest, latest)
+      : (earliest ?? latest);
+  });
 }

@@ -22,7 +22,7 @@ export const COLUMN_HEADINGS = compilePhrases({
     deposit, deposits, deposit amount, deposited, money in, paid in, in,
     funds in, cash in, amount in, payments in, receipts, incoming, incomings,
     inflow, inflows, received, lodgements`,
-  amount: `amount, amt, transaction amount, net amount, value, movement, total,
+  amount: `amount, amt, transaction amount, net amount, value, movement, change, total,
     debit credit, credit debit, debits credits, credits debits, dr cr, cr dr,
     in out, money in out, withdrawals deposits, deposits withdrawals`,
   balance: `balance, bal, running balance, running bal, running total,
@@ -72,6 +72,8 @@ export const ROW_LABELS = compilePhrases({
 export const WHOLE_ROW_LABELS = compilePhrases({
   opening: 'opening',
   closing: 'closing, new balance',
+  broughtForward: 'bf, bfwd',
+  carriedForward: 'cf, cfwd',
   interim: 'balance',
   total: 'total, turnover',
 });
@@ -141,7 +143,8 @@ export const HOLDER_LABELS = compilePhrases({
     account holder name, account title, account owner, account owners,
     name of account, name on account, in the name of, customer, customer name,
     customer names, client, client name, member, members, member name, holder,
-    holders, owner, prepared for, statement for, issued to, held by, name, names`,
+    holders, owner, prepared for, statement for, issued to, held by, name, names,
+    hi, hello, dear`,
   unrelated: `product name, branch name, bank name, customer number, customer id,
     customer service, customer care, client number, member number, member no`,
 });

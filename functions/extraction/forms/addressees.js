@@ -2,7 +2,7 @@ import { findCellAbove, getLineGap } from '../layout/index.js';
 import { isAddressLine } from '../text/index.js';
 
 const MAX_NAME_LINE_COUNT = 3;
-const MAX_LINE_GAP_LINES = 1.1;
+const MAX_LINE_GAP_LINES = 1.5;
 const MAX_EDGE_OFFSET_POINTS = 8;
 const PREMISES_LINE =
   /^(?:(?:unit|level|suite|shop|lot|apt|flat) ?)?\d|^c\/[o-]/i;

@@ -1,5 +1,8 @@
 import { groupBy } from '../../domain/collections.js';
-import { BUSINESS_LABELS } from './business-vocabulary.js';
+import {
+  BUSINESS_LABELS,
+  WHOLE_BUSINESS_LABELS,
+} from './business-vocabulary.js';
 import {
   areCentsClose,
   buildFigure,
@@ -8,7 +11,7 @@ import {
   sumItems,
 } from './figures.js';
 
-const INCOME_KEYS = ['businessIncome', 'totalIncome', 'totalSales'];
+const INCOME_KEYS = ['businessIncome', 'totalIncome', 'totalSales', 'sales'];
 const NET_KEYS = ['businessNet', 'preTaxNet', 'net', 'netPart', 'interimNet'];
 const SUBTOTAL_KEYS = [...INCOME_KEYS, 'grossProfit', 'otherIncome'];
 const LOSS_LABEL = /^(?!.*(?:profit|income|surplus)).*\b(?:loss|deficit)/i;
@@ -20,11 +23,8 @@ const LOSS_LABEL = /^(?!.*(?:profit|income|surplus)).*\b(?:loss|deficit)/i;
  * @returns {{ businessIncome, businessNet, depreciation, interestExpense }} Each a Figure or null.
  */
 export function findBusinessFigures(businessItems) {
-  const items = keyItems(businessItems, BUSINESS_LABELS);
-  const incomes = [
-    ...selectItems(items, ...INCOME_KEYS),
-    ...selectItems(items, 'sales').filter(item => item.isWholeLabel),
-  ];
+  const items = keyBusinessItems(businessItems);
+  const incomes = selectItems(items, ...INCOME_KEYS);
   const nets = selectItems(items, ...NET_KEYS).map(applyLossLabel);
   const results = incomes.flatMap(income =>
     listResults(income, items).map(cents => ({ income, cents })),
@@ -38,7 +38,7 @@ export function findBusinessFigures(businessItems) {
   const isAgreed =
     results.length > 0 && nets.length > 0 ? Boolean(agreedResult) : null;
   const expenses = items
-    .filter(item => item.amount && !(item.index <= income?.index))
+    .filter(item => item.amount && !isIncomeLine(item, income))
     .map(removeSign);
   return {
     businessIncome: buildFigure(income ? [income] : [], isAgreed),
@@ -46,6 +46,40 @@ export function findBusinessFigures(businessItems) {
     depreciation: findExpense(expenses, 'totalDepreciation', 'depreciation'),
     interestExpense: findExpense(expenses, 'totalInterest', 'interest'),
   };
+}
+
+/** Lists the items between a business's income and its total expenses or result. */
+export function listExpenseItems(items) {
+  const expenses = [];
+  let startIndex = null;
+  keyBusinessItems(items).forEach(
+    ({ key, amount, isHeading, sectionKey }, index) => {
+      if (isHeading && sectionKey !== 'business') {
+        startIndex = null;
+      } else if (amount ? INCOME_KEYS.includes(key) : key === 'totalExpenses') {
+        startIndex = index + 1;
+      } else if (
+        startIndex !== null &&
+        ['totalExpenses', ...NET_KEYS].includes(key)
+      ) {
+        expenses.push(...items.slice(startIndex, index + 1));
+        startIndex = key === 'totalExpenses' ? index + 1 : null;
+      }
+    },
+  );
+  return expenses;
+}
+
+function keyBusinessItems(items) {
+  return keyItems(items, BUSINESS_LABELS).map(item => {
+    const key = WHOLE_BUSINESS_LABELS.matchWhole(item.label)?.key;
+    return key && !item.isWholeLabel ? { ...item, key } : item;
+  });
+}
+
+// Income lines precede their total, unless they are in a panel to its left.
+function isIncomeLine(item, income) {
+  return item.index <= income?.index && item.amount.span.right > income.left;
 }
 
 function replaceCents(item, cents) {

@@ -7,9 +7,6 @@ export const BUSINESS_LABELS = compilePhrases({
     total operating revenue, total gross income, total receipts`,
   totalSales: `total trading income, total sales, total turnover, total fees,
     total sales revenue, total trading revenue, net sales`,
-  sales: `business income, other business income, sales, gross sales, revenue,
-    turnover, gross income, gross receipts, gross revenue, trading income,
-    fee income, income, takings`,
   otherIncome: `total other income, total non operating income,
     total other revenue, other income`,
   costOfSales: `total cost of sales, total cost of goods sold, total cogs,
@@ -58,5 +55,16 @@ export const BUSINESS_LABELS = compilePhrases({
     taxable net income or loss, taxable or net income, total income or loss,
     total net income or loss, net small business income, income tax,
     adjusted net profit, net profit margin, net profit after add backs,
-    share of net income, retained profits, non deductible interest`,
+    share of net income, retained profits, non deductible interest,
+    tax depreciation`,
+});
+
+/** Words that are a total only when they are the whole label. */
+export const WHOLE_BUSINESS_LABELS = compilePhrases({
+  sales: `business income, other business income, sales, gross sales, revenue,
+    turnover, gross income, gross receipts, gross revenue, trading income,
+    fee income, income, takings`,
+  totalExpenses: 'expenses, business expenses, operating expenses',
+  businessNet: 'business income net, business net, business result',
+  net: 'profit, loss, profit loss, profit or loss, surplus',
 });

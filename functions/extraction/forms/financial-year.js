@@ -19,13 +19,22 @@ const YEAR_BEFORE_LABEL = new RegExp(
   String.raw`(?<![-–—/\d]|\d [a-z]+ )20\d\d(?= (?:[a-z]+ ){0,3}${YEAR_WORDS})`,
   'gi',
 );
+const TITLE_WORDS = new RegExp(YEAR_WORDS, 'i');
+const YEAR_AT_END =
+  /(?<!\d(?:st|nd|rd|th)?,? ?[a-z]*,? ?[-–—/.]? ?)\b20\d\d$/gi;
 const OTHER_YEAR_CONTEXT =
   /\b(?:prior|previous|earlier|last year|next|compar|carried|birth|due)/i;
 
 /** Lists each mention of a financial year on `page` as `{ year, span, isInTitle }`. */
 export function listYearMentions(page) {
   return page.rows.flatMap(row => {
-    const bareYears = [YEAR_AFTER_LABEL, YEAR_BEFORE_LABEL]
+    const isInTitle = row.index < TITLE_ROW_COUNT;
+    const isTitle = isInTitle && TITLE_WORDS.test(row.text);
+    const bareYears = [
+      YEAR_AFTER_LABEL,
+      YEAR_BEFORE_LABEL,
+      ...(isTitle ? [YEAR_AT_END] : []),
+    ]
       .flatMap(pattern => [...row.text.matchAll(pattern)])
       .map(match => ({
         year: Number(match[0]),
@@ -40,7 +49,7 @@ export function listYearMentions(page) {
       return [];
     }
     const span = sliceSpan(row, latest.start, latest.end);
-    return { year: latest.year, span, isInTitle: row.index < TITLE_ROW_COUNT };
+    return { year: latest.year, span, isInTitle };
   });
 }
 

@@ -1,10 +1,9 @@
 import { groupBy } from '../../domain/collections.js';
-import { findCellAbove, findColumn, getLineGap } from '../layout/index.js';
-import { findAbns } from '../text/index.js';
+import { findColumn } from '../layout/index.js';
+import { labelItem } from './item-labels.js';
 import { findItemCode, splitRowItems } from './row-amounts.js';
 import { readValueColumns, selectAmount } from './value-columns.js';
 
-const MAX_WRAP_GAP_LINES = 0.6;
 const MAX_HEADING_WORD_COUNT = 10;
 const LABEL_PREFIX =
   /^(?:(?:item )?[A-Z]{0,2}\d{1,2}[a-z]?[.)]?|[A-Z]|less:?|plus:?) /i;
@@ -14,6 +13,7 @@ const LABEL_PREFIX =
  * @typedef {object} Item
  * @property {number} index Its position among the document's items.
  * @property {object} row
+ * @property {number} left The left edge of its label; 0 when the label is in another row.
  * @property {string} label Without item and box codes; '' when there is none.
  * @property {string|null} code The number of the form's item, such as '1' or 'D5'.
  * @property {{ cents, isSigned, span }|null} amount This year's value.
@@ -53,10 +53,11 @@ export function readItems(pages, sections) {
         : rowItems[row.index].flatMap(item =>
             labelItem(item, row, page, rowItems),
           );
-      for (const { label, amounts, isTile } of parts) {
+      for (const { label, amounts, left = 0, isTile } of parts) {
         items.push({
           index: items.length,
           row,
+          left,
           label: cleanLabel(label),
           code: findItemCode(row),
           amounts,
@@ -91,36 +92,6 @@ function findHeadingKey(row, items, header, sections) {
     (header || (cells.length === 1 && items[0].amounts.length === 0)) &&
     cells[0]?.words.length <= MAX_HEADING_WORD_COUNT;
   return isHeading ? sections.matchStart(cleanLabel(cells[0].text))?.key : null;
-}
-
-// A label can wrap around the row of its amounts, or stand above each as in a tile.
-function labelItem({ labelSpan, amounts }, row, page, rowItems) {
-  const readWrappedLine = (index, maxGap) => {
-    const other = page.rows[index];
-    const [item] = rowItems[index] ?? [];
-    const isWrapped =
-      item?.amounts.length === 0 &&
-      Math.max(getLineGap(other, row), getLineGap(row, other)) < maxGap &&
-      item.labelSpan?.right < amounts[0].span.left;
-    return isWrapped ? item.labelSpan.text : '';
-  };
-  if (amounts.length === 0 || /^[^a-z]/.test(labelSpan?.text ?? '')) {
-    return [{ label: labelSpan?.text ?? '', amounts }];
-  }
-  const label = [
-    readWrappedLine(row.index - 1, MAX_WRAP_GAP_LINES),
-    labelSpan?.text ?? readWrappedLine(row.index + 1, 0),
-  ]
-    .join(' ')
-    .trim();
-  if (label || findAbns(row.text).length > 0) {
-    return [{ label, amounts }];
-  }
-  return amounts.map(amount => ({
-    label: findCellAbove(page, amount.span)?.text ?? '',
-    amounts: [amount],
-    isTile: true,
-  }));
 }
 
 // Column headings choose nothing in a block that has a single column of amounts.

@@ -8,15 +8,18 @@ import {
 import { cleanName, scorePersonName } from '../text/index.js';
 
 const MIN_CLEAR_SCORE = 1;
+const MIN_UNRIVALLED_SCORE = 0.5;
 const AGREEMENT_SCORE = 0.5;
 const NAME_PARTS_SCORE = 2;
 const MAX_TITLE_SCORE = 0.9;
 const TITLE_ROW_COUNT = 8;
 // The text between separators, as in "Tax summary – Sarah Nguyen".
 const TITLE_PART = /(?<=^| [-–—·•] |: ).+?(?=$| [-–—·•] |: )/g;
+const NAME_END = /,? (?:by|here|this|is|for|on|welcome|your)\b| [·•|–-] |!/;
 const IGNORED_WORDS = /\b(?:mr|mrs|ms|miss|mx|dr|and|the|pty|ltd|limited)\b/g;
 
-function listWords(text) {
+/** Lists the words of a name in lower case, without titles, initials and legal suffixes. */
+export function listNameWords(text) {
   return (
     text
       .toLowerCase()
@@ -26,11 +29,11 @@ function listWords(text) {
 }
 
 function isRepeated(candidate, candidates) {
-  const words = listWords(candidate.text);
+  const words = listNameWords(candidate.text);
   return candidates.some(
     other =>
       !other.span.words.some(word => candidate.span.words.includes(word)) &&
-      words.every(word => listWords(other.text).includes(word)),
+      words.every(word => listNameWords(other.text).includes(word)),
   );
 }
 
@@ -54,14 +57,18 @@ export function chooseNameField(name, candidates) {
   const clearConfidence = isRepeated(best, candidates)
     ? CONFIDENCE.printed
     : getReadingConfidence(best.span);
+  const hasRival = candidates.some(
+    ({ text, score }) => text !== best.text && score >= MIN_UNRIVALLED_SCORE,
+  );
+  const minScore = hasRival ? MIN_CLEAR_SCORE : MIN_UNRIVALLED_SCORE;
   const confidence =
-    best.score >= MIN_CLEAR_SCORE ? clearConfidence : CONFIDENCE.uncertain;
+    best.score >= minScore ? clearConfidence : CONFIDENCE.uncertain;
   return buildTextField(name, best.text, confidence, best.span);
 }
 
 /**
  * Lists as candidates the unlabelled names at the top of `pages`, each scored
- * by `scoreName(text)`, so that it is clear only when it is also repeated.
+ * by `scoreName(text)`, so that it is clear only when repeated or unrivalled.
  */
 export function listTitleNames(pages, scoreName) {
   return pages
@@ -104,4 +111,9 @@ export function joinNameParts(names) {
       score: NAME_PARTS_SCORE,
     },
   ];
+}
+
+/** Returns the name that starts `text`, without the words of a sentence that follow it. */
+export function takeLeadingName(text) {
+  return cleanName(text.split(NAME_END)[0]);
 }

@@ -6,7 +6,8 @@ import {
   getHorizontalOverlap,
   sliceSpan,
 } from '../layout/index.js';
-import { cleanName, findAbns } from '../text/index.js';
+import { findAbns } from '../text/index.js';
+import { takeLeadingName } from './name-choice.js';
 import { compilePhrases } from './phrases.js';
 
 const MAX_HEADING_DISTANCE_ROWS = 5;
@@ -14,18 +15,22 @@ const MAX_HEADING_WORD_COUNT = 6;
 const MAX_LABEL_OFFSET_CHARACTERS = 5;
 
 /** Whom a label or heading is about. */
-const PARTY_WORDS = compilePhrases({
-  employer: `employer, employers, payer, payers, salary or wages,
+const PARTY_WORDS = compilePhrases(
+  {
+    employer: `employer, employers, payer, payers, salary or wages,
     salary and wages`,
-  employee: 'employee, employees, payee, payees',
-  adviser: `agent, agents, accountant, accountants, accounting, tax partners,
+    employee: 'employee, employees, payee, payees',
+    adviser: `agent, agents, accountant, accountants, accounting, tax partners,
     advisory, advisers, prepared by, preparer, bookkeeping, cpa, taxation,
     tax services`,
-  relative: `spouse, spouses, dependant, beneficiary, beneficiaries, trustee,
+    relative: `spouse, spouses, dependant, beneficiary, beneficiaries, trustee,
     partner, distribution, public officer, financial institution, bank`,
-  subject: `personal details, your details, taxpayer, client, business details,
-    main business, sole trader, business schedule, business and professional`,
-});
+    subject: `personal details, your details, taxpayer, client, business details,
+    main business, sole trader, business schedule, business and professional,
+    self employment`,
+  },
+  { isExact: true },
+);
 
 /** Returns the key of PARTY_WORDS for `text`, or null. */
 export function findParty(text) {
@@ -67,7 +72,7 @@ export function findLabelledNames(pages, vocabulary, isName) {
       const inline = values.find(({ relation }) => relation === 'inline');
       const span = (/^[^(]/.test(inline?.text ?? '') ? [inline] : values).find(
         ({ text }) =>
-          !vocabulary.matchWhole(text) && isName(cleanName(text), key),
+          !vocabulary.matchWhole(text) && isName(takeLeadingName(text), key),
       );
       if (!isLabel || !span) {
         return [];
@@ -76,7 +81,7 @@ export function findLabelledNames(pages, vocabulary, isName) {
       return {
         key,
         label: label.text,
-        text: cleanName(span.text),
+        text: takeLeadingName(span.text),
         span,
         party,
       };
@@ -86,8 +91,8 @@ export function findLabelledNames(pages, vocabulary, isName) {
 
 /**
  * Lists the ABNs on `pages`. `context` is the text before and above each, and
- * `party` is whom that text, or else the heading above, is about.
- * @returns {{ abn, isValid, span, context: string, party: string|null }[]}
+ * `party` is whom its label (`labelParty`), or else the heading above, is about.
+ * @returns {{ abn, isValid, span, row, context, labelParty, party }[]}
  */
 export function listAbns(pages) {
   return pages.flatMap(page =>
@@ -97,16 +102,16 @@ export function listAbns(pages) {
         const leadingCells = row.cells.filter(cell => cell.left < span.left);
         const label = leadingCells.at(-1) ?? { ...span, rowIndex: row.index };
         const textBefore = row.text.slice(0, start);
+        const labelParty = findParty(label.text) ?? findParty(textBefore);
         const textAbove = findCellAbove(page, label)?.text ?? '';
         return {
           abn,
           isValid,
           span,
+          row,
           context: `${textAbove} ${textBefore}`,
-          party:
-            findParty(label.text) ??
-            findParty(textBefore) ??
-            findPartyAbove(page, label),
+          labelParty,
+          party: labelParty ?? findPartyAbove(page, label),
         };
       }),
     ),

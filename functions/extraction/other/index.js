@@ -3,6 +3,7 @@ import { joinCharacterBoxes } from '../forms/character-boxes.js';
 import { buildDocument, splitDocuments } from '../forms/documents.js';
 import { listYearMentions } from '../forms/financial-year.js';
 import { listAbns } from '../forms/parties.js';
+import { removeSpecks } from '../forms/specks.js';
 import { findTitleKey } from '../forms/titles.js';
 import { readEmploymentLetter } from './employment-letter.js';
 import { readIncomeStatement } from './income-statement.js';
@@ -24,13 +25,14 @@ const READERS = {
  * @returns {{ subtype, firstPage, lastPage, fields, lines, transactions }[]}
  */
 export function extractOtherDocuments(pages) {
-  return splitDocuments(pages.map(joinCharacterBoxes), identifyPage).map(
-    document => {
-      const { subtype = 'otherEvidence' } = document.identity;
-      const values = READERS[subtype](document.pages);
-      return buildDocument(document.pages, { subtype, ...values });
-    },
-  );
+  return splitDocuments(
+    pages.map(removeSpecks).map(joinCharacterBoxes),
+    identifyPage,
+  ).map(document => {
+    const { subtype = 'otherEvidence' } = document.identity;
+    const values = READERS[subtype](document.pages);
+    return buildDocument(document.pages, { subtype, ...values });
+  });
 }
 
 function findSubtype(page) {

@@ -15,13 +15,13 @@ const WORD = String.raw`(?:\p{Lu}[\p{L}\d'’-]*|\(\p{Lu}\p{L}*\.?\))`;
 const JOINER = String.raw`(?:(?<=\b(?:Mr|Mrs|Ms|Dr|Pty|St|\p{Lu}))\.)? (?:(?:&|de|da|di|van|von|der|den|la|le) )*`;
 const PERSON_RUN = new RegExp(`${WORD}(?:${JOINER}${WORD})+`, 'gu');
 const BUSINESS_RUN = new RegExp(
-  `${WORD}(?:(?:${JOINER}| and |(?<=Department|University|City|Shire|Bank|Institute|College) of )${WORD})*`,
+  `${WORD}(?:(?:${JOINER}| (?:and|trading as|t/as?|as trustee for) |(?<=Department|University|City|Shire|Bank|Institute|College) of )${WORD})*`,
   'gu',
 );
 const BEFORE_EMPLOYEE =
   /(?:\b(?:that|employment (?:of|for)|regarding|employee|employs|confirm|certify),?|^(?:re|subject)\b.*[:–—-]|^(?:re|subject)\b.*\b(?:for|of)|(?:employment|income|verification|confirmation) ?[:–—-]) ?$/i;
 const AFTER_EMPLOYEE =
-  /^,? ?(?:\(.*?\) )?(?:has been|has worked|is (?:currently |presently )?(?:employed|engaged|an? )|was employed|commenced|joined|started|began|works)/i;
+  /^,? ?(?:\(.*?\) )?(?:\(\W?the \W?employee|has been|has worked|is (?:currently |presently )?(?:employed|engaged|an? )|was employed|commenced|joined|started|began|works)/i;
 const BEFORE_EMPLOYER =
   /\b(?:(?:employed|engaged|employment|work(?:s|ed|ing)?|position|role|been|commenced|started)\b.{0,60}\b(?:by|with|at|for)|employee of|behalf of|join(?:ed|ing)?)(?: the)? ?$/i;
 const SIGN_OFF =
@@ -34,7 +34,9 @@ function listRuns(sentences, pattern) {
     [...sentence.text.matchAll(pattern)].map(match => {
       const end = match.index + match[0].length;
       return {
-        text: cleanName(match[0].replace(/^Dear |['’]s$/g, '')),
+        text: cleanName(
+          match[0].replace(/^(?:Dear|Between|For|At|With|Re) |['’]s$/g, ''),
+        ),
         span: sliceSpan(sentence, match.index, end),
         isSalutation: match[0].startsWith('Dear '),
         textBefore: sentence.text.slice(0, match.index),

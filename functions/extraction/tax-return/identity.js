@@ -76,11 +76,21 @@ export function findNameFields(pages, { isEntity }) {
   };
 }
 
-/** Finds the taxpayer's own ABN, never that of a payer, a tax agent or a beneficiary. */
-export function findAbnField(pages, nameFields) {
-  const abns = listAbns(pages).filter(
-    ({ party }) => !OTHER_PARTIES.includes(party),
+/**
+ * Finds the taxpayer's own ABN, never that of a payer, a tax agent or a
+ * beneficiary. One in `scheduleRows`, or beside one of `names`, is preferred.
+ */
+export function findAbnField(pages, { names, scheduleRows }) {
+  const abns = listAbns(pages);
+  const scheduled = abns.filter(
+    ({ row, labelParty }) =>
+      scheduleRows.includes(row) && !OTHER_PARTIES.includes(labelParty),
   );
-  const names = nameFields.map(field => field?.valueText);
-  return buildAbnField('abn', preferNamedAbns(abns, names));
+  const isOwn = ({ party }) => !OTHER_PARTIES.includes(party);
+  const candidates = [
+    scheduled.filter(isOwn),
+    scheduled,
+    abns.filter(isOwn),
+  ].find(tier => tier.length > 0);
+  return buildAbnField('abn', preferNamedAbns(candidates ?? [], names));
 }

@@ -1,4 +1,7 @@
-import { findBusinessFigures } from '../forms/business-figures.js';
+import {
+  findBusinessFigures,
+  listExpenseItems,
+} from '../forms/business-figures.js';
 import { joinCharacterBoxes } from '../forms/character-boxes.js';
 import { buildDocument, splitDocuments } from '../forms/documents.js';
 import { buildFigureFields, keyItems } from '../forms/figures.js';
@@ -7,6 +10,7 @@ import {
   listYearMentions,
 } from '../forms/financial-year.js';
 import { readItems } from '../forms/items.js';
+import { removeSpecks } from '../forms/specks.js';
 import { findTitleKey } from '../forms/titles.js';
 import { CONFIDENCE } from '../layout/index.js';
 import { findAbnField, findNameFields } from './identity.js';
@@ -29,13 +33,14 @@ const BUSINESS_LABEL =
  * @returns {{ subtype, firstPage, lastPage, fields, lines, transactions }[]}
  */
 export function extractTaxReturns(pages) {
-  return splitDocuments(pages.map(joinCharacterBoxes), identifyPage).map(
-    document => {
-      const subtype = document.identity.subtype ?? inferSubtype(document.pages);
-      const fields = findFields(document.pages, subtype);
-      return buildDocument(document.pages, { subtype, fields });
-    },
-  );
+  return splitDocuments(
+    pages.map(removeSpecks).map(joinCharacterBoxes),
+    identifyPage,
+  ).map(document => {
+    const subtype = document.identity.subtype ?? inferSubtype(document.pages);
+    const fields = findFields(document.pages, subtype);
+    return buildDocument(document.pages, { subtype, fields });
+  });
 }
 
 function identifyPage(page) {
@@ -76,7 +81,10 @@ function findFields(pages, subtype) {
         : item,
     );
   const { taxpayerName, businessName } = findNameFields(pages, { isEntity });
-  const business = findBusinessFigures(selectBusinessItems(items, isEntity));
+  const expenseItems = new Set(listExpenseItems(items));
+  const business = findBusinessFigures(
+    selectBusinessItems(items, expenseItems, isEntity),
+  );
   const taxableIncome = findTaxableIncome(
     items,
     isEntity ? business.businessNet : null,
@@ -89,14 +97,23 @@ function findFields(pages, subtype) {
   if (subtype === 'noticeOfAssessment') {
     return commonFields;
   }
+  // Wages that the business paid are an expense.
+  const personalItems = items.filter(
+    item => !expenseItems.has(item) && item.sectionKey !== 'spouse',
+  );
   const salaryAndWages = isEntity
     ? null
-    : findSalary(selectPersonalItems(items));
+    : findSalary(personalItems, business.businessNet);
   const hasBusiness =
     isEntity || business.businessNet?.cents || business.businessIncome?.cents;
   const businessFields = [
     businessName,
-    findAbnField(pages, [businessName, taxpayerName]),
+    findAbnField(pages, {
+      names: [businessName?.valueText, taxpayerName?.valueText],
+      scheduleRows: isEntity
+        ? []
+        : items.filter(isInBusinessSchedule).map(item => item.row),
+    }),
     ...buildFigureFields(business),
   ];
   return [
@@ -107,19 +124,20 @@ function findFields(pages, subtype) {
 }
 
 // A person's return has income, interest and depreciation that are not the business's.
-function selectBusinessItems(items, isEntity) {
-  return items.filter(({ sectionKey, label }) => {
-    if (sectionKey === 'rental') {
-      return /business/i.test(label);
+function selectBusinessItems(items, expenseItems, isEntity) {
+  return items.filter(item => {
+    if (item.sectionKey === 'rental') {
+      return /business/i.test(item.label);
     }
-    return isEntity || sectionKey === 'business' || BUSINESS_LABEL.test(label);
+    return (
+      isEntity ||
+      isInBusinessSchedule(item) ||
+      expenseItems.has(item) ||
+      BUSINESS_LABEL.test(item.label)
+    );
   });
 }
 
-// Wages in a business schedule are an expense.
-function selectPersonalItems(items) {
-  return items.filter(
-    ({ sectionKey, isHeading, code }) =>
-      isHeading || code === '1' || !['business', 'spouse'].includes(sectionKey),
-  );
+function isInBusinessSchedule({ sectionKey, code }) {
+  return sectionKey === 'business' || /^P\d/.test(code ?? '');
 }

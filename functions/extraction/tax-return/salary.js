@@ -1,12 +1,16 @@
+import { listUnique } from '../../domain/collections.js';
 import {
   areCentsClose,
   buildFigure,
   selectItems,
   sumItems,
 } from '../forms/figures.js';
+import { getHorizontalOverlap } from '../layout/index.js';
 import { findAbns, scoreBusinessName } from '../text/index.js';
 
 const SALARY_KEYS = ['salary', 'grossPayment'];
+const ALLOWANCE_LABEL = /^allowance/i;
+const MAX_INCOME_LINE_COUNT = 8;
 const MIN_PAYER_NAME_SCORE = 0.7;
 
 /**
@@ -14,7 +18,7 @@ const MIN_PAYER_NAME_SCORE = 0.7;
  * under the salary item. The income lines summing to total income confirm it.
  * @returns {Figure|null}
  */
-export function findSalary(items) {
+export function findSalary(items, businessNet) {
   const [total] = selectItems(items, 'totalSalary');
   const payments = total
     ? [total]
@@ -25,7 +29,7 @@ export function findSalary(items) {
   if (!payments || sumItems(payments) === 0) {
     return null;
   }
-  return buildFigure(payments, testTotalIncome(items, payments));
+  return buildFigure(payments, testTotalIncome(items, payments, businessNet));
 }
 
 function endsSalaryBlock(item, start) {
@@ -41,10 +45,17 @@ function endsSalaryBlock(item, start) {
   );
 }
 
-function isPayerRow({ label, row }) {
+function isPayerRow({ key, label, row }) {
   return (
-    findAbns(row.text).length > 0 ||
-    scoreBusinessName(label) >= MIN_PAYER_NAME_SCORE
+    key !== 'unrelated' &&
+    (findAbns(row.text).length > 0 ||
+      scoreBusinessName(label) >= MIN_PAYER_NAME_SCORE)
+  );
+}
+
+function isInColumn(item, start) {
+  return (
+    item.amount && getHorizontalOverlap(item.amount.span, start.amount.span) > 0
   );
 }
 
@@ -61,8 +72,10 @@ function listPayments([start, ...followingItems]) {
     const isSalary = SALARY_KEYS.includes(item.key);
     // Payers that are listed under "Allowances" paid those, not salary.
     isUnderSalary =
-      isSalary || (isUnderSalary && !/^allowance/i.test(item.label));
-    const isPayer = isPayerRow(item) || (!start.amount && item.key === null);
+      isSalary || (isUnderSalary && !ALLOWANCE_LABEL.test(item.label));
+    const isPayer = start.amount
+      ? isPayerRow(item) && isInColumn(item, start)
+      : isPayerRow(item) || item.key === null;
     if (item.amount && (isSalary || (isUnderSalary && isPayer))) {
       payments.push(item);
     }
@@ -88,21 +101,25 @@ function removeSubtotal(payments) {
     : payments;
 }
 
-function testTotalIncome(items, payments) {
-  const total = selectItems(items, 'totalIncome').find(
-    item => item.index > payments.at(-1).index,
-  );
-  const otherLines = items.filter(
-    item =>
-      item.amount &&
-      item.index > payments.at(-1).index &&
-      item.index < total?.index,
-  );
-  const incomeCents = sumItems([...payments, ...otherLines]);
-  if (total && areCentsClose(incomeCents, total.amount.cents)) {
+// Total income is salary plus some of the other income lines: the rest repeat or detail those.
+function testTotalIncome(items, payments, businessNet) {
+  const totals = selectItems(items, 'totalIncome');
+  const otherCents = items
+    .filter(
+      item => item.key === 'otherIncome' || ALLOWANCE_LABEL.test(item.label),
+    )
+    .map(item => item.amount?.cents);
+  let sums = [sumItems(payments)];
+  for (const cents of listUnique(
+    [businessNet?.cents, ...otherCents].filter(Boolean),
+  ).slice(0, MAX_INCOME_LINE_COUNT)) {
+    sums = sums.flatMap(sum => [sum, sum + cents]);
+  }
+  if (totals.some(total => sums.includes(total.amount.cents))) {
     return true;
   }
-  // Rows that neither a label nor a payer identifies need the arithmetic.
+  // Rows that neither a label nor a payer identifies need the arithmetic, and so does OCR.
   const isIdentified = payments.every(item => item.key || isPayerRow(item));
-  return isIdentified ? null : false;
+  const mayBeMisread = totals.some(total => total.row.isOcr);
+  return isIdentified && !mayBeMisread ? null : false;
 }

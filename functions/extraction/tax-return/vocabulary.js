@@ -3,10 +3,12 @@ import { compilePhrases } from '../forms/phrases.js';
 export const TITLES = compilePhrases({
   individualReturn: `individual tax return, tax return for individuals,
     individual income tax return, individual return, personal tax return`,
-  companyReturn: `company tax return, company income tax return, company return`,
-  trustReturn: 'trust tax return, trust income tax return, trust return',
+  companyReturn: `company tax return, company income tax return, company return,
+    tax return company, company tax summary, company income tax`,
+  trustReturn: `trust tax return, trust income tax return, trust return,
+    tax return trust, trust tax summary`,
   partnershipReturn: `partnership tax return, partnership income tax return,
-    partnership return`,
+    partnership return, tax return partnership, partnership tax summary`,
   noticeOfAssessment: `notice of assessment, notice of amended assessment,
     assessment notice, income tax assessment`,
 });
@@ -22,7 +24,8 @@ export const SECTION_HEADINGS = compilePhrases({
   personal: `deductions, your estimate, estimate, tax calculation, tax estimate,
     calculation statement, summary, tax summary, assessable income, tax offsets,
     supplementary section, income tests, personal details, work related,
-    taxable income, other income, income summary, result, tax position`,
+    taxable income, other income, income summary, result, tax position,
+    employment, salary, personal income`,
 });
 
 export const RETURN_LABELS = compilePhrases({
