@@ -1,4 +1,5 @@
 import Trash from 'lucide-react-native/icons/trash';
+import { DELETE_CONFIRMATION } from '../../../functions/domain/actions';
 import { getFullName } from '../../../functions/domain/applicants';
 import { formatCount, formatList } from '../../../functions/domain/text';
 import { useIsExporting } from '../../hooks/use-export-applicant';
@@ -26,12 +27,12 @@ export function DeleteApplicantSheet({ applicant, onDeleted, onClose }) {
       tone="danger"
       title={`Delete ${getFullName(applicant)}?`}
       message={describeDeletion(applicant)}
-      confirmationWord="DELETE"
+      confirmationWord={DELETE_CONFIRMATION}
       confirmLabel="Delete applicant"
       cancelLabel="Keep applicant"
       isConfirmDisabled={isExporting}
       actionName="deleteApplicant"
-      payload={{ applicantId: applicant.id, confirmation: 'DELETE' }}
+      payload={{ applicantId: applicant.id, confirmation: DELETE_CONFIRMATION }}
       successToast={{ title: 'Applicant deleted' }}
       onSuccess={onDeleted}
       onClose={onClose}

@@ -1,4 +1,5 @@
 import UserX from 'lucide-react-native/icons/user-x';
+import { DELETE_CONFIRMATION } from '../../../functions/domain/actions';
 import { formatCount } from '../../../functions/domain/text';
 import { useSession } from '../../contexts/session-context';
 import { useMembership } from '../../hooks/use-membership';
@@ -24,12 +25,12 @@ export function DeleteAccountSheet({ onClose }) {
           ? 'This removes your account and your team, and can’t be undone. Any subscription is cancelled separately, on the web portal.'
           : 'This removes your account and frees your seat in the team. It can’t be undone.'
       }
-      confirmationWord="DELETE"
+      confirmationWord={DELETE_CONFIRMATION}
       confirmLabel="Delete account"
       cancelLabel="Keep account"
       isConfirmDisabled={isLoading}
       actionName="deleteAccount"
-      payload={{ confirmation: 'DELETE' }}
+      payload={{ confirmation: DELETE_CONFIRMATION }}
       onSuccess={signOut}
       onClose={onClose}
     >
