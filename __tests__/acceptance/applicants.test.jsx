@@ -2,7 +2,11 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
 import { createAdmin, createMember } from '../../dev/client/accounts';
 import { listRecords, readRecord } from '../../dev/client/emulator-admin';
-import { buildPays, renderPayslip } from '../../dev/samples/payslip';
+import {
+  buildPays,
+  ORDINARY_EARNINGS,
+  renderPayslip,
+} from '../../dev/samples/payslip';
 import { launchApp } from '../support/app/launch-app';
 import {
   fillField,
@@ -34,7 +38,10 @@ async function openEditForm() {
 async function createReportedApplicant(account) {
   const applicantId = await account.createApplicant();
   const applicantPath = `applicants/${applicantId}`;
-  const [document] = await account.uploadAndAnalyse(applicantId, [SAMPLE]);
+  const [pay] = buildPays({ earningsByPeriod: [[ORDINARY_EARNINGS]] });
+  const [document] = await account.uploadAndAnalyse(applicantId, [
+    await renderPayslip(pay),
+  ]);
   await account.confirmDocument(applicantId, document.id);
   await account.callAction('generateReport', {
     applicantId,

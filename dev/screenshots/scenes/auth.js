@@ -77,7 +77,7 @@ export const scenes = [
     search: '?plan=unreachable',
     createAccount: createAdmin,
     async run({ page, capture }) {
-      await waitForText(page, 'We couldn’t check your plan');
+      await waitForText(page, 'Can’t check your plan');
       await capture('unreachable');
     },
   },

@@ -6,7 +6,8 @@ import { ListRow } from '../ui/ListRow';
 import { Spinner } from '../ui/Spinner';
 
 function describeExport({ isPending, progress }) {
-  if (!isPending) return 'A ZIP of originals, figures, reports and audit trail';
+  if (!isPending)
+    return 'One ZIP with the original documents, figures, reports and audit trail';
   return progress > 0
     ? `Downloading · ${Math.round(progress * 100)}%`
     : 'Preparing the ZIP';

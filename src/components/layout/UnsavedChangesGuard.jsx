@@ -1,7 +1,6 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import PencilOff from 'lucide-react-native/icons/pencil-off';
 import { useState } from 'react';
-import { Keyboard } from 'react-native';
 import { ConfirmSheet } from '../ui/ConfirmSheet';
 
 /**
@@ -15,10 +14,9 @@ export function UnsavedChangesGuard({
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState(null);
 
-  usePreventRemove(hasUnsavedChanges, ({ data }) => {
-    Keyboard.dismiss();
-    setBlockedAction(data.action);
-  });
+  usePreventRemove(hasUnsavedChanges, ({ data }) =>
+    setBlockedAction(data.action),
+  );
 
   function discardChanges() {
     setBlockedAction(null);

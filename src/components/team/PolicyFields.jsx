@@ -95,7 +95,7 @@ function NumberRow({ control, name, label, description, unit }) {
     <ListRow
       size="compact"
       title={label}
-      subtitle={description}
+      subtitle={error ? null : description}
       trailing={
         <FormTextField
           control={control}

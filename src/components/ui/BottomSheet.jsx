@@ -1,12 +1,14 @@
 import X from 'lucide-react-native/icons/x';
-import { useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { useLayoutEffect, useState } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
+import Toast from 'react-native-toast-message';
 import { spacing } from '../../theme';
 import { Banner } from './Banner';
 import { Button } from './Button';
 import { IconButton } from './IconButton';
 import { IconTile } from './IconTile';
+import { SheetScrollView } from './SheetScrollView';
 import { SheetSurface } from './SheetSurface';
 import { Text } from './Text';
 
@@ -22,6 +24,14 @@ import { Text } from './Text';
  * text in the state of a child.
  */
 export function BottomSheet({ visible, ...contentProps }) {
+  // The screen's keyboard or a toast would cover the sheet's buttons. This runs
+  // before the portal mounts, so an input in the sheet can still take focus.
+  useLayoutEffect(() => {
+    if (!visible) return;
+    Keyboard.dismiss();
+    Toast.hide();
+  }, [visible]);
+
   if (!visible) return null;
   return (
     <Portal>
@@ -52,11 +62,7 @@ function SheetContent({
 
   return (
     <SheetSurface label={title} onDismiss={requestClose}>
-      <ScrollView
-        alwaysBounceVertical={false}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.content}
-      >
+      <SheetScrollView contentStyle={styles.content}>
         <View style={styles.heading}>
           {icon && (
             <IconTile
@@ -67,7 +73,12 @@ function SheetContent({
             />
           )}
           {header && <View style={styles.header}>{header}</View>}
-          <Text role="heading" variant="title" style={!icon && styles.title}>
+          <Text
+            role="heading"
+            variant="title"
+            numberOfLines={3}
+            style={!icon && styles.title}
+          >
             {title}
           </Text>
           {message ? (
@@ -88,7 +99,7 @@ function SheetContent({
           style={styles.closeButton}
         />
         {children}
-      </ScrollView>
+      </SheetScrollView>
       <View style={styles.footer}>
         {isConfirmingDiscard ? (
           <DiscardPrompt
@@ -129,14 +140,18 @@ const styles = StyleSheet.create({
   content: {
     gap: spacing.lg,
     paddingHorizontal: spacing.xl,
-    paddingBottom: spacing.lg,
+    paddingBottom: spacing.xs,
   },
-  heading: { gap: spacing.xs, paddingTop: 2 },
+  heading: { gap: spacing.xs, paddingTop: spacing.sm },
   icon: { marginBottom: spacing.md },
   header: { alignItems: 'flex-start', marginBottom: spacing.xs },
   title: { marginRight: 36 },
-  closeButton: { position: 'absolute', top: -6, right: spacing.sm },
-  footer: { gap: spacing.sm, paddingHorizontal: spacing.xl },
+  closeButton: { position: 'absolute', top: 0, right: spacing.sm },
+  footer: {
+    gap: spacing.sm,
+    paddingTop: spacing.md,
+    paddingHorizontal: spacing.xl,
+  },
   discardButtons: { flexDirection: 'row', gap: spacing.sm },
   discardButton: { flex: 1 },
 });

@@ -27,7 +27,12 @@ export function EmptyState({
           {title}
         </Text>
         {message ? (
-          <Text variant="paragraph" color="textSecondary" align="center">
+          <Text
+            variant="paragraph"
+            color="textSecondary"
+            align="center"
+            style={styles.message}
+          >
             {message}
           </Text>
         ) : null}
@@ -41,11 +46,7 @@ export function EmptyState({
 const styles = StyleSheet.create({
   container: { gap: spacing.xl, paddingTop: spacing.xxl },
   centered: { flexGrow: 1, justifyContent: 'center', paddingBottom: 96 },
-  texts: {
-    alignSelf: 'center',
-    maxWidth: 360,
-    gap: spacing.sm,
-    paddingHorizontal: spacing.md,
-  },
+  texts: { alignItems: 'center', gap: spacing.sm },
+  message: { maxWidth: 300 },
   action: { alignSelf: 'center', minWidth: 210, maxWidth: '100%' },
 });

@@ -1,5 +1,4 @@
-import { useEffect } from 'react';
-import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, {
@@ -37,9 +36,6 @@ export function SheetSurface({ label, onDismiss, children }) {
   const dragOffset = useSharedValue(0);
   useSheetRegistration();
   useAndroidBack(onDismiss);
-
-  // Android leaves the keyboard open when its focused input is unmounted.
-  useEffect(() => () => Keyboard.dismiss(), []);
 
   const dragGesture = Gesture.Pan()
     .onUpdate(event => dragOffset.set(Math.max(event.translationY, 0)))
@@ -134,7 +130,7 @@ const useStyles = createThemedStyles(({ colors }) =>
       borderTopRightRadius: radii.sheet,
       backgroundColor: colors.surface,
     },
-    handleArea: { alignItems: 'center', height: 28, paddingTop: spacing.sm },
+    handleArea: { alignItems: 'center', height: 24, paddingTop: spacing.sm },
     handle: {
       width: 36,
       height: 4,

@@ -42,16 +42,18 @@ export function ToastHost() {
   });
 
   return (
-    <Toast
-      config={TOAST_CONFIG}
-      position="bottom"
-      bottomOffset={insets.bottom + BOTTOM_CLEARANCE}
-      visibilityTime={durationsMs.toast}
-      animationConfig={{
-        enter: createTiming(durationsMs.enter),
-        exit: createTiming(durationsMs.exit),
-      }}
-    />
+    <View style={styles.host}>
+      <Toast
+        config={TOAST_CONFIG}
+        position="bottom"
+        bottomOffset={insets.bottom + BOTTOM_CLEARANCE}
+        visibilityTime={durationsMs.toast}
+        animationConfig={{
+          enter: createTiming(durationsMs.enter),
+          exit: createTiming(durationsMs.exit),
+        }}
+      />
+    </View>
   );
 }
 
@@ -98,6 +100,12 @@ const animations = css.create({
 
 const useStyles = createThemedStyles(({ colors }) =>
   StyleSheet.create({
+    host: {
+      position: 'absolute',
+      inset: 0,
+      overflow: 'hidden',
+      pointerEvents: 'box-none',
+    },
     toast: {
       flexDirection: 'row',
       alignItems: 'center',

@@ -33,9 +33,8 @@ const GATE_TEXTS = {
       'Plans are managed on the Attesta web portal. Once you have one, refresh the status to get started.',
   },
   unknown: {
-    title: 'We couldn’t check your plan',
-    message:
-      'Plans are managed on the Attesta web portal. Check your connection, then refresh the status.',
+    title: 'Can’t check your plan',
+    message: 'Check your connection, then refresh the status to carry on.',
   },
 };
 
