@@ -90,6 +90,16 @@ function countFullWords(words) {
   return words.filter(word => !isInitials(word)).length;
 }
 
+/** "April & Daniel Zhou" prints one family name for both holders; "D Zhou & A Szabo" does not. */
+function sharesFamilyName(words, familyHolder, holders) {
+  if (words.length < 2 || isInitials(words.at(-1))) return true;
+  return (
+    !isInitials(words[0]) &&
+    holders.indexOf(words) < holders.indexOf(familyHolder) &&
+    countFullWords(words) < countFullWords(familyHolder)
+  );
+}
+
 /**
  * True when `printedName` names the person, alone or as a joint holder. Order,
  * case, accents, titles, initials and middle names make no difference.
@@ -112,15 +122,26 @@ export function isSamePerson(printedName, { givenName, familyName }) {
   );
   if (!familyHolder) return false;
 
+  // The title in "Zhou, Ms April" splits one person in two.
+  const isFamilyNameAlone = familyHolder.join('') === familyKey;
   return holders.some(words => {
     const segments = splitAround(words, familyKey);
-    // "April & Daniel Zhou" prints the family name once for both holders.
     const hasFamilyName =
       segments.length > 1 ||
-      countFullWords(words) < Math.max(2, countFullWords(familyHolder));
+      isFamilyNameAlone ||
+      sharesFamilyName(words, familyHolder, holders);
     return (
       hasFamilyName &&
       segments.some(segment => hasGivenName(segment, givenWords))
     );
   });
+}
+
+/** True for a salutation such as "Ms Zhou" or "April", which neither identifies the person nor names another. */
+export function isPartialName(printedName, { givenName, familyName }) {
+  const key = foldText(printedName)
+    .split(HOLDER_SEPARATOR)
+    .flatMap(splitWords)
+    .join('');
+  return [givenName, familyName].some(name => listWords(name).join('') === key);
 }

@@ -1,4 +1,4 @@
-import { isLowConfidence } from '../documents/index.js';
+import { isLowConfidence, isReadByOcr } from '../documents/index.js';
 import { formatCount } from '../text.js';
 
 /**
@@ -18,13 +18,8 @@ export const NO_PAYSLIP_REASON = 'No payslip to check';
 
 /** True when any of the fields, lines or transactions in `values` is an unconfirmed low-confidence OCR reading. */
 export function hasUncertainReading(document, values) {
-  const ocrPageNumbers = (document.pages ?? [])
-    .filter(page => page.textSource === 'ocr')
-    .map(page => page.pageNumber);
   return values.some(
-    value =>
-      isLowConfidence(value) &&
-      ocrPageNumbers.includes(value.pageNumber ?? ocrPageNumbers[0] ?? null),
+    value => isLowConfidence(value) && isReadByOcr(document, value),
   );
 }
 

@@ -8,9 +8,16 @@ const MAX_NAME_WORD_COUNT = 6;
 
 // These patterns match the lower-case words of a description joined by spaces.
 const CASH_DEPOSIT_PATTERN =
-  /\b(cash ?dep(osit)?|dep(osit)? (of )?cash|cash (in|credit)|atm|(branch|counter|teller) (cash|dep(osit)?)|bank (at )?post)\b|^cash( \d+)*$/;
+  /\b((cash|atm) ?dep(osit)?|dep(osit)? (of )?cash$)\b/;
+const CASH_PAYER_PATTERN =
+  /\b(cash|atm|branch|counter|teller|bank (at )?post)\b/;
+const TRANSFER_PATTERN = /\b(transfer|tfr|trf|tfer|xfer|from|redraw)\b/;
+const INTERNAL_TRANSFER_PATTERN =
+  /\b(internal (transfer|tfr)|(own|linked) acc(oun)?t?)\b/;
 const OWN_ACCOUNT_PATTERN =
-  /\b(savings?|\w*saver|offset|redraw|(own|my|linked) (acc(oun)?t|acc|a c)|internal (transfer|tfr)|between accounts|x{2,}\d+)\b/;
+  /\b(savings?|\w*saver|everyday|offset|redraw|own|self|linked|internal|accounts?|acct?|a c|x{2,}\d+)\b/;
+const BANKING_WORD_PATTERN =
+  /^(.*\d.*|transfer|tfr|trf|tfer|xfer|funds|fast|osko|npp|payid|payment|deposit|direct|credit|receipt|received|internet|online|mobile|banking|inward)$/;
 export const SALARY_PATTERN = /\b(salary|wages?|payroll|pay)\b/;
 
 function indexOfEmployer(words, employerKeys) {
@@ -55,19 +62,30 @@ export function hasEmployerName(description, employerKeys) {
   return indexOfEmployer(listWords(description), employerKeys) >= 0;
 }
 
+/** A payroll bureau's credit can name the applicant too, but only after its own name. */
+function startsWithName(payerWords, applicant) {
+  const words = payerWords
+    .filter(word => !BANKING_WORD_PATTERN.test(word))
+    .slice(0, MAX_NAME_WORD_COUNT);
+  const hasName = (start, end) =>
+    isSamePerson(words.slice(start, end).join(' '), applicant);
+  return words.some(
+    (word, index) => hasName(0, index + 1) && !hasName(1, index + 1),
+  );
+}
+
 /** True for a cash deposit or a transfer from the applicant's own account: anyone can make those for any amount. */
 export function isSelfFunded(description, applicant, employerKeys) {
   const words = listWords(description);
   const payerWords = listPayerWords(words, employerKeys);
+  const text = words.join(' ');
+  const payerText = payerWords.join(' ');
   return (
-    CASH_DEPOSIT_PATTERN.test(words.join(' ')) ||
-    OWN_ACCOUNT_PATTERN.test(payerWords.join(' ')) ||
-    payerWords.some((word, index) =>
-      isSamePerson(
-        payerWords.slice(index, index + MAX_NAME_WORD_COUNT).join(' '),
-        applicant,
-      ),
-    )
+    CASH_DEPOSIT_PATTERN.test(text) ||
+    CASH_PAYER_PATTERN.test(payerText) ||
+    (TRANSFER_PATTERN.test(text) && OWN_ACCOUNT_PATTERN.test(payerText)) ||
+    INTERNAL_TRANSFER_PATTERN.test(text) ||
+    startsWithName(payerWords, applicant)
   );
 }
 

@@ -7,7 +7,7 @@ import {
   getTransactions,
   sumAmounts,
 } from '../documents/index.js';
-import { getPaidOn } from '../income/payslip.js';
+import { DAYS_AFTER_PERIOD_END, getPaidOn } from '../income/payslip.js';
 import { isWithinOneDollar } from '../money.js';
 import { hasUncertainReading } from './check-result.js';
 import {
@@ -19,7 +19,6 @@ import {
 } from './credits.js';
 
 export const DEPOSIT_WINDOW_DAYS = 3;
-export const DAYS_AFTER_PERIOD_END = 7;
 
 /** The parts of a split net pay. Parts that do not add up to net pay cannot stand in for it. */
 function listSplitAmounts(payslip, netCents) {

@@ -1,6 +1,7 @@
 import { formatDate } from '../dates.js';
 import { getText } from '../documents/index.js';
 import { createEvidence, createFinding } from '../findings.js';
+import { DAYS_AFTER_PERIOD_END } from '../income/payslip.js';
 import { formatCents } from '../money.js';
 import {
   NO_PAYSLIP_REASON,
@@ -9,11 +10,7 @@ import {
   summariseCheck,
 } from './check-result.js';
 import { isDateCovered } from './credits.js';
-import {
-  DAYS_AFTER_PERIOD_END,
-  DEPOSIT_WINDOW_DAYS,
-  sumCredits,
-} from './deposit-matching.js';
+import { DEPOSIT_WINDOW_DAYS, sumCredits } from './deposit-matching.js';
 
 const SKIP_REASON_BY_STATUS = {
   noStatement: 'No bank statement to check',

@@ -2,7 +2,10 @@ import { formatAbn } from '../abn.js';
 import { groupBySharedKeys } from '../collections.js';
 import { formatFieldValue, getText } from '../documents/index.js';
 import { createFieldEvidence, createFinding } from '../findings.js';
-import { MIN_CONCURRENT_DAYS } from '../income/employers.js';
+import {
+  MIN_CONCURRENT_DAYS,
+  listEmployerSpellings,
+} from '../income/employers.js';
 import { listOrganisationKeys } from '../names.js';
 import { PASSED, hasUncertainReading, summariseCheck } from './check-result.js';
 
@@ -10,13 +13,14 @@ const IDENTITY_FIELDS = [
   {
     fieldName: 'employerName',
     noun: 'name',
-    listKeys: listOrganisationKeys,
+    listKeys: (document, documents) =>
+      listEmployerSpellings(document, documents).flatMap(listOrganisationKeys),
     usualCause: 'One is usually a trading name or a former name.',
   },
   {
     fieldName: 'employerAbn',
     noun: 'ABN',
-    listKeys: abn => [abn],
+    listKeys: document => [getText(document, 'employerAbn')],
     usualCause:
       'A restructure or a related payroll company usually explains this.',
   },
@@ -53,7 +57,7 @@ function compareIdentityField(
   if (documents.length < 2) return null;
 
   const groups = groupBySharedKeys(documents, document =>
-    listKeys(getText(document, fieldName)),
+    listKeys(document, documents),
   );
   if (groups.length === 1) return PASSED;
 
@@ -92,11 +96,15 @@ function createOtherEmployerFinding(employer, primary) {
   });
 }
 
-function compareRecordedEmployer(applicant, employers) {
+function compareRecordedEmployer(applicant, employers, documents) {
   const [primary] = employers;
+  // An employee with a side business may have recorded their own ABN.
+  const isOwnAbn = documents.some(
+    document => getText(document, 'abn') === applicant.abn,
+  );
   const canCompare =
     applicant.employerName ||
-    (applicant.abn && employers.some(employer => employer.abn));
+    (applicant.abn && !isOwnAbn && employers.some(employer => employer.abn));
   if (applicant.type !== 'payg' || !primary || !canCompare) return null;
   if (employers.some(employer => employer.isRecorded)) return PASSED;
 
@@ -112,7 +120,11 @@ function compareRecordedEmployer(applicant, employers) {
 }
 
 /** Income from different employers is added together or left out, so the user must confirm who pays the applicant. */
-export function checkEmployer({ applicant, employers: allEmployers }) {
+export function checkEmployer({
+  applicant,
+  documents,
+  employers: allEmployers,
+}) {
   const employers = allEmployers.filter(employer => !employer.isUnnamed);
   return summariseCheck({
     code: 'employerMismatch',
@@ -123,7 +135,7 @@ export function checkEmployer({ applicant, employers: allEmployers }) {
         ? 'Only one document names the employer'
         : 'No document names an employer',
     outcomes: [
-      compareRecordedEmployer(applicant, employers),
+      compareRecordedEmployer(applicant, employers, documents),
       ...employers
         .slice(1)
         .map(employer => createOtherEmployerFinding(employer, employers[0])),

@@ -8,11 +8,12 @@ import {
 } from '../documents/index.js';
 import { createFieldEvidence, createFinding } from '../findings.js';
 import { listBusinessNames } from '../income/businesses.js';
-import { isSamePerson, listOrganisationKeys } from '../names.js';
+import { isPartialName, isSamePerson, listOrganisationKeys } from '../names.js';
 import {
   AWAITING_CONFIRMATION,
   PASSED,
   hasUncertainReading,
+  skipSubject,
   summariseCheck,
 } from './check-result.js';
 
@@ -33,6 +34,8 @@ function compareName({ document, fieldName }, applicant, businessKeys) {
     fieldName === 'accountName' &&
     hasOverlap(listOrganisationKeys(printedName), businessKeys);
   if (isSamePerson(printedName, applicant) || isBusinessAccount) return PASSED;
+  if (isPartialName(printedName, applicant))
+    return skipSubject('Only part of the name is printed');
   // On a text page too, the engine can take the wrong words for a name.
   if (isLowConfidence(document.fields[fieldName])) return AWAITING_CONFIRMATION;
 

@@ -85,15 +85,15 @@ function compareNet(payslip, grossComparison) {
 
 function compareTotals(payslip) {
   const grossComparison = compareGross(payslip);
-  const comparisons = [
-    grossComparison,
-    compareNet(payslip, grossComparison),
-  ].filter(Boolean);
-  if (comparisons.length === 0)
-    return skipSubject('Gross, tax or net pay was not found');
-
-  const failures = comparisons.filter(comparison => !comparison.isEqual);
-  if (failures.length === 0) return PASSED;
+  const netComparison = compareNet(payslip, grossComparison);
+  const failures = [grossComparison, netComparison].filter(
+    comparison => comparison && !comparison.isEqual,
+  );
+  if (failures.length === 0) {
+    return netComparison
+      ? PASSED
+      : skipSubject('Gross, tax or net pay was not found');
+  }
 
   const mismatches = failures.filter(
     failure => !hasUncertainReading(payslip, failure.readings),

@@ -76,6 +76,15 @@ export function isLowConfidence(value) {
   );
 }
 
+/** True when OCR produced a field, line or transaction. A value with no page counts if any page was read by OCR. */
+export function isReadByOcr(document, value) {
+  return (document.pages ?? []).some(
+    page =>
+      page.textSource === 'ocr' &&
+      page.pageNumber === (value.pageNumber ?? page.pageNumber),
+  );
+}
+
 /** True for a company, trust or partnership return. */
 export function isEntityReturn(document) {
   return ENTITY_RETURN_SUBTYPES.includes(document.subtype);

@@ -98,7 +98,10 @@ function addProfitAndLoss(groups, statement) {
   const [abn] = listValidAbns([statement]);
   const match = sortBy(
     groups.filter(
-      group => !abn || listValidAbns(group).every(groupAbn => groupAbn === abn),
+      group =>
+        !abn ||
+        listValidAbns(group).length === 0 ||
+        listValidAbns(group).includes(abn),
     ),
     group => listValidAbns(group).includes(abn),
     group =>

@@ -11,6 +11,24 @@ const CATEGORY_BY_KEY = {
   otherIncome: 'other',
 };
 
+function resolveDefault(policy, { key, exclusionReason, isLoss }) {
+  if (exclusionReason) {
+    return {
+      defaultPct: 0,
+      defaultReason: `${exclusionReason}, so the default is 0%`,
+    };
+  }
+  // A policy's discount would otherwise shrink a loss and raise the income.
+  if (isLoss) {
+    return { defaultPct: 100, defaultReason: 'A loss counts in full' };
+  }
+  const defaultPct = policy.defaultPcts[key];
+  return {
+    defaultPct,
+    defaultReason: `The ${policy.name} policy’s default is ${defaultPct}%`,
+  };
+}
+
 /**
  * Decides the percentage of one component.
  *
@@ -22,21 +40,23 @@ const CATEGORY_BY_KEY = {
  */
 export function resolveInclusion(
   { applicant, policy },
-  { sourceKeys, key, exclusionReason = null },
+  { sourceKeys, key, exclusionReason = null, isLoss = false },
 ) {
   const aliasIds = sourceKeys.map(sourceKey => `${sourceKey}_${key}`);
   const overridePcts = aliasIds
     .map(id => applicant.inclusionOverrides?.[id])
     .filter(pct => pct != null);
-  const defaultPct = exclusionReason ? 0 : policy.defaultPcts[key];
+  const { defaultPct, defaultReason } = resolveDefault(policy, {
+    key,
+    exclusionReason,
+    isLoss,
+  });
   const isOverridden = overridePcts.length > 0;
   return {
     id: aliasIds[0],
     aliasIds,
     defaultPct,
-    defaultReason: exclusionReason
-      ? `${exclusionReason}, so the default is 0%`
-      : `The ${policy.name} policy’s default is ${defaultPct}%`,
+    defaultReason,
     includePct: isOverridden ? Math.min(...overridePcts) : defaultPct,
     isOverridden,
   };
@@ -65,6 +85,7 @@ export function buildComponent(context, source, draft) {
     sourceKeys: source.sourceKeys,
     key,
     exclusionReason,
+    isLoss: key === 'businessNet' && calculation.annual.lt(0),
   });
   const included = applyPercent(calculation.annual, inclusion.includePct);
   const isExcluded = Boolean(exclusionReason) && inclusion.includePct === 0;

@@ -1,12 +1,20 @@
+import { distance } from 'fastest-levenshtein';
 import { isValidAbn } from '../abn.js';
-import { groupBySharedKeys, hasOverlap, sortBy } from '../collections.js';
+import {
+  groupBySharedKeys,
+  hasOverlap,
+  listUnique,
+  sortBy,
+} from '../collections.js';
 import { addCalendarMonths, countDaysBetween } from '../dates.js';
-import { getText } from '../documents/index.js';
+import { getText, isReadByOcr } from '../documents/index.js';
+import { listOrganisationKeys } from '../names.js';
 import { listPayPeriods } from './pay-periods.js';
 import { getPaidOn, hasEarnings } from './payslip.js';
 import { UNNAMED_KEY, listIdentityKeys } from './source-keys.js';
 
 const MAX_PAYSLIP_AGE_MONTHS = 12;
+const CHARACTERS_PER_OCR_ERROR = 10;
 export const MIN_CONCURRENT_DAYS = 14;
 
 function isEmploymentDocument({ kind, subtype }) {
@@ -23,6 +31,34 @@ export function listEmployerKeys(document) {
   ]);
 }
 
+function hasAbnConflict(...documents) {
+  const [left, right] = documents.map(
+    document => getText(document, 'employerAbn') ?? '',
+  );
+  return left !== right && isValidAbn(left) && isValidAbn(right);
+}
+
+/**
+ * The employer name of `document` and, if OCR read it, those in `documents` that
+ * are a misread letter away. One wrong letter must not become a second job.
+ */
+export function listEmployerSpellings(document, documents) {
+  const field = document.fields.employerName;
+  const name = getText(document, 'employerName');
+  if (!name || field.corrected || !isReadByOcr(document, field)) return [name];
+
+  const keys = listOrganisationKeys(name);
+  const isNearMatch = otherKey =>
+    keys.some(
+      key => distance(key, otherKey) <= key.length / CHARACTERS_PER_OCR_ERROR,
+    );
+  return listUnique(
+    documents
+      .filter(other => !hasAbnConflict(document, other))
+      .map(other => getText(other, 'employerName')),
+  ).filter(otherName => listOrganisationKeys(otherName).some(isNearMatch));
+}
+
 /** A document that names no employer joins the only employer: as a second source it could double the income. */
 function groupByEmployer(documents) {
   const unnamed = documents.filter(
@@ -30,7 +66,11 @@ function groupByEmployer(documents) {
   );
   const groups = groupBySharedKeys(
     documents.filter(document => !unnamed.includes(document)),
-    listEmployerKeys,
+    document =>
+      listIdentityKeys(
+        getText(document, 'employerAbn'),
+        listEmployerSpellings(document, documents),
+      ),
   );
   if (unnamed.length === 0) return groups;
   return groups.length === 1

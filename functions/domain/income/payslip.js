@@ -9,6 +9,9 @@ import {
 
 export const EARNING_CATEGORIES = Object.keys(LINE_CATEGORY_LABELS.earning);
 
+/** The latest that pay is expected when a payslip prints no pay date. */
+export const DAYS_AFTER_PERIOD_END = 7;
+
 /** The pay date, else the period end. It decides a payslip's age and financial year. */
 export function getPaidOn(payslip) {
   return getText(payslip, 'payDate') ?? getText(payslip, 'periodEnd');

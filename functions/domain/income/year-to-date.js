@@ -1,11 +1,13 @@
 import { listUnique, sortBy } from '../collections.js';
 import {
+  addCalendarDays,
   countDaysBetween,
   getFinancialYear,
   getFinancialYearRange,
   splitDate,
 } from '../dates.js';
 import { getCents, getText } from '../documents/index.js';
+import { DAYS_AFTER_PERIOD_END } from './payslip.js';
 
 const DAYS_BETWEEN_PAYS = { weekly: 7, fortnightly: 14, fourWeekly: 28 };
 const LAST_DAY_OF_FIRST_HALF = 15;
@@ -29,6 +31,10 @@ function countCycleDates(firstDate, cycleDate, frequency) {
   return monthCount * 2 + getHalfIndex(last) - getHalfIndex(first) + 1;
 }
 
+function getYearStart(date) {
+  return getFinancialYearRange(getFinancialYear(date)).periodStart;
+}
+
 function findStartDate(employer, period) {
   return [
     period.payslip,
@@ -47,28 +53,38 @@ export function findYtdPayslip(period) {
   ).at(-1);
 }
 
+function countPaysTo(payDate, { periodEnd, frequency }, startDate) {
+  const yearPayCount = countCycleDates(
+    getYearStart(payDate),
+    payDate,
+    frequency,
+  );
+  if (!startDate) return [yearPayCount];
+  return [periodEnd, payDate].map(date =>
+    Math.max(
+      1,
+      Math.min(yearPayCount, countCycleDates(startDate, date, frequency)),
+    ),
+  );
+}
+
 /**
  * Counts pay dates up to `period` since 1 July, or since a later known start date.
  *
  * Pay in arrears skips the first pay date after a start, so `payCount` is the
- * number of periods worked. `acceptedPayCounts` also holds the plain count of
- * pay dates, which is right for a payroll that does not skip it.
+ * number of periods worked. `acceptedPayCounts` adds the counts that are right
+ * when payroll does not skip it, or when an unprinted pay date is a week later.
  */
 export function countPaysElapsed(employer, period) {
-  const { payDate, periodEnd, frequency } = period;
-  const yearStart = getFinancialYearRange(
-    getFinancialYear(payDate),
-  ).periodStart;
-  const yearPayCount = countCycleDates(yearStart, payDate, frequency);
+  const { payDate, payslip } = period;
   const startDate = findStartDate(employer, period);
-  const payCounts = startDate
-    ? [periodEnd, payDate].map(date =>
-        Math.max(
-          1,
-          Math.min(yearPayCount, countCycleDates(startDate, date, frequency)),
-        ),
-      )
-    : [yearPayCount];
+  const yearStart = getYearStart(payDate);
+  const possiblePayDates = getText(payslip, 'payDate')
+    ? [payDate]
+    : [payDate, addCalendarDays(payDate, DAYS_AFTER_PERIOD_END)];
+  const payCounts = possiblePayDates.flatMap(date =>
+    countPaysTo(date, period, startDate),
+  );
   return {
     sinceDate: startDate > yearStart ? startDate : yearStart,
     payCount: payCounts[0],

@@ -6,6 +6,7 @@ import {
   formatFinancialYear,
 } from '../../domain/dates.js';
 import { formatDollars } from '../../domain/money.js';
+import { formatReferences } from '../../domain/reports/index.js';
 import { formatCount, formatList, lowerFirst } from '../../domain/text.js';
 import { createIcon } from './icons.js';
 import {
