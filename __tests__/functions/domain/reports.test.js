@@ -1,0 +1,182 @@
+import { CONSERVATIVE_POLICY } from '../../../functions/domain/policies/index.js';
+import {
+  buildReportModel,
+  compareReports,
+  getReportBlocker,
+} from '../../../functions/domain/reports/index.js';
+import {
+  OTHER_EMPLOYER,
+  buildFortnights,
+  findCheck,
+} from '../../support/assessment.js';
+import {
+  ASSESSED_ON,
+  buildApplicant,
+  buildBankStatement,
+  buildEmploymentLetter,
+  buildField,
+  buildLine,
+  buildPayslip,
+} from '../../support/builders.js';
+
+function buildModel(documents, options) {
+  return buildReportModel({
+    applicant: buildApplicant(),
+    documents,
+    assessedOn: ASSESSED_ON,
+    ...options,
+  });
+}
+
+test.each([
+  [true, 'verified', null],
+  [true, 'needsReview', 'Verify at least one document first'],
+  [false, 'verified', 'The client has withdrawn consent'],
+])(
+  'gives the blocker when consent is %s and the document is %s',
+  (consentGiven, status, blocker) => {
+    expect(
+      getReportBlocker({
+        applicant: buildApplicant({ consentGiven }),
+        documents: [buildPayslip({ status })],
+      }),
+    ).toBe(blocker);
+  },
+);
+
+describe('with an unverified second job that carries a risk', () => {
+  const documents = [
+    buildPayslip(),
+    buildPayslip({
+      status: 'needsReview',
+      fields: { ...OTHER_EMPLOYER, netPay: 250_000 },
+    }),
+  ];
+
+  test('counts only verified documents', () => {
+    expect(buildModel(documents).annualIncomeCents).toBe(7_800_000);
+  });
+
+  test('names the document left out', () => {
+    expect(buildModel(documents).excludedDocuments).toMatchObject([
+      { name: 'Payslip for 16–29 Nov 2026', reason: 'Not verified' },
+    ]);
+  });
+
+  test('lists the open risk', () => {
+    expect(buildModel(documents).openRisks).toMatchObject([
+      { code: 'totalsMismatch', reference: null },
+    ]);
+  });
+
+  test('does not report the risk’s check as passed', () => {
+    expect(findCheck(buildModel(documents), 'totalsMismatch').status).toBe(
+      'flagged',
+    );
+  });
+});
+
+test('warns that no payslip counts when only the letter is verified', () => {
+  const model = buildModel([
+    buildEmploymentLetter(),
+    buildPayslip({ status: 'needsReview' }),
+  ]);
+
+  expect(model.notes).toMatchObject([
+    { code: 'payslipMissing', state: 'open' },
+  ]);
+});
+
+test('shows a resolved risk as a note of its check', () => {
+  const documents = [buildPayslip({ fields: { netPay: 250_000 } })];
+  const flags = buildModel(documents).notes.map(flag => ({
+    ...flag,
+    state: 'resolved',
+    note: 'An advance',
+  }));
+
+  const model = buildModel(documents, { flags });
+
+  expect(model).toMatchObject({
+    openRisks: [],
+    notes: [{ noteNumber: 1, note: 'An advance' }],
+  });
+  expect(findCheck(model, 'totalsMismatch')).toMatchObject({
+    status: 'flagged',
+    noteNumbers: [1],
+    hasOpenFlag: false,
+  });
+});
+
+test('orders the register by kind and period', () => {
+  const payslips = buildFortnights([{ id: 'c' }, { id: 'b' }, { id: 'a' }]);
+
+  expect(
+    buildModel([buildBankStatement({ id: 'd' }), ...payslips.reverse()]),
+  ).toMatchObject({
+    documentIds: ['c', 'b', 'a', 'd'],
+    components: [{ references: 'E1–E3' }],
+  });
+});
+
+test('lists corrected fields and added lines in the register', () => {
+  const payslip = buildPayslip({
+    lines: [
+      buildLine({
+        category: 'overtime',
+        label: 'Sunday',
+        amountCents: 60_000,
+        corrected: true,
+      }),
+    ],
+  });
+  payslip.fields.grossPay = buildField('grossPay', 360_000, {
+    corrected: true,
+    originalValue: '3000.00',
+  });
+
+  expect(buildModel([payslip]).evidence[0].corrections).toEqual([
+    { label: 'Gross pay', from: '$3,000.00', to: '$3,600.00' },
+    { label: 'Sunday', from: null, to: '$600.00, Overtime' },
+  ]);
+});
+
+describe('comparing versions', () => {
+  const payslips = buildFortnights(
+    [20_000, 20_000, 50_000].map(overtimeCents => ({ overtimeCents })),
+  );
+
+  test('separates a changed amount from a changed percentage', () => {
+    expect(
+      compareReports(
+        buildModel(payslips.slice(0, 2)),
+        buildModel(payslips, { policy: CONSERVATIVE_POLICY }),
+      ),
+    ).toEqual({
+      differenceCents: 104_000,
+      changes: [
+        { label: 'Overtime rose', differenceCents: 260_000 },
+        { label: 'Overtime included at 80%', differenceCents: -156_000 },
+        { label: 'Policy changed to Conservative', differenceCents: null },
+        { label: '1 document added', differenceCents: null },
+      ],
+    });
+  });
+
+  test('reports a removed component', () => {
+    expect(
+      compareReports(buildModel(payslips), buildModel([buildPayslip()]))
+        .changes,
+    ).toContainEqual({
+      label: 'Overtime removed',
+      differenceCents: -780_000,
+    });
+  });
+
+  test('finds no change between equal reports', () => {
+    expect(compareReports(buildModel(payslips), buildModel(payslips))).toEqual({
+      differenceCents: 0,
+      changes: [],
+    });
+  });
+});
