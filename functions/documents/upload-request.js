@@ -41,7 +41,7 @@ function requireMimeType(bytes, partCount) {
       'invalid-argument',
       partCount > 1
         ? 'Each page must be a JPEG, PNG or HEIC photo.'
-        : 'Use a PDF, JPEG, PNG or HEIC file.',
+        : 'Cannot read file. Use a PDF, JPEG, PNG or HEIC file.',
       { reason: 'unsupportedType' },
     );
   }

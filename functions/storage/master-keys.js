@@ -1,5 +1,13 @@
+import { error as logError } from 'firebase-functions/logger';
 import { FILE_MASTER_KEYS, readSetting } from '../platform/settings.js';
 import { KEY_BYTES, decryptBytes, encryptBytes } from './encryption.js';
+
+function createSettingError(problem) {
+  const message = `${FILE_MASTER_KEYS.name} ${problem}`;
+  // Logged here because `logFailure` omits error messages.
+  logError(message);
+  return new Error(message);
+}
 
 function readMasterKeys() {
   const masterKeys = new Map();
@@ -8,8 +16,8 @@ function readMasterKeys() {
     const [keyId, base64Key = ''] = entry.trim().split(':');
     const key = Buffer.from(base64Key, 'base64');
     if (!keyId || masterKeys.has(keyId) || key.length !== KEY_BYTES) {
-      throw new Error(
-        `${FILE_MASTER_KEYS.name} entry at index ${index} must be a unique key id, a colon and ${KEY_BYTES} bytes in base64`,
+      throw createSettingError(
+        `entry at index ${index} must be a unique key id, a colon and ${KEY_BYTES} bytes in base64`,
       );
     }
     masterKeys.set(keyId, key);
@@ -20,7 +28,7 @@ function readMasterKeys() {
 function getMasterKey(keyId) {
   const key = readMasterKeys().get(keyId);
   if (!key) {
-    throw new Error(`${FILE_MASTER_KEYS.name} has no key with id ${keyId}`);
+    throw createSettingError(`has no key with id ${keyId}`);
   }
   return key;
 }

@@ -1,6 +1,6 @@
 import { taskQueue } from '../../support/isolated-project.js';
 import { PDFDocument } from '@cantoo/pdf-lib';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import * as logger from 'firebase-functions/logger';
 import sharp from 'sharp';
 import { renderPayslip } from '../../../dev/samples/payslip.js';

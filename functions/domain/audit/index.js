@@ -36,68 +36,46 @@ function describeInclusion({ label, sourceName, fromPct, toPct, isDefault }) {
   return sourceName ? `${text} (${sourceName})` : text;
 }
 
-/** Every action by category, as a function of the event's `detail`. */
-const DESCRIPTIONS_BY_CATEGORY = {
-  applicant: {
-    applicantCreated: () => 'Applicant created and consent recorded',
-    applicantUpdated: ({ changes }) =>
-      `Details changed: ${changes.map(describeFormChange).join('; ')}`,
-    applicantExported: () => 'Whole file exported',
-    applicantDeleted: () => 'An applicant and all their data were deleted',
-    ownerChanged: ({ fromName, toName }) =>
-      `File passed from ${fromName} to ${toName}`,
-    teamChanged: ({ teamName }) => `File moved to ${teamName}`,
-  },
-  consent: {
-    consentGiven: ({ consentDate }) =>
-      `Consent recorded again, dated ${formatDate(consentDate)}`,
-    consentWithdrawn: () => 'Consent withdrawn',
-  },
-  document: {
-    documentUploaded: ({ documentName }) => `${documentName} uploaded`,
-    documentAnalysed: ({ documentName }) => `${documentName} analysed`,
-    analysisFailed: ({ documentName, reason }) =>
-      `${documentName} not analysed: ${lowerFirst(reason)}`,
-    analysisRetried: ({ documentName }) =>
-      `${documentName} sent for analysis again`,
-    reanalysisRequested: ({ documentName, kind }) =>
-      `${documentName} sent for analysis again as “${KIND_LABELS[kind]}”`,
-    documentVerified: ({ documentName }) => `${documentName} verified`,
-    documentDeleted: ({ documentName }) => `${documentName} deleted`,
-  },
-  correction: { documentCorrected: describeCorrection },
-  flag: {
-    flagResolved: ({ title, note }) => `Flag “${title}” resolved: ${note}`,
-    flagDismissed: ({ title, note }) => `Flag “${title}” dismissed: ${note}`,
-    flagReopened: ({ title }) =>
-      `Flag “${title}” reopened: the values behind it changed`,
-    flagWithdrawn: ({ title }) =>
-      `Flag “${title}” withdrawn: it no longer applies`,
-  },
-  income: {
-    inclusionChanged: describeInclusion,
-    policyChosen: ({ fromName, toName }) =>
-      `Policy changed from ${fromName} to ${toName}`,
-    policyUpdated: ({ toName }) => `Settings of the ${toName} policy changed`,
-    policyRemoved: ({ fromName, toName }) =>
-      `Policy ${fromName} is no longer available, so ${toName} applies`,
-  },
-  report: {
-    reportGenerated: ({ version, annualIncomeCents }) =>
-      `Report version ${version} generated: ${formatDollars(annualIncomeCents)}`,
-    lenderPackCreated: ({ version, documentCount }) =>
-      `Lender pack created for report version ${version}, with ${formatCount(documentCount, 'document')}`,
-  },
+/** The text of every action on an applicant, as a function of the event's `detail`. */
+const DESCRIPTIONS = {
+  applicantCreated: () => 'Applicant created and consent recorded',
+  applicantUpdated: ({ changes }) =>
+    `Details changed: ${changes.map(describeFormChange).join('; ')}`,
+  applicantExported: () => 'Whole file exported',
+  ownerChanged: ({ fromName, toName }) =>
+    `File passed from ${fromName} to ${toName}`,
+  teamChanged: ({ teamName }) => `File moved to ${teamName}`,
+  consentGiven: ({ consentDate }) =>
+    `Consent recorded again, dated ${formatDate(consentDate)}`,
+  consentWithdrawn: () => 'Consent withdrawn',
+  documentUploaded: ({ documentName }) => `${documentName} uploaded`,
+  documentAnalysed: ({ documentName }) => `${documentName} analysed`,
+  analysisFailed: ({ documentName, reason }) =>
+    `${documentName} not analysed: ${lowerFirst(reason)}`,
+  analysisRetried: ({ documentName }) =>
+    `${documentName} sent for analysis again`,
+  reanalysisRequested: ({ documentName, kind }) =>
+    `${documentName} sent for analysis again as “${KIND_LABELS[kind]}”`,
+  documentVerified: ({ documentName }) => `${documentName} verified`,
+  documentDeleted: ({ documentName }) => `${documentName} deleted`,
+  documentCorrected: describeCorrection,
+  flagResolved: ({ title, note }) => `Flag “${title}” resolved: ${note}`,
+  flagDismissed: ({ title, note }) => `Flag “${title}” dismissed: ${note}`,
+  flagReopened: ({ title }) =>
+    `Flag “${title}” reopened: the values behind it changed`,
+  flagWithdrawn: ({ title }) =>
+    `Flag “${title}” withdrawn: it no longer applies`,
+  inclusionChanged: describeInclusion,
+  policyChosen: ({ fromName, toName }) =>
+    `Policy changed from ${fromName} to ${toName}`,
+  policyUpdated: ({ toName }) => `Settings of the ${toName} policy changed`,
+  policyRemoved: ({ fromName, toName }) =>
+    `Policy ${fromName} is no longer available, so ${toName} applies`,
+  reportGenerated: ({ version, annualIncomeCents }) =>
+    `Report version ${version} generated: ${formatDollars(annualIncomeCents)}`,
+  lenderPackCreated: ({ version, documentCount }) =>
+    `Lender pack created for report version ${version}, with ${formatCount(documentCount, 'document')}`,
 };
-
-/** One of applicant, consent, document, correction, flag, income and report. */
-export function getAuditCategory({ action }) {
-  return (
-    Object.keys(DESCRIPTIONS_BY_CATEGORY).find(
-      category => action in DESCRIPTIONS_BY_CATEGORY[category],
-    ) ?? 'applicant'
-  );
-}
 
 /**
  * One line of text for an audit event. `documentNames` maps document ids to
@@ -106,7 +84,7 @@ export function getAuditCategory({ action }) {
  */
 export function describeAuditEvent(event, { documentNames = {} } = {}) {
   const { action, detail } = event;
-  const describe = DESCRIPTIONS_BY_CATEGORY[getAuditCategory(event)][action];
+  const describe = DESCRIPTIONS[action];
   const documentName = documentNames[detail.documentId] ?? detail.documentName;
   return describe ? describe({ ...detail, documentName }) : action;
 }
