@@ -21,7 +21,8 @@ const NUMBER =
 // What OCR may make of a tax file number: look-alike letters, specks and box borders.
 const MISREAD_NUMBER =
   /(?<![\w$])[\dOIlSB](?:[\s.,|/-]{0,3}[\dOoIlSB]){6,}(?!\w)/g;
-const AMOUNT_OR_DATE = /\.\d\d$|^\d{1,2}([/.-])\d{1,2}\1\d{2,4}$/;
+const AMOUNT_OR_DATE =
+  /\.\d\d$|^\d{1,3}(,\d{3})+$|^\d{1,2}([/.-])\d{1,2}\1\d{2,4}$/;
 const MIN_MISREAD_DIGIT_COUNT = 6;
 
 const MAX_LABEL_DISTANCE_CHARACTERS = 60;

@@ -10,7 +10,7 @@ const INPUT_PIXEL_COUNT = 1280 * 960;
 const INPUT_SIDE_MULTIPLE = 32;
 const MAX_ENLARGEMENT = 2;
 // Below this height in input pixels, the detector merges and misses lines.
-const MIN_INPUT_SEGMENT_HEIGHT = 14;
+const MIN_INPUT_SEGMENT_HEIGHT = 16;
 const MIN_USEFUL_ZOOM = 1.2;
 const ZOOM_MARGIN_HEIGHTS = 4;
 

@@ -2,7 +2,7 @@ import { containsCentre } from '../geometry.js';
 
 export const MAX_SIGNALS_PER_PAGE = 10;
 
-const AMOUNT = /\$\d|\d,\d{3}\b|^[-(]?\d+\.\d{2,4}\b/;
+const AMOUNT = /\$\d|\d,\d{3}\b|^[-(]?\d+\.\d{2,4}(?![\d.])/;
 const DATE = /^\d{1,2}[/.-]\w{1,3}[/.-]\d{2,4}$/;
 // What an honest client types over a tax file number or an account number.
 const REDACTION_MASK =

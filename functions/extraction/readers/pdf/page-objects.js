@@ -13,6 +13,8 @@ import {
 
 const OBJECT_TYPES = [null, 'text', 'path', 'image', 'shading', 'form'];
 const FPDF_FILLMODE_NONE = 0;
+const FPDF_SEGMENT_MOVETO = 2;
+const RECTANGLE_SEGMENT_COUNT = 5;
 const FPDF_TEXTRENDERMODE_INVISIBLE = 3;
 const OPTIONAL_CONTENT_MARK = Buffer.from('OC\0', 'utf16le');
 // A thinner stroke is a rule or a border, which cannot cover a character.
@@ -105,7 +107,7 @@ function describeGraphic(handle, type, parent, zIndex) {
       readBounds(handle, parent),
       readClip(handle, parent),
     ),
-    fill: type === 'path' ? readFill(handle) : null,
+    fill: type === 'path' && hasOneSubpath(handle) ? readFill(handle) : null,
     segmentCount: type === 'path' ? pdfium.FPDFPath_CountSegments(handle) : 0,
     pixelCount: type === 'image' ? readPixelCount(handle) : 0,
   };
@@ -128,6 +130,18 @@ function isConditional(handle, parent) {
     if (isOptionalContent) return true;
   }
   return parent.isConditional;
+}
+
+/** A path with several subpaths may be a frame, whose colour does not fill its bounds. */
+function hasOneSubpath(pathHandle) {
+  const segmentCount = pdfium.FPDFPath_CountSegments(pathHandle);
+  if (segmentCount <= RECTANGLE_SEGMENT_COUNT) return true;
+  for (let index = 1; index < segmentCount; index += 1) {
+    const segment = pdfium.FPDFPath_GetPathSegment(pathHandle, index);
+    if (pdfium.FPDFPathSegment_GetType(segment) === FPDF_SEGMENT_MOVETO)
+      return false;
+  }
+  return true;
 }
 
 function paintsArea(pathHandle) {
