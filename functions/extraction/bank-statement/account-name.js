@@ -2,6 +2,7 @@ import { findAddressees } from '../forms/addressees.js';
 import {
   chooseNameField,
   listNameWords,
+  listTitleNames,
   takeLeadingName,
 } from '../forms/name-choice.js';
 import {
@@ -16,7 +17,8 @@ import { HOLDER_LABELS } from './vocabulary.js';
 const ADDRESSED_LABEL_SCORE = 1.2;
 const LABEL_SCORE = 0.7;
 const ADDRESS_SCORE = 0.5;
-const UNLABELLED_SCORE = -0.2;
+// Alone, the shape of a name is not enough: products and banks have it too.
+const UNLABELLED_PENALTY = 0.3;
 const MIN_NAME_SCORE = 0.4;
 const MAX_WRAP_GAP_LINES = 0.7;
 const HOLDER_SEPARATOR = /\s*(?:&|\band\b|;|\/)\s*/i;
@@ -96,14 +98,11 @@ export function findAccountName(pages) {
   const labelled = pages
     .flatMap(findLabelledLines)
     .map(lines => buildCandidate(lines, getLabelScore(lines)));
-  const unlabelled = pages
-    .flatMap(page => page.rows)
-    .flatMap(row => row.cells)
-    .filter(
-      ({ text }) =>
-        scoreHolderName(text.split(/ [·•|–-] /)[0]) >= MIN_NAME_SCORE,
-    )
-    .map(cell => buildCandidate([cell], UNLABELLED_SCORE));
+  const unlabelled = listTitleNames(
+    pages,
+    text => scoreHolderName(text) - UNLABELLED_PENALTY,
+    Infinity,
+  );
   return chooseNameField('accountName', [
     ...labelled,
     ...addressees,

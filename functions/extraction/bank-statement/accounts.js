@@ -1,6 +1,7 @@
 import { sumBy } from '../../domain/collections.js';
+import { splitAccounts } from './account-boundaries.js';
 import { inferColumns } from './columns.js';
-import { groupEntries } from './entries.js';
+import { groupEntries, isPosted } from './entries.js';
 import { maskRows } from './pages.js';
 import {
   isReadingSound,
@@ -15,6 +16,8 @@ import {
 } from './summary.js';
 import { readTable } from './table.js';
 import { areDatesDescending } from './transaction-dates.js';
+
+const MIN_DATED_ROW_COUNT = 5;
 
 /**
  * The ledger of one account.
@@ -58,14 +61,12 @@ function countConfirmed({ transactions }) {
   return transactions.filter(entry => entry.outcome === 'confirmed').length;
 }
 
-function isPosted(entry) {
-  return !entry.balanceKey && entry.standing === 'regular';
-}
-
 function readLayout(pages, rowParts, layout) {
+  // With no header to mark where the table starts, the first date does.
   const entries = groupEntries(readTable(rowParts, layout)).filter(
-    entry => entry.balanceKey || entry.dates.length > 0,
+    entry => layout.headers || entry.balanceKey || entry.dates[0].span,
   );
+  detachUndatedTail(entries);
   applySigns(entries);
   const tableRows = new Set(
     entries
@@ -76,34 +77,22 @@ function readLayout(pages, rowParts, layout) {
     .filter((_, index) => index < 2 || index >= pages.length - 2)
     .map(page => maskRows(page, row => tableRows.has(row)));
   const summaryValues = summaryPages.flatMap(findSummaryValues);
-  const accounts = splitAccounts(entries).map(accountEntries =>
+  const accounts = splitAccounts(entries, summaryValues).map(accountEntries =>
     readAccount(accountEntries, summaryValues),
   );
   return { accounts, summaryPages };
 }
 
-// An opening balance that does not continue the rows above starts another account.
-function splitAccounts(entries) {
-  const lastPostedIndex = entries.findLastIndex(isPosted);
-  const accounts = [[]];
-  let hasPosted = false;
-  let balanceCents = null;
-  entries.forEach((entry, index) => {
-    if (
-      entry.balanceKey === 'opening' &&
-      entry.balanceCents !== balanceCents &&
-      entry.standing !== 'detached' &&
-      hasPosted &&
-      index < lastPostedIndex
-    ) {
-      accounts.push([]);
-      hasPosted = false;
-    }
-    accounts.at(-1).push(entry);
-    hasPosted ||= isPosted(entry);
-    balanceCents = entry.balanceCents ?? balanceCents;
-  });
-  return accounts;
+// Where every other row has its own date, undated rows at the end are probably a summary.
+function detachUndatedTail(entries) {
+  const posted = entries.filter(isPosted);
+  const datedCount = posted.findLastIndex(entry => entry.hasOwnDate) + 1;
+  const isEveryRowDated =
+    datedCount >= MIN_DATED_ROW_COUNT &&
+    posted.slice(0, datedCount).every(entry => entry.hasOwnDate);
+  for (const entry of isEveryRowDated ? posted.slice(datedCount) : []) {
+    entry.standing = entry.balance ? 'regular' : 'detached';
+  }
 }
 
 // The dates suggest the order, and the balances overrule them.

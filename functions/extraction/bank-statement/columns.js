@@ -28,7 +28,7 @@ export function findTableHeaders(rowParts) {
   return new Map(datedHeaders.length > 0 ? datedHeaders : headers);
 }
 
-export function hasKey(columns, ...keys) {
+function hasKey(columns, ...keys) {
   return columns.some(column => keys.includes(column.key));
 }
 

@@ -1,15 +1,17 @@
 import { getLineGap } from '../layout/index.js';
+import { createUnknownDate } from './illegible-dates.js';
 import { getPrintedCents } from './row-parts.js';
 
 const MAX_WRAP_GAP_LINES = 1.2;
 // A gap this much wider than its neighbours is the padding between two table rows.
 const MIN_PADDING_LINES = 0.25;
+const MIN_STYLE_SHARE = 0.8;
 
 /**
  * A transaction, or a row that only states a balance, with all of its lines.
  * @typedef {object} Entry
  * @property {TableLine[]} lines
- * @property {object[]} dates Its own, or those of the nearest dated line above.
+ * @property {object[]} dates Its own, those of the nearest dated line above, or an unknown one.
  * @property {boolean} hasOwnDate
  * @property {string} description
  * @property {Figure|null} amount Null on a balance row, or when it was not legible.
@@ -47,12 +49,24 @@ export function groupEntries(tableLines) {
     while (end < boundaries[index + 1] && isWrapped(lines, end)) {
       end += 1;
     }
+    // A description can begin at the foot of the page before.
+    const firstLine = lines[boundaries[index]];
+    const isSplit =
+      boundaries[index] < start &&
+      isDated(firstLine) &&
+      firstLine.text &&
+      style.isAmountLast;
     return buildEntry(
       lines[anchorIndex],
-      lines.slice(start, end),
-      inheritedDates[anchorIndex] ?? [],
+      [...(isSplit ? [firstLine] : []), ...lines.slice(start, end)],
+      inheritedDates[anchorIndex] ?? [createUnknownDate(null)],
     );
   });
+}
+
+/** Reports whether `entry` is a transaction in the body of the table. */
+export function isPosted(entry) {
+  return !entry.balanceKey && entry.standing === 'regular';
 }
 
 function isDated(line) {
@@ -69,6 +83,13 @@ function getGapAbove(lines, index) {
   return isAdjacent ? getLineGap(upper, lower) : Infinity;
 }
 
+function isNearerAbove(lines, index) {
+  return (
+    getGapAbove(lines, index) + MIN_PADDING_LINES <
+    getGapAbove(lines, index + 1)
+  );
+}
+
 function isWrapped(lines, index) {
   return getGapAbove(lines, index) <= MAX_WRAP_GAP_LINES;
 }
@@ -77,16 +98,13 @@ function isWrapped(lines, index) {
 function clearDayTotals(lines) {
   const describedLines = lines.filter(line => line.amount && line.text);
   const isGrouped =
-    describedLines.filter(isDated).length * 4 < describedLines.length;
+    describedLines.filter(line => !isDated(line)).length >
+    MIN_STYLE_SHARE * describedLines.length;
   const isDayHeading = (line, index) =>
     isDated(line) &&
     (!line.text || line.labelKey === 'interim') &&
     // A date and a balance can also be the second line of a transaction.
-    !(
-      line.balance &&
-      getGapAbove(lines, index) <
-        getGapAbove(lines, index + 1) - MIN_PADDING_LINES
-    );
+    !(line.balance && isNearerAbove(lines, index));
   const dayHeadingCount = lines.filter(isDayHeading).length;
   if (!isGrouped || dayHeadingCount > 2 * describedLines.length) {
     return lines;
@@ -116,12 +134,11 @@ function listAnchorIndexes(lines) {
 function detectStyle(lines, anchorIndexes) {
   const amountIndexes = anchorIndexes.filter(index => lines[index].amount);
   const isDatedText = line => isDated(line) && !line.amount && !line.labelKey;
-  const dateBelowCount = amountIndexes.filter(
-    index =>
-      !isDated(lines[index]) &&
-      isDatedText(lines[index + 1]) &&
-      getGapAbove(lines, index + 1) + MIN_PADDING_LINES <
-        getGapAbove(lines, index + 2),
+  const aboveDateIndexes = amountIndexes.filter(
+    index => !isDated(lines[index]) && isDatedText(lines[index + 1]),
+  );
+  const attachedDateCount = aboveDateIndexes.filter(index =>
+    isNearerAbove(lines, index + 1),
   ).length;
   const amountFirstCount = amountIndexes.filter(
     index => isDated(lines[index]) && isPlainText(lines[index + 1]),
@@ -130,7 +147,9 @@ function detectStyle(lines, anchorIndexes) {
     line => isDatedText(line) && line.text,
   ).length;
   return {
-    isDateBelow: dateBelowCount > 0.8 * amountIndexes.length,
+    isDateBelow:
+      aboveDateIndexes.length === amountIndexes.length ||
+      attachedDateCount > MIN_STYLE_SHARE * amountIndexes.length,
     isAmountLast: amountLastCount * 2 > amountFirstCount,
   };
 }
@@ -146,6 +165,7 @@ function findBoundary(lines, previous, next, style) {
     (_, offset) => previous + 1 + offset,
   );
   const datedIndex = indexes.findLast(index => isDated(lines[index]));
+  // The gaps between OCR lines are too uneven to overrule a date.
   const startsAtDate =
     !style.isDateBelow &&
     datedIndex !== undefined &&

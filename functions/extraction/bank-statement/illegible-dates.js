@@ -6,12 +6,21 @@ const MAX_DATE_WORD_COUNT = 4;
 const MAX_SEARCH_DAYS = 31;
 const WEEKDAYS = ['sun', 'mon', 'tue', 'wed', 'thu', 'fri', 'sat'];
 const DAY_HEADING = /^[a-z]{2,7}day\b|\b\d\d?(?:st|nd|rd|th)\b/i;
+const RELATIVE_DAY = /^(?:today|yesterday)$/i;
+
+/** Creates a date with no day or month. `span` is what is printed in its position, or null. */
+export function createUnknownDate(span) {
+  return { date: null, day: null, month: null, span };
+}
 
 /**
- * Returns a date with no day or month for text that OCR garbled where a date
+ * Returns an unknown date for "Today", or for text that OCR garbled where a date
  * belongs, so that its rows do not silently take the date above. Else null.
  */
 export function findIllegibleDate({ row, dates, figures }, columns) {
+  if (dates.length === 0 && RELATIVE_DAY.test(row.cells[0].text)) {
+    return createUnknownDate(row.cells[0]);
+  }
   if (!row.isOcr || dates.length > 0) {
     return null;
   }
@@ -30,7 +39,7 @@ export function findIllegibleDate({ row, dates, figures }, columns) {
   const span = isInDateColumn ? createSpan(words, row) : row;
   return span.words.length > MAX_DATE_WORD_COUNT || findMonthRange(span.text)
     ? null
-    : { date: null, day: null, month: null, span };
+    : createUnknownDate(span);
 }
 
 /**

@@ -11,6 +11,7 @@ import { deriveBalances } from './summary.js';
 
 // A card purchase can be dated a few days before the period in which it posts.
 const MAX_POSTING_DELAY_DAYS = 7;
+const MIN_DATED_SHARE = 0.9;
 
 function getAmountConfidence(entry, isBreakPrinted) {
   if (entry.outcome === 'confirmed') {
@@ -42,17 +43,27 @@ function listDateDoubts(transactions, dates, period) {
     period && addCalendarDays(period.startDate, -MAX_POSTING_DELAY_DAYS);
   const isEveryRowDated =
     transactions.filter(entry => entry.hasOwnDate).length >
-    0.9 * transactions.length;
+    MIN_DATED_SHARE * transactions.length;
   return transactions.map((entry, index) => {
     const date = dates[index];
     const isOutsidePeriod =
       Boolean(period) && (date < earliestDate || date > period.endDate);
     const isOutOfOrder = date < dates[index - 1] || date > dates[index + 1];
-    const isUnread =
-      entry.dates[0].month === null || (isEveryRowDated && !entry.hasOwnDate);
+    const isUnread = isEveryRowDated && !entry.hasOwnDate;
+    const isEstimated = entry.dates[0].month === null;
     const { isOcr } = entry.lines[0].row;
-    return isOutsidePeriod || (isOcr && (isOutOfOrder || isUnread));
+    return (
+      isEstimated || isOutsidePeriod || (isOcr && (isOutOfOrder || isUnread))
+    );
   });
+}
+
+function getEntryBox({ lines }) {
+  const { pageNumber } = lines.at(-1).row;
+  const words = lines
+    .filter(({ row }) => row.pageNumber === pageNumber)
+    .flatMap(({ row }) => [row.words[0], row.words.at(-1)]);
+  return getBoundingBox({ words });
 }
 
 /**
@@ -79,10 +90,8 @@ export function buildTransactions(account, dates, period) {
     amountCents: entry.amountCents,
     balanceCents: entry.balanceCents,
     confidence,
-    pageNumber: entry.lines[0].row.pageNumber,
-    boundingBox: getBoundingBox({
-      words: entry.lines.flatMap(line => line.row.words),
-    }),
+    pageNumber: entry.lines.at(-1).row.pageNumber,
+    boundingBox: getEntryBox(entry),
     corrected: false,
     original: null,
     removed: false,

@@ -99,7 +99,7 @@ function readTrailingAmount(span) {
   const { words } = span;
   const firstIndex = Math.max(words.length - MAX_AMOUNT_WORD_COUNT, 0);
   for (let index = firstIndex; index < words.length; index++) {
-    const candidate = createSpan(words.slice(index), span);
+    const candidate = index === 0 ? span : createSpan(words.slice(index), span);
     // After text, "21 450.00" and "- 450.00" begin with part of the description.
     const startsInText = index > 0 && /^(?:\d+|[-–]) /.test(candidate.text);
     const amount = startsInText ? null : parseAmount(candidate.text);

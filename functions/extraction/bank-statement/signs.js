@@ -15,6 +15,9 @@ export function applySigns(entries) {
     .map(entry => entry.amount);
   const conventions = {
     unmarkedSign: findUnmarkedSign(amounts),
+    hasBothSections: ['debit', 'credit'].every(key =>
+      entries.some(entry => entry.sectionKey === key),
+    ),
     areDebitsMarked: isMostlyNegative(
       amounts.filter(({ key }) => key === 'debit'),
     ),
@@ -53,12 +56,14 @@ function findSign(entry, conventions) {
   if (amount.signMarker) {
     return { sign: isNegative(amount) ? -1 : 1, signBasis: 'printed' };
   }
-  const sectionSign = SIGN_BY_KEY[entry.sectionKey];
-  const sign = conventions.unmarkedSign ?? sectionSign;
+  const sectionSign = conventions.hasBothSections
+    ? SIGN_BY_KEY[entry.sectionKey]
+    : null;
+  const sign = sectionSign ?? conventions.unmarkedSign;
   if (sign && !amount.span.isOcr) {
     return {
       sign,
-      signBasis: conventions.unmarkedSign ? 'printed' : 'implied',
+      signBasis: sectionSign ? 'implied' : 'printed',
     };
   }
   const hintedSign = findHintedSign(entry.description);

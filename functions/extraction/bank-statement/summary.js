@@ -6,6 +6,7 @@ import {
   splitRow,
 } from '../layout/index.js';
 import { findDates } from '../text/index.js';
+import { isPosted } from './entries.js';
 import { getPrintedCents, splitRowParts } from './row-parts.js';
 import { SUMMARY_LABELS } from './vocabulary.js';
 
@@ -107,7 +108,6 @@ function convertBalanceRow(entry, key) {
  * the balance rows around `entries` (oldest first) and from `summaryValues`.
  */
 export function listBalanceCandidates(entries, summaryValues) {
-  const isPosted = entry => !entry.balanceKey && entry.standing === 'regular';
   const firstIndex = entries.findIndex(isPosted);
   const leadingRows =
     firstIndex === -1 ? entries : entries.slice(0, firstIndex);

@@ -24,6 +24,7 @@ const BALANCE_CAPTION = /^(?:running )?bal(?:ance)?[.:]?$/i;
  * @property {string|null} labelKey Set on a balance or total row: a key of ROW_LABELS.
  * @property {'regular'|'detached'|'excluded'} standing Set by `readTable`.
  * @property {string|null} sectionKey Set by `readTable`: a key of SECTION_HEADINGS.
+ * @property {boolean} isUnderHeader Set by `readTable`.
  */
 
 /**
@@ -71,15 +72,16 @@ export function readTableLine(parts, columns, stackedLine) {
   const line = {
     row: parts.row,
     dates,
-    text: spans.length > 0 ? joinSpans(spans) : null,
+    text: spans.length > 1 ? joinSpans(spans) : (spans[0] ?? null),
     amount:
       amounts.at(-1) ?? columnAmounts.find(({ isPlain }) => !isPlain) ?? null,
     balance,
     labelKey: null,
     standing: 'regular',
     sectionKey: null,
+    isUnderHeader: false,
   };
-  line.labelKey = findLabelKey(line, amounts);
+  line.labelKey = isSummaryRow(parts) ? 'total' : findLabelKey(line, amounts);
   return line;
 }
 
@@ -128,6 +130,16 @@ function isDescriptive(span, columns) {
   return /[\p{L}\d]/u.test(span.text) && !isCategory;
 }
 
+// The values under "Opening balance, Money in, Money out, Closing balance".
+function isSummaryRow({ dates, figures, texts }) {
+  return (
+    dates.length === 0 &&
+    texts.length === 0 &&
+    figures.filter(figure => figure.magnitudeCents > 0 && !figure.isPlain)
+      .length > 2
+  );
+}
+
 function findLabelKey({ dates, text, amount, balance }, amounts) {
   if (!amount && !balance) {
     return null;
@@ -147,5 +159,7 @@ function findLabelKey({ dates, text, amount, balance }, amounts) {
   const label = text?.text ?? '';
   const matchLabel = amount ? ROW_LABELS.matchStart : ROW_LABELS.matchWithin;
   const match = matchLabel(label) ?? WHOLE_ROW_LABELS.matchWhole(label);
-  return match?.key ?? (hasBothDirections ? 'total' : null);
+  const isTotal =
+    hasBothDirections || (dates.length === 0 && /\btotals?$/i.test(label));
+  return match?.key ?? (isTotal ? 'total' : null);
 }

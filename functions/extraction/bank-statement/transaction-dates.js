@@ -88,8 +88,9 @@ function estimateIllegibleDates(dates, printedDates, period) {
     const earliest =
       dates.slice(0, index).findLast(Boolean) ?? period.startDate;
     const latest = dates.slice(index).find(Boolean) ?? period.endDate;
-    return earliest && latest
-      ? estimateDate(printedDates[index].span.text, earliest, latest)
+    const { span } = printedDates[index];
+    return span && earliest && latest
+      ? estimateDate(span.text, earliest, latest)
       : (earliest ?? latest);
   });
 }

@@ -144,7 +144,7 @@ export const HOLDER_LABELS = compilePhrases({
     name of account, name on account, in the name of, customer, customer name,
     customer names, client, client name, member, members, member name, holder,
     holders, owner, prepared for, statement for, issued to, held by, name, names,
-    hi, hello, dear`,
+    account details, hi, hello, dear`,
   unrelated: `product name, branch name, bank name, customer number, customer id,
     customer service, customer care, client number, member number, member no`,
 });

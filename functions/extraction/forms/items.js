@@ -83,7 +83,10 @@ function restoreDecimalPoints(amounts) {
 }
 
 function cleanLabel(label) {
-  return label.replace(LABEL_PREFIX, '').replace(/(?: [A-Z$]|[\s:$])+$/, '');
+  return label
+    .replace(LABEL_PREFIX, '')
+    .replace(/^total for /i, 'Total ')
+    .replace(/(?: [A-Z$]|[\s:$])+$/, '');
 }
 
 function findHeadingKey(row, items, header, sections) {

@@ -7,6 +7,7 @@ import {
 } from '../layout/index.js';
 import { cleanName, scorePersonName } from '../text/index.js';
 
+const MAX_CANDIDATE_COUNT = 20;
 const MIN_CLEAR_SCORE = 1;
 const MIN_UNRIVALLED_SCORE = 0.5;
 const AGREEMENT_SCORE = 0.5;
@@ -44,6 +45,8 @@ function isRepeated(candidate, candidates) {
  */
 export function chooseNameField(name, candidates) {
   const [best] = candidates
+    .toSorted((first, second) => second.score - first.score)
+    .slice(0, MAX_CANDIDATE_COUNT)
     .map(candidate => ({
       ...candidate,
       score:
@@ -70,9 +73,9 @@ export function chooseNameField(name, candidates) {
  * Lists as candidates the unlabelled names at the top of `pages`, each scored
  * by `scoreName(text)`, so that it is clear only when repeated or unrivalled.
  */
-export function listTitleNames(pages, scoreName) {
+export function listTitleNames(pages, scoreName, rowCount = TITLE_ROW_COUNT) {
   return pages
-    .flatMap(page => page.rows.slice(0, TITLE_ROW_COUNT))
+    .flatMap(page => page.rows.slice(0, rowCount))
     .flatMap(row => row.cells)
     .flatMap(cell =>
       [...cell.text.matchAll(TITLE_PART)].map(match =>

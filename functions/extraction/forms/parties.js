@@ -38,7 +38,7 @@ export function findParty(text) {
 }
 
 /** Returns whom the nearest heading or label above `span` is about, or null. */
-export function findPartyAbove(page, span) {
+function findPartyAbove(page, span) {
   const firstIndex = Math.max(span.rowIndex - MAX_HEADING_DISTANCE_ROWS, 0);
   return (
     page.rows

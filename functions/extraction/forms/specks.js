@@ -1,8 +1,8 @@
 import { buildLayoutPages } from '../layout/index.js';
 
 const SPECKS = /^[.,:;'"`*·•°!]+$/;
-// A leading point is kept where it starts the cents box of a form.
-const LEADING_SPECKS = /^[.,:;'"`*·]+(?!\d\d\W*$)/;
+const LEADING_SPECKS = /^[.,:;'"`*·]+/;
+const CENTS_BOX = /^[.,]\d\d\W*$/;
 const SPECKS_AFTER_CENTS = /(?<=[.,]\d\d|[CD]R)[.,:;'"`*·]+$/;
 
 /** Removes the punctuation that OCR reads into the dust on a scan. */
@@ -10,13 +10,15 @@ export function removeSpecks(page) {
   if (page.textSource !== 'ocr') {
     return page;
   }
-  const words = page.words
-    .filter(word => !SPECKS.test(word.text))
-    .map(word => ({
-      ...word,
-      text: word.text
-        .replace(LEADING_SPECKS, '')
-        .replace(SPECKS_AFTER_CENTS, ''),
-    }));
+  const words = page.rows.flatMap(row =>
+    row.words.filter(word => !SPECKS.test(word.text)).map(trimWord),
+  );
   return buildLayoutPages([{ ...page, words }])[0];
+}
+
+function trimWord(word, index, words) {
+  const text = word.text.replace(SPECKS_AFTER_CENTS, '');
+  const isCents =
+    CENTS_BOX.test(text) && /\d$/.test(words[index - 1]?.text ?? '');
+  return { ...word, text: isCents ? text : text.replace(LEADING_SPECKS, '') };
 }

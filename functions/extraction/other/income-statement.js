@@ -73,15 +73,18 @@ function findGrossPay(items) {
   if (!gross) {
     return { grossPay: null, lines: [] };
   }
-  const components = items.filter(
+  const listed = items.filter(
     item =>
       COMPONENT_KEYS.includes(item.key) &&
       item.amount?.cents > 0 &&
       item.amount.cents !== gross.amount.cents,
   );
-  const isItemised =
-    components.length > 0 &&
-    areCentsClose(sumItems(components), gross.amount.cents);
+  const itemised = [
+    listed,
+    listed.filter(({ key }) => key !== 'allowance'),
+  ].find(parts => areCentsClose(sumItems(parts), gross.amount.cents));
+  const isItemised = Boolean(itemised);
+  const components = itemised ?? listed;
   const isTotal = gross.key === 'totalGross';
   const isDoubtful =
     components.some(({ key }) => isTotal || key !== 'allowance') ||

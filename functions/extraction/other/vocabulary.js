@@ -96,7 +96,7 @@ export const START_DATE_CUES = compilePhrases({
   start: `since, commenced, commence, commences, commencing, commencement,
     start, starts, started, starting, joined, join, joining, began, begin, begins,
     hired, date of hire, hire date, employed from, employed on, first day,
-    date employed, engaged on, appointed on, service from`,
+    date employed, engaged on, appointed on, service from, dates from`,
   weak: 'from, effective, with effect',
   unrelated: `probation, probationary, accept, return, birth, dob, review,
     promoted, promotion, until, ends, end date, expires, dated, signed, increase,

@@ -62,10 +62,11 @@ export const RETURN_LABELS = compilePhrases({
     salary and wage expenses, total salary and wage expenses, business number`,
 });
 
-/** Words that make a figure someone else's, or another year's. */
+/** Words that make a figure someone else's, another year's or a threshold. */
 export const FOREIGN_FIGURE_WORDS = compilePhrases({
   foreign: `spouse, spouses, partners taxable, previous, previously, original,
-    last year, prior year taxable, family, combined`,
+    last year, prior year taxable, family income, combined, if your, is over,
+    exceeds, more than, less than`,
 });
 
 export const NAME_LABELS = compilePhrases({

@@ -4,7 +4,7 @@ import { MONTH_SOURCE, parseMonth } from './months.js';
 const CONNECTOR = '(?:[-‐-―−~]+|t[o0]|through(?: to)?|thru|until|till|and)';
 const WEEKDAY = '(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*';
 const RANGE_GAP = new RegExp(
-  String.raw`^[\s,]*${CONNECTOR}[\s:]*(?:${WEEKDAY}[\s,]*)?(?:the )?$`,
+  String.raw`^[\s,]*(?:[[(].{1,12}[\])] )?${CONNECTOR}[\s:]*(?:${WEEKDAY}[\s,]*)?(?:the )?$`,
   'i',
 );
 const LEADING_DAY = new RegExp(

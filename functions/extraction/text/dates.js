@@ -1,3 +1,4 @@
+import { memoiseByText } from './memoise.js';
 import { MONTH_SOURCE, parseMonth } from './months.js';
 import { repairDigits } from './ocr-digits.js';
 
@@ -82,9 +83,12 @@ function readDateGroups(groups) {
  *   start: number, end: number, isRepaired: boolean }[]}
  */
 export function findDates(text) {
-  if (!/\d/.test(text)) {
-    return [];
-  }
+  return /\d/.test(text) ? matchDatesOnce(text) : [];
+}
+
+const matchDatesOnce = memoiseByText(matchDates);
+
+function matchDates(text) {
   const repairedText = repairDigits(text);
   const dates = [];
   for (const pattern of DATE_PATTERNS) {

@@ -1,6 +1,6 @@
 import { distance as getEditDistance } from 'fastest-levenshtein';
+import { memoiseByText } from './memoise.js';
 
-const MAX_CACHE_SIZE = 5000;
 const MIN_LENGTH_FOR_ONE_EDIT = 7;
 const MIN_LENGTH_FOR_TWO_EDITS = 14;
 const MAX_EDIT_COUNT = 2;
@@ -113,16 +113,7 @@ function findBestMatch(index, text, { isStartAnchored, isEndAnchored }) {
 }
 
 function createMatcher(index, anchors) {
-  const cache = new Map();
-  return text => {
-    if (!cache.has(text)) {
-      if (cache.size >= MAX_CACHE_SIZE) {
-        cache.clear();
-      }
-      cache.set(text, findBestMatch(index, text, anchors));
-    }
-    return cache.get(text);
-  };
+  return memoiseByText(text => findBestMatch(index, text, anchors));
 }
 
 /**

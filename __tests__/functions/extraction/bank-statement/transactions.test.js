@@ -209,6 +209,27 @@ test('gives each account of a statement its own document', () => {
   ]);
 });
 
+test('separates accounts by the balances in their summary', () => {
+  const statements = extractText(
+    'bankStatement',
+    `
+  Account      Opening     Closing
+  Everyday      100.00       90.00
+  Saver       5,000.00    5,020.00
+
+  Date       Details      Amount     Balance
+  16/12/26   Cafe         -10.00       90.00
+
+  Date       Details      Amount     Balance
+  31/12/26   Interest      20.00    5,020.00`,
+  );
+
+  expect(statements.map(({ ledger }) => ledger)).toEqual([
+    ['2026-12-16 -1000'],
+    ['2026-12-31 2000'],
+  ]);
+});
+
 test('returns one empty document for a blank page', () => {
   expect(extractText('bankStatement', '')).toMatchObject([
     { fields: {}, transactions: [] },

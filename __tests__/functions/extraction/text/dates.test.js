@@ -1,5 +1,5 @@
 import { addDays, format } from 'date-fns';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import {
   findDateRange,
   findDates,
