@@ -3,10 +3,12 @@ import {
   FREQUENCY_LABELS,
   LINE_CATEGORY_LABELS,
   PERIODS_PER_YEAR,
+  getLines,
 } from '../documents/index.js';
 import { createEvidence, createFinding } from '../findings.js';
 import { formatCents, formatDollars } from '../money.js';
 import { formatCount } from '../text.js';
+import { appendStep } from './annualise.js';
 import { calculateBase } from './base-pay.js';
 import { listPayslipIds } from './pay-periods.js';
 import { getEarningLines } from './payslip.js';
@@ -88,9 +90,18 @@ function createSinglePeriodFinding(employer, period, category) {
 function assessBase(employer) {
   const base = calculateBase(employer);
   if (!base) return null;
+
+  const isItemised = base.periods.every(
+    period => getLines(period.payslip, 'earning').length > 0,
+  );
   return {
     key: 'base',
-    calculation: base.calculation,
+    calculation: isItemised
+      ? base.calculation
+      : appendStep(
+          base.calculation,
+          'Gross pay is taken as base where no earnings are itemised',
+        ),
     documentIds: listPayslipIds(base.periods),
     finding: base.isVarying
       ? createBaseVariesFinding(employer, base.periods)

@@ -56,7 +56,14 @@ function listReportFlags({
   const otherRisks = [...verified.withdrawn, ...verified.removed].filter(
     flag => flag.severity === 'risk',
   );
-  return [...verified.flags, ...otherRisks];
+  // A cause that lies in an unverified document is not gone.
+  const activeIds = current.flags
+    .filter(flag => !flag.isCauseGone)
+    .map(flag => flag.id);
+  return [...verified.flags, ...otherRisks].map(flag => ({
+    ...flag,
+    isCauseGone: flag.isCauseGone && !activeIds.includes(flag.id),
+  }));
 }
 
 function buildNote(flag, index, { documents, register }) {
