@@ -1,4 +1,5 @@
 import { distance } from 'fastest-levenshtein';
+import { isValidAbn } from '../domain/abn.js';
 import { listSubstrings, passesChecksum } from './checksum.js';
 import { CELL_SEPARATOR } from './lines.js';
 
@@ -22,10 +23,12 @@ const NUMBER =
 const MISREAD_NUMBER =
   /(?<![\w$])[\dOIlSB](?:[\s.,|/-]{0,3}[\dOoIlSB]){6,}(?!\w)/g;
 const AMOUNT_OR_DATE =
-  /\.\d\d$|^\d{1,3}(,\d{3})+$|^\d{1,2}([/.-])\d{1,2}\1\d{2,4}$/;
+  /\.\d\d$|^\d{1,3}(?:,\d{3})+$|^\d{1,2}([/.-])\d{1,2}\1\d{2,4}$/;
 const MIN_MISREAD_DIGIT_COUNT = 6;
 
 const MAX_LABEL_DISTANCE_CHARACTERS = 60;
+const TITLE_LINE_COUNT = 20;
+const MAX_TITLE_CHARACTERS = 70;
 const ABN_LENGTH = 11;
 export const MIN_PAYMENT_REFERENCE_LENGTH = 14;
 const TAX_FILE_NUMBER_LENGTHS = [8, 9];
@@ -60,9 +63,15 @@ export function listCandidates(lineText) {
   ];
 }
 
-/** Whether a line is the title of a document that normally carries a tax file number. */
-export function isTaxDocumentTitle(lineText) {
-  return TAX_DOCUMENT_TITLE.test(lineText);
+/** Whether a page's lines open with the title of a document that carries a tax file number. */
+export function hasTaxDocumentTitle(lines) {
+  return lines
+    .slice(0, TITLE_LINE_COUNT)
+    .flatMap(line => line.text.split(CELL_SEPARATOR))
+    .some(
+      cell =>
+        cell.length <= MAX_TITLE_CHARACTERS && TAX_DOCUMENT_TITLE.test(cell),
+    );
 }
 
 /**
@@ -75,6 +84,7 @@ export function holdsTaxFileNumber(
   { text, digits, label },
   { lineText, textAbove, isTaxDocument },
 ) {
+  if (isValidAbn(digits)) return false;
   if (isTaxFileNumberLabel(label)) return true;
   if (digits.length === ABN_LENGTH || BSB_AND_ACCOUNT.test(text)) return false;
   const namesTaxOffice = TAX_OFFICE_NAME.test(`${textAbove} ${lineText}`);
@@ -87,10 +97,13 @@ export function holdsTaxFileNumber(
         !OTHER_NUMBER_LABEL.test(label));
     return isTaxReference && containsValidNumber(digits);
   }
-  if (OTHER_NUMBER_LABEL.test(label) || AMOUNT_OR_DATE.test(text)) return false;
-  if (isTaxFileNumberLabel(textAbove)) return true;
-  if (OTHER_NUMBER_LABEL.test(textAbove) || !passesChecksum(digits))
-    return false;
+  if (AMOUNT_OR_DATE.test(text)) return false;
+  const hasOtherLabel = OTHER_NUMBER_LABEL.test(label);
+  if (isTaxFileNumberLabel(textAbove))
+    return passesChecksum(digits) || !hasOtherLabel;
+  const hasOtherHeading =
+    OTHER_NUMBER_LABEL.test(textAbove) && !/\d{3}/.test(textAbove);
+  if (hasOtherLabel || hasOtherHeading || !passesChecksum(digits)) return false;
   return (
     namesTaxOffice ||
     THREE_GROUPS.test(text) ||

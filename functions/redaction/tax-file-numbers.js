@@ -5,8 +5,8 @@ import {
 } from '../extraction/readers/geometry.js';
 import { buildLines, getTextAbove, getWordsInRange } from './lines.js';
 import {
+  hasTaxDocumentTitle,
   holdsTaxFileNumber,
-  isTaxDocumentTitle,
   listCandidates,
   MIN_PAYMENT_REFERENCE_LENGTH,
   repeatsNumber,
@@ -49,7 +49,7 @@ export function findTaxFileNumbers(pages) {
 /** A number found once is then found everywhere in the file, labelled or not. */
 function selectFindings(linedPages) {
   const isTaxDocument = linedPages.some(({ lines }) =>
-    lines.some(line => isTaxDocumentTitle(line.text)),
+    hasTaxDocumentTitle(lines),
   );
   const candidates = linedPages
     .flatMap(({ page, lines }) => [

@@ -93,6 +93,7 @@ test.each([
     'an ABN whose last nine digits pass the checksum',
     ['Tax return', '51 123 456 782'],
   ],
+  ['an ABN after a label that names both', ['ABN or TFN\t51 824 753 556']],
   ['an ACN', ['Company tax return', 'ACN 123 456 782']],
   ['a labelled account number', ['Tax return', 'Account number\t123456782']],
   [

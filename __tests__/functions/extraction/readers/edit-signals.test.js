@@ -64,14 +64,12 @@ describe('covered figures', () => {
       .extract({ left: 490, top: 215, width: 200, height: 50 })
       .toBuffer();
     const bytes = await buildPdf(ORIGINAL, async pdf =>
-      pdf
-        .getPage(0)
-        .drawImage(await pdf.embedJpg(patch), {
-          x: 196,
-          y: 694,
-          width: 80,
-          height: 20,
-        }),
+      pdf.getPage(0).drawImage(await pdf.embedJpg(patch), {
+        x: 196,
+        y: 694,
+        width: 80,
+        height: 20,
+      }),
     );
 
     expect(await readEditSignals(bytes)).toMatchObject([

@@ -1,3 +1,4 @@
+import { PDFName } from '@cantoo/pdf-lib';
 import sharp from 'sharp';
 import {
   mergeImagesIntoPdf,
@@ -70,6 +71,25 @@ test('refuses 51 pages that need OCR', async () => {
   await expect(readPages(bytes)).rejects.toMatchObject({
     reason: 'Too many pages',
     hint: expect.stringContaining('50 scanned pages'),
+  });
+});
+
+test('refuses a PDF that holds an image over 64 megapixels', async () => {
+  const bytes = await buildPdf('600 0 0 800 0 0 cm /Scan Do', pdf => {
+    const image = pdf.context.stream('0', {
+      Subtype: 'Image',
+      Width: 30_000,
+      Height: 30_000,
+      ColorSpace: 'DeviceGray',
+      BitsPerComponent: 8,
+    });
+    pdf
+      .getPage(0)
+      .node.setXObject(PDFName.of('Scan'), pdf.context.register(image));
+  });
+
+  await expect(readPages(bytes)).rejects.toMatchObject({
+    reason: 'Image too large',
   });
 });
 

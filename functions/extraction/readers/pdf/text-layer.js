@@ -1,3 +1,5 @@
+import { MAX_IMAGE_PIXELS } from '../limits.js';
+import { UnreadableFileError } from '../unreadable-file-error.js';
 import { buildAngledTexts, isAngled } from './angled-text.js';
 import { readCharacters } from './characters.js';
 import { getViewport } from './document.js';
@@ -12,6 +14,8 @@ import { buildWords } from './words.js';
  */
 export function readTextLayer(pageHandle) {
   const { viewport, texts, graphics } = listUprightObjects(pageHandle);
+  if (graphics.some(({ pixelCount }) => pixelCount > MAX_IMAGE_PIXELS))
+    throw new UnreadableFileError('tooManyPixels');
   const readByVisibility = () => {
     const [angled, level] = partitionCharacters(
       readCharacters(pageHandle, viewport, texts),
