@@ -45,8 +45,9 @@ function summariseDocument({
     ),
     confidence: {
       ...mapValues(fields, field => field.confidence),
-      ...mapValues(linesByCategory, group =>
-        Math.min(...group.map(line => line.confidence)),
+      // An uncertain line may belong to any category, so it makes every category's sum uncertain.
+      ...mapValues(linesByCategory, () =>
+        Math.min(...earnings.map(line => line.confidence)),
       ),
     },
     transactions: transactions.map(({ date, description, amountCents }) => ({

@@ -66,9 +66,12 @@ function findRowColumn({ columns, entries }, figure) {
 
 function findHeading(figure, nearRows) {
   for (const [index, { entries, freeCells }] of nearRows.entries()) {
-    const entry = findNeighbour(entries, figure);
-    if (entry) {
-      return findNeighbour(entry.figures, figure)?.heading ?? null;
+    const upperSpan = findNeighbour(
+      entries.flatMap(entry => [...entry.labelCells, ...entry.figures]),
+      figure,
+    );
+    if (upperSpan) {
+      return upperSpan.heading ?? null;
     }
     const cell = findColumn(freeCells, figure);
     if (

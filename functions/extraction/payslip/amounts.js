@@ -1,3 +1,8 @@
+import { groupBy } from '../../domain/collections.js';
+
+/** From the second pay of a year, its total is about twice one pay or more. */
+export const MIN_YTD_RATIO = 1.6;
+
 /** Returns the size of an item's amount. Payslips print tax and deductions with either sign. */
 export function getMagnitude(item) {
   return Math.abs(item.amount.cents);
@@ -12,8 +17,7 @@ export function findBest(values, getScore) {
 
 /** Groups `items` by the table that they stand in, in reading order. */
 export function groupByBlock(items) {
-  const blocks = [...new Set(items.map(item => item.block))];
-  return blocks.map(block => items.filter(item => item.block === block));
+  return groupBy(items, item => item.block);
 }
 
 /** Drops each item that repeats the amount of one in an earlier table, as a summary does. */

@@ -98,10 +98,16 @@ function extendValue(value) {
   const laterCells = page.rows[value.rowIndex].cells
     .filter(cell => cell.left >= value.right)
     .slice(0, 2);
-  const hasLaterDate = laterCells.some(cell => findDates(cell.text).length > 0);
-  const isWrapped = !hasLaterDate || /(?:to|[-–])$/i.test(value.text);
-  const cellBelow = isWrapped && findCellBelow(page, value);
-  return joinSpans([value, ...(cellBelow ? [cellBelow] : laterCells)]);
+  const cellBelow = findCellBelow(page, value);
+  const isWrapped =
+    cellBelow &&
+    (/(?:to|[-–])$/i.test(value.text) ||
+      !laterCells.some(cell => findDates(cell.text).length > 0));
+  const continuation =
+    isWrapped && /\d/.test(value.text) && !findDateRange(cellBelow.text)
+      ? [cellBelow]
+      : laterCells;
+  return joinSpans([value, ...continuation]);
 }
 
 function readRange(span) {

@@ -121,7 +121,7 @@ function isPossibleAddition({ role, isTotal, timing }, isGrossLabelled) {
 
 function isPossibleRefund(item, deductions) {
   return (
-    item.labelRole !== 'deduction' ||
+    !['deduction', 'super'].includes(item.labelRole) ||
     deductions.some(
       other => Math.sign(other.amount.cents) !== Math.sign(item.amount.cents),
     )

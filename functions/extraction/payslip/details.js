@@ -114,7 +114,7 @@ function isFreestanding({ key, page, label }) {
   return (
     (text.startsWith(label.text) && (!hasMoreWords || isPlainLabel)) ||
     text.replaceAll(' :', ':').includes(`${label.text}:`) ||
-    /\b(?:for|to|by|of|with)$/i.test(label.text)
+    /\b(?:for|to|by|of|with|as)$/i.test(label.text)
   );
 }
 

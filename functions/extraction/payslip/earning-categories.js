@@ -1,3 +1,6 @@
+import { sumEarnings } from './earnings.js';
+
+const MAX_ALLOWANCE_SHARE = 0.1;
 const MIN_PENALTY_RATE_RATIO = 1.15;
 const RATE_RATIO_TOLERANCE = 0.01;
 const PENALTY_MULTIPLIER =
@@ -50,9 +53,13 @@ export function categoriseEarning(item, lines) {
   if (hasBaseRate || isMainPay) {
     return { category: 'base', isGuess: !item.isProduct && !item.labelRole };
   }
+  const isSmall =
+    item.amount.cents > 0 &&
+    item.amount.cents < MAX_ALLOWANCE_SHARE * sumEarnings(lines);
+  const isAbbreviated = /\ball\.?$/i.test(item.label);
   return {
-    category: /\ball\.?$/i.test(item.label) ? 'allowance' : 'other',
-    isGuess: true,
+    category: isSmall || isAbbreviated ? 'allowance' : 'other',
+    isGuess: !isAbbreviated,
   };
 }
 

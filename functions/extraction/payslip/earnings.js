@@ -87,7 +87,7 @@ function isTabulated(item) {
   return (
     isInEarningsTable(item) ||
     Boolean(item.amount.column?.key) ||
-    /[$,]/.test(item.amount.text)
+    (/[$,]/.test(item.amount.text) && !item.block.isProse)
   );
 }
 

@@ -1,7 +1,11 @@
+import { sumBy } from '../../domain/collections.js';
+import { PERIODS_PER_YEAR } from '../../domain/documents/index.js';
 import { CONFIDENCE } from '../layout/index.js';
 import { inferFrequency } from './period.js';
 import { FREQUENCY_WORDS } from './vocabulary/detail-labels.js';
 
+const MAX_ANNUAL_HOURS = 60 * 52;
+const MAX_BASE_TO_SALARY_RATIO = 1.8;
 // "Weekly hours 38" and "Super is remitted monthly" say nothing of how often wages are paid.
 const OTHER_SUBJECT =
   /hours|hrs|rate|super|fund|contribution|bonus|commission|allowance|fee/i;
@@ -43,9 +47,12 @@ export function findFrequency(pages, pairs, { start, end }) {
   if (new Set(mentions.map(mention => mention.key)).size !== 1) {
     return null;
   }
+  const isStated =
+    !(start && end) &&
+    mentions.some(({ span }) => /ly\b|end(?:ing|ed)/i.test(span.text));
   return {
     ...mentions[0],
-    confidence: start && end ? CONFIDENCE.uncertain : CONFIDENCE.likely,
+    confidence: isStated ? CONFIDENCE.likely : CONFIDENCE.uncertain,
   };
 }
 
@@ -53,4 +60,22 @@ function listMentions(spans) {
   return spans
     .map(span => ({ key: FREQUENCY_WORDS.matchWithin(span.text)?.key, span }))
     .filter(({ key }) => key);
+}
+
+/**
+ * Marks the `payFrequency` field uncertain when the hours or the annual salary on the payslip are
+ * those of a longer period. `field` and `annualSalaryField` may be undefined.
+ */
+export function checkFrequencyField(field, lines, annualSalaryField) {
+  const periodsPerYear = PERIODS_PER_YEAR[field?.valueText];
+  const baseLines = lines.filter(
+    line => line.type === 'earning' && line.category === 'base',
+  );
+  const isImplausible =
+    baseLines.some(line => line.hours * periodsPerYear > MAX_ANNUAL_HOURS) ||
+    sumBy(baseLines, line => line.amountCents) * periodsPerYear >
+      MAX_BASE_TO_SALARY_RATIO * annualSalaryField?.valueCents;
+  return isImplausible && field.confidence < CONFIDENCE.verified
+    ? { ...field, confidence: CONFIDENCE.uncertain }
+    : field;
 }

@@ -7,6 +7,7 @@ import {
   buildAnnualSalaryField,
   buildEmploymentBasisField,
 } from './employment.js';
+import { checkFrequencyField } from './frequency.js';
 import { buildPayslipLines } from './lines.js';
 import { reconcileItems } from './reconcile.js';
 import { resolveRoles } from './roles.js';
@@ -25,24 +26,28 @@ function extractPayslip(sheets) {
   const pairs = sheets.flatMap(sheet => sheet.pairs);
   const items = resolveRoles(sheets.flatMap(sheet => sheet.items));
   const reading = reconcileItems(items);
+  const lines = buildPayslipLines(items, reading);
   const abn = findEmployerAbn(pages);
-  const employerField = buildEmployerField(pages, pairs, abn);
+  const employerName = buildEmployerField(pages, pairs, abn);
+  const annualSalary = buildAnnualSalaryField(items);
+  const { payFrequency, ...dates } = buildDateFields(pages, pairs);
   return {
     subtype: null,
     firstPage: pages[0].pageNumber,
     lastPage: pages.at(-1).pageNumber,
     fields: indexFields([
-      employerField,
+      employerName,
       abn && buildAbnField(abn),
-      buildEmployeeField(pages, pairs, employerField?.valueText),
-      ...buildDateFields(pages, pairs),
+      buildEmployeeField(pages, pairs, employerName?.valueText),
+      ...Object.values(dates),
+      checkFrequencyField(payFrequency, lines, annualSalary),
       ...buildTotalFields(items, reading),
       buildYtdGrossField(items, reading),
       buildSuperannuationField(items, reading),
-      buildAnnualSalaryField(items),
+      annualSalary,
       buildEmploymentBasisField(pages, pairs, reading.earnings),
     ]),
-    lines: buildPayslipLines(items, reading),
+    lines,
     transactions: [],
   };
 }

@@ -29,7 +29,7 @@ const QUALIFIER =
 
 /**
  * Says what an amount's label means.
- * @returns {{ role: string|null, category: string|null, isTotal: boolean, isAmbiguous: boolean,
+ * @returns {{ label: string, role: string|null, category: string|null, isTotal: boolean, isAmbiguous: boolean,
  *   scope: 'period'|'ytd'|null, timing: 'preTax'|'postTax'|null, isEmpty: boolean }}
  *   `isEmpty` is true when the label has no words besides its scope.
  */
@@ -49,6 +49,7 @@ export function classifyLabel(text) {
     phrase = '',
   } = wholeRole ? { role: wholeRole } : (findRule(name) ?? {});
   return {
+    label: text,
     role,
     category,
     isTotal:

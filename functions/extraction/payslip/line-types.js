@@ -46,5 +46,6 @@ function findGroupType(entry, siblings) {
   const groupStart = siblings
     .slice(0, siblings.indexOf(entry))
     .findLast(other => other.labelCells[0]?.right < entry.left);
-  return groupStart && findLeadingType(groupStart);
+  const [cell, description] = groupStart?.labelCells ?? [];
+  return description && getType(cell) ? cell : undefined;
 }

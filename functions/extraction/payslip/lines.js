@@ -1,10 +1,11 @@
 import { sumBy } from '../../domain/collections.js';
 import { buildLines, CONFIDENCE } from '../layout/index.js';
-import { dropRepeats, getMagnitude, groupByBlock } from './amounts.js';
+import { getMagnitude } from './amounts.js';
 import { categoriseDeduction, isPreTax } from './deductions.js';
 import { categoriseEarning } from './earning-categories.js';
 import { isInEarningsTable } from './earnings.js';
-import { listSplitPayments } from './payments.js';
+import { listSplitPayments } from './net.js';
+import { listTaxParts } from './tax.js';
 import { getTotalConfidence, isClearlyPrinted } from './totals.js';
 
 const DEFAULT_LABELS = {
@@ -32,10 +33,12 @@ export function buildPayslipLines(items, reading) {
   const preTaxItems = listPreTaxItems(items, reading);
   return buildLines([
     ...draftEarnings(reading),
-    ...listTaxItems(items, reading).map(item => ({
-      ...draftLine('tax', item, getTotalConfidence('tax', reading)),
-      category: item.category ?? 'payg',
-    })),
+    ...(reading.tax ? listTaxParts(items, reading.tax.cents) : []).map(
+      item => ({
+        ...draftLine('tax', item, getTotalConfidence('tax', reading)),
+        category: item.category ?? 'payg',
+      }),
+    ),
     ...reading.deductions.map(item => ({
       ...draftLine('deduction', item, getOutgoingConfidence(item)),
       category: categoriseDeduction(item),
@@ -109,25 +112,6 @@ function getLineConfidence(item, isBalanced, isIdentified) {
   return isIdentified && isClearlyPrinted(item.amount)
     ? CONFIDENCE.likely
     : CONFIDENCE.uncertain;
-}
-
-// The itemised parts where they add up to the total. A study loan is a commitment, so it is listed
-// even where they do not.
-function listTaxItems(items, { tax }) {
-  if (!tax) {
-    return [];
-  }
-  const lines = items.filter(
-    item => item.role === 'tax' && item.amount?.cents && !item.isTotal,
-  );
-  const loans = dropRepeats(
-    lines.filter(item => item.category === 'studyLoan'),
-  );
-  const paygLines = lines.filter(item => item.category !== 'studyLoan');
-  const parts = [...groupByBlock(paygLines), ...paygLines.map(item => [item])]
-    .map(group => [...group, ...loans])
-    .find(group => sumBy(group, getMagnitude) === tax.cents);
-  return parts ?? loans;
 }
 
 // Where no label says which deductions precede tax, the step from gross to taxable gross does.

@@ -1,11 +1,9 @@
 import { sumBy } from '../../domain/collections.js';
-import { getMagnitude, groupByBlock } from './amounts.js';
+import { getMagnitude, groupByBlock, MIN_YTD_RATIO } from './amounts.js';
 import { isSummaryRole } from './labels.js';
 
 export const MIN_ANNUAL_SALARY_CENTS = 1_500_000;
 const MIN_SALARY_TO_NET_RATIO = 8;
-// From the second pay of a year, its total is about twice one pay or more.
-const MIN_YTD_RATIO = 1.6;
 
 /** A line that equals the sum of its neighbours is their total, whatever its label says. */
 export function markSubtotals(items) {
@@ -15,10 +13,37 @@ export function markSubtotals(items) {
     if (index === -1 || item.isProduct || isSummaryRole(item.role)) {
       return item;
     }
+    const earlier = lines.slice(0, index).reverse();
     const parts =
-      findParts(item, lines.slice(0, index).reverse()) ??
+      findParts(item, earlier) ??
+      findParts(
+        item,
+        earlier.filter(line => item.isEmpty && line.role === 'earning'),
+      ) ??
       findParts(item, lines.slice(index + 1));
     return parts ? { ...item, role: parts[0].role, isTotal: true } : item;
+  });
+}
+
+/** In ledger style a group's subtotal shares the row of its last line, and is no part of that line. */
+export function dropRowSubtotals(items) {
+  return items.map((item, index) => {
+    const [own, subtotal] = item.figures
+      .filter(figure => figure.isMoney)
+      .slice(-2);
+    const earlier = items
+      .slice(0, index)
+      .filter(other => other.amount && !other.ytd);
+    const isSubtotal =
+      subtotal?.column?.key !== 'ytd' &&
+      earlier.some(
+        (_, start) =>
+          sumBy(earlier.slice(start), getMagnitude) + own?.cents ===
+          subtotal?.cents,
+      );
+    return isSubtotal && !item.isTotal
+      ? { ...item, amount: own, ytd: undefined }
+      : item;
   });
 }
 
@@ -95,4 +120,27 @@ export function markAnnualSalaries(items) {
   return items.map(item =>
     isAnnual(item) ? { ...item, role: 'annualSalary', category: null } : item,
   );
+}
+
+/** Where no label says "net", the figure that earnings less tax and deductions arrive at is net pay. */
+export function markUnlabelledNet(items) {
+  if (items.some(item => item.role === 'net' && item.amount)) {
+    return items;
+  }
+  const lines = items.filter(item => item.amount?.cents);
+  const net = lines.find((item, index) => {
+    const earlier = lines.slice(0, index).filter(line => !line.isTotal);
+    return (
+      earlier.some(line => line.role === 'tax') &&
+      sumBy(earlier, getNetEffect) === getMagnitude(item)
+    );
+  });
+  return items.map(item => (item === net ? { ...item, role: 'net' } : item));
+}
+
+function getNetEffect(item) {
+  const sign = { reimbursement: 1, tax: -1, deduction: -1 }[item.role] ?? 0;
+  return item.role === 'earning'
+    ? item.amount.cents
+    : sign * getMagnitude(item);
 }

@@ -28,27 +28,39 @@ export function findPeriodDates(pages, pairs, nearDate) {
     ...combineDates(starts, possibleEnds),
   ];
   if (labelled.length > 0) {
-    return ratePeriod(labelled[0], hasUsualLength(labelled[0]));
+    const period = labelled.find(hasUsualLength) ?? labelled[0];
+    return ratePeriod(
+      period,
+      hasUsualLength(period) &&
+        isWidest(period, labelled.filter(hasUsualLength)),
+    );
   }
   const agreesWithLabels = ({ start, end }) =>
     (starts[0] ?? start).date === start.date &&
     [start.date, end.date].includes((ends[0] ?? end).date);
   const unlabelled = [
-    ...combineDates(listDates('from'), possibleEnds),
-    ...listUnlabelledPeriods(pages, nearDate),
-    ...listMonthPeriods(pages),
-    ...listLoosePeriods(
-      listOtherDates(pages, listDates('payDate', 'otherDate', 'startDate')),
+    [
+      ...combineDates(listDates('from'), possibleEnds),
+      ...listUnlabelledPeriods(pages, nearDate),
+    ],
+    listMonthPeriods(pages),
+    listLoosePeriods(
+      listOtherDates(
+        pages,
+        listDates('payDate', 'possiblePayDate', 'otherDate', 'startDate'),
+      ),
     ),
-  ].filter(period => hasUsualLength(period) && agreesWithLabels(period));
-  if (unlabelled.length > 0) {
-    const [period] = unlabelled;
-    // One week of a fortnight's lines would halve the period, and so double the income.
-    const isWidest = unlabelled.every(
-      ({ start, end }) =>
-        start.date >= period.start.date && end.date <= period.end.date,
-    );
-    return ratePeriod(period, isWidest);
+  ]
+    .map(periods =>
+      periods.filter(
+        period => hasUsualLength(period) && agreesWithLabels(period),
+      ),
+    )
+    .find(periods => periods.length > 0);
+  if (unlabelled) {
+    const period =
+      unlabelled.find(other => isWidest(other, unlabelled)) ?? unlabelled[0];
+    return ratePeriod(period, isWidest(period, unlabelled));
   }
   const isPlausible =
     ends.every(({ date }) => date <= ends[0].date) &&
@@ -57,6 +69,14 @@ export function findPeriodDates(pages, pairs, nearDate) {
     start: rateDate(starts[0], ends.length === 0),
     end: rateDate(ends[0], isPlausible),
   };
+}
+
+// Taking one week of a fortnight for the period would double the income.
+function isWidest(period, others) {
+  return others.every(
+    ({ start, end }) =>
+      start.date >= period.start.date && end.date <= period.end.date,
+  );
 }
 
 function listLoosePeriods(dates) {

@@ -1,13 +1,11 @@
 import { sumBy } from '../../domain/collections.js';
 import { findBest, getMagnitude } from './amounts.js';
-import {
-  listGrossCandidates,
-  listNetCandidates,
-  listTaxCandidates,
-  RANK,
-} from './candidates.js';
+import { RANK } from './candidates.js';
 import { selectDeductions } from './deductions.js';
 import { selectEarnings } from './earnings.js';
+import { listGrossCandidates } from './gross.js';
+import { listNetCandidates } from './net.js';
+import { isTaxInDoubt, listTaxCandidates } from './tax.js';
 
 const BALANCE_SCORE = 3;
 const CHANGE_PENALTY = 0.6;
@@ -27,7 +25,8 @@ const MAX_PAID_TO_GROSS_RATIO = 1.35;
  * @property {Item[]} reimbursements
  * @property {boolean} isGrossBalanced The earnings add up to a gross that is printed apart from them.
  * @property {boolean} isNetBalanced Gross − tax − deductions + reimbursements is net.
- * @property {boolean} isPlausible
+ * @property {boolean} isPlausible Tax and net are not too large for gross.
+ * @property {boolean} isTaxInDoubt
  * @property {{ gross, tax, net }} candidates Every Candidate that was considered.
  */
 
@@ -46,7 +45,12 @@ export function reconcileItems(items) {
       ),
     );
   });
-  return { ...findBest(readings, reading => reading.score), candidates };
+  const best = findBest(readings, reading => reading.score);
+  return {
+    ...best,
+    candidates,
+    isTaxInDoubt: isTaxInDoubt(items, best.tax?.cents),
+  };
 }
 
 // Leaving a total empty competes with the candidates that only arithmetic could justify.
@@ -87,7 +91,10 @@ function buildReading(items, totals, earnings) {
     deductions,
     reimbursements,
     isGrossBalanced,
-    isNetBalanced: outgoings.isBalanced,
+    // With both an unlabelled net and changed lines, too many sums exist for a match to prove anything.
+    isNetBalanced:
+      outgoings.isBalanced &&
+      (net.items[0].labelRole === 'net' || outgoings.changeCount < 2),
     isPlausible,
     score,
   };

@@ -1,9 +1,11 @@
 import { sumBy } from '../../domain/collections.js';
-import { getMagnitude, groupByBlock } from './amounts.js';
+import { groupByBlock } from './amounts.js';
 import { isSummaryRole } from './labels.js';
 import {
+  dropRowSubtotals,
   markAnnualSalaries,
   markSubtotals,
+  markUnlabelledNet,
   markYtdBlocks,
   MIN_ANNUAL_SALARY_CENTS,
 } from './magnitudes.js';
@@ -20,9 +22,9 @@ const LINE_ROLES = new Set([
 /** Settles each item's role from its label, its section and its position in its table. */
 export function resolveRoles(items) {
   const resolvedItems = groupByBlock(items).flatMap(block =>
-    markSubtotals(resolveBlock(block)),
+    markSubtotals(resolveBlock(dropRowSubtotals(block))),
   );
-  return markAnnualSalaries(markYtdBlocks(resolvedItems));
+  return markAnnualSalaries(markUnlabelledNet(markYtdBlocks(resolvedItems)));
 }
 
 // Tables run from earnings through gross to tax and deductions, so an unknown label takes its role

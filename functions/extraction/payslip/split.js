@@ -1,9 +1,9 @@
-import { buildLayoutPages, indexFields } from '../layout/index.js';
+import { buildLayoutPages } from '../layout/index.js';
 import { buildDateFields } from './dates.js';
 import { readDetailPairs } from './details.js';
 import { readItems } from './items.js';
 
-const LATER_PAGE_MARKER = /\bpage:? ?(?:[2-9]|\d\d)\b/i;
+const PAGE_MARKER = /\bpage:? ?(\d+)/i;
 const MIN_PAYSLIP_ROW_COUNT = 6;
 
 /**
@@ -66,49 +66,56 @@ function startsPayslip(sheet, current) {
     name => dates[name].valueText !== currentDates[name].valueText,
   );
   if (changedNames.length > 0 && changedNames.length === sharedNames.length) {
-    return (
-      hasRole([sheet], 'earning', 'gross', 'net') &&
-      hasRole(current, 'earning', 'gross', 'net')
-    );
+    return hasPay([sheet]) && hasPay(current);
   }
   // The same period again is an off-cycle pay or a duplicate, unless the page says that it continues.
+  const pageNumber = Number(
+    sheet.page.rows.map(row => PAGE_MARKER.exec(row.text)?.[1]).find(Boolean),
+  );
+  if (pageNumber === 1) {
+    return hasPay([sheet]) && hasPay(current);
+  }
   const isContinuation =
     changedNames.length === 0 &&
-    getNetCents([sheet]) === getNetCents(current) &&
-    sheet.page.rows.some(row => LATER_PAGE_MARKER.test(row.text));
-  const isFirstPage = sheet.page.rows.some(row =>
-    /\bpage:? ?1 ?(?:of|\/)/i.test(row.text),
-  );
-  return (
-    isComplete(current) &&
-    (isComplete([sheet]) || (isFirstPage && hasRole([sheet], 'earning'))) &&
-    !isContinuation
-  );
+    pageNumber > 1 &&
+    getNetText([sheet]) === getNetText(current);
+  return isComplete(current) && isComplete([sheet]) && !isContinuation;
+}
+
+function getNetText(sheets) {
+  return sheets.flatMap(sheet => sheet.items).find(item => item.role === 'net')
+    ?.figures[0].text;
 }
 
 function readDates(sheets) {
-  return indexFields(
-    buildDateFields(
-      sheets.map(sheet => sheet.page),
-      sheets.flatMap(sheet => sheet.pairs),
-    ),
+  return buildDateFields(
+    sheets.map(sheet => sheet.page),
+    sheets.flatMap(sheet => sheet.pairs),
   );
 }
 
-function findItem(sheets, roles) {
-  return sheets
-    .flatMap(sheet => sheet.items)
-    .find(item => roles.includes(item.role) && item.amount);
+function hasItem(sheets, isMatch) {
+  return sheets.some(sheet => sheet.items.some(isMatch));
 }
 
-function hasRole(sheets, ...roles) {
-  return findItem(sheets, roles) !== undefined;
+function hasPay(sheets) {
+  return hasItem(
+    sheets,
+    item => item.amount && ['earning', 'gross', 'net'].includes(item.role),
+  );
 }
 
-function getNetCents(sheets) {
-  return findItem(sheets, ['net'])?.amount.cents;
-}
-
+// A later page can repeat the totals and list leave balances, but it has no earnings of its own.
 function isComplete(sheets) {
-  return hasRole(sheets, 'net') && hasRole(sheets, 'earning');
+  const isEarning = item =>
+    item.role === 'earning' &&
+    item.amount &&
+    !item.isTotal &&
+    !/leave|lve/i.test(item.label);
+  const isOutcome = item => item.role === 'net' || item.role === 'payment';
+  return (
+    hasItem(sheets, item => item.isProduct || isEarning(item)) &&
+    hasItem(sheets, isOutcome) &&
+    hasItem(sheets, item => item.role === 'tax')
+  );
 }

@@ -5,12 +5,9 @@ import {
   getReadingConfidence,
   joinSpans,
 } from '../layout/index.js';
-import { getMagnitude } from './amounts.js';
+import { getMagnitude, MIN_YTD_RATIO } from './amounts.js';
 import { RANK } from './candidates.js';
 import { isPreTax } from './deductions.js';
-
-// A labelled figure this much larger than the chosen one is its year to date, not a rival.
-const MAX_RIVAL_RATIO = 1.6;
 
 /** Builds the gross, tax, net and taxable gross fields of a Reading. */
 export function buildTotalFields(items, reading) {
@@ -34,8 +31,12 @@ export function getTotalConfidence(role, reading) {
     other =>
       other !== candidate &&
       other.rank === RANK.labelled &&
-      other.cents < MAX_RIVAL_RATIO * candidate.cents,
+      other.cents < MIN_YTD_RATIO * candidate.cents,
   );
+
+  if (role === 'tax' && reading.isTaxInDoubt) {
+    return CONFIDENCE.uncertain;
+  }
   // Tax has parts that are labelled like the whole, so there a rival is no sign of a conflict.
   if (isBalanced && (!hasRival || role === 'tax')) {
     return CONFIDENCE.verified;
@@ -45,6 +46,7 @@ export function getTotalConfidence(role, reading) {
   }
   return candidate.rank === RANK.labelled &&
     !hasRival &&
+    !isFromTaxable &&
     candidate.items.every(item => isClearlyPrinted(item.amount))
     ? CONFIDENCE.likely
     : CONFIDENCE.uncertain;
@@ -85,7 +87,7 @@ function buildTaxableGrossField(items, { gross, deductions }) {
   const verified = figures.find(figure => figure.cents === expectedCents);
   const figure =
     verified ??
-    figures.find(({ cents }) => !(cents > MAX_RIVAL_RATIO * gross?.cents));
+    figures.find(({ cents }) => !(cents > MIN_YTD_RATIO * gross?.cents));
   if (!figure) {
     return null;
   }

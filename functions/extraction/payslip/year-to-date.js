@@ -55,19 +55,18 @@ function sumYtd(items) {
 }
 
 function findPrinted(ytdItems, { gross }) {
+  // A total whose amount for this pay is not gross has a year to date that is not gross either.
+  const isGrossTotal = item =>
+    !item.amount ||
+    gross?.items.includes(item) ||
+    item.amount.cents === gross?.cents;
+  const labelled = ytdItems.filter(item => item.role === 'gross');
   const totals = ytdItems.filter(
     item => item.role === 'earning' && item.isTotal && !item.category,
   );
   const item =
-    ytdItems.find(
-      other => other.role === 'gross' && gross?.items.includes(other),
-    ) ??
-    ytdItems.find(other => other.role === 'gross') ??
-    totals.find(
-      total =>
-        gross?.items.includes(total) || total.amount?.cents === gross?.cents,
-    ) ??
-    totals.find(total => !total.amount) ??
+    [...labelled, ...totals].find(isGrossTotal) ??
+    labelled[0] ??
     findSoleWages(ytdItems);
   if (!item) {
     return null;
@@ -77,7 +76,8 @@ function findPrinted(ytdItems, { gross }) {
   return {
     cents: sumYtd([item, ...added]) - sumYtd(removed),
     figures: [item.ytd],
-    isComplete: [...added, ...removed].every(line => line.ytd),
+    isComplete:
+      isGrossTotal(item) && [...added, ...removed].every(line => line.ytd),
   };
 }
 

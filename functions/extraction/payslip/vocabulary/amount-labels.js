@@ -2,14 +2,15 @@ import { addPlurals, compilePhrases } from './phrases.js';
 
 /** Labels that have this meaning only when nothing else is in them. */
 export const WHOLE_LABELS = compilePhrases({
-  gross: `total pay, total payments, total wages, total income, total salary, total earned, you earned,
+  gross: `total pay, total payments, total income, total earned, you earned,
     pay before tax, earnings before tax, total before tax, income before tax, wages before tax,
-    before tax pay, total salary and wages, total remuneration paid`,
+    before tax pay, total remuneration paid`,
   taxableGross: 'taxable, total taxable, txbl, txble, subject to tax',
   net: `after tax pay, pay after tax, total after tax, total paid, you received, you receive, paid to you,
     payable, total payable, balance due, total due`,
   earning: `earnings, earned, payments, income, before tax, salary and wages, wages and earnings,
-    earnings and allowances, total entitlements, total payment`,
+    earnings and allowances, total entitlements, total payment, total wages, total salary,
+    total salary and wages`,
   deduction: 'deductions, deduction, dedns, deds, dedn, ded, taken out',
   tax: 'taxes, withholdings, employee taxes, statutory deductions',
   payment: 'paid, after tax, your pay',
@@ -20,7 +21,7 @@ export const SCOPE_WORDS = compilePhrases({
   ytd: `ytd, fytd, year to date, yr to date, financial year to date, fy to date, financial year,
     this financial year, fin year, this year, tax year, this tax year, so far, so far this year,
     year so far, cumulative, cumul, since 1 july, since 1 jul, from 1 july, progressive,
-    running total, running totals, accumulated, this fy, year total, year totals, to date`,
+    running total, running totals, accumulated, fy, year total, year totals, to date`,
   period: `this pay, this period, this pay period, this payslip, this pay run, this run, current,
     current pay, current period, t/pay, t/p, this week, this fortnight, this month, this time,
     for the period, for this period, ptd`,
@@ -185,7 +186,7 @@ export const LABEL_RULES = [
     'tax',
     'payg',
     `tax, taxes, taxation, payg, paygw, paye, pay as you go, withholding, withheld, w/tax, wht, itw,
-    medicare`,
+    medicare, ato`,
   ],
   [
     'deduction',

@@ -18,13 +18,14 @@ export const COLUMN_HEADINGS = compilePhrases({
     year to date amount, year to date total, financial year, this financial year, fin year,
     financial year to date, financial ytd, fy to date, fy total, this fy, this year, tax year,
     tax year to date, year, year so far, cumulative, accumulated, progressive, running total,
-    since 1 july`,
+    since 1 july, carried forward, fy so far`,
   type: 'type, category, class, pay type',
   description: `description, details, item, pay item, component, particulars, element, code, pay code`,
   ignored: `balance, bal, accrued, taken, used, opening, closing, entitlement, ytd hours, ytd hrs,
     hours ytd, ytd units, factor, multiplier, mult, loading, percent, base, annual, annualised,
     per annum, mtd, qtd, month to date, quarter to date, period to date, last pay, previous,
-    previous pay, prior period, last period, previous period, last month, change, variance`,
+    previous pay, prior period, last period, previous period, last month, change, variance,
+    brought forward`,
 });
 
 /** A heading belongs to the first of these with a phrase in it: "Leave payments" are earnings. */

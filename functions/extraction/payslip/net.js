@@ -1,8 +1,39 @@
 import { sumBy } from '../../domain/collections.js';
 import { getHorizontalOverlap } from '../layout/index.js';
-import { getMagnitude } from './amounts.js';
+import { getMagnitude, groupByBlock } from './amounts.js';
+import {
+  listMisplaced,
+  listPrinted,
+  RANK,
+  rankCandidates,
+  sumCandidate,
+} from './candidates.js';
+import { listLines } from './deductions.js';
 
 const OTHER_ROLES = ['gross', 'taxableGross', 'tax', 'annualSalary'];
+
+/** Lists the possible values of net pay. */
+export function listNetCandidates(items) {
+  const payments = listLines(items, 'payment');
+  return rankCandidates([
+    ...listPrinted(items, item => item.role === 'net', RANK.labelled),
+    ...listPrinted(
+      items,
+      item => item.role === 'payment' && item.isTotal,
+      RANK.implied,
+    ),
+    ...groupByBlock(payments).map(block => sumCandidate(block, RANK.derived)),
+    ...listMisplaced(items, 'net').map(candidate => ({
+      ...candidate,
+      rank: RANK.derived,
+    })),
+    ...listPrinted(
+      items,
+      item => (item.role === null || item.isTotal) && item.amount.isMoney,
+      RANK.misplaced,
+    ).reverse(),
+  ]);
+}
 
 /**
  * Lists the parts of a net pay that is split over accounts: two or more consecutive amounts of one

@@ -1,0 +1,102 @@
+/** The roles of a figure that is this pay's amount, the most explicit first. */
+export const AMOUNT_ROLES = ['period', 'amount', 'earning', 'deduction'];
+export const MAX_HOURS = 250;
+
+const QUANTITY_SUFFIX =
+  /^(?:(?:hours?|hrs?|h|days?|units?|weeks?|shifts?|kms?|x)\b|[@×])/i;
+const RATE_SUFFIX =
+  /^(?:\/ ?[a-z]|(?:per|an) (?:hour|hr|day|km|shift|unit)|p\/?h\b|each\b)/i;
+const YTD_SUFFIX = /^\(?(?:ytd|year to date)\)?$/i;
+const RATE_INTRODUCTION =
+  /(?:(\d+(?:\.\d+)?) ?[a-z]* ?)?(?:[@×]|\bat|(?<![a-z])x)$/i;
+
+/**
+ * Returns the figures of `entry`, each with the `role` that its unit or its column gives it:
+ * 'hours', 'rate', 'ytd', 'ignored', one of AMOUNT_ROLES, or null.
+ */
+export function listFigureRoles(entry) {
+  const figures = entry.figures.map((figure, index) => {
+    const isFactor = /[@×x]$/.test(
+      entry.figures[index - 1]?.suffix?.text ?? '',
+    );
+    const column = isOwnColumn(figure.column, entry) ? figure.column : null;
+    return {
+      ...figure,
+      column,
+      role: getUnitRole(figure) ?? (isFactor ? 'rate' : getColumnRole(column)),
+    };
+  });
+  const dropColumn = figure => ({
+    ...figure,
+    column: null,
+    role: getUnitRole(figure),
+  });
+  return addLabelQuantity(
+    fitsHeader(figures, entry) ? figures : figures.map(dropColumn),
+    entry.label,
+  );
+}
+
+/** Returns the role that the words after `figure` give it, as in "$40.00 per hour", or null. */
+export function getUnitRole({ text, suffix }) {
+  const unit =
+    suffix && (suffix.isInline || suffix.words.length === 1) ? suffix.text : '';
+  if (QUANTITY_SUFFIX.test(unit) && !text.includes('$')) {
+    return 'hours';
+  }
+  if (RATE_SUFFIX.test(unit)) {
+    return 'rate';
+  }
+  return YTD_SUFFIX.test(unit) && suffix.isInline && suffix.isLast
+    ? 'ytd'
+    : null;
+}
+
+// A heading that starts over the labels is the table's title.
+function isOwnColumn(column, { label }) {
+  return !(
+    ['earning', 'deduction'].includes(column?.key) && column.left < label?.right
+  );
+}
+
+function getColumnRole(column) {
+  const { key = null, groupKey } = column ?? {};
+  if (groupKey === 'ytd' && key !== 'period' && key !== 'ytd') {
+    return AMOUNT_ROLES.includes(key) ? 'ytd' : 'ignored';
+  }
+  return key === 'description' || key === 'type' ? null : key;
+}
+
+// A header stays in force down the page, so it can reach entries that are no part of its table.
+function fitsHeader(figures, { section }) {
+  const roles = figures.map(figure => figure.role);
+  const isMisfit = ({ column, role, value, text }) =>
+    column?.bottom < section.top &&
+    (column.key === 'description' ||
+      (role === 'hours' &&
+        (Math.abs(value) > MAX_HOURS || text.includes('$'))));
+  const isPartlyRead =
+    roles.includes('rate') &&
+    roles.includes(null) &&
+    roles.every(role => !role || role === 'rate');
+  const isRunningText = figures.some(({ suffix }) => suffix?.text === '/');
+  const hasFullRow =
+    roles.includes('ytd') || (roles.includes('rate') && roles.length > 2);
+  return (
+    !isPartlyRead && !isRunningText && (hasFullRow || !figures.some(isMisfit))
+  );
+}
+
+// In "76 hrs @ $40.00" the quantity is part of the label, and the first figure is its rate.
+function addLabelQuantity(figures, label) {
+  const [rate, ...others] = figures;
+  const match = rate.isInline && label && RATE_INTRODUCTION.exec(label.text);
+  // The only figure of "Overtime 2x $300.00" is its amount.
+  if (!match || (others.length === 0 && match.index > 0)) {
+    return figures;
+  }
+  const quantities = match[1]
+    ? [{ ...label, value: Number(match[1]), cents: null, role: 'hours' }]
+    : [];
+  return [...quantities, { ...rate, role: 'rate' }, ...others];
+}

@@ -1,0 +1,72 @@
+import {
+  isSameDateText,
+  listLabelledDates,
+  listOtherDates,
+  rateDate,
+} from './date-candidates.js';
+import { isNearPeriodEnd } from './period.js';
+
+const PAYMENT_WORDS =
+  /paid|payment|credit|deposit|bank|account|transfer|\beft\b|funds|money|take.home/i;
+const OTHER_PAYEE_WORDS = /super|contribution/i;
+const CONTEXT_WORD_COUNT = 5;
+const CONTEXT_ROW_COUNT = 3;
+
+/** Finds the pay date as `{ date, span, confidence }`, given the period's `start` and `end`. */
+export function findPayDate(pages, pairs, { start, end }) {
+  const isPlausible = ({ date }) => !end || isNearPeriodEnd(date, end.date);
+  const labelledDates = listLabelledDates(pairs, 'payDate', end?.date);
+  if (labelledDates.length > 0) {
+    const value = labelledDates.find(isPlausible) ?? labelledDates[0];
+    return rateDate(value, isPlausible(value));
+  }
+  const claimedDates = [
+    start,
+    end,
+    ...listLabelledDates(pairs, 'otherDate'),
+  ].filter(Boolean);
+  const isUnclaimed = value =>
+    isPlausible(value) &&
+    !claimedDates.some(other => isSameDateText(value, other));
+  const possibleDates = listLabelledDates(
+    pairs,
+    'possiblePayDate',
+    end?.date,
+  ).filter(isUnclaimed);
+  const otherDates = listOtherDates(pages).filter(isUnclaimed);
+  const onlyDate =
+    end && new Set(otherDates.map(value => value.date)).size === 1
+      ? otherDates[0]
+      : undefined;
+  const paidDate =
+    [...possibleDates, ...otherDates].find(value =>
+      isIntroducedAsPaid(value, pages),
+    ) ??
+    (onlyDate && isUnderPaymentWords(onlyDate, pages) ? onlyDate : undefined);
+  return rateDate(
+    paidDate ?? possibleDates[0] ?? onlyDate,
+    paidDate !== undefined,
+  );
+}
+
+function listRowsDownTo({ span }, pages) {
+  const { rows } = pages.find(page => page.pageNumber === span.pageNumber);
+  return rows.filter(row => row.top <= span.top);
+}
+
+function isIntroducedAsPaid(value, pages) {
+  const wordsBefore = listRowsDownTo(value, pages)
+    .at(-1)
+    .words.filter(word => word.left < value.span.left);
+  const text = [value.label, ...wordsBefore.slice(-CONTEXT_WORD_COUNT)]
+    .map(span => span?.text ?? '')
+    .join(' ');
+  return PAYMENT_WORDS.test(text) && !OTHER_PAYEE_WORDS.test(text);
+}
+
+// A phone app prints "You were paid", the amount, and then the date on its own.
+function isUnderPaymentWords(value, pages) {
+  return listRowsDownTo(value, pages)
+    .slice(-CONTEXT_ROW_COUNT)
+    .some(row => PAYMENT_WORDS.test(row.text));
+}
