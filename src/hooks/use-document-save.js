@@ -14,12 +14,20 @@ export function useDocumentSave({ draft, selection, onConfirmed }) {
   const showToast = useToast();
   const saveDocument = useAction('saveDocument');
   const [prompt, setPrompt] = useState(null);
-  const [hasTriedConfirm, setHasTriedConfirm] = useState(false);
+  const [lastAttempt, setLastAttempt] = useState(null);
   const { document } = draft;
   const blockers = listConfirmBlockers(document);
-  const fieldBlockers = blockers.filter(
-    ({ code }) => code !== 'earningsMismatch',
-  );
+
+  /** The `{ fieldName, message }` of each field that stops a save, or a confirmation. */
+  function listFieldProblems({ confirm }) {
+    return [
+      ...Object.entries(draft.fieldErrors).map(([fieldName, message]) => ({
+        fieldName,
+        message,
+      })),
+      ...blockers.filter(({ code }) => confirm && code !== 'earningsMismatch'),
+    ];
+  }
 
   function sendChanges(confirm) {
     setPrompt(null);
@@ -50,12 +58,10 @@ export function useDocumentSave({ draft, selection, onConfirmed }) {
   }
 
   function submitChanges(confirm) {
-    if (confirm) setHasTriedConfirm(true);
-    const invalidFieldName =
-      Object.keys(draft.fieldErrors)[0] ??
-      (confirm ? fieldBlockers[0]?.fieldName : undefined);
-    if (invalidFieldName) {
-      selection.revealField(invalidFieldName);
+    setLastAttempt({ confirm });
+    const [fieldProblem] = listFieldProblems({ confirm });
+    if (fieldProblem) {
+      selection.revealField(fieldProblem.fieldName);
       haptics.playError();
       return;
     }
@@ -72,7 +78,7 @@ export function useDocumentSave({ draft, selection, onConfirmed }) {
   return {
     prompt,
     setPrompt,
-    visibleBlockers: hasTriedConfirm ? fieldBlockers : [],
+    fieldProblems: lastAttempt ? listFieldProblems(lastAttempt) : [],
     isSaving: isPending && !variables.confirm,
     isConfirming: isPending && variables.confirm,
     error: error?.reason === 'conflict' ? null : error,

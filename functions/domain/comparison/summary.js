@@ -25,7 +25,7 @@ function listOverallChanges(rows) {
 }
 
 /** Says in plain words how the last column of a comparison differs from the first, as `{ title, message }`. */
-export function summariseComparison({ rows, isAnnual }) {
+export function summariseComparison({ items, rows, isAnnual, isAnnualised }) {
   const changes = listOverallChanges(rows);
   const headline = Object.keys(PART_KEYS_BY_HEADLINE)
     .map(key => changes.find(change => change.key === key))
@@ -57,7 +57,10 @@ export function summariseComparison({ rows, isAnnual }) {
     part => part.key === 'base' && part.differenceCents === 0,
   );
 
+  const scope = `From ${items[0].columnLabel} to ${items.at(-1).columnLabel}.`;
   const sentences = [
+    items.length > 2 && scope,
+    isAnnualised && 'On annualised figures.',
     clauses.length > 0 && `${formatList(clauses)}.`,
     isBaseUnchanged && 'Base pay did not change.',
   ];

@@ -6,7 +6,7 @@ import {
   LINE_CATEGORY_LABELS,
   LINE_TYPE_LABELS,
 } from '../documents/index.js';
-import { parseTypedAmount } from '../money.js';
+import { formatAmountText, parseTypedAmount } from '../money.js';
 import { acceptValue, rejectInput } from '../parse-result.js';
 
 const MAX_TEXT_LENGTH = 500;
@@ -109,7 +109,9 @@ function parseTypedDecimal(text) {
 
 /** An hourly rate as `lineFormSchema` reads it back, with all of its decimals: "39.4737". */
 export function formatRateText(rateCents) {
-  return Big(rateCents).div(100).round(6).toString();
+  return Number.isInteger(rateCents)
+    ? formatAmountText(rateCents)
+    : Big(rateCents).div(100).round(6).toString();
 }
 
 function parseTypedRate(text) {
@@ -134,7 +136,8 @@ export const lineFormSchema = z
     hours: createTypedSchema(parseTypedDecimal, { isOptional: true }),
     rateCents: createTypedSchema(parseTypedRate, { isOptional: true }),
   })
-  .superRefine(validateLine);
+  // `when` reports these issues together with those of the typed text.
+  .superRefine(validateLine, { when: () => true });
 
 /** Parses the transaction form, whose amount is unsigned and has a `direction`, to a row of `changesSchema`. */
 export const transactionFormSchema = z

@@ -1,4 +1,4 @@
-import { useRef } from 'react';
+import { useRef, useState } from 'react';
 import {
   ScrollView,
   StyleSheet,
@@ -26,6 +26,7 @@ const ROW_HEIGHT = 50;
 export function ComparisonTable({ comparison }) {
   const styles = useStyles();
   const scrollRef = useRef(null);
+  const [viewportWidth, setViewportWidth] = useState(0);
   const scale = Math.min(
     Math.max(useWindowDimensions().fontScale, 1),
     maxFontScales.content,
@@ -45,6 +46,16 @@ export function ComparisonTable({ comparison }) {
     MIN_VALUE_WIDTH,
   );
   const changeWidth = valueWidth + HIGHLIGHT_PADDING;
+  const contentWidth =
+    (items.length * valueWidth + (isPair ? changeWidth : 0)) * scale;
+  const isScrollable = viewportWidth > 0 && contentWidth > viewportWidth;
+  // Scrolling stops on whole columns: a half-hidden amount would read as a smaller one.
+  const snapWidth = Math.max(
+    viewportWidth /
+      Math.max(Math.floor(viewportWidth / (valueWidth * scale)), 1),
+    valueWidth * scale,
+  );
+
   const headerStyle = [
     styles.row,
     { height: (hasTitles ? TITLED_HEADER_HEIGHT : HEADER_HEIGHT) * scale },
@@ -52,9 +63,12 @@ export function ComparisonTable({ comparison }) {
   const rowStyle = [styles.row, styles.bodyRow, { height: ROW_HEIGHT * scale }];
   const valueStyle = [
     styles.cell,
-    { width: (isPair ? valueWidth : changeWidth) * scale },
+    { width: isScrollable ? snapWidth : valueWidth * scale },
   ];
-  const changeStyle = [styles.cell, { width: changeWidth * scale }];
+  const changeStyle = [
+    styles.cell,
+    { width: isScrollable ? snapWidth : changeWidth * scale },
+  ];
 
   function describeRow({ label, values, changes }) {
     const cells = items.map((item, index) => {
@@ -70,7 +84,14 @@ export function ComparisonTable({ comparison }) {
 
   return (
     <Card padded={false} style={styles.table}>
-      <View aria-hidden style={[styles.labels, { width: LABEL_WIDTH * scale }]}>
+      <View
+        aria-hidden
+        style={[
+          styles.labels,
+          isScrollable && styles.pinned,
+          { width: LABEL_WIDTH * scale },
+        ]}
+      >
         <View style={headerStyle}>
           <Text
             variant="caption"
@@ -98,12 +119,15 @@ export function ComparisonTable({ comparison }) {
         ref={scrollRef}
         horizontal
         persistentScrollbar
+        snapToInterval={snapWidth}
+        decelerationRate="fast"
+        onLayout={event => setViewportWidth(event.nativeEvent.layout.width)}
         onContentSizeChange={() =>
           scrollRef.current?.scrollToEnd({ animated: false })
         }
         contentContainerStyle={styles.values}
       >
-        <View aria-hidden style={[headerStyle, styles.valueRow]}>
+        <View aria-hidden style={headerStyle}>
           {items.map(item => (
             <View key={item.id} style={valueStyle}>
               {hasTitles && (
@@ -139,7 +163,7 @@ export function ComparisonTable({ comparison }) {
             key={row.key}
             accessible
             aria-label={describeRow(row)}
-            style={[rowStyle, styles.valueRow]}
+            style={rowStyle}
           >
             {row.values.map((cents, index) => (
               <View
@@ -231,19 +255,23 @@ function Difference({ change, formatAmount }) {
 
 const useStyles = createThemedStyles(({ colors }) =>
   StyleSheet.create({
-    table: { flexDirection: 'row' },
+    table: { flexDirection: 'row', paddingRight: spacing.xs },
     labels: { maxWidth: '45%' },
+    pinned: { borderRightWidth: 1, borderRightColor: colors.border },
     label: { flex: 1, paddingLeft: spacing.md },
     values: { flexDirection: 'column', flexGrow: 1 },
     row: { flexDirection: 'row', alignItems: 'center' },
     bodyRow: { borderTopWidth: 1, borderTopColor: colors.border },
-    valueRow: { paddingRight: 6 },
+
     cell: {
       flexGrow: 1,
       alignItems: 'flex-end',
-      paddingRight: 6,
-      paddingVertical: 3,
-      borderRadius: spacing.sm,
+      paddingRight: 5,
+      paddingVertical: 2,
+      // The border keeps neighbouring highlights apart.
+      borderWidth: 2,
+      borderColor: colors.surface,
+      borderRadius: 10,
     },
     highlighted: { backgroundColor: colors.warningSubtle },
   }),

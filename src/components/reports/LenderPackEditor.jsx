@@ -9,7 +9,6 @@ import { useHaptics } from '../../hooks/use-haptics';
 import { usePageSplitLayout } from '../../hooks/use-page-split-layout';
 import { spacing } from '../../theme';
 import { Screen } from '../layout/Screen';
-import { PagePager } from '../review/PagePager';
 import { Banner } from '../ui/Banner';
 import { FilterChip } from '../ui/FilterChip';
 import { ListCard } from '../ui/ListCard';
@@ -97,14 +96,11 @@ export function LenderPackEditor({
           boxes={[...foundBoxes, ...ownBoxes]}
           focusBox={foundBoxes[0]?.boundingBox}
           onDraw={isDrawing ? addBox : undefined}
+          pageIndex={pageIndex}
+          pageCount={pages.length}
+          onChangePage={setPageIndex}
           style={layout.pageStyle}
-        >
-          <PagePager
-            pageIndex={pageIndex}
-            pageCount={pages.length}
-            onChange={setPageIndex}
-          />
-        </RedactedPage>
+        />
         <View style={layout.panelStyle}>
           <ScrollView contentContainerStyle={styles.panel}>
             {isDrawing ? (

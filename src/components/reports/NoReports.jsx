@@ -11,7 +11,7 @@ import { ListCard } from '../ui/ListCard';
 import { ListRow } from '../ui/ListRow';
 import { StatusChip } from '../ui/StatusChip';
 
-const MAX_LISTED_DOCUMENTS = 3;
+const MAX_LISTED_DOCUMENTS = 2;
 
 function getMessage(documents, awaitingCount) {
   if (documents.some(isVerified)) {

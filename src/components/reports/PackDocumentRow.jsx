@@ -3,10 +3,11 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { StyleSheet, View } from 'react-native';
 import { describeDocument } from '../../../functions/domain/documents';
 import { formatCount } from '../../../functions/domain/text';
-import { createThemedStyles, spacing } from '../../theme';
+import { spacing } from '../../theme';
 import { KIND_ICONS } from '../documents/kind-icons';
 import { Icon } from '../ui/Icon';
 import { ListRow } from '../ui/ListRow';
+import { StatusChip } from '../ui/StatusChip';
 import { Text } from '../ui/Text';
 
 function isTaxDocument({ kind, subtype }) {
@@ -43,7 +44,6 @@ export function PackDocumentRow({
   isSelected,
   onPress,
 }) {
-  const styles = useStyles();
   const { title, shortPeriod } = describeDocument(document);
   const redaction = describeRedaction(document);
   const details = [
@@ -59,7 +59,7 @@ export function PackDocumentRow({
       title={title}
       subtitle={details.filter(Boolean).join(' · ')}
       onPress={onPress}
-      style={isSelected && styles.selected}
+      trailing={isSelected && <StatusChip tone="primary" label="Shown" />}
     >
       {redaction && (
         <View style={styles.status}>
@@ -78,10 +78,7 @@ export function PackDocumentRow({
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) =>
-  StyleSheet.create({
-    selected: { backgroundColor: colors.primarySubtle },
-    status: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-    statusText: { flex: 1 },
-  }),
-);
+const styles = StyleSheet.create({
+  status: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  statusText: { flex: 1 },
+});

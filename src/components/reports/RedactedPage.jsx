@@ -2,10 +2,10 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { usePageImage } from '../../hooks/use-page-image';
 import { usePageViewport } from '../../hooks/use-page-viewport';
-import { createThemedStyles, spacing } from '../../theme';
+import { createThemedStyles } from '../../theme';
 import { PageBox } from '../review/PageBox';
+import { PageToolbar } from '../review/PageToolbar';
 import { PageViewport } from '../review/PageViewport';
-import { ZoomButton } from '../review/ZoomButton';
 import { BoxDrawingLayer } from './BoxDrawingLayer';
 
 /** A page as the lender will get it, with `boxes` blacked out. `onDraw` makes it a surface for a new box. */
@@ -16,7 +16,7 @@ export function RedactedPage({
   focusBox,
   onDraw,
   style,
-  children,
+  ...pagingProps
 }) {
   const styles = useStyles();
   const viewport = usePageViewport(page, focusBox);
@@ -27,29 +27,26 @@ export function RedactedPage({
 
   return (
     <View style={[styles.preview, style]}>
-      <PageViewport
-        document={document}
-        pageNumber={page.pageNumber}
-        viewport={viewport}
-      >
-        {boxes.map(({ boundingBox }, index) => (
-          <PageBox key={index} box={boundingBox} variant="redaction" />
-        ))}
-        {onDraw && draftBox && <PageBox box={draftBox} variant="redaction" />}
-      </PageViewport>
-      {onDraw && isPageShown && (
-        <BoxDrawingLayer
+      <View style={styles.page}>
+        <PageViewport
+          document={document}
+          pageNumber={page.pageNumber}
           viewport={viewport}
-          onDraftChange={setDraftBox}
-          onDraw={onDraw}
-        />
-      )}
-      {!onDraw && (
-        <>
-          <ZoomButton viewport={viewport} style={styles.zoomButton} />
-          {children}
-        </>
-      )}
+        >
+          {boxes.map(({ boundingBox }, index) => (
+            <PageBox key={index} box={boundingBox} variant="redaction" />
+          ))}
+          {onDraw && draftBox && <PageBox box={draftBox} variant="redaction" />}
+        </PageViewport>
+        {onDraw && isPageShown && (
+          <BoxDrawingLayer
+            viewport={viewport}
+            onDraftChange={setDraftBox}
+            onDraw={onDraw}
+          />
+        )}
+      </View>
+      <PageToolbar viewport={viewport} {...pagingProps} />
     </View>
   );
 }
@@ -57,6 +54,6 @@ export function RedactedPage({
 const useStyles = createThemedStyles(({ colors }) =>
   StyleSheet.create({
     preview: { backgroundColor: colors.previewBackground },
-    zoomButton: { position: 'absolute', top: spacing.sm, right: spacing.sm },
+    page: { flex: 1 },
   }),
 );

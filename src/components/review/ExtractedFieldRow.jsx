@@ -20,12 +20,12 @@ const PLACEHOLDERS = {
   abn: '11 digits',
 };
 
-/** One field of the document, editable in place. `blocker` is why it prevents Confirm. */
+/** One field of the document, editable in place. `problem` is why it stopped the last save. */
 export function ExtractedFieldRow({
   item,
   draft,
   openFlags,
-  blocker,
+  problem,
   canEdit,
   isSelected,
   inputRef,
@@ -36,7 +36,7 @@ export function ExtractedFieldRow({
   const [typedText, setTypedText] = useState(null);
   const [isChoosing, setIsChoosing] = useState(false);
   const text = draft.getFieldText(name);
-  const error = (typedText === null && draft.fieldErrors[name]) || blocker;
+  const error = (typedText === null && draft.fieldErrors[name]) || problem;
   const isWide = valueType === 'text' || valueType === 'abn';
 
   function handleFocus() {

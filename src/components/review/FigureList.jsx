@@ -33,7 +33,7 @@ export function FigureList({
   draft,
   selection,
   openFlags,
-  blockers,
+  fieldProblems,
   canEdit,
   totalsNotices,
   onEditLine,
@@ -103,8 +103,8 @@ export function FigureList({
             item={item}
             draft={draft}
             openFlags={openFlags}
-            blocker={
-              blockers.find(
+            problem={
+              fieldProblems.find(
                 ({ fieldName }) => fieldName === item.definition.name,
               )?.message
             }

@@ -2,12 +2,11 @@ import Maximize2 from 'lucide-react-native/icons/maximize-2';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { usePageViewport } from '../../hooks/use-page-viewport';
-import { createThemedStyles, spacing } from '../../theme';
+import { createThemedStyles } from '../../theme';
 import { IconButton } from '../ui/IconButton';
 import { PageBox } from './PageBox';
-import { PagePager } from './PagePager';
+import { PageToolbar } from './PageToolbar';
 import { PageViewport } from './PageViewport';
-import { ZoomButton } from './ZoomButton';
 
 /**
  * A document's pages with zoom and paging. It turns and pans to each new `source`
@@ -51,25 +50,23 @@ export function PagePreview({
       >
         {boundingBox && <PageBox box={boundingBox} />}
       </PageViewport>
-      <View style={styles.controls}>
-        {!isCollapsed && <ZoomButton viewport={viewport} />}
-        {onExpand && (
-          <IconButton
-            variant="outline"
-            icon={Maximize2}
-            label="Show full screen"
-            onPress={() => onExpand({ pageNumber, boundingBox })}
-          />
-        )}
-      </View>
       {!isCollapsed && (
-        <PagePager
+        <PageToolbar
+          viewport={viewport}
           pageIndex={pages.indexOf(page)}
           pageCount={pages.length}
-          onChange={index =>
+          onChangePage={index =>
             setPosition({ source, pageNumber: pages[index].pageNumber })
           }
-        />
+        >
+          {onExpand && (
+            <IconButton
+              icon={Maximize2}
+              label="Show full screen"
+              onPress={() => onExpand({ pageNumber, boundingBox })}
+            />
+          )}
+        </PageToolbar>
       )}
     </View>
   );
@@ -78,12 +75,5 @@ export function PagePreview({
 const useStyles = createThemedStyles(({ colors }) =>
   StyleSheet.create({
     preview: { backgroundColor: colors.previewBackground },
-    controls: {
-      position: 'absolute',
-      top: spacing.sm,
-      right: spacing.sm,
-      flexDirection: 'row',
-      gap: spacing.sm,
-    },
   }),
 );

@@ -132,7 +132,7 @@ export function ReviewWorkspace({
               draft={draft}
               selection={selection}
               openFlags={openFlags}
-              blockers={save.visibleBlockers}
+              fieldProblems={save.fieldProblems}
               canEdit={access.canEdit}
               onEditLine={setLineEditor}
               onEditTransaction={transaction =>

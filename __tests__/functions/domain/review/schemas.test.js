@@ -43,6 +43,19 @@ describe('lineFormSchema', () => {
     ).toBe(-12_000);
   });
 
+  test('reports a missing category together with a missing amount', () => {
+    const { error } = lineFormSchema.safeParse({
+      ...LINE_FORM,
+      category: null,
+      amountCents: '',
+    });
+
+    expect(error.issues.map(issue => issue.message)).toEqual([
+      'Enter an amount',
+      'Choose a category',
+    ]);
+  });
+
   test.each([
     [{ category: 'rent' }, 'Choose a category'],
     [{ type: 'otherIncome', category: 'rent' }, 'Choose how often it is paid'],

@@ -1,0 +1,235 @@
+import { execFileSync } from 'node:child_process';
+import { randomUUID } from 'node:crypto';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import {
+  fireGestureHandler,
+  getByGestureTestId,
+} from 'react-native-gesture-handler/jest-utils';
+import { createAdmin } from '../../dev/client/accounts';
+import { writeRecord } from '../../dev/client/emulator-admin';
+import {
+  buildPays,
+  ORDINARY_EARNINGS,
+  renderPayslip,
+} from '../../dev/samples/payslip';
+import { renderTaxReturn } from '../../dev/samples/tax-return';
+import { launchApp } from '../support/app/launch-app';
+import { openApplicant, pressControl } from '../support/app/user-actions';
+
+const TAX_RETURN = {
+  taxpayerName: 'Priya Raman',
+  businessName: 'Raman Care',
+  abn: '44 900 552 018',
+  financialYear: 2026,
+  incomeCents: 12_000_000,
+  netCents: 8_000_000,
+  depreciationCents: 500_000,
+};
+
+let account;
+let applicantId;
+
+beforeEach(async () => {
+  account = await createAdmin();
+  applicantId = await account.createApplicant();
+});
+
+async function analysePays(options) {
+  return account.uploadAndAnalyse(
+    applicantId,
+    await Promise.all(buildPays(options).map(renderPayslip)),
+  );
+}
+
+/** Base $3,000 a fortnight, with overtime of $400 and then $200: $78,000 plus $7,800 a year. */
+function analyseOvertimePays() {
+  return analysePays({
+    earningsByPeriod: [40_000, 20_000].map(amountCents => [
+      ORDINARY_EARNINGS,
+      { label: 'Overtime', amountCents },
+    ]),
+  });
+}
+
+async function launchAtTab(tabName) {
+  const device = await launchApp({ account });
+  await openApplicant();
+  await pressControl(tabName, 'tab');
+  return device;
+}
+
+async function waitForSharedFile(device) {
+  await waitFor(() => expect(device.sharedFiles).toHaveLength(1));
+  return device.sharedFiles[0];
+}
+
+function readPdfText(bytes) {
+  return execFileSync(
+    process.execPath,
+    ['__tests__/support/print-pdf-text.mjs'],
+    { input: bytes, encoding: 'utf8' },
+  );
+}
+
+describe('Income tab', () => {
+  test('the inclusion sheet shows the new total before it is saved', async () => {
+    await analyseOvertimePays();
+    await launchAtTab('Income');
+
+    await pressControl('Overtime included at 100%');
+    await pressControl('50%', 'radio');
+    expect(await screen.findByText('$85,800 → $81,900')).toBeOnTheScreen();
+    await pressControl('Save');
+
+    await screen.findByLabelText('Overtime included at 50%');
+    const { summary } = await account.readRecord(`applicants/${applicantId}`);
+    expect(summary.annualIncomeCents).toBe(8_190_000);
+  });
+
+  test('choosing the Conservative policy counts 80% of overtime', async () => {
+    await analyseOvertimePays();
+    await launchAtTab('Income');
+
+    await pressControl('Conservative');
+    await screen.findByText('$85,800 → $84,240');
+    await pressControl('Use this policy');
+
+    expect(
+      await screen.findByLabelText('Overtime included at 80%'),
+    ).toBeOnTheScreen();
+  });
+
+  test('an offline restart shows the stored total as provisional', async () => {
+    await analysePays();
+    const device = await launchAtTab('Income');
+    await screen.findByText('Lender policies');
+    const { storage } = device.createServices();
+    await waitFor(async () =>
+      expect(await storage.getItem('query-cache')).toContain(
+        'calculationSteps',
+      ),
+    );
+
+    device.setOnline(false);
+    await launchApp({ device });
+    await pressControl(/^Priya Raman/);
+    await pressControl('Income', 'tab');
+
+    expect(await screen.findByText('$3,000.00 × 26')).toBeOnTheScreen();
+    expect(screen.getByText('Provisional annual income')).toBeOnTheScreen();
+  });
+
+  test('Compare explains the change between the two latest periods', async () => {
+    await analyseOvertimePays();
+    await launchAtTab('Income');
+
+    await pressControl('Compare');
+
+    expect(
+      await screen.findByText(
+        'Overtime fell by $200.00. Base pay did not change.',
+      ),
+    ).toBeOnTheScreen();
+    expect(
+      screen.getByLabelText(/^Overtime\..*down 50\.0%, highlighted$/),
+    ).toBeOnTheScreen();
+  });
+});
+
+describe('reports', () => {
+  test('acceptance check 7: with no verified document, Generate is disabled with the reason', async () => {
+    await analysePays();
+
+    await launchAtTab('Reports');
+
+    expect(
+      await screen.findByText('Verify at least one document first'),
+    ).toBeOnTheScreen();
+    expect(
+      screen.getByRole('button', { name: 'Generate report' }),
+    ).toBeDisabled();
+  });
+
+  test('acceptance check 8: generating twice makes versions 1 and 2, with summary, notes, audit trail and disclaimer in the PDF', async () => {
+    const [payslip] = await analysePays();
+    await account.confirmDocument(applicantId, payslip.id);
+    const device = await launchAtTab('Reports');
+
+    await pressControl('Generate report');
+    await screen.findByText(/will be version 1$/);
+    await pressControl('Generate report');
+    await pressControl('Generate a new version');
+    await screen.findByText(/will be version 2$/);
+    await pressControl('Generate report');
+
+    expect(await screen.findByText('Version 2')).toBeOnTheScreen();
+    expect(screen.getByText('Version 1')).toBeOnTheScreen();
+    await pressControl('Share PDF');
+    const text = readPdfText((await waitForSharedFile(device)).bytes);
+    expect(text).toMatch(/Income summary.*\$78,000/i);
+    expect(text).toMatch(/Verification notes/i);
+    expect(text).toMatch(/Audit trail/i);
+    expect(text).toContain('not financial, legal or credit advice');
+  });
+});
+
+describe('lender pack', () => {
+  async function generateTaxReturnReport() {
+    const [taxReturn] = await account.uploadAndAnalyse(applicantId, [
+      await renderTaxReturn(TAX_RETURN),
+    ]);
+    await account.confirmDocument(applicantId, taxReturn.id);
+    await account.callAction('generateReport', {
+      applicantId,
+      requestId: randomUUID(),
+      expectedIncomeCents: 8_500_000,
+      timeZone: 'Australia/Sydney',
+    });
+    return taxReturn;
+  }
+
+  async function placeBox() {
+    await pressControl('Add a box to this page');
+    await screen.findByLabelText('Page to draw a box on');
+    act(() =>
+      fireGestureHandler(getByGestureTestId('place-box'), [{ x: 100, y: 100 }]),
+    );
+  }
+
+  test('shares a pack with the boxes that the user added and did not remove', async () => {
+    await generateTaxReturnReport();
+    const device = await launchAtTab('Reports');
+    await pressControl('Lender pack');
+    await screen.findByText('1 tax file number removed');
+
+    await placeBox();
+    await placeBox();
+    await pressControl('Remove Box 2');
+    await pressControl('Share pack');
+
+    expect((await waitForSharedFile(device)).fileName).toBe(
+      'Lender pack v1 Priya Raman.pdf',
+    );
+    const events = await account.listRecords(
+      `applicants/${applicantId}/auditEvents`,
+    );
+    expect(
+      events.find(({ action }) => action === 'lenderPackCreated').detail
+        .extraBoxCount,
+    ).toBe(1);
+  });
+
+  test('says when no tax file number was found in a tax document', async () => {
+    const { id } = await generateTaxReturnReport();
+    await writeRecord(`applicants/${applicantId}/documents/${id}`, {
+      taxFileNumberBoxes: [],
+    });
+    await launchAtTab('Reports');
+
+    await pressControl('Lender pack');
+
+    expect(
+      await screen.findByText('No tax file number found in 1 tax document'),
+    ).toBeOnTheScreen();
+  });
+});

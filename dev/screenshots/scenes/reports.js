@@ -1,0 +1,87 @@
+import {
+  openApplicant,
+  pressControl,
+  scrollDown,
+  waitForText,
+} from '../../browser/driver.js';
+import { SAMPLE_APPLICANTS } from '../../seed/sample-applicants.js';
+import { TEST_LOGINS } from '../../seed/test-logins.js';
+import { createSampleAccount } from '../sample-account.js';
+
+async function openReports(page, fullName) {
+  await openApplicant(page, fullName);
+  await pressControl(page, 'Reports', 'tab');
+  await waitForText(page, 'View audit trail');
+}
+
+async function drawBox(page) {
+  await pressControl(page, 'Add a box to this page');
+  const { x, y, width } = await page
+    .getByLabel('Page to draw a box on')
+    .boundingBox();
+  await page.mouse.move(x + width * 0.1, y + width * 0.4);
+  await page.mouse.down();
+  await page.mouse.move(x + width * 0.4, y + width * 0.43, { steps: 5 });
+  await page.mouse.up();
+  await waitForText(page, '1 box added');
+}
+
+export const scenes = [
+  {
+    name: 'reports',
+    createAccount: () =>
+      createSampleAccount(SAMPLE_APPLICANTS.nurse, { isVerified: true }),
+    async run({ page, capture }) {
+      await openReports(page, 'Priya Raman');
+      await pressControl(page, 'Generate report');
+      await waitForText(page, 'Inclusion settings');
+      await pressControl(page, 'Generate report');
+      await pressControl(page, 'Generate a new version');
+      await pressControl(page, /^Overtime included at/);
+      await pressControl(page, '80%', 'radio');
+      await pressControl(page, 'Save');
+      await waitForText(page, 'Overtime included at 80%');
+      await pressControl(page, 'Dismiss');
+      await capture('preview');
+      await scrollDown(page, 3000);
+      await capture('preview-notes');
+      await pressControl(page, 'Generate report');
+      await waitForText(page, 'Report version 2 is ready');
+      await capture('versions');
+      await pressControl(page, /^Version 1/);
+      await capture('earlier-version');
+      await pressControl(page, 'Open');
+      await waitForText(page, /^Page 1 of/);
+      await capture('pdf');
+      await pressControl(page, 'Back');
+      await pressControl(page, 'View audit trail');
+      await waitForText(page, / events$/);
+      await capture('audit-trail');
+    },
+  },
+  {
+    name: 'reports-blocked',
+    login: TEST_LOGINS.admin,
+    async run({ page, capture }) {
+      await openReports(page, 'Mei-Lin Carver');
+      await capture('unverified');
+    },
+  },
+  {
+    name: 'lender-pack',
+    login: TEST_LOGINS.admin,
+    async run({ page, capture }) {
+      await openReports(page, 'Tom Okafor');
+      await pressControl(page, 'Lender pack');
+      await page
+        .getByLabel(/^Page 1 of Tax return/)
+        .first()
+        .waitFor();
+      await capture('redacted');
+      await drawBox(page);
+      await capture('own-box');
+      await page.context().setOffline(true);
+      await capture('offline');
+    },
+  },
+];
