@@ -45,16 +45,25 @@ export function readAccounts({ pages, rowParts, headers }) {
   const columns = inferColumns(rowParts.slice(firstDatedIndex));
   for (const isStacked of columns ? [false, true] : []) {
     const reading = readLayout(pages, rowParts, { columns, isStacked });
-    const isBestEmpty = best.accounts[0].transactions.length === 0;
-    if (
-      isBestEmpty ||
-      sumBy(reading.accounts, countConfirmed) >
-        sumBy(best.accounts, countConfirmed)
-    ) {
+    if (isBetterReading(reading.accounts, best.accounts)) {
       best = reading;
     }
   }
   return best;
+}
+
+// A reading must not win by confirming a few rows and leaving out the rest.
+function isBetterReading(accounts, bestAccounts) {
+  const bestRowCount = sumBy(
+    bestAccounts,
+    account => account.transactions.length,
+  );
+  const confirmedCount = sumBy(accounts, countConfirmed);
+  return (
+    bestRowCount === 0 ||
+    confirmedCount >
+      Math.max(sumBy(bestAccounts, countConfirmed), bestRowCount / 2)
+  );
 }
 
 function countConfirmed({ transactions }) {

@@ -151,8 +151,8 @@ function nameColumns(columns) {
 }
 
 /**
- * Returns the money column of `figure` as `{ key, isCertain }`, or null when
- * the figure is part of the text.
+ * Returns the money column of `figure` as `{ key, isCertain, mayBeText }`, or
+ * null when the figure is plainly part of the text.
  */
 export function findMoneyColumn(columns, { span, isInline, isPlain }) {
   const getOverlap = column => getHorizontalOverlap(column, span);
@@ -161,7 +161,11 @@ export function findMoneyColumn(columns, { span, isInline, isPlain }) {
   );
   if (getOverlap(nearest) > 0) {
     return MONEY_KEYS.includes(nearest.key)
-      ? { key: nearest.key, isCertain: !nearest.isInferred && !isInline }
+      ? {
+          key: nearest.key,
+          isCertain: !nearest.isInferred && !isInline,
+          mayBeText: isInline,
+        }
       : null;
   }
   if (isInline || isPlain) {
@@ -175,5 +179,11 @@ export function findMoneyColumn(columns, { span, isInline, isPlain }) {
     ([other, maxOffset]) =>
       MONEY_KEYS.includes(other?.key) && -getOverlap(other) <= maxOffset,
   ) ?? [null];
-  return column && { key: column.key, isCertain: false };
+  return (
+    column && {
+      key: column.key,
+      isCertain: false,
+      mayBeText: column.left > span.left,
+    }
+  );
 }

@@ -81,9 +81,13 @@ function excludeAfterEnd(entries, closingCents) {
 }
 
 function setOutcome(entries, outcome) {
-  return entries
-    .filter(entry => entry.amountCents !== null)
-    .map(entry => ({ ...entry, outcome }));
+  return (
+    entries
+      .filter(entry => entry.amountCents !== null)
+      // No balance can vouch for a zero outside the table.
+      .filter(entry => entry.amountCents !== 0 || entry.standing === 'regular')
+      .map(entry => ({ ...entry, outcome }))
+  );
 }
 
 function solveBalance(entries, previousCents, balanceEntry) {

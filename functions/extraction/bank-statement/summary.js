@@ -112,13 +112,17 @@ export function listBalanceCandidates(entries, summaryValues) {
   const leadingRows =
     firstIndex === -1 ? entries : entries.slice(0, firstIndex);
   const trailingRows = entries.slice(entries.findLastIndex(isPosted) + 1);
+  // A page's carried balance stands in only when no other is printed. Otherwise
+  // it would agree with a reading that had missed the other pages.
   const listCandidates = (rows, values, keys) =>
-    keys.flatMap(key => [
-      ...rows
-        .filter(entry => entry.balanceKey === key)
-        .map(entry => convertBalanceRow(entry, key)),
-      ...values.filter(value => value.key === key),
-    ]);
+    keys
+      .map(key => [
+        ...rows
+          .filter(entry => entry.balanceKey === key)
+          .map(entry => convertBalanceRow(entry, key)),
+        ...values.filter(value => value.key === key),
+      ])
+      .find(candidates => candidates.length > 0) ?? [];
   // "Balance at" names both ends of the period, the earlier one first.
   const [firstInterim, ...laterInterims] = summaryValues.filter(
     value => value.key === 'interim',

@@ -19,7 +19,7 @@ const BALANCE_CAPTION = /^(?:running )?bal(?:ance)?[.:]?$/i;
  * @property {object} row
  * @property {object[]} dates
  * @property {Span|null} text
- * @property {(Figure & { key, isCertain })|null} amount
+ * @property {(Figure & { key, isCertain, mayBeText })|null} amount
  * @property {Figure|null} balance
  * @property {string|null} labelKey Set on a balance or total row: a key of ROW_LABELS.
  * @property {'regular'|'detached'|'excluded'} standing Set by `readTable`.

@@ -67,7 +67,7 @@ function setStandings(run) {
       line.row.cells.some(cell => PENDING_CELL.test(cell.text));
     // A description that ends in a figure can run under a money column.
     const mayBeText =
-      line.amount?.isInline && !line.balance && line.dates.length === 0;
+      line.amount?.mayBeText && !line.balance && line.dates.length === 0;
     if (isExcluded) {
       line.standing = 'excluded';
     } else if (!isInTable || mayBeText) {
@@ -78,6 +78,7 @@ function setStandings(run) {
 
 // A closing balance under transactions ends the table, until something opens it again.
 function excludeAfterClosing(lines) {
+  let hasDate = false;
   let hasTransactions = false;
   let isClosed = false;
   for (const line of lines) {
@@ -89,8 +90,12 @@ function excludeAfterClosing(lines) {
     if (isClosed) {
       line.standing = 'excluded';
     }
+    hasDate ||= line.dates.length > 0;
     hasTransactions ||=
-      line.standing === 'regular' && line.amount !== null && !line.labelKey;
+      hasDate &&
+      line.standing === 'regular' &&
+      line.amount !== null &&
+      !line.labelKey;
     isClosed ||= hasTransactions && line.labelKey === 'closing';
   }
 }

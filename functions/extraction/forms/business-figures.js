@@ -37,11 +37,16 @@ export function findBusinessFigures(businessItems) {
   const income = chooseIncome(incomes, agreedResult, items);
   const isAgreed =
     results.length > 0 && nets.length > 0 ? Boolean(agreedResult) : null;
+  // With no result printed, a bare "Business income" may be the net figure.
+  const mayBeNet = income?.key === 'sales' && nets.length === 0;
   const expenses = items
     .filter(item => item.amount && !isIncomeLine(item, income))
     .map(removeSign);
   return {
-    businessIncome: buildFigure(income ? [income] : [], isAgreed),
+    businessIncome: buildFigure(
+      income ? [income] : [],
+      mayBeNet ? false : isAgreed,
+    ),
     businessNet: buildNetFigure(nets, findResult, isAgreed),
     depreciation: findExpense(expenses, 'totalDepreciation', 'depreciation'),
     interestExpense: findExpense(expenses, 'totalInterest', 'interest'),

@@ -60,14 +60,16 @@ export function buildFigure(items, isAgreed) {
   const span = joinSpans(
     spans.filter(({ pageNumber }) => pageNumber === spans[0].pageNumber),
   );
-  const testedConfidence = isAgreed
-    ? CONFIDENCE.verified
-    : CONFIDENCE.uncertain;
+  const isGuessed = items.some(item => item.amount.isGuessed);
+  const testedConfidence =
+    isAgreed && !isGuessed ? CONFIDENCE.verified : CONFIDENCE.uncertain;
   return {
     cents: sumItems(items),
     span,
     confidence:
-      isAgreed === null ? getReadingConfidence(span) : testedConfidence,
+      isAgreed === null && !isGuessed
+        ? getReadingConfidence(span)
+        : testedConfidence,
   };
 }
 

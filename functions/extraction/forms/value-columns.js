@@ -1,8 +1,10 @@
+import { sumBy } from '../../domain/collections.js';
 import { findColumn } from '../layout/index.js';
 import { findDates, findFinancialYears } from '../text/index.js';
 import { compilePhrases } from './phrases.js';
 
 const MAX_HEADING_WORD_COUNT = 7;
+const NOTE_NUMBER = /^\d\d?$/;
 const BARE_YEAR = /^(?:[a-z]+ )?(20\d\d)(?: ?\(?\$\)?| [a-z]+)?$/i;
 
 const AMOUNT = /\d,\d{3}|\d\.\d\d(?![.\d])|\$ ?\d|^(?!20\d\d$)\d+$/;
@@ -57,13 +59,26 @@ export function readValueColumns(row) {
   return knownColumns.length >= 2 ? columns : null;
 }
 
-/** Returns the one of a row's `amounts` that is this year's value, or null. */
+/**
+ * Returns the one of a row's `amounts` that is this year's value, or null. It
+ * has `isGuessed` when neither a heading nor a sum tells it from the others.
+ */
 export function selectAmount(amounts, columns) {
   const getKey = amount => findColumn(columns, amount.span)?.key;
   return (
     amounts.findLast(amount => getKey(amount) === 'current') ??
     amounts.find(amount => getKey(amount) === 'value') ??
-    amounts.findLast(amount => getKey(amount) !== 'ignored') ??
-    null
+    selectUnheaded(amounts.filter(amount => getKey(amount) !== 'ignored'))
   );
+}
+
+// The last amount is the total when the others add up to it. Otherwise reports put this year first.
+function selectUnheaded(amounts) {
+  const last = amounts.at(-1) ?? null;
+  const others = amounts
+    .slice(0, -1)
+    .filter(({ span }) => !NOTE_NUMBER.test(span.text));
+  const isTotal =
+    others.length === 0 || sumBy(others, ({ cents }) => cents) === last.cents;
+  return isTotal ? last : { ...others[0], isGuessed: true };
 }

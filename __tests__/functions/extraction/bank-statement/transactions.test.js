@@ -163,6 +163,17 @@ test('marks the closing balance when the rows do not reach it', () => {
   expect(statement.uncertainNames).toEqual(['closingBalance']);
 });
 
+test('does not let a carried balance hide a missing page', () => {
+  const statement = extractStatement(`
+  Period 15 Dec 2026 to 14 Jan 2027     Opening balance $100.00
+
+  Date     Details              Debit     Credit    Balance
+           Brought forward                           600.00
+  02 Jan   Cafe                 10.00                590.00`);
+
+  expect(statement.values.openingBalance).toBe('100.00');
+});
+
 test('marks the end of a statement that lacks its later pages', () => {
   const statement = extractStatement(`Page 1 of 3 ${HEAD}
   16 Dec   Cafe                 10.00                 90.00`);

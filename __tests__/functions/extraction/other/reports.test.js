@@ -190,6 +190,14 @@ describe('profit and loss', () => {
     });
   });
 
+  test('marks a result whose column no heading identifies', () => {
+    const report = extractOther(
+      'Profit and Loss\nNet profit    90,000    60,000',
+    );
+
+    expect(report.uncertainNames).toEqual(['businessNet']);
+  });
+
   test('reads an unsigned net loss as negative', () => {
     const report = extractOther('Profit and Loss\nNet loss    $4,000');
 
