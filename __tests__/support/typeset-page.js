@@ -8,11 +8,29 @@ const PAGE_HEIGHT_POINTS = 842;
  * Turns monospaced text into a page as the readers return it, so a test shows its layout as it
  * would be printed. Two spaces end a cell.
  */
-export function typesetPage(text, { pageNumber = 1, textSource = 'text' } = {}) {
-  const words = text.split('\n').flatMap((line, lineIndex) =>
-    [...line.matchAll(/\S+/g)].map(match => buildWord(match[0], match.index * CHARACTER_WIDTH_POINTS, lineIndex * LINE_PITCH_POINTS)),
-  );
-  return { pageNumber, width: PAGE_WIDTH_POINTS, height: PAGE_HEIGHT_POINTS, rotation: 0, textSource, words };
+export function typesetPage(
+  text,
+  { pageNumber = 1, textSource = 'text' } = {},
+) {
+  const words = text
+    .split('\n')
+    .flatMap((line, lineIndex) =>
+      [...line.matchAll(/\S+/g)].map(match =>
+        buildWord(
+          match[0],
+          match.index * CHARACTER_WIDTH_POINTS,
+          lineIndex * LINE_PITCH_POINTS,
+        ),
+      ),
+    );
+  return {
+    pageNumber,
+    width: PAGE_WIDTH_POINTS,
+    height: PAGE_HEIGHT_POINTS,
+    rotation: 0,
+    textSource,
+    words,
+  };
 }
 
 /** Builds a word whose top left corner is at `left` and `top`, in points. */

@@ -10,8 +10,7 @@ import {
 
 const MAX_WRAP_GAP_LINES = 0.5;
 const MAX_WRAP_OFFSET_POINTS = 4;
-const MAX_HEADING_GAP_LINES = 3;
-const MAX_HEADING_OFFSET_POINTS = 20;
+const MAX_HEADING_GAP_LINES = 4;
 
 /** Returns the column over `figure`. It stays in force down the page until a header row replaces it. */
 export function findFigureColumn(figure, upperRows) {
@@ -76,8 +75,7 @@ function findHeading(figure, nearRows) {
     const cell = findColumn(freeCells, figure);
     if (
       cell &&
-      (freeCells.length > 2 ||
-        getHorizontalOverlap(cell, figure) > -MAX_HEADING_OFFSET_POINTS)
+      (freeCells.length > 2 || getHorizontalOverlap(cell, figure) > 0)
     ) {
       const isNear = getLineGap(cell, figure) <= MAX_HEADING_GAP_LINES;
       return isNear ? joinUpperLine(cell, nearRows.slice(index + 1)) : null;

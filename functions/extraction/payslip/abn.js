@@ -5,7 +5,7 @@ import { findOwnCell, listCellsAbove } from './details.js';
 
 /** Wording that marks a name or ABN as that of a fund, a host or a payroll provider. */
 export const OTHER_PARTY =
-  /super(?!market|ior|visor|store)|\bfund|\busi\b|retirement (?:trust|plan)|\bhost\b|\bclient\b|bureau\b(?! of)|(?:prepared|processed|powered|generated|produced|administered) (?:by|with|using)/i;
+  /super(?!market|ior|visor|store)|\bfund|\busi\b|retirement (?:trust|plan)|\bhost\b|\bclient\b|bureau\b(?! of)|(?:prepared|processed|powered|generated|produced|administered|services|provided) (?:by|with|using)/i;
 
 /**
  * Finds the employer's ABN among those of super funds, hosts and payroll providers.
@@ -90,6 +90,6 @@ function scoreAbn({ cell, span, isLabelled, isValid }) {
     Number(isValid) +
     Number(Boolean(ownerText)) +
     Number(isInLetterhead) / 2 +
-    Number(/employer/i.test(ownerText))
+    Number(/employ(?:er|ing)|on behalf of/i.test(ownerText))
   );
 }

@@ -60,7 +60,7 @@ export function buildEmployeeField(pages, pairs, employerName = '') {
     candidate.score + (countPrints(candidate) > 1 ? 0.2 : 0);
   const best = findBest(candidates, getScore);
   if (!best) {
-    return null;
+    return buildUnusualNameField(labelledValues);
   }
   const isRivalled = candidates.some(
     other =>
@@ -77,6 +77,20 @@ export function buildEmployeeField(pages, pairs, employerName = '') {
     confidence,
     best.span,
   );
+}
+
+// A labelled value that is not written like a name, such as one in lower case or partly misread.
+function buildUnusualNameField(labelledValues) {
+  const value = labelledValues.find(
+    ({ text }) =>
+      /^[\p{L}'’,-]+(?: [\p{L}'’-]+){1,3}$/u.test(text) &&
+      !classifyLabel(text).role &&
+      !DETAIL_LABELS.matchWithin(text) &&
+      !/pay|advice|details|copy/i.test(text),
+  );
+  return value
+    ? buildTextField('employeeName', value.text, CONFIDENCE.doubtful, value)
+    : null;
 }
 
 function readNames(source) {

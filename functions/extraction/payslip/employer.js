@@ -44,6 +44,8 @@ const TRAILING_NOISE = new RegExp(
 );
 const LINK = String.raw`(?:t\/as?|trading as|atf|as trustee for)`;
 const HAS_LINK = new RegExp(String.raw`\w ${LINK} \w`, 'i');
+const PUBLIC_BODY =
+  /^(?:(?:City|Shire|Office|Diocese|Ministry) of [A-Z]|(?!Payroll|Head|Registered)(?:[A-Z]\w+ ){2,}(?:Office|Commission|District|Police|Board|Network)$)/;
 const ENDS_UNFINISHED = new RegExp(
   String.raw`(?:\b(?:${LINK}|pty|of|and|the|for|trading)|&)$`,
   'i',
@@ -160,7 +162,11 @@ function scoreEmployer(
 ) {
   const isAmong = spans => spans.some(span => isSamePosition(span, cell));
   const isLabelled = isAmong(labelledValues);
-  const wordingScore = HAS_LINK.test(name) ? 1 : scoreBusinessName(name);
+  const wordingScore = Math.max(
+    scoreBusinessName(name),
+    HAS_LINK.test(name) ? 1 : 0,
+    PUBLIC_BODY.test(name) ? 0.7 : 0,
+  );
   const isOtherParty = OTHER_PARTY.test(cell.text) || isAmong(otherValues);
   if (
     isAddressLine(name) ||
@@ -185,7 +191,8 @@ function scoreEmployer(
     (isLetterhead ? 0.7 : 0) +
     (isLetterhead && isLarge ? 0.5 : 0) -
     (isOtherParty && !isLabelled ? 2.5 : 0) -
-    (scorePersonName(name) > 0.6 ? 1 : 0)
+    scorePersonName(name) ** 2 -
+    (/^government of|government$/i.test(name) ? 1 : 0)
   );
 }
 

@@ -1,6 +1,7 @@
 import { groupBy, sortBy } from '../../domain/collections.js';
 import { readEntries } from '../layout/index.js';
 import { findDates } from '../text/index.js';
+import { markBareAmounts } from './bare-amounts.js';
 import { classifyEntry } from './entry-labels.js';
 import { MAX_HOURS } from './figure-roles.js';
 import { assignFigures } from './figures.js';
@@ -29,8 +30,10 @@ const ANNUAL_SUFFIX =
 export function readItems(page) {
   const paragraphs = findParagraphs(page);
   const proseRowIndexes = new Set(paragraphs.flat().map(row => row.index));
-  const entries = readEntries(page, { getColumnKey, getSectionKey }).filter(
-    entry => !proseRowIndexes.has(entry.rowIndex) && !isEarlierPay(entry),
+  const entries = markBareAmounts(
+    readEntries(page, { getColumnKey, getSectionKey }).filter(
+      entry => !proseRowIndexes.has(entry.rowIndex) && !isEarlierPay(entry),
+    ),
   );
   const proseSection = { key: null, parentKey: null, isProse: true };
   const proseItems = paragraphs

@@ -14,6 +14,7 @@ import {
 } from './vocabulary/headings.js';
 
 const MAX_HEADING_WORD_COUNT = 6;
+const FINANCIAL_YEAR = /^20\d\d ?[/–-] ?(?:20)?\d\d$/;
 const LEAVE_LOADING_RATE = /loading\W+17\.50? ?%?|17\.50? ?% loading/i;
 const DATED_WEEKDAY =
   /\b(?:sat|sun)[a-z]*,? \d\d?(?:\/\d|\w* (?:jan|feb|ma|apr|ju|aug|sep|oct|nov|dec))/gi;
@@ -57,7 +58,7 @@ export function classifyLabel(text) {
       (role === 'deduction' && !category) ||
       TOTAL_WORDS.matchWithin(name) !== null,
     isAmbiguous: AMBIGUOUS_PHRASE.test(phrase),
-    scope: scope?.key ?? null,
+    scope: scope?.key ?? (FINANCIAL_YEAR.test(text) ? 'ytd' : null),
     timing: timing?.key ?? null,
     isEmpty: !/[a-z]/i.test(subject),
   };

@@ -1,4 +1,4 @@
-import { sumBy } from '../../domain/collections.js';
+import { groupBy, sumBy } from '../../domain/collections.js';
 import { getMagnitude, groupByBlock, MIN_YTD_RATIO } from './amounts.js';
 import { isSummaryRole } from './labels.js';
 
@@ -74,35 +74,39 @@ function findParts(total, neighbours) {
  * A second set of totals, each much larger than the first, is the year to date under a heading
  * that was not recognised.
  */
-export function markYtdBlocks(items) {
+export function markYtdTotals(items) {
+  const getRowKey = ({ figures: [figure] }) =>
+    `${figure.pageNumber} ${figure.rowIndex}`;
   const totals = items.filter(
     item =>
       item.amount?.cents &&
       (['gross', 'taxableGross', 'net'].includes(item.role) ||
         item.category === 'payg'),
   );
-  const listPeers = item =>
-    totals.filter(
-      other => other.role === item.role && other.block !== item.block,
-    );
-  const isCumulative = item =>
-    !item.ytd &&
-    listPeers(item).every(
-      peer => getMagnitude(item) > MIN_YTD_RATIO * getMagnitude(peer),
-    );
-  const ytdBlocks = groupByBlock(
-    totals.filter(item => listPeers(item).length > 0),
-  )
-    .filter(
-      block =>
-        block.filter(isCumulative).length > Math.max(1, block.length / 2),
-    )
-    .map(([item]) => item.block);
+  const ytdItems = [...groupByBlock(items), ...groupBy(items, getRowKey)]
+    .filter(group => isCumulative(group, totals))
+    .flat();
   return items.map(item =>
-    ytdBlocks.includes(item.block) && !item.ytd
+    ytdItems.includes(item) && !item.ytd
       ? { ...item, amount: undefined, ytd: item.amount }
       : item,
   );
+}
+
+function isCumulative(group, totals) {
+  const listPeers = item =>
+    totals.filter(other => other.role === item.role && !group.includes(other));
+  const comparable = group.filter(
+    item => totals.includes(item) && listPeers(item).length > 0,
+  );
+  const larger = comparable.filter(
+    item =>
+      !item.ytd &&
+      listPeers(item).every(
+        peer => getMagnitude(item) > MIN_YTD_RATIO * getMagnitude(peer),
+      ),
+  );
+  return larger.length > Math.max(1, comparable.length / 2);
 }
 
 /** "Salary: $78,000.00" among an employee's details is a yearly rate, not this pay's earnings. */

@@ -6,7 +6,7 @@ import {
   markAnnualSalaries,
   markSubtotals,
   markUnlabelledNet,
-  markYtdBlocks,
+  markYtdTotals,
   MIN_ANNUAL_SALARY_CENTS,
 } from './magnitudes.js';
 
@@ -24,7 +24,7 @@ export function resolveRoles(items) {
   const resolvedItems = groupByBlock(items).flatMap(block =>
     markSubtotals(resolveBlock(dropRowSubtotals(block))),
   );
-  return markAnnualSalaries(markUnlabelledNet(markYtdBlocks(resolvedItems)));
+  return markAnnualSalaries(markUnlabelledNet(markYtdTotals(resolvedItems)));
 }
 
 // Tables run from earnings through gross to tax and deductions, so an unknown label takes its role

@@ -20,6 +20,14 @@ export function readSummaryRow(entry, rowMeaning, page) {
   ) {
     return null;
   }
+  // Several figures under the one caption "Overtime" are its hours, rate and amount.
+  if (
+    isUnlabelled &&
+    rowMeaning.role === 'earning' &&
+    entry.figures.length > 1
+  ) {
+    return null;
+  }
   const meanings = entry.figures.map(figure => classifyFigure(figure, page));
   const isSummary = isUnlabelled
     ? countKinds(meanings) > (entry.figures.length > 2 ? 1 : 0)

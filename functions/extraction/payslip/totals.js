@@ -31,6 +31,7 @@ export function getTotalConfidence(role, reading) {
     other =>
       other !== candidate &&
       other.rank === RANK.labelled &&
+      other.cents > 0 &&
       other.cents < MIN_YTD_RATIO * candidate.cents,
   );
 

@@ -23,7 +23,8 @@ export const SCOPE_WORDS = compilePhrases({
     year so far, cumulative, cumul, since 1 july, since 1 jul, from 1 july, progressive,
     running total, running totals, accumulated, fy, year total, year totals, to date`,
   period: `this pay, this period, this pay period, this payslip, this pay run, this run, current,
-    current pay, current period, t/pay, t/p, this week, this fortnight, this month, this time,
+    current pay, current period, t/pay, t/p, this week, this fortnight, this f/n,
+    this month, this time,
     for the period, for this period, ptd`,
 });
 

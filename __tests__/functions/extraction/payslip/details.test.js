@@ -1,0 +1,126 @@
+import { extractPayslip } from '../../../support/extract-payslip.js';
+
+function readField(name, text, options) {
+  return extractPayslip(text, options).fields[name]?.valueText;
+}
+
+describe('period and frequency', () => {
+  test.each([
+    ['09/11/2026 - 15/11/2026', 'weekly'],
+    ['28 Dec – 10 Jan 2027', 'fortnightly'],
+    ['19/10/2026 to 15/11/2026', 'fourWeekly'],
+    ['16/11/2026 - 30/11/2026', 'halfMonthly'],
+    ['01/02/2027 - 28/02/2027', 'monthly'],
+    ['November 2026', 'monthly'],
+  ])('reads the period %s as %s', (period, expected) => {
+    expect(readField('payFrequency', `Pay period: ${period}`)).toBe(expected);
+  });
+
+  test('does not guess the frequency from hours', () => {
+    expect(
+      readField(
+        'payFrequency',
+        'Period ending 15/11/2026\nNormal   76.00   40.00   3040.00',
+      ),
+    ).toBeUndefined();
+  });
+
+  test('does not take "weekly hours" for the frequency', () => {
+    expect(
+      readField('payFrequency', 'Period ending 15/11/2026\nWeekly hours: 38'),
+    ).toBeUndefined();
+  });
+
+  test('marks a frequency that disagrees with the period for checking', () => {
+    const { fields } = extractPayslip(
+      'Pay frequency: Weekly\nPay period: 02/11/2026 - 15/11/2026',
+    );
+
+    expect(fields.payFrequency.confidence).toBe(0.6);
+  });
+
+  test('marks a weekly pay with the hours of a fortnight for checking', () => {
+    const { fields } = extractPayslip(
+      'Week ending 15/11/2026\nNormal   76.00   40.00   3040.00',
+    );
+
+    expect(fields.payFrequency.confidence).toBe(0.6);
+  });
+
+  test('derives the first day from the last and the frequency', () => {
+    expect(
+      readField('periodStart', 'Pay advice for fortnight ended 15-NOV-2026'),
+    ).toBe('2026-11-02');
+  });
+
+  test('does not take the print date for the pay date', () => {
+    expect(
+      readField(
+        'payDate',
+        'Period: 02/11/2026 - 15/11/2026\nPrinted: 17/11/2026',
+      ),
+    ).toBeUndefined();
+  });
+
+  test('reads an early "Start date" as the start of employment', () => {
+    expect(
+      readField(
+        'startDate',
+        'Period: 02/11/2026 - 15/11/2026\nStart date: 14/09/2026',
+      ),
+    ).toBe('2026-09-14');
+  });
+});
+
+describe('employer and employee', () => {
+  test('does not take the ABN of a super fund', () => {
+    expect(
+      readField(
+        'employerAbn',
+        'Wattle Freight Pty Ltd\nFund: Coastal Super, ABN 65 714 394 898',
+      ),
+    ).toBeUndefined();
+  });
+
+  test('joins the legal name and a labelled trading name', () => {
+    expect(
+      readField(
+        'employerName',
+        'Employer: Wattle Holdings Pty Ltd\nTrading name: Quay Cafe',
+      ),
+    ).toBe('Wattle Holdings Pty Ltd trading as Quay Cafe');
+  });
+
+  test('reads an employer whose name begins with a label word', () => {
+    expect(
+      readField(
+        'employerName',
+        'Department of Coastal Affairs\nABN 51 824 753 556',
+      ),
+    ).toBe('Department of Coastal Affairs');
+  });
+
+  test('does not take the manager for the employee', () => {
+    expect(
+      readField(
+        'employeeName',
+        'Manager     Helen Marsh\n\nTarni Okafor\n8 Hill Rd',
+      ),
+    ).toBe('Tarni Okafor');
+  });
+
+  test('corrects a lookalike letter in a name from OCR', () => {
+    expect(
+      readField('employeeName', "Employee: Declan 0'Halloran", {
+        textSource: 'ocr',
+      }),
+    ).toBe("Declan O'Halloran");
+  });
+
+  test.each([
+    ['Employment status: Permanent part-time', 'partTime'],
+    ['Casual ordinary hours   20.00   40.00   800.00', 'casual'],
+  ])('reads the employment basis from "%s"', (text, expected) => {
+    expect(readField('employmentBasis', text)).toBe(expected);
+  });
+});

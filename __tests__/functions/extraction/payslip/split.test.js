@@ -1,0 +1,88 @@
+import { extractPayslipPages } from '../../../support/extract-payslip.js';
+
+function printPayslip(periodEnd) {
+  return `Wattle Freight Pty Ltd
+    Fortnight ending ${periodEnd}
+    Earnings        Amount
+    Salary        3,000.00
+    Gross pay     3,000.00
+    Tax             600.00
+    Net pay       2,400.00`;
+}
+
+function printSecondPage(periodEnd) {
+  return `Wattle Freight Pty Ltd       Page 2 of 2
+    Fortnight ending ${periodEnd}
+    Year to date
+    Gross pay    30,000.00
+    Net pay      24,000.00`;
+}
+
+function listPeriods(pageTexts) {
+  return extractPayslipPages(pageTexts).map(
+    ({ fields, firstPage, lastPage }) => [
+      fields.periodEnd.valueText,
+      firstPage,
+      lastPage,
+    ],
+  );
+}
+
+test('yields one payslip for each period in a file', () => {
+  expect(
+    listPeriods([printPayslip('01/11/2026'), printPayslip('15/11/2026')]),
+  ).toEqual([
+    ['2026-11-01', 1, 1],
+    ['2026-11-15', 2, 2],
+  ]);
+});
+
+test('keeps the pages of each payslip together', () => {
+  const pageTexts = ['01/11/2026', '15/11/2026'].flatMap(periodEnd => [
+    printPayslip(periodEnd),
+    printSecondPage(periodEnd),
+  ]);
+
+  expect(listPeriods(pageTexts)).toEqual([
+    ['2026-11-01', 1, 2],
+    ['2026-11-15', 3, 4],
+  ]);
+});
+
+test('reads a field from the second page of a payslip', () => {
+  const [{ fields }] = extractPayslipPages([
+    printPayslip('01/11/2026'),
+    printSecondPage('01/11/2026'),
+  ]);
+
+  expect(fields.ytdGross).toMatchObject({
+    valueCents: 3_000_000,
+    pageNumber: 2,
+  });
+});
+
+test('does not merge two payslips for the same period', () => {
+  expect(
+    listPeriods([printPayslip('01/11/2026'), printPayslip('01/11/2026')]),
+  ).toEqual([
+    ['2026-11-01', 1, 1],
+    ['2026-11-01', 2, 2],
+  ]);
+});
+
+test('separates two payslips that share a page', () => {
+  expect(
+    listPeriods([
+      `${printPayslip('01/11/2026')}\n\n${printPayslip('15/11/2026')}`,
+    ]),
+  ).toEqual([
+    ['2026-11-01', 1, 1],
+    ['2026-11-15', 1, 1],
+  ]);
+});
+
+test('keeps a cover page with the payslip after it', () => {
+  expect(
+    listPeriods(['Private and confidential', printPayslip('01/11/2026')]),
+  ).toEqual([['2026-11-01', 1, 2]]);
+});
