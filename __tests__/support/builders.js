@@ -16,9 +16,9 @@ import {
 import { formatAmountText } from '../../functions/domain/money.js';
 
 export const ASSESSED_ON = '2026-12-10';
-export const EMPLOYER_NAME = 'Wattlebrook Health Pty Ltd';
-export const EMPLOYER_ABN = '51824753556';
-export const BUSINESS_ABN = '53004085616';
+const EMPLOYER_NAME = 'Wattlebrook Health Pty Ltd';
+const EMPLOYER_ABN = '51824753556';
+const BUSINESS_ABN = '53004085616';
 
 const APPLICANT_NAME = 'Priya Raman';
 const CREATED_AT = '2026-12-08T00:00:00.000Z';

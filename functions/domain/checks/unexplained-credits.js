@@ -78,7 +78,7 @@ function isSalaryLike(credits, applicant) {
 }
 
 /** Each payer of regular salary-like credits, as `{ name, credits, hasPayslip }`. */
-export function listSalaryPayers({
+function listSalaryPayers({
   applicant,
   employers,
   statements,

@@ -22,15 +22,6 @@ export const SUBTYPE_LABELS = {
   },
 };
 
-export const STATUS_LABELS = {
-  queued: 'Queued',
-  uploading: 'Uploading',
-  analysing: 'Analysing',
-  needsReview: 'Needs review',
-  verified: 'Verified',
-  failed: 'Failed',
-};
-
 export const PAY_FREQUENCY_LABELS = {
   weekly: 'Weekly',
   fortnightly: 'Fortnightly',

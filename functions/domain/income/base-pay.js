@@ -9,7 +9,7 @@ export function getAnnualBaseCents(period) {
 }
 
 /** A bonus or commission payslip whose regular payslip is not on file says nothing about base. */
-export function isOffCycleOnly({ amounts, grossCents }) {
+function isOffCycleOnly({ amounts, grossCents }) {
   return grossCents !== 0 && amounts.base === 0 && amounts.overtime === 0;
 }
 

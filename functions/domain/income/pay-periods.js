@@ -50,22 +50,26 @@ function groupOffCycleVersions(payslips) {
   ]).map(group => group.items);
 }
 
-function sortByLowestGross(versions) {
+/** Lowest gross first. Ties go to the lower annual amount, so that upload order never decides. */
+function sortByLowestGross(payslips) {
   return sortBy(
-    versions,
+    payslips,
     getTotalEarningCents,
     getGrossCents,
-    payslip => getEarningCents(payslip, 'base'),
+    payslip => PERIODS_PER_YEAR[getText(payslip, 'payFrequency')] ?? Infinity,
+    ...EARNING_CATEGORIES.map(
+      category => payslip => getEarningCents(payslip, category),
+    ),
     payslip => !isVerified(payslip),
+    payslip => getText(payslip, 'periodStart') ?? '',
   );
 }
 
 function buildPayPeriod(periodEnd, suppliedPayslips) {
+  const sorted = sortByLowestGross(suppliedPayslips);
   const versionGroups = [
-    suppliedPayslips.filter(hasBase),
-    ...groupOffCycleVersions(
-      suppliedPayslips.filter(payslip => !hasBase(payslip)),
-    ),
+    sorted.filter(hasBase),
+    ...groupOffCycleVersions(sorted.filter(payslip => !hasBase(payslip))),
   ]
     .filter(versions => versions.length > 0)
     .map(sortByLowestGross);
@@ -106,8 +110,11 @@ function buildPayPeriod(periodEnd, suppliedPayslips) {
  * `duplicates` are the versions that do not count.
  */
 export function listPayPeriods(payslips) {
-  const regularPayslips = payslips.filter(
-    payslip => hasBase(payslip) && getText(payslip, 'periodEnd'),
+  const regularPayslips = sortBy(
+    payslips.filter(
+      payslip => hasBase(payslip) && getText(payslip, 'periodEnd'),
+    ),
+    payslip => getText(payslip, 'periodEnd'),
   );
   const getKey = payslip => getPeriodKey(payslip, regularPayslips);
   const periods = groupBy(payslips, getKey).map(group =>

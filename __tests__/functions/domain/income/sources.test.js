@@ -111,6 +111,13 @@ describe('pay periods', () => {
     });
   });
 
+  test('takes the lower annual amount when two copies differ only in frequency', () => {
+    expect(
+      assessFile([buildPayslip({ payFrequency: 'weekly' }), buildPayslip()])
+        .annualIncomeCents,
+    ).toBe(7_800_000);
+  });
+
   test('matches a copy with no period end by its pay date', () => {
     const copy = buildPayslip({
       fields: { periodStart: null, periodEnd: null },
