@@ -1,5 +1,6 @@
 // Starts an empty backend and runs every test against it. Arguments filter test files by path.
 import { startBackend } from '../environment/backend.js';
+import { startBundler } from '../environment/bundlers.js';
 import { findChromium } from '../environment/prerequisites.js';
 import { runCommand, runProgram } from '../environment/processes.js';
 
@@ -10,7 +11,7 @@ await runCommand(async () => {
   const filterArgs =
     pathFilters.length > 0 ? [...pathFilters, '--passWithNoTests'] : [];
   findChromium();
-  await startBackend();
+  await Promise.all([startBackend(), startBundler('web')]);
   const serverExitCode = await runProgram('npx', [
     'vitest',
     'run',

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { requireUser } from './caller.js';
 import { parseInput } from './input.js';
+import { createPublicError } from './public-error.js';
 
 /**
  * Runs the action named in a callable request's `{ action, payload }` data.
@@ -13,7 +14,11 @@ export async function dispatchAction(actions, request, context) {
   });
   const { action, payload } = parseInput(requestSchema, request.data);
   const { schema, run } = actions[action];
-  return (await run(parseInput(schema, payload), context)) ?? {};
+  try {
+    return (await run(parseInput(schema, payload), context)) ?? {};
+  } catch (error) {
+    throw createPublicError(error, { action });
+  }
 }
 
 /** Runs an action for a signed-in user, with `{ user }` as its context. */

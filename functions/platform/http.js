@@ -2,7 +2,7 @@ import { getAuth } from 'firebase-admin/auth';
 import { HttpsError } from 'firebase-functions/https';
 import { requireUser } from './caller.js';
 import { firebaseApp } from './database.js';
-import { logFailure } from './log-failure.js';
+import { createPublicError } from './public-error.js';
 
 /** Returns the User record of the ID token in the request's Authorization header. */
 export async function authenticateRequest(request) {
@@ -42,14 +42,6 @@ export async function handleRequest({ method, handler }, request, response) {
     }
     await handler(request, response);
   } catch (error) {
-    if (error instanceof HttpsError) {
-      sendError(response, error);
-      return;
-    }
-    logFailure('Unhandled error in HTTP handler', error);
-    sendError(
-      response,
-      new HttpsError('internal', 'Something went wrong. Try again.'),
-    );
+    sendError(response, createPublicError(error));
   }
 }
