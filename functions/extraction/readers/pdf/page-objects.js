@@ -72,7 +72,11 @@ function collectObject(handle, parent, objects) {
     for (let index = 0; index < childCount; index += 1) {
       collectObject(pdfium.FPDFFormObj_GetObject(handle, index), form, objects);
     }
-  } else if (type !== 'path' || paintsArea(handle)) {
+  } else if (
+    type !== 'path' ||
+    isFilled(handle) ||
+    hasWideStroke(handle, parent)
+  ) {
     objects.graphics.push(describeGraphic(handle, type, parent, zIndex));
   }
 }
@@ -107,7 +111,10 @@ function describeGraphic(handle, type, parent, zIndex) {
       readBounds(handle, parent),
       readClip(handle, parent),
     ),
-    fill: type === 'path' && hasOneSubpath(handle) ? readFill(handle) : null,
+    fill:
+      type === 'path' && isFilled(handle) && hasOneSubpath(handle)
+        ? readFill(handle)
+        : null,
     segmentCount: type === 'path' ? pdfium.FPDFPath_CountSegments(handle) : 0,
     pixelCount: type === 'image' ? readPixelCount(handle) : 0,
   };
@@ -144,11 +151,15 @@ function hasOneSubpath(pathHandle) {
   return true;
 }
 
-function paintsArea(pathHandle) {
+function isFilled(pathHandle) {
   pdfium.FPDFPath_GetDrawMode(pathHandle, OUTPUT, OUTPUT + 4);
-  if (readOutputInteger(0) !== FPDF_FILLMODE_NONE) return true;
+  return readOutputInteger(0) !== FPDF_FILLMODE_NONE;
+}
+
+function hasWideStroke(pathHandle, parent) {
+  const [a, b] = readMatrix(pathHandle, parent);
   pdfium.FPDFPageObj_GetStrokeWidth(pathHandle, OUTPUT);
-  return readOutputFloat(0) >= MIN_COVERING_STROKE_POINTS;
+  return readOutputFloat(0) * Math.hypot(a, b) >= MIN_COVERING_STROKE_POINTS;
 }
 
 function readMatrix(handle, parent) {
