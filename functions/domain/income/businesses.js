@@ -37,9 +37,11 @@ export function getBusinessYear(document) {
   );
 }
 
-/** True when a dated document covers twelve months. With no start date, it starts on 1 July. */
+/** True when a dated document covers twelve months that had ended by its upload. With no start date, it starts on 1 July. */
 export function isFullYear(document) {
   const { periodStart, periodEnd } = getDocumentPeriod(document);
+  if (document.uploadedAt && document.uploadedAt < periodEnd) return false;
+
   const startDate =
     periodStart ?? getFinancialYearRange(getBusinessYear(document)).periodStart;
   const dayCount = countDaysBetween(startDate, periodEnd) + 1;

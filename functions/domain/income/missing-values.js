@@ -27,8 +27,14 @@ const REQUIRED_VALUES = [
     fieldName: 'financialYear',
     message: 'Enter the financial year',
     isMissing: document =>
-      (document.kind === 'taxReturn' || isProfitAndLoss(document)) &&
-      !getBusinessYear(document),
+      document.kind === 'taxReturn' && !getBusinessYear(document),
+  },
+  {
+    // A financial year alone would make a part-year statement count as twelve months.
+    fieldName: 'periodEnd',
+    message: 'Enter the period start and end',
+    isMissing: document =>
+      isProfitAndLoss(document) && !getBusinessYear(document),
   },
   {
     fieldName: 'businessNet',
@@ -64,7 +70,7 @@ function describeGap(document) {
     return {
       title: 'Part-year figures not counted',
       message:
-        'This statement does not cover twelve months, so it is not counted. Only a full year stands in for a tax return.',
+        'This statement does not cover twelve completed months, so it is not counted. Only a full year stands in for a tax return.',
       fieldNames: ['periodStart', 'periodEnd'],
     };
   }

@@ -148,6 +148,13 @@ describe('profit and loss statements', () => {
     );
   });
 
+  test('is not counted for a year that has not ended', () => {
+    expect(
+      assessBusiness([priorReturn, buildProfitAndLoss({ financialYear: 2027 })])
+        .annualIncomeCents,
+    ).toBe(8_000_000);
+  });
+
   test('is a separate business when its ABN differs', () => {
     const documents = [
       ...buildBusinessYears([8_000_000]),

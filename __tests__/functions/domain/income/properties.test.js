@@ -102,7 +102,7 @@ test('gives the same total, flags and component ids in any upload order', () => 
     property(orderings, ([documents, shuffled]) => {
       const reuploaded = shuffled.map((document, index) => ({
         ...document,
-        uploadedAt: new Date(index).toISOString(),
+        uploadedAt: `2026-12-08T00:00:0${index}.000Z`,
       }));
 
       expect(summariseResult(reuploaded)).toEqual(summariseResult(documents));
