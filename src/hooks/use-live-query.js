@@ -71,7 +71,7 @@ export function useLiveQuery(describeQuery, parameter) {
   return {
     data: hasData ? data : undefined,
     isLoading: isWaiting && !failure,
-    isRefreshing: isFromCache && isOnline,
+    isRefreshing: isFromCache && !failure,
     isFromCache,
     cachedAt: hasData ? new Date(dataUpdatedAt).toISOString() : null,
     error: isWaiting ? failure : null,

@@ -11,7 +11,7 @@ import { createUploadQueue } from './uploads/upload-queue';
 
 const USER_ID_STORAGE_NAME = 'user-id';
 
-/** Restores a user's cached lists and upload queue. After `close`, neither writes to the device. */
+/** Restores a user's cached lists and upload queue. Once `close` resolves, neither writes to the device. */
 async function openSession(services, userId) {
   const { storage, diagnostics } = services;
   const queryClient = createQueryClient();
@@ -29,7 +29,7 @@ async function openSession(services, userId) {
     uploadQueue,
     close() {
       persistence.stop();
-      uploadQueue.stop();
+      return uploadQueue.stop();
     },
   };
 }
@@ -55,7 +55,7 @@ export function watchSession(services, onChange) {
     if (session?.userId === userId) {
       return;
     }
-    session?.close();
+    await session?.close();
     session = userId && (await openSession(services, userId));
     onChange(session);
     if (!session) {
@@ -96,7 +96,7 @@ export async function wipeDeviceAndSignOut(
   { firebase, storage, files, diagnostics },
   session,
 ) {
-  session.close();
+  await session.close();
   await storage.clear().catch(diagnostics.reportError);
   await files.deleteQueueFiles().catch(diagnostics.reportError);
   await files.deleteTemporaryFiles().catch(diagnostics.reportError);

@@ -1,8 +1,17 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+// A role query walks the whole tree, so frequent polling would starve the app of CPU.
+const ROLE_QUERY_INTERVAL_MS = 150;
+
 /** Waits until the control named `name` is enabled, then presses it. */
 export async function pressControl(name, role = 'button') {
-  fireEvent.press(await screen.findByRole(role, { name, disabled: false }));
+  fireEvent.press(
+    await screen.findByRole(
+      role,
+      { name, disabled: false },
+      { interval: ROLE_QUERY_INTERVAL_MS },
+    ),
+  );
 }
 
 export async function fillField(label, text) {

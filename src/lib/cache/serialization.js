@@ -7,8 +7,10 @@ import { parseQueryKey } from './query-keys';
 export const MAX_CACHE_BYTES = 1_450_000;
 const MAX_APPLICANT_LIST_BYTES = 1_150_000;
 
+const textEncoder = new TextEncoder();
+
 function measureJsonBytes(value) {
-  return new TextEncoder().encode(JSON.stringify(value)).length;
+  return textEncoder.encode(JSON.stringify(value)).length;
 }
 
 /** Returns the items, in order, that fit in `maxBytes` of JSON. */

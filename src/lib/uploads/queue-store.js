@@ -6,7 +6,7 @@ import { createTaskChain } from '../task-chain';
  *
  * Files are written before their record and deleted after it. Wherever the app is
  * killed, each record has its files, and `load` deletes the files that have no record.
- * Every method resolves to the records after the change.
+ * `load` and each change resolve to the current records.
  */
 export function createQueueStore({ storage, files, createUuid }, userId) {
   const storageName = `upload-queue:${userId}`;
@@ -68,6 +68,7 @@ export function createQueueStore({ storage, files, createUuid }, userId) {
   }
 
   return {
+    waitUntilIdle: () => runInOrder(() => {}),
     load: () => runInOrder(load),
     add: (applicantId, drafts) =>
       changeRecords(async records => {

@@ -133,6 +133,7 @@ export function createUploadQueue(services, userId) {
       isRunning = false;
       clearBackoffs();
       abortAttempts();
+      return store.waitUntilIdle();
     },
     setOnline(value) {
       isOnline = value;
