@@ -1,27 +1,27 @@
 import { indexFields } from '../layout/index.js';
-import { buildAbnField, findEmployerAbn } from './abn.js';
-import { buildDateFields } from './dates.js';
-import { buildEmployeeField } from './employee.js';
-import { buildEmployerField } from './employer.js';
+import { buildAbnField, findEmployerAbn } from './details/abn.js';
+import { buildDateFields } from './details/dates.js';
+import { buildEmployeeField } from './details/employee.js';
+import { buildEmployerField } from './details/employer.js';
 import {
   buildAnnualSalaryField,
   buildEmploymentBasisField,
-} from './employment.js';
-import { checkFrequencyField } from './frequency.js';
-import { buildPayslipLines } from './lines.js';
-import { reconcileItems } from './reconcile.js';
-import { resolveRoles } from './roles.js';
+} from './details/employment.js';
+import { checkFrequencyField } from './details/frequency.js';
+import { buildPayslipLines } from './totals/lines.js';
+import { reconcileItems } from './totals/reconcile.js';
+import { resolveRoles } from './items/roles.js';
 import { splitPayslips } from './split.js';
-import { buildSuperannuationField } from './superannuation.js';
-import { buildTotalFields } from './totals.js';
-import { buildYtdGrossField } from './year-to-date.js';
+import { buildSuperannuationField } from './totals/superannuation.js';
+import { buildTotalFields } from './totals/total-fields.js';
+import { buildYtdGrossField } from './totals/year-to-date.js';
 
 /** Extracts every payslip in `layoutPages`: one result for each pay, however many pages it has. */
 export function extractPayslips(layoutPages) {
   return splitPayslips(layoutPages).map(extractPayslip);
 }
 
-function extractPayslip(sheets) {
+function extractPayslip({ sheets, firstPage, lastPage }) {
   const pages = sheets.map(sheet => sheet.page);
   const pairs = sheets.flatMap(sheet => sheet.pairs);
   const items = resolveRoles(sheets.flatMap(sheet => sheet.items));
@@ -33,8 +33,8 @@ function extractPayslip(sheets) {
   const { payFrequency, ...dates } = buildDateFields(pages, pairs);
   return {
     subtype: null,
-    firstPage: pages[0].pageNumber,
-    lastPage: pages.at(-1).pageNumber,
+    firstPage,
+    lastPage,
     fields: indexFields([
       employerName,
       abn && buildAbnField(abn),

@@ -1,25 +1,36 @@
 import { buildLayoutPages } from '../layout/index.js';
-import { buildDateFields } from './dates.js';
-import { readDetailPairs } from './details.js';
-import { readItems } from './items.js';
+import { buildDateFields } from './details/dates.js';
+import { readDetailPairs } from './details/pairs.js';
+import { readItems } from './items/read-items.js';
 
 const PAGE_MARKER = /\bpage:? ?(\d+)/i;
 const MIN_PAYSLIP_ROW_COUNT = 6;
+// Bounds the arithmetic search when a long document of another kind is uploaded as a payslip.
+const MAX_READ_PAGE_COUNT = 6;
 
 /**
  * A page, or the part of one that holds a payslip, with what was read from it.
  * @typedef {{ page: object, items: Item[], pairs: object[] }} Sheet
  */
 
-/** Groups the pages of a file into payslips, each a list of Sheets. */
+/**
+ * Groups the pages of a file into payslips.
+ * @returns {{ sheets: Sheet[], firstPage: number, lastPage: number }[]}
+ */
 export function splitPayslips(pages) {
   const payslips = [];
   for (const sheet of pages.flatMap(readSheets)) {
     const current = payslips.at(-1);
-    if (current && !startsPayslip(sheet, current)) {
-      current.push(sheet);
+    const { pageNumber } = sheet.page;
+    if (current && !startsPayslip(sheet, current.sheets)) {
+      current.sheets = [...current.sheets, sheet].slice(0, MAX_READ_PAGE_COUNT);
+      current.lastPage = pageNumber;
     } else {
-      payslips.push([sheet]);
+      payslips.push({
+        sheets: [sheet],
+        firstPage: pageNumber,
+        lastPage: pageNumber,
+      });
     }
   }
   return payslips;
@@ -72,7 +83,7 @@ function startsPayslip(sheet, current) {
   const pageNumber = Number(
     sheet.page.rows.map(row => PAGE_MARKER.exec(row.text)?.[1]).find(Boolean),
   );
-  if (pageNumber === 1) {
+  if (pageNumber === 1 && sharedNames.length > 0) {
     return hasPay([sheet]) && hasPay(current);
   }
   const isContinuation =
@@ -99,9 +110,15 @@ function hasItem(sheets, isMatch) {
 }
 
 function hasPay(sheets) {
-  return hasItem(
-    sheets,
-    item => item.amount && ['earning', 'gross', 'net'].includes(item.role),
+  const isTotal = item =>
+    ['gross', 'net'].includes(item.role) ||
+    (item.sectionRole === 'earning' && item.isTotal);
+  const isWage = item =>
+    item.role === 'earning' &&
+    (item.isProduct || item.block.key?.role === 'earning');
+  return (
+    hasItem(sheets, item => item.amount && (isTotal(item) || isWage(item))) ||
+    isComplete(sheets)
   );
 }
 
@@ -112,7 +129,9 @@ function isComplete(sheets) {
     item.amount &&
     !item.isTotal &&
     !/leave|lve/i.test(item.label);
-  const isOutcome = item => item.role === 'net' || item.role === 'payment';
+  const isOutcome = item =>
+    item.role === 'net' ||
+    (item.role === 'payment' && item.figures.length === 1);
   return (
     hasItem(sheets, item => item.isProduct || isEarning(item)) &&
     hasItem(sheets, isOutcome) &&

@@ -86,3 +86,12 @@ test('keeps a cover page with the payslip after it', () => {
     listPeriods(['Private and confidential', printPayslip('01/11/2026')]),
   ).toEqual([['2026-11-01', 1, 2]]);
 });
+
+test('does not split a bank statement that was uploaded as a payslip', () => {
+  const printPage = date =>
+    `Date          Description      Credit\n${date}    Salary         2,400.00`;
+
+  expect(
+    extractPayslipPages([printPage('04/11/2026'), printPage('18/11/2026')]),
+  ).toHaveLength(1);
+});

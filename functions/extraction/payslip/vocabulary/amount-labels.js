@@ -218,8 +218,9 @@ export const LABEL_RULES = [
     shft, saturday, sat, sunday, sun, weekend, w/end, wkend, wknd, night, nights, evening, eve,
     afternoon, aft, arvo, early morning, late, after hours, holiday worked, hol worked, ph worked,
     hol wkd, ph wkd, holiday work, holiday rate, worked public holiday, recall, call out, call back,
-    additional hours, extra hours, excess hours, loading, premium`,
+    additional hours, extra hours, excess hours`,
   ],
+  ['earning', 'overtime', 'loading, premium'],
   [
     'earning',
     'allowance',

@@ -60,7 +60,8 @@ export const DETAIL_LABELS = compilePhrases({
     org unit, pay point, award, agreement, grade, level, team, store, roster, address`,
   identifier: `employee no, employee number, employee id, employee code, emp no, emp id, staff no, staff id,
     staff number, person id, personnel number, payroll no, payroll number, payroll id, worker id,
-    card id, member no, member number, abn, employer abn, company abn, company code, account name`,
+    card id, member no, member number, abn, employer abn, company abn, company code, account name,
+    employer's abn, employee self service`,
 });
 
 export const FREQUENCY_WORDS = compilePhrases({

@@ -1,0 +1,116 @@
+import { buildTextField, CONFIDENCE, sliceSpan } from '../../layout/index.js';
+import { cleanName, findAbns, scoreBusinessName } from '../../text/index.js';
+import { findBest } from '../amounts.js';
+import { findOwnCell, listCellsAbove } from './pairs.js';
+import { weighEvidence } from './evidence.js';
+import { classifyLabel } from '../labels.js';
+
+const WEIGHTS = {
+  isLabelled: 2,
+  isValid: 1,
+  hasOwner: 1,
+  isOwnerEmployer: 1,
+  isInLetterhead: 0.5,
+};
+const LETTERHEAD_ROW_COUNT = 6;
+const MAX_ROWS_ABOVE = 3;
+const MIN_OWNER_WORDING = 0.7;
+const OTHER_PARTY =
+  /\bfund|\busi\b|\bhost\b|\bclient\b|bureau\b(?! of)|(?:prepared|processed|powered|generated|produced|administered|services|provided) (?:by|with|using)/i;
+
+/** Reports whether `text` introduces a super fund, a host or a payroll provider. */
+export function isOtherPartyText(text) {
+  const subject = text.split(/on behalf of/i).at(-1);
+  const isFund =
+    classifyLabel(subject).role === 'super' &&
+    !/retirement (?:village|living|home)/i.test(subject);
+  return isFund || OTHER_PARTY.test(subject);
+}
+
+/**
+ * Finds the employer's ABN among those of super funds, hosts and payroll providers.
+ * @returns {{ abn: string, isValid: boolean, span: Span, cell: Span, isRivalled: boolean }|null}
+ */
+export function findEmployerAbn(pages) {
+  const candidates = pages
+    .flatMap(page => page.rows.flatMap(row => listRowAbns(page, row)))
+    .map(candidate => ({ ...candidate, ownerText: findOwnerText(candidate) }))
+    .filter(({ ownerText }) => !isOtherPartyText(ownerText))
+    .map(candidate => ({ ...candidate, score: scoreAbn(candidate) }));
+  const best = findBest(candidates, candidate => candidate.score);
+  if (!best) {
+    return null;
+  }
+  return {
+    ...best,
+    isRivalled: candidates.some(
+      other => other.abn !== best.abn && other.score === best.score,
+    ),
+  };
+}
+
+/** Builds the field for the result of `findEmployerAbn`. */
+export function buildAbnField({ abn, isValid, isRivalled, span }) {
+  // A failed checksum in a text layer is the document's own fault, which the checks report.
+  const invalidConfidence = span.isOcr
+    ? CONFIDENCE.doubtful
+    : CONFIDENCE.printed;
+  const confidence = isValid ? CONFIDENCE.verified : invalidConfidence;
+  return buildTextField(
+    'employerAbn',
+    abn,
+    isRivalled ? Math.min(confidence, CONFIDENCE.uncertain) : confidence,
+    span,
+  );
+}
+
+function listRowAbns(page, row) {
+  return findAbns(row.text)
+    .map(match => {
+      const span = sliceSpan(row, match.start, match.end);
+      return {
+        ...match,
+        span,
+        cell: findOwnCell({ ...span, page, rowIndex: row.index }),
+      };
+    })
+    .filter(
+      ({ span, cell, isLabelled }) => isLabelled || span.right <= cell.right,
+    );
+}
+
+// The nearest text that names an organisation or a party says whose ABN it is.
+function findOwnerText({ cell, span }) {
+  const textBefore = cell.words
+    .filter(word => word.left < span.left)
+    .map(word => word.text)
+    .join(' ');
+  const leftCell = cell.page.rows[cell.rowIndex].cells.findLast(
+    other => other.right <= cell.left,
+  );
+  const hasOwnLabel = /[a-z]/i.test(textBefore) || !leftCell;
+  const labelCell = hasOwnLabel ? cell : { ...leftCell, page: cell.page };
+  const namesOwner = text =>
+    isOtherPartyText(text) ||
+    scoreBusinessName(cleanName(text)) >= MIN_OWNER_WORDING ||
+    /employer|company|payer/i.test(text);
+  const texts = [
+    hasOwnLabel ? textBefore : leftCell.text,
+    ...listCellsAbove(labelCell, MAX_ROWS_ABOVE).map(other => other.text),
+    leftCell?.text ?? '',
+  ];
+  // "Quay Dental · ABN …" names its owner, however little the words say.
+  return /[a-z] [·•–-] A/.test(textBefore)
+    ? textBefore
+    : (texts.find(namesOwner) ?? '');
+}
+
+function scoreAbn({ cell, isLabelled, isValid, ownerText }) {
+  return weighEvidence(WEIGHTS, {
+    isLabelled,
+    isValid,
+    hasOwner: ownerText !== '',
+    isOwnerEmployer: /employ(?:er|ing)|on behalf of/i.test(ownerText),
+    isInLetterhead: cell.rowIndex < LETTERHEAD_ROW_COUNT,
+  });
+}

@@ -1,0 +1,174 @@
+import {
+  buildTextField,
+  CONFIDENCE,
+  getReadingConfidence,
+  joinSpans,
+} from '../../layout/index.js';
+import { isAddressLine } from '../../text/index.js';
+import { findBest } from '../amounts.js';
+import {
+  isSamePosition,
+  listCells,
+  listCellsBelow,
+  listFirstValues,
+  listTextValues,
+} from './pairs.js';
+import { weighEvidence } from './evidence.js';
+import { classifyLabel } from '../labels.js';
+import { isSamePerson, listPersonNames } from './person-names.js';
+import { DETAIL_LABELS, OCCUPATIONS } from '../vocabulary/detail-labels.js';
+
+const LABEL_SCORE = 1.5;
+const LABELLED_WEIGHTS = {
+  nameWording: 1,
+  isFirstChoice: 1,
+  isLabelSpecific: 0.4,
+};
+const UNLABELLED_WEIGHTS = {
+  nameWording: 1,
+  headsAddress: 0.8,
+  isAddressee: 0.5,
+  fillsCell: 0.2,
+  depthOnPage: -0.4,
+  hasPayrollWording: -0.5,
+  hasOtherUse: -1.5,
+};
+const REPEAT_SCORE = 0.2;
+const MIN_SCORE = 0.5;
+const MIN_CONFIDENT_SCORE = 0.65;
+const MIN_CONFIDENT_LEAD = 0.3;
+
+/** Builds the employee's name field, or returns null. `employerName` may be undefined. */
+export function buildEmployeeField(pages, pairs, employerName = '') {
+  const reading =
+    readSplitName(pairs) ??
+    chooseName(pages, pairs, employerName) ??
+    readUnusualName(pairs);
+  return (
+    reading &&
+    buildTextField(
+      'employeeName',
+      reading.span.text,
+      reading.confidence,
+      reading.span,
+    )
+  );
+}
+
+function readSplitName(pairs) {
+  const [givenName] = listFirstValues(pairs, ['givenName']);
+  const [familyName] = listFirstValues(pairs, ['familyName']);
+  if (!givenName || !familyName || isSamePosition(givenName, familyName)) {
+    return null;
+  }
+  const span = joinSpans([givenName, familyName]);
+  return { span, confidence: getReadingConfidence(span) };
+}
+
+function chooseName(pages, pairs, employerName) {
+  const context = {
+    otherValues: listFirstValues(pairs, [
+      'otherParty',
+      'otherDetail',
+      'employer',
+      'from',
+    ]),
+    // "To" and "Paid to" introduce a person as well as the end of a period.
+    addressees: listFirstValues(pairs, ['to', 'periodEnd']).filter(
+      ({ label }) => /to$/i.test(label.text),
+    ),
+  };
+  const candidates = [
+    ...listTextValues(pairs, 'employee')
+      .flatMap(value => listPersonNames(value).slice(0, 1))
+      .map(scoreLabelled),
+    ...listCells(pages)
+      .flatMap(listPersonNames)
+      .filter(
+        ({ span }) =>
+          !employerName.toLowerCase().includes(span.text.toLowerCase()),
+      )
+      .map(name => scoreUnlabelled(name, context)),
+  ].filter(({ score }) => score >= MIN_SCORE);
+  const isSame = (first, second) =>
+    isSamePerson(first.span.text, second.span.text);
+  const isRepeated = name =>
+    candidates.some(
+      other => isSame(other, name) && other.span.top !== name.span.top,
+    );
+  const getScore = name => name.score + (isRepeated(name) ? REPEAT_SCORE : 0);
+  const best = findBest(candidates, getScore);
+  if (!best) {
+    return null;
+  }
+  const isConfident =
+    getScore(best) >= MIN_CONFIDENT_SCORE &&
+    candidates.every(
+      other =>
+        isSame(other, best) ||
+        getScore(best) - getScore(other) >= MIN_CONFIDENT_LEAD,
+    );
+  return {
+    span: best.span,
+    confidence: isConfident
+      ? getReadingConfidence(best.span)
+      : CONFIDENCE.uncertain,
+  };
+}
+
+// A labelled value that is not written like a name, such as one in lower case or partly misread.
+function readUnusualName(pairs) {
+  const isPayrollText = text =>
+    classifyLabel(text).role ||
+    DETAIL_LABELS.matchWithin(text) ||
+    /pay|advice|details|copy|service/i.test(text);
+  const span = listFirstValues(pairs, ['employee']).find(
+    ({ text }) =>
+      /^[\p{L}'’,-]+(?: [\p{L}'’-]+){1,3}$/u.test(text) && !isPayrollText(text),
+  );
+  return span ? { span, confidence: CONFIDENCE.doubtful } : null;
+}
+
+function scoreLabelled({ source, span, nameWording }) {
+  const evidence = {
+    nameWording,
+    isFirstChoice: source.isFirstChoice,
+    isLabelSpecific: !/^name$/i.test(source.label.text),
+  };
+  return {
+    span,
+    score: LABEL_SCORE + weighEvidence(LABELLED_WEIGHTS, evidence),
+  };
+}
+
+function scoreUnlabelled(
+  { source: cell, span, nameWording },
+  { otherValues, addressees },
+) {
+  const isAmong = values => values.some(value => isSamePosition(value, span));
+  const score = weighEvidence(UNLABELLED_WEIGHTS, {
+    nameWording,
+    headsAddress: listCellsBelow(cell, 1).some(other =>
+      isAddressLine(other.text),
+    ),
+    isAddressee: isAmong(addressees),
+    fillsCell: span.text === cell.text.split(/ [·•] /)[0],
+    depthOnPage: cell.rowIndex / cell.page.rows.length,
+    hasPayrollWording: Boolean(
+      classifyLabel(span.text).role ?? OCCUPATIONS.matchWithin(span.text),
+    ),
+    hasOtherUse:
+      isAddressLine(cell.text) || isAmountLabel(cell) || isAmong(otherValues),
+  });
+  return { span, score };
+}
+
+function isAmountLabel(cell) {
+  const hasAmount = text => /\d\.\d\d\b(?!\.)/.test(text);
+  const nextText =
+    cell.page.rows[cell.rowIndex].cells.find(other => other.left > cell.right)
+      ?.text ?? '';
+  return (
+    hasAmount(cell.text) || (hasAmount(nextText) && !/[a-z]{3}/i.test(nextText))
+  );
+}

@@ -1,0 +1,160 @@
+import {
+  buildTextField,
+  CONFIDENCE,
+  getHeight,
+  getReadingConfidence,
+} from '../../layout/index.js';
+import {
+  cleanName,
+  hasLegalSuffix,
+  scorePersonName,
+} from '../../text/index.js';
+import { isOtherPartyText } from './abn.js';
+import { findBest } from '../amounts.js';
+import { readBusinessName, scoreEmployerWording } from './business-names.js';
+import {
+  isSamePosition,
+  listCells,
+  listCellsAbove,
+  listFirstValues,
+} from './pairs.js';
+import { weighEvidence } from './evidence.js';
+import { classifyLabel } from '../labels.js';
+
+const WEIGHTS = {
+  isLabelled: 2.5,
+  businessWording: 2.5,
+  isNearAbn: 1.2,
+  isInLetterhead: 0.7,
+  isLargeHeading: 0.5,
+  personalWording: -1,
+  // "Government of Victoria" is printed over the name of the agency that employs.
+  isGovernmentBanner: -1,
+  isOtherParty: -2.5,
+};
+const MIN_SCORE = 1.2;
+const MIN_CONFIDENT_SCORE = 2.6;
+const MIN_CONFIDENT_LEAD = 0.5;
+const LETTERHEAD_ROW_COUNT = 4;
+const MAX_ROWS_ABOVE_ABN = 4;
+const MIN_LARGE_TEXT_RATIO = 1.2;
+
+/**
+ * Builds the employer's name field from labels, legal suffixes and closeness to the employer's
+ * `abn`, which may be null. Returns null when no text reads as an employer.
+ */
+export function buildEmployerField(pages, pairs, abn) {
+  const context = {
+    labelledValues: listFirstValues(pairs, ['employer']),
+    otherValues: listFirstValues(pairs, [
+      'otherParty',
+      'otherDetail',
+      'employee',
+    ]),
+    abnCells: abn ? listCellsNearAbn(abn.cell) : [],
+  };
+  const candidates = listCells(pages)
+    .map(cell => readCandidate(cell, context))
+    .filter(candidate => candidate?.score >= MIN_SCORE);
+  const best = findBest(candidates, candidate => candidate.score);
+  if (!best) {
+    return null;
+  }
+  const isConfident =
+    best.score >= MIN_CONFIDENT_SCORE &&
+    candidates.every(
+      other =>
+        isSameName(other, best) ||
+        best.score - other.score >= MIN_CONFIDENT_LEAD,
+    );
+  // A letterhead often shows the short form of a legal name that is printed in full elsewhere.
+  const { name, span } =
+    [best, ...candidates].find(
+      other => isSameName(other, best) && hasLegalSuffix(other.name),
+    ) ?? best;
+  return buildTextField(
+    'employerName',
+    addTradingName(name, pairs),
+    isConfident ? getReadingConfidence(span) : CONFIDENCE.uncertain,
+    span,
+  );
+}
+
+function addTradingName(name, pairs) {
+  const [tradingName] = listFirstValues(pairs, ['tradingName']).map(value =>
+    cleanName(value.text),
+  );
+  return tradingName && !name.includes(tradingName)
+    ? `${name} trading as ${tradingName}`
+    : name;
+}
+
+function listCellsNearAbn(cell) {
+  const rowCells = cell.page.rows[cell.rowIndex].cells
+    .filter(other => other.left <= cell.left)
+    .slice(-2)
+    .map(other => ({ ...other, page: cell.page }));
+  const labelCell =
+    rowCells.findLast(other => /[a-z]/i.test(other.text)) ?? cell;
+  return [
+    ...rowCells,
+    ...[cell, labelCell].flatMap(other =>
+      listCellsAbove(other, MAX_ROWS_ABOVE_ABN),
+    ),
+  ];
+}
+
+function readCandidate(cell, context) {
+  const value = context.labelledValues.find(other =>
+    isSamePosition(other, cell),
+  );
+  const reading =
+    /[a-z]{2}/i.test(cell.text) &&
+    readBusinessName(
+      cell,
+      value ? Math.max(cell.text.indexOf(value.text), 0) : 0,
+    );
+  return reading
+    ? { ...reading, score: scoreEmployer(cell, reading.name, context) }
+    : null;
+}
+
+function scoreEmployer(cell, name, { labelledValues, otherValues, abnCells }) {
+  const isAmong = spans => spans.some(span => isSamePosition(span, cell));
+  const isLabelled = isAmong(labelledValues) && isPlausibleValue(name);
+  const businessWording = scoreEmployerWording(name);
+  if (businessWording === 0 && !isLabelled) {
+    return 0;
+  }
+  const { rows } = cell.page;
+  const isInLetterhead = cell.rowIndex < LETTERHEAD_ROW_COUNT;
+  const bodyHeight = getHeight(rows[Math.floor(rows.length / 2)]);
+  return weighEvidence(WEIGHTS, {
+    isLabelled,
+    businessWording,
+    isNearAbn: isAmong(abnCells),
+    isInLetterhead,
+    isLargeHeading:
+      isInLetterhead && getHeight(cell) > MIN_LARGE_TEXT_RATIO * bodyHeight,
+    // Squared, because most short business names have the bare shape of a person's.
+    personalWording: scorePersonName(name) ** 2,
+    isGovernmentBanner: /^government of|government$/i.test(name),
+    isOtherParty:
+      !isLabelled && (isOtherPartyText(cell.text) || isAmong(otherValues)),
+  });
+}
+
+// "Employer" also heads the employer's super contribution.
+function isPlausibleValue(name) {
+  return (
+    /^[A-Z\d]/.test(name) &&
+    (hasLegalSuffix(name) || classifyLabel(`employer ${name}`).role !== 'super')
+  );
+}
+
+function isSameName(first, second) {
+  const [firstKey, secondKey] = [first, second].map(({ name }) =>
+    name.toLowerCase().replace(/\W/g, ''),
+  );
+  return firstKey.includes(secondKey) || secondKey.includes(firstKey);
+}

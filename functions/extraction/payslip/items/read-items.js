@@ -1,0 +1,172 @@
+import { groupBy, sortBy } from '../../../domain/collections.js';
+import { readEntries } from '../../layout/index.js';
+import { findDates } from '../../text/index.js';
+import { markBareAmounts } from './bare-amounts.js';
+import { classifyEntry } from './entry-labels.js';
+import { MAX_HOURS } from './figure-roles.js';
+import { assignFigures } from './figures.js';
+import { getColumnKey, getSectionKey } from '../labels.js';
+import { readLineType } from './line-types.js';
+import { isProduct } from './products.js';
+import { findParagraphs, readParagraphAmounts } from './prose.js';
+import { readSummaryRow } from './summary-rows.js';
+
+const ANNUAL_SUFFIX =
+  /^\W*(?:a year|per year|per annum|p\.? ?a\b|annually|year\W*$|yr\b)/i;
+
+/**
+ * One labelled amount of a payslip. It also has every property that `classifyLabel` returns.
+ * @typedef {object} Item
+ * @property {string|null} role From the label alone, until `resolveRoles` has run.
+ * @property {string|null} sectionRole From its section heading, column or "Type" cell.
+ * @property {string|null} sectionCategory The earnings category that those imply.
+ * @property {object} block The layout section. Items of one table share it.
+ * @property {object[]} figures All of its figures.
+ * @property {object} [amount] The figure for this pay.
+ * @property {object} [ytd] The figure for the year to date.
+ */
+
+/** Reads every labelled amount of a page, from tables and from sentences, in reading order. */
+export function readItems(page) {
+  const paragraphs = findParagraphs(page);
+  const proseRowIndexes = new Set(paragraphs.flat().map(row => row.index));
+  const entries = markBareAmounts(
+    readEntries(page, { getColumnKey, getSectionKey }).filter(
+      entry => !proseRowIndexes.has(entry.rowIndex) && !isEarlierPay(entry),
+    ),
+  );
+  const proseSection = { key: null, parentKey: null, isProse: true };
+  const proseItems = paragraphs
+    .flatMap(readParagraphAmounts)
+    .map(amount => buildSingleItem(amount, proseSection));
+  return sortBy(
+    [...readTableItems(entries, page), ...proseItems],
+    item => item.figures[0].rowIndex,
+  );
+}
+
+function isEarlierPay({ section, label }) {
+  const text = label?.text ?? '';
+  return section.key?.role === 'history'
+    ? findDates(text).length > 0
+    : /^(?:last|previous) (?:pay|period)$/i.test(text);
+}
+
+function readTableItems(entries, page) {
+  const tables = groupBy(entries, entry => entry.section).map(table => ({
+    table,
+    rows: assignFigures(table),
+  }));
+  const items = [];
+  // "Year to date: Gross 900.00 Tax 90.00": a scope word covers the rest of its row.
+  let rowScope = null;
+  entries.forEach((entry, index) => {
+    const { table, rows } = tables.find(other => other.table.includes(entry));
+    const row = rows[table.indexOf(entry)];
+    const meaning = classifyEntry(entry, page);
+    const summary = readSummaryRow(entry, meaning, page);
+    rowScope =
+      meaning.scope ??
+      (entries[index - 1]?.rowIndex === entry.rowIndex ? rowScope : null);
+    if (summary) {
+      items.push(
+        ...summary.map(amount => ({
+          ...buildSingleItem(amount, entry.section),
+          sectionRole: 'summary',
+        })),
+      );
+    } else if (isYtdOfPrevious(entry, meaning, items.at(-1))) {
+      items.at(-1).ytd = entry.figures[0];
+      rowScope = null;
+    } else if (isWorkingOfPrevious(row, items.at(-1))) {
+      Object.assign(items.at(-1), {
+        hours: row.hours,
+        rate: row.rate,
+        isProduct: true,
+      });
+    } else {
+      const item = applyScope(buildItem(entry, meaning, row), rowScope);
+      items.push({ ...item, ...readLineType(entry, item.amount, table) });
+    }
+  });
+  return items;
+}
+
+// "Gross $3,000.00 (YTD $30,000.00)"
+function isYtdOfPrevious({ figures, rowIndex }, meaning, previous) {
+  const isBareYtd =
+    meaning.isEmpty &&
+    meaning.scope === 'ytd' &&
+    figures.length === 1 &&
+    figures[0].isMoney;
+  return (
+    isBareYtd && !previous?.ytd && rowIndex - previous?.amount?.rowIndex <= 1
+  );
+}
+
+// "38 × $28.26" on a line of its own, under the amount that it comes to.
+function isWorkingOfPrevious({ hours, rate, amount }, previous) {
+  return (
+    hours &&
+    rate &&
+    !amount &&
+    previous?.amount &&
+    isProduct({ hours, rate, amount: previous.amount })
+  );
+}
+
+function buildSingleItem({ figure, meaning }, section) {
+  return applyScope(
+    buildItem({ figures: [figure], section }, meaning, { amount: figure }),
+    meaning.scope,
+  );
+}
+
+function buildItem({ figures, section }, meaning, assignedFigures) {
+  const item = {
+    ...meaning,
+    ...assignedFigures,
+    figures,
+    timing: meaning.timing ?? section.key?.timing ?? null,
+    sectionRole: section.key?.role ?? null,
+    sectionCategory: section.key?.category ?? null,
+    block: section,
+  };
+  if (ANNUAL_SUFFIX.test(figures.at(-1).suffix?.text ?? '')) {
+    const isPackage = /super|package|remuneration/i.test(item.label);
+    return { ...item, role: isPackage ? 'ignored' : 'annualSalary' };
+  }
+  return isHourCount(item) ? { ...item, role: 'ignored' } : item;
+}
+
+function isHourCount({ label, rate, amount }) {
+  return (
+    /^hours(?: worked)?\W*$/i.test(label) &&
+    !rate &&
+    amount?.value <= MAX_HOURS &&
+    !amount.text.includes('$')
+  );
+}
+
+// Words such as "YTD" in the label or the section heading outrank the column that a figure is under.
+function applyScope(item, wordedScope) {
+  const { amount, ytd, block, figures, role } = item;
+  const moneyFigures = figures.filter(figure => figure.isMoney);
+  const onlyMoney = moneyFigures.length === 1 ? moneyFigures[0] : undefined;
+  const hasOwnPeriodColumn =
+    amount?.column?.key === 'period' && amount.column.bottom > block.top;
+  const scope =
+    wordedScope ??
+    (hasOwnPeriodColumn ? null : (block.key?.scope ?? block.parentKey?.scope));
+  if (amount && ytd) {
+    return item;
+  }
+  if (scope === 'ytd') {
+    return { ...item, amount: undefined, ytd: ytd ?? amount ?? onlyMoney };
+  }
+  // Totals are often set apart from the table above them, under whichever column happens to be there.
+  const isSetApart = !ytd && ![null, 'earning', 'ignored'].includes(role);
+  return item.scope === 'period' || isSetApart
+    ? { ...item, amount: amount ?? onlyMoney, ytd: undefined }
+    : item;
+}

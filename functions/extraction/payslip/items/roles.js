@@ -1,0 +1,190 @@
+import { sumBy } from '../../../domain/collections.js';
+import { groupByBlock } from '../amounts.js';
+import { isSummaryRole } from '../labels.js';
+import {
+  dropRowSubtotals,
+  markAnnualSalaries,
+  markSubtotals,
+  markUnlabelledNet,
+  markYtdTotals,
+  MIN_ANNUAL_SALARY_CENTS,
+} from './magnitudes.js';
+
+const LINE_ROLES = new Set([
+  'earning',
+  'deduction',
+  'tax',
+  'super',
+  'reimbursement',
+  'payment',
+]);
+
+/**
+ * Settles each item's `role` and `category` from its label, its section and its position in its
+ * table. What the label alone said stays in `labelRole` and `labelCategory`. The role 'unplaced'
+ * marks a probable leave balance or detail, which counts only if a sum needs it.
+ */
+export function resolveRoles(items) {
+  const resolvedItems = groupByBlock(items).flatMap(block =>
+    markSubtotals(resolveBlock(dropRowSubtotals(block))),
+  );
+  return markAnnualSalaries(markUnlabelledNet(markYtdTotals(resolvedItems)));
+}
+
+// Tables run from earnings through gross to tax and deductions, so an unknown label takes its role
+// from the point in that order where it stands.
+function resolveBlock(items) {
+  const resolvedItems = [];
+  let impliedRole = items.some(
+    item => item.role === 'earning' || item.isProduct,
+  )
+    ? 'earning'
+    : null;
+  // A heading such as "Earnings" no longer applies after the line that closes its table.
+  let isPastSection = false;
+  for (const item of items) {
+    const isFromHeading = item.sectionRole === item.block.key?.role;
+    const sectionRole =
+      isPastSection && isFromHeading ? null : item.sectionRole;
+    const role = isBaseLabelledGross(item, items)
+      ? 'earning'
+      : resolveRole({ ...item, sectionRole }, impliedRole);
+    const hasEarnings = resolvedItems.some(other => other.role === 'earning');
+    const isClosing =
+      role === 'net' ||
+      (hasEarnings && ['gross', 'taxableGross', 'tax'].includes(role));
+    isPastSection ||= isClosing;
+    impliedRole =
+      role === 'gross' && !hasEarnings
+        ? impliedRole
+        : getNextImpliedRole(role, impliedRole);
+    resolvedItems.push({
+      ...item,
+      role,
+      labelRole: item.role,
+      labelCategory: item.category,
+      sectionRole,
+      category:
+        role === item.role ? item.category : getForeignCategory(item, role),
+    });
+  }
+  return resolvedItems;
+}
+
+function getNextImpliedRole(role, impliedRole) {
+  if (['gross', 'taxableGross', 'tax', 'deduction'].includes(role)) {
+    return 'deduction';
+  }
+  if (role === 'earning') {
+    return role;
+  }
+  return ['net', 'super', 'payment'].includes(role) ? null : impliedRole;
+}
+
+// "Gross salary" can name base pay, with overtime and a true total under it.
+function isBaseLabelledGross(item, items) {
+  const later = items
+    .slice(items.indexOf(item) + 1)
+    .filter(other => other.amount);
+  const totalIndex = later.findIndex(
+    other => other.isTotal || other.role !== 'earning',
+  );
+  return (
+    item.role === 'gross' &&
+    item.amount?.cents > 0 &&
+    totalIndex > 0 &&
+    later[totalIndex].amount.cents > item.amount.cents &&
+    later[totalIndex].isTotal &&
+    /salary|wages/i.test(item.label) &&
+    sumBy([item, ...later.slice(0, totalIndex)], line => line.amount.cents) ===
+      later[totalIndex].amount.cents
+  );
+}
+
+function resolveRole(item, impliedRole) {
+  const { role, category, sectionRole, label, timing, isProduct, block } = item;
+  // "Total payments" under the bank accounts is net pay.
+  if (
+    role === 'gross' &&
+    sectionRole === 'payment' &&
+    !/gross|earn/i.test(label)
+  ) {
+    return 'payment';
+  }
+  if (
+    (role === 'ignored' || role === 'annualSalary') &&
+    (isProduct || isPaidLine(item))
+  ) {
+    return 'earning';
+  }
+  if (
+    isSummaryRole(role) ||
+    role === 'ignored' ||
+    role === 'tax' ||
+    category === 'guarantee'
+  ) {
+    return role;
+  }
+  // Super that the employee pays is a deduction.
+  if (role === 'super' && sectionRole !== 'super') {
+    const isFromPay =
+      category === 'voluntary' || timing || sectionRole === 'deduction';
+    return isFromPay && !/employer/i.test(label) ? 'deduction' : 'super';
+  }
+  if (['leave', 'details', 'history'].includes(sectionRole)) {
+    const isNamedLine =
+      role !== 'earning' ||
+      isProduct ||
+      block.isDetached ||
+      (sectionRole !== 'leave' && item.amount?.text.includes('$'));
+    return role && isNamedLine ? role : 'unplaced';
+  }
+  if (LINE_ROLES.has(sectionRole) && !isLabelDecisive(item)) {
+    return sectionRole;
+  }
+  // After tax, "Meals" or "Uniform" is a charge and not an allowance.
+  const isCharge =
+    category === 'allowance' &&
+    impliedRole === 'deduction' &&
+    !isProduct &&
+    !/\ball/i.test(label);
+  return (
+    (isCharge ? null : role) ??
+    (item.isEmpty && !isProduct ? null : impliedRole)
+  );
+}
+
+// "Base rate" and "Annual salary" name the wage itself when they stand in the amount column.
+function isPaidLine({ label, sectionRole, amount, block }) {
+  return (
+    /base rate|ordinary rate|hourly rate|salary/i.test(label) &&
+    sectionRole === 'earning' &&
+    amount?.column?.bottom > block.top &&
+    amount.cents < MIN_ANNUAL_SALARY_CENTS
+  );
+}
+
+// Reports whether an item keeps the role of its label against that of its section.
+function isLabelDecisive({ role, category, sectionRole, block, isTotal }) {
+  if (role === 'reimbursement') {
+    return sectionRole !== 'deduction' && sectionRole !== 'super';
+  }
+  const isNamedDeduction =
+    sectionRole === 'tax' ||
+    isTotal ||
+    (sectionRole === 'earning' && category !== 'other');
+  return (
+    (role === 'deduction' && isNamedDeduction) ||
+    (role !== null && block.isDetached)
+  );
+}
+
+// The category of an item whose section overrules its label.
+function getForeignCategory(item, role) {
+  if (role === 'deduction') {
+    return item.role === 'super' && item.timing === 'preTax'
+      ? 'salarySacrifice'
+      : 'other';
+  }
+  return role === 'super' && item.role === 'deduction' ? 'voluntary' : null;
+}

@@ -1,0 +1,129 @@
+import { sumBy } from '../../../domain/collections.js';
+import { buildLines, CONFIDENCE } from '../../layout/index.js';
+import { getMagnitude } from '../amounts.js';
+import { categoriseDeduction, isPreTax } from './deductions.js';
+import { categoriseEarning } from './earning-categories.js';
+import { isInEarningsTable } from './earnings.js';
+import { listSplitPayments } from './net.js';
+import { listTaxParts } from './tax.js';
+import { getTotalConfidence, isClearlyPrinted } from './total-fields.js';
+
+const DEFAULT_LABELS = {
+  earning: 'Earnings',
+  tax: 'Tax',
+  deduction: 'Deduction',
+  reimbursement: 'Reimbursement',
+  payment: 'Bank account',
+};
+// Eight or more digits may be an account, member or tax file number, which a label must not store.
+const LONG_NUMBER = /\d(?:[ -]?\d){7,}/g;
+
+// A leading pay code, and a trailing quantity, date or separator.
+const LABEL_NOISE =
+  /^(?:\/?\d+ (?=[a-z])|[\s:=*-]+)|(?:[\s:=(,–-]|[\d.]+ ?[a-z]* ?(?:[@×x]|at)|\d\d[./]\d\d[./]\d{4})+$/gi;
+
+/** Builds the earning, tax, deduction, reimbursement and payment lines of a Reading. */
+export function buildPayslipLines(items, reading) {
+  const getOutgoingConfidence = item =>
+    getLineConfidence(
+      item,
+      reading.isNetBalanced,
+      item.role === item.labelRole || item.role === item.sectionRole,
+    );
+  const preTaxItems = listPreTaxItems(items, reading);
+  return buildLines([
+    ...draftEarnings(reading),
+    ...(reading.tax ? listTaxParts(items, reading.tax.cents) : []).map(
+      item => ({
+        ...draftLine('tax', item, getTotalConfidence('tax', reading)),
+        category: item.category ?? 'payg',
+      }),
+    ),
+    ...reading.deductions.map(item => ({
+      ...draftLine('deduction', item, getOutgoingConfidence(item)),
+      category: categoriseDeduction(item),
+      isPreTax: preTaxItems.includes(item),
+    })),
+    ...reading.reimbursements.map(item =>
+      draftLine('reimbursement', item, getOutgoingConfidence(item)),
+    ),
+    ...listSplitPayments(items, reading).map(item =>
+      draftLine('payment', item, CONFIDENCE.verified),
+    ),
+  ]);
+}
+
+function draftLine(type, item, confidence) {
+  const label = item.label
+    .replace(LONG_NUMBER, '••••')
+    .replace(LABEL_NOISE, '');
+  return {
+    type,
+    label: label || DEFAULT_LABELS[type],
+    amountCents: getMagnitude(item),
+    ytdCents: item.ytd ? Math.abs(item.ytd.cents) : null,
+    confidence,
+    span: item.amount,
+  };
+}
+
+// Gross with no itemised earnings is taken for base pay, for the user to confirm.
+function draftEarnings(reading) {
+  const { earnings, gross } = reading;
+  if (earnings.length > 0 || !gross?.cents) {
+    return earnings.map(item => draftEarning(item, reading));
+  }
+  return [
+    {
+      ...draftLine('earning', gross.items[0], CONFIDENCE.uncertain),
+      category: 'base',
+      amountCents: gross.cents,
+    },
+  ];
+}
+
+function draftEarning(item, reading) {
+  const { category, isGuess } = categoriseEarning(item, reading.earnings);
+  const isBalanced =
+    reading.isGrossBalanced || (reading.gross?.isSum && reading.isNetBalanced);
+  const confidence = getLineConfidence(
+    item,
+    isBalanced,
+    isInEarningsTable(item) || Boolean(item.amount.column),
+  );
+  return {
+    ...draftLine(
+      'earning',
+      item,
+      isGuess ? Math.min(confidence, CONFIDENCE.uncertain) : confidence,
+    ),
+    category,
+    amountCents: item.amount.cents,
+    ytdCents: item.ytd?.cents ?? null,
+    hours: item.hours?.value ?? null,
+    rateCents: item.rate ? Math.round(item.rate.value * 100) : null,
+  };
+}
+
+function getLineConfidence(item, isBalanced, isIdentified) {
+  if (isBalanced) {
+    return CONFIDENCE.verified;
+  }
+  return isIdentified && isClearlyPrinted(item.amount)
+    ? CONFIDENCE.likely
+    : CONFIDENCE.uncertain;
+}
+
+// Where no label says which deductions precede tax, the step from gross to taxable gross does.
+function listPreTaxItems(items, { gross, deductions }) {
+  const taxable = items.find(
+    item => item.role === 'taxableGross' && item.amount,
+  );
+  const marked = deductions.filter(isPreTax);
+  const unexplainedCents =
+    gross?.cents - taxable?.amount.cents - sumBy(marked, getMagnitude);
+  const unmarked = deductions.find(
+    item => !marked.includes(item) && getMagnitude(item) === unexplainedCents,
+  );
+  return unmarked ? [...marked, unmarked] : marked;
+}

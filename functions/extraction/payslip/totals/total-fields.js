@@ -1,0 +1,99 @@
+import { sumBy } from '../../../domain/collections.js';
+import {
+  buildMoneyField,
+  CONFIDENCE,
+  getReadingConfidence,
+  joinSpans,
+} from '../../layout/index.js';
+import { getMagnitude, MIN_YTD_RATIO } from '../amounts.js';
+import { RANK } from './candidates.js';
+import { isPreTax } from './deductions.js';
+
+/** Builds the gross, tax, net and taxable gross fields of a Reading. */
+export function buildTotalFields(items, reading) {
+  return [
+    buildTotalField('grossPay', 'gross', reading),
+    buildTotalField('taxWithheld', 'tax', reading),
+    buildTotalField('netPay', 'net', reading),
+    buildTaxableGrossField(items, reading),
+  ];
+}
+
+/** Returns the confidence of the `role` total of `reading`: 'gross', 'tax' or 'net'. */
+export function getTotalConfidence(role, reading) {
+  const candidate = reading[role];
+  // Taxable gross leads to net pay as well as gross does, so only the earnings can tell them apart.
+  const isFromTaxable = candidate.items[0].role === 'taxableGross';
+  const isBalanced =
+    (reading.isNetBalanced && !isFromTaxable) ||
+    (role === 'gross' && reading.isGrossBalanced);
+  const hasRival = reading.candidates[role].some(
+    other =>
+      other !== candidate &&
+      other.rank === RANK.labelled &&
+      other.cents > 0 &&
+      other.cents < MIN_YTD_RATIO * candidate.cents,
+  );
+
+  if (role === 'tax' && reading.isTaxInDoubt) {
+    return CONFIDENCE.uncertain;
+  }
+  // Tax has parts that are labelled like the whole, so there a rival is no sign of a conflict.
+  if (isBalanced && (!hasRival || role === 'tax')) {
+    return CONFIDENCE.verified;
+  }
+  if (!reading.isPlausible || candidate.rank <= RANK.derived) {
+    return CONFIDENCE.doubtful;
+  }
+  return candidate.rank === RANK.labelled &&
+    !hasRival &&
+    !isFromTaxable &&
+    candidate.items.every(item => isClearlyPrinted(item.amount))
+    ? CONFIDENCE.likely
+    : CONFIDENCE.uncertain;
+}
+
+/** Reports whether a figure that fails the arithmetic is certainly what the document prints. */
+export function isClearlyPrinted(figure) {
+  return !figure.isOcr && !figure.isRepaired;
+}
+
+/** Returns the span around those of `figures` that share a page with the first. */
+export function locateFigures(figures) {
+  return joinSpans(
+    figures.filter(figure => figure.pageNumber === figures[0].pageNumber),
+  );
+}
+
+function buildTotalField(name, role, reading) {
+  const candidate = reading[role];
+  if (!candidate) {
+    return null;
+  }
+  const span = locateFigures(candidate.items.map(item => item.amount));
+  return buildMoneyField(
+    name,
+    candidate.cents,
+    getTotalConfidence(role, reading),
+    span,
+  );
+}
+
+function buildTaxableGrossField(items, { gross, deductions }) {
+  const figures = items
+    .filter(item => item.role === 'taxableGross' && item.amount)
+    .map(item => item.amount);
+  const expectedCents =
+    gross?.cents - sumBy(deductions.filter(isPreTax), getMagnitude);
+  const verified = figures.find(figure => figure.cents === expectedCents);
+  const figure =
+    verified ??
+    figures.find(({ cents }) => !(cents > MIN_YTD_RATIO * gross?.cents));
+  if (!figure) {
+    return null;
+  }
+  const confidence = verified
+    ? CONFIDENCE.verified
+    : getReadingConfidence(figure);
+  return buildMoneyField('taxableGross', figure.cents, confidence, figure);
+}

@@ -1,0 +1,116 @@
+import { sumBy } from '../../../domain/collections.js';
+import {
+  buildMoneyField,
+  CONFIDENCE,
+  getReadingConfidence,
+} from '../../layout/index.js';
+import { isPreTax } from './deductions.js';
+import { locateFigures } from './total-fields.js';
+
+/** Builds the year-to-date gross field, on the same footing as this pay's gross, or returns null. */
+export function buildYtdGrossField(items, reading) {
+  const usedFigures = reading.gross?.items.map(item => item.amount) ?? [];
+  const ytdItems = items.filter(
+    item => item.ytd?.isMoney && !usedFigures.includes(item.ytd),
+  );
+  const lineSum = sumYtdLines(ytdItems, reading);
+  const fromTaxable = restateTaxable(ytdItems, reading);
+  const printed = findPrinted(ytdItems, reading);
+  const candidate = printed ?? lineSum ?? fromTaxable;
+  if (!candidate) {
+    return null;
+  }
+  const span = locateFigures(candidate.figures);
+  const isVerified = [lineSum, fromTaxable].some(
+    other => other !== candidate && other?.cents === candidate.cents,
+  );
+  const isPlausible =
+    candidate.isComplete && isLargest(candidate.cents, ytdItems, reading);
+  const unverifiedConfidence = isPlausible
+    ? getReadingConfidence(span)
+    : CONFIDENCE.uncertain;
+  return buildMoneyField(
+    'ytdGross',
+    candidate.cents,
+    isVerified ? CONFIDENCE.verified : unverifiedConfidence,
+    span,
+  );
+}
+
+// Year-to-date gross exceeds this pay's gross and each of its own parts.
+function isLargest(cents, ytdItems, { gross, tax }) {
+  const parts = ytdItems.filter(item =>
+    ['earning', 'taxableGross', 'tax', 'net'].includes(item.role),
+  );
+  const isFirstPay = parts.some(
+    item => item.role === 'tax' && sumYtd([item]) <= tax?.cents,
+  );
+  const exceedsGross =
+    !gross || cents > gross.cents || (cents === gross.cents && isFirstPay);
+  return exceedsGross && parts.every(item => sumYtd([item]) <= cents);
+}
+
+function sumYtd(items) {
+  return sumBy(items, item => Math.abs(item.ytd?.cents ?? 0));
+}
+
+function findPrinted(ytdItems, { gross }) {
+  // A total whose amount for this pay is not gross has a year to date that is not gross either.
+  const isGrossTotal = item =>
+    !item.amount ||
+    gross?.items.includes(item) ||
+    item.amount.cents === gross?.cents;
+  const labelled = ytdItems.filter(item => item.role === 'gross');
+  const totals = ytdItems.filter(
+    item => item.role === 'earning' && item.isTotal && !item.category,
+  );
+  const item =
+    [...labelled, ...totals].find(isGrossTotal) ??
+    labelled[0] ??
+    findSoleWages(ytdItems);
+  if (!item) {
+    return null;
+  }
+  const isRestated = item.amount && item.amount.cents !== gross?.cents;
+  const { added = [], removed = [] } = (isRestated && gross) || {};
+  return {
+    cents: sumYtd([item, ...added]) - sumYtd(removed),
+    figures: [item.ytd],
+    isComplete:
+      isGrossTotal(item) && [...added, ...removed].every(line => line.ytd),
+  };
+}
+
+// "Wages" is the whole of gross in a year-to-date panel that lists no other earnings.
+function findSoleWages(ytdItems) {
+  const [line, otherLine] = ytdItems.filter(item => item.role === 'earning');
+  return line && !otherLine && !line.amount && /wages|salary/i.test(line.label)
+    ? line
+    : undefined;
+}
+
+// Some systems print a year to date for each pay item but no total.
+function sumYtdLines(ytdItems, { earnings }) {
+  const lines = ytdItems.filter(
+    item => item.role === 'earning' && !item.isTotal,
+  );
+  // OCR loses and invents minus signs, so there the sign is that of this pay's amount.
+  const getCents = ({ ytd, amount }) =>
+    ytd.isOcr ? Math.abs(ytd.cents) * (amount?.cents < 0 ? -1 : 1) : ytd.cents;
+  if (lines.length === 0) {
+    return null;
+  }
+  return {
+    cents: sumBy(lines, getCents),
+    figures: lines.map(item => item.ytd),
+    isComplete: earnings.every(item => item.ytd && !item.ytd.isOcr),
+  };
+}
+
+function restateTaxable(ytdItems, { deductions }) {
+  const item = ytdItems.find(other => other.role === 'taxableGross');
+  const preTaxLines = deductions.filter(isPreTax);
+  return item && preTaxLines.every(line => line.ytd)
+    ? { cents: item.ytd.cents + sumYtd(preTaxLines), figures: [item.ytd] }
+    : null;
+}
