@@ -16,6 +16,11 @@ module.exports = {
     buildNumber: '1',
     supportsTablet: true,
     infoPlist: {
+      // Plain HTTP is allowed only on the local network, where the emulators run.
+      NSAppTransportSecurity: {
+        NSAllowsArbitraryLoads: false,
+        NSAllowsLocalNetworking: true,
+      },
       NSCameraUsageDescription:
         'Attesta uses the camera to photograph your client’s income documents.',
       NSPhotoLibraryUsageDescription:

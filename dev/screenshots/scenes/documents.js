@@ -87,6 +87,7 @@ export const scenes = [
       await chooseFiles(page, 'Choose files', [await renderPhoto(PAYS[0])]);
       await pressControl(page, 'Upload 1 file');
       await waitForText(page, 'Uploading');
+      await scrollDown(page, 200);
       await capture('uploading');
       await page.context().setOffline(true);
       await waitForText(page, 'Queued');
