@@ -5,6 +5,11 @@ const { resolve } = createRequire(import.meta.url);
 
 /** pdfmake's font descriptors, in fallback order. It opens a file only when text uses it. */
 export const FONTS = {
+  // Shaping with the full font takes half of the render time: see font-files/README.md.
+  InterSubset: {
+    normal: resolve('./font-files/Inter_400Regular.subset.ttf'),
+    bold: resolve('./font-files/Inter_600SemiBold.subset.ttf'),
+  },
   Inter: {
     normal: resolve('@expo-google-fonts/inter/400Regular/Inter_400Regular.ttf'),
     bold: resolve('@expo-google-fonts/inter/600SemiBold/Inter_600SemiBold.ttf'),

@@ -12,7 +12,7 @@ export const COLORS = {
 };
 
 export const DEFAULT_STYLE = {
-  font: 'Inter',
+  font: 'InterSubset',
   fontSize: 8.5,
   lineHeight: 1.45,
   lineHeightMode: 'css',
