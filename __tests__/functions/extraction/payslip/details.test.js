@@ -62,13 +62,19 @@ describe('period and frequency', () => {
     ).toBeUndefined();
   });
 
-  test('reads an early "Start date" as the start of employment', () => {
+  test('reads a "Start date" beside the period as the start of employment', () => {
     expect(
       readField(
         'startDate',
-        'Period: 02/11/2026 - 15/11/2026\nStart date: 14/09/2026',
+        'Period: 02/11/2026 - 15/11/2026\nStart date: 02/11/2026',
       ),
-    ).toBe('2026-09-14');
+    ).toBe('2026-11-02');
+  });
+
+  test('does not read the "Start date" of the period as the start of employment', () => {
+    expect(
+      readField('startDate', 'Start date: 02/11/2026\nEnd date: 15/11/2026'),
+    ).toBeUndefined();
   });
 });
 

@@ -1,5 +1,6 @@
 import { buildTextField, CONFIDENCE, indexFields } from '../../layout/index.js';
 import {
+  isSameDateText,
   listLabelledDates,
   listOtherDates,
   rateDate,
@@ -20,7 +21,7 @@ export function buildDateFields(pages, pairs) {
     periodStart: start ?? deriveStart(end, frequency),
     periodEnd: end,
     payDate: findPayDate(pages, pairs, { start, end }),
-    startDate: findEmploymentStart(pairs, end),
+    startDate: findEmploymentStart(pairs, { start, end }),
   };
   return indexFields([
     ...Object.entries(dates).map(
@@ -53,16 +54,22 @@ function deriveStart(end, frequency) {
 }
 
 // "Start date" names the period's first day on some payslips and the first day of work on others.
-function findEmploymentStart(pairs, end) {
-  const earlierStarts = listLabelledDates(pairs, 'from').filter(
-    start =>
-      /start/i.test(start.label.text) &&
-      end &&
-      start.date < end.date &&
-      !isPayPeriod({ start, end }),
+function findEmploymentStart(pairs, { start, end }) {
+  const hasEndDate = ({ label }) =>
+    pairs.some(
+      pair =>
+        /^end/i.test(pair.label.text) &&
+        pair.key === 'to' &&
+        Math.abs(pair.label.rowIndex - label.rowIndex) <= 1,
+    );
+  const isPeriodStart = value =>
+    start ? isSameDateText(value, start) : isPayPeriod({ start: value, end });
+  const otherStart = listLabelledDates(pairs, 'from').find(
+    value =>
+      /start date/i.test(value.label.text) &&
+      value.date <= end?.date &&
+      !hasEndDate(value) &&
+      !isPeriodStart(value),
   );
-  return rateDate(
-    listLabelledDates(pairs, 'startDate')[0] ?? earlierStarts[0],
-    true,
-  );
+  return rateDate(listLabelledDates(pairs, 'startDate')[0] ?? otherStart, true);
 }
