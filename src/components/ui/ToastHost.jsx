@@ -34,6 +34,7 @@ const TOAST_CONFIG = {
 
 /** Draws the toasts that `useToast` shows. Render it once, above the screens. */
 export function ToastHost() {
+  const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
   const createTiming = duration => ({
