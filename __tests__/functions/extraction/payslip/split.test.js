@@ -1,4 +1,7 @@
-import { extractPayslipPages } from '../../../support/extract-payslip.js';
+import {
+  extractPayslipPages,
+  listLineAmounts,
+} from '../../../support/extract-payslip.js';
 
 function printPayslip(periodEnd) {
   return `Wattle Freight Pty Ltd
@@ -94,4 +97,16 @@ test('does not split a bank statement that was uploaded as a payslip', () => {
   expect(
     extractPayslipPages([printPage('04/11/2026'), printPage('18/11/2026')]),
   ).toHaveLength(1);
+});
+
+test('does not count a subtotal that is brought forward to the next page', () => {
+  const [payslip] = extractPayslipPages([
+    'Earnings           Amount\nSalary           3,000.00\nCarried forward  3,000.00',
+    'Earnings           Amount\nBrought forward  3,000.00\nOvertime           400.00\nGross pay        3,400.00',
+  ]);
+
+  expect(listLineAmounts(payslip, 'earning')).toEqual([
+    ['base', 300_000],
+    ['overtime', 40_000],
+  ]);
 });

@@ -46,11 +46,15 @@ const MIN_LARGE_TEXT_RATIO = 1.2;
 export function buildEmployerField(pages, pairs, abn) {
   const context = {
     labelledValues: listFirstValues(pairs, ['employer']),
+    // A bare "Name" can stand under either party's heading.
     otherValues: listFirstValues(pairs, [
       'otherParty',
       'otherDetail',
       'employee',
-    ]),
+    ]).filter(
+      ({ label, text }) =>
+        !(/^name$/i.test(label.text) && hasLegalSuffix(text)),
+    ),
     abnCells: abn ? listCellsNearAbn(abn.cell) : [],
   };
   const candidates = listCells(pages)

@@ -5,6 +5,8 @@ import { inferFrequency } from './period.js';
 import { FREQUENCY_WORDS } from '../vocabulary/detail-labels.js';
 
 const MAX_ANNUAL_HOURS = 60 * 52;
+// A lower rate is per kilometre or per piece.
+const MIN_HOURLY_RATE_CENTS = 1_000;
 const MAX_BASE_TO_SALARY_RATIO = 1.8;
 // "Weekly hours 38" and "Super is remitted monthly" say nothing of how often wages are paid.
 const OTHER_SUBJECT =
@@ -72,7 +74,11 @@ export function checkFrequencyField(field, lines, annualSalaryField) {
     line => line.type === 'earning' && line.category === 'base',
   );
   const isImplausible =
-    baseLines.some(line => line.hours * periodsPerYear > MAX_ANNUAL_HOURS) ||
+    baseLines.some(
+      line =>
+        line.rateCents >= MIN_HOURLY_RATE_CENTS &&
+        line.hours * periodsPerYear > MAX_ANNUAL_HOURS,
+    ) ||
     sumBy(baseLines, line => line.amountCents) * periodsPerYear >
       MAX_BASE_TO_SALARY_RATIO * annualSalaryField?.valueCents;
   return isImplausible && field.confidence < CONFIDENCE.verified

@@ -1,3 +1,4 @@
+import { sumBy } from '../../../domain/collections.js';
 import { getAlignmentError, getHorizontalOverlap } from '../../layout/index.js';
 import { findBest, MIN_YTD_RATIO } from '../amounts.js';
 import { AMOUNT_ROLES, listFigureRoles, MAX_HOURS } from './figure-roles.js';
@@ -39,9 +40,10 @@ function assignByRole(figures) {
       figure !== rate &&
       !isBeforeQuantity(figure),
   );
-  const amount =
+  const firstAmount =
     product?.amount ??
     AMOUNT_ROLES.map(role => findByRole(rest, role)).find(Boolean);
+  const amount = findRowTotal(firstAmount, rest) ?? firstAmount;
   return {
     hours,
     rate,
@@ -52,6 +54,20 @@ function assignByRole(figures) {
       figure => figure.isMoney && !figure.role && figure !== amount,
     ),
   };
+}
+
+// In "Current | Adjustment | Total", this pay is the total.
+function findRowTotal(firstAmount, figures) {
+  const parts = firstAmount ? figures.slice(figures.indexOf(firstAmount)) : [];
+  return parts.find(
+    (figure, index) =>
+      index > 1 &&
+      AMOUNT_ROLES.includes(figure.role) &&
+      parts
+        .slice(1, index)
+        .every(part => !part.role || part.role === 'amount') &&
+      sumBy(parts.slice(0, index), part => part.cents) === figure.cents,
+  );
 }
 
 // Of two columns with one heading, the first holds this pay and the second adjustments.

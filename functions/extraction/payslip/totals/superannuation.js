@@ -82,7 +82,7 @@ function listFallbacks(items, printed, sacrifices) {
   const figures = items
     .filter(
       item =>
-        [null, 'unplaced', 'super'].includes(item.role) &&
+        (item.role === 'super' || item.labelRole === null) &&
         item.category !== 'voluntary',
     )
     .flatMap(item => item.figures.filter(figure => figure.isMoney));

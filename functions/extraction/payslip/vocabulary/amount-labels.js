@@ -53,7 +53,8 @@ export const LABEL_RULES = [
     balance owing, accrual, leave accrued, leave owing, leave entitlement, hrs due, remaining,
     available, salary package value, total package, total remuneration, fixed remuneration,
     employment cost, superable, superannuable, super salary base, salary for super, fte fraction,
-    reportable fringe, rfba, grossed up, charge rate, bill rate, previous net, last pay`,
+    reportable fringe, rfba, grossed up, charge rate, bill rate, previous net, last pay,
+    brought forward, carried forward, b/fwd, c/fwd`,
   ],
   [
     'annualSalary',
@@ -170,7 +171,7 @@ export const LABEL_RULES = [
     'guarantee',
     `sg, sgc, sga, sgl, super guarantee, superannuation guarantee, employer guarantee, super guar,
     employer super, employer superannuation, employer contribution, employer contrib, employer cont,
-    er super, co super, coy super, company super, company contribution, compulsory, statutory super`,
+    er super, er sup, co super, coy super, company super, company contribution, compulsory, statutory super`,
   ],
   [
     'super',
@@ -224,7 +225,7 @@ export const LABEL_RULES = [
   [
     'earning',
     'allowance',
-    `first aid, laundry, uniform, tool, tools, travel, fares, vehicle, car, mileage, kilometres, km,
+    `first aid, f/aid, laundry, uniform, tool, tools, travel, fares, vehicle, car, mileage, kilometres, km,
     phone, telephone, mobile, internet, crib, height, dirt, cold work, clothing, industry,
     on call, standby, availability, sleepover, higher duties, hda, in charge, site, district,
     locality, remote, living away, lafha, lafh, qualification, per diem, stipend, travel time`,
