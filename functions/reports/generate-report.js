@@ -11,7 +11,6 @@ import { buildReportModel, getReportBlocker } from '../domain/reports/index.js';
 import { getTeamRef } from '../platform/caller.js';
 import { readRecord } from '../platform/database.js';
 import { freezeEvidence } from './evidence.js';
-import { renderReportPdf } from './pdf/index.js';
 
 async function stageReportModel(
   change,
@@ -60,6 +59,7 @@ async function stageReport(change, payload) {
     return { reportId, version: existingReport.version };
   }
   const model = await stageReportModel(change, payload);
+  const { renderReportPdf } = await import('./pdf/index.js');
   const { fileKey, sizeBytes } = await change.createFile({
     mimeType: 'application/pdf',
     content: await renderReportPdf(model),

@@ -1,10 +1,14 @@
 import '../../support/isolated-project.js';
 import { renderTaxReturn } from '../../../dev/samples/tax-return.js';
 import { buildLenderPack } from '../../../functions/redaction/index.js';
-import { ApplicantFixture } from '../../support/applicant-fixture.js';
+import { ApplicantFixture, PAYSLIP } from '../../support/applicant-fixture.js';
 import { runBeforeNextCall } from '../../support/interleaving.js';
 
 vi.mock('../../../functions/redaction/index.js', { spy: true });
+// Any PDF serves as the report here, and rendering one takes about a second.
+vi.mock('../../../functions/reports/pdf/index.js', () => ({
+  renderReportPdf: () => PAYSLIP.bytes,
+}));
 
 const TAX_RETURN = await renderTaxReturn({
   taxpayerName: 'Priya Raman',
