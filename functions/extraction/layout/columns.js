@@ -12,29 +12,13 @@ const MAX_COLUMN_OFFSET_POINTS = 45;
 const MIN_HEADING_GAP_LINES = 0.45;
 const MAX_WRAP_GAP_LINES = 0.7;
 const MAX_GROUP_GAP_LINES = 1.6;
-const FIGURE_PATTERN = /\d[.,]\d\d(?![\d%])|\$ ?\d/;
 
 /**
- * Finds every row that holds a heading which `getKey(text)` recognises.
- * @returns {{ rowIndex: number, columns: (Span & { key, groupKey })[] }[]} `key` is null for an
- *   unrecognised cell. `groupKey` is that of a heading over several columns, such as "Year to date".
+ * Reads the text `cells` of one row as column headings. `upperCells` are those above them, and
+ * `getKey(text)` recognises a heading.
+ * @returns {(Span & { key, groupKey })[]} `key` is null for an unrecognised cell. `groupKey` is that
+ *   of a heading over several columns, such as "Year to date".
  */
-export function findHeaders(page, getKey) {
-  const listTextCells = row =>
-    row?.cells.filter(cell => !FIGURE_PATTERN.test(cell.text)) ?? [];
-  return page.rows
-    .map(row => ({
-      rowIndex: row.index,
-      columns: readColumns(
-        listTextCells(row),
-        listTextCells(page.rows[row.index - 1]),
-        getKey,
-      ),
-    }))
-    .filter(({ columns }) => columns.some(column => column.key));
-}
-
-/** Reads the text `cells` of one row as column headings. `upperCells` are those above them. */
 export function readColumns(cells, upperCells, getKey) {
   const columns = cells
     .flatMap(cell => splitHeadings(cell, getKey))

@@ -1,4 +1,4 @@
-export { findColumn, findHeaders } from './columns.js';
+export { findColumn } from './columns.js';
 export { CONFIDENCE, getReadingConfidence } from './confidence.js';
 export { readEntries } from './entries.js';
 export { findCellAbove, findCellBelow, findPairs } from './pairs.js';
