@@ -41,7 +41,7 @@ export const scenes = [
       await pressControl(page, '80%', 'radio');
       await pressControl(page, 'Save');
       await waitForText(page, 'Overtime included at 80%');
-      await pressControl(page, 'Dismiss');
+      await pressControl(page, 'Close message');
       await capture('preview');
       await scrollDown(page, 3000);
       await capture('preview-notes');

@@ -9,6 +9,7 @@ import { formatCents, formatDollars } from '../../../functions/domain/money';
 import { createThemedStyles, maxFontScales, spacing } from '../../theme';
 import { Card } from '../ui/Card';
 import { Text } from '../ui/Text';
+import { Difference, PercentChange } from './Difference';
 
 // Lengths at the default text size. Rows have fixed heights so that the pinned labels line up with the scrolling values.
 const LABEL_WIDTH = 104;
@@ -212,45 +213,6 @@ function describeChange({ differenceCents, percentText, isHighlighted }) {
   if (differenceCents === 0) return 'same';
   const size = `${differenceCents > 0 ? 'up' : 'down'} ${percentText ?? 'from zero'}`;
   return isHighlighted ? `${size}, highlighted` : size;
-}
-
-function PercentChange({
-  change: { differenceCents, percentText, isHighlighted },
-}) {
-  return (
-    <Text
-      variant="bodySmall"
-      weight={isHighlighted ? 'semibold' : 'regular'}
-      color={isHighlighted ? 'warning' : 'textSecondary'}
-      tabular
-      numberOfLines={1}
-    >
-      {differenceCents > 0 ? '↑' : '↓'} {percentText ?? 'New'}
-    </Text>
-  );
-}
-
-function Difference({ change, formatAmount }) {
-  if (!change || change.differenceCents === 0) {
-    return (
-      <Text variant="bodySmall" color="textSecondary">
-        {change ? 'Same' : '—'}
-      </Text>
-    );
-  }
-  return (
-    <>
-      <PercentChange change={change} />
-      <Text
-        variant="caption"
-        color={change.isHighlighted ? 'warning' : 'textSecondary'}
-        tabular
-        numberOfLines={1}
-      >
-        {formatAmount(change.differenceCents, { isSigned: true })}
-      </Text>
-    </>
-  );
 }
 
 const useStyles = createThemedStyles(({ colors }) =>
