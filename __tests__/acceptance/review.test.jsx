@@ -7,7 +7,11 @@ import {
 } from '../../dev/samples/bank-statement';
 import { buildPays, renderPayslip } from '../../dev/samples/payslip';
 import { launchApp } from '../support/app/launch-app';
-import { openApplicant, pressControl } from '../support/app/user-actions';
+import {
+  fillField,
+  openApplicant,
+  pressControl,
+} from '../support/app/user-actions';
 
 // $3,000 gross and $2,400 net.
 const [PAY] = buildPays();
@@ -42,10 +46,6 @@ async function launchAtReview(documentTitle = 'Payslip') {
   return device;
 }
 
-async function typeText(label, text) {
-  fireEvent.changeText(await screen.findByLabelText(label), text);
-}
-
 async function readSummary() {
   return (await account.readRecord(`applicants/${applicantId}`)).summary;
 }
@@ -72,7 +72,7 @@ describe('flags', () => {
 
     await pressControl('Resolve flag');
     await screen.findByText('Add a note that explains your decision');
-    await typeText('Note (required)', 'Paid into her offset account.');
+    await fillField('Note (required)', 'Paid into her offset account.');
     await pressControl('Resolve flag');
 
     expect(
@@ -85,9 +85,9 @@ describe('flags', () => {
     await launchAtReview('Bank statement');
 
     await pressControl('Add transaction');
-    await typeText('Amount', '2,400');
-    await typeText('Date', PAY.payDate.split('-').reverse().join('/'));
-    await typeText('Description', 'Salary Wattlebrook Health');
+    await fillField('Amount', '2,400');
+    await fillField('Date', PAY.payDate.split('-').reverse().join('/'));
+    await fillField('Description', 'Salary Wattlebrook Health');
     await pressControl('Apply');
     await pressControl('Save for later');
     await screen.findByText('Changes saved');
@@ -102,7 +102,7 @@ describe('corrections', () => {
     await analyseFiles(renderPayslip(PAY));
     await launchAtReview();
 
-    await typeText('Gross pay', '3,100');
+    await fillField('Gross pay', '3,100');
     await pressControl('Confirm');
     await pressControl('Change Ordinary hours to $3,100.00');
     await pressControl('Confirm');
@@ -154,7 +154,7 @@ describe('corrections', () => {
   test('leaving with an unsaved edit asks first', async () => {
     await analyseFiles(renderPayslip(PAY));
     await launchAtReview();
-    await typeText('Net pay', '2500');
+    await fillField('Net pay', '2500');
 
     await pressControl('Back');
     await pressControl('Keep editing');
@@ -167,7 +167,7 @@ describe('corrections', () => {
   test('a save over a newer change is refused and keeps the typed value', async () => {
     const [payslip] = await analyseFiles(renderPayslip(PAY));
     await launchAtReview();
-    await typeText('Net pay', '2500');
+    await fillField('Net pay', '2500');
     await account.callAction('saveDocument', {
       applicantId,
       documentId: payslip.id,
