@@ -100,12 +100,20 @@ test('prints Vietnamese and Chinese names', async () => {
   expect(firstPage).toContain('Nguyễn 王');
 });
 
-test('prints and explains the code point of a character that no font has', async () => {
-  const pageTexts = await renderPageTexts({
-    preparer: { name: '김', teamName: 'Kestrel' },
+test('prints a Korean name', async () => {
+  const [firstPage] = await renderPageTexts({
+    preparer: { name: '김민준', teamName: 'Kestrel' },
   });
 
-  expect(pageTexts[0]).toContain('[U+AE40]');
+  expect(firstPage).toContain('김민준');
+});
+
+test('prints and explains the code point of a character that no font has', async () => {
+  const pageTexts = await renderPageTexts({
+    preparer: { name: 'ก', teamName: 'Kestrel' },
+  });
+
+  expect(pageTexts[0]).toContain('[U+0E01]');
   expect(pageTexts.at(-1)).toContain('shown by its Unicode number');
 });
 

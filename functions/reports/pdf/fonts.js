@@ -22,6 +22,14 @@ export const FONTS = {
       '@expo-google-fonts/noto-sans-sc/600SemiBold/NotoSansSC_600SemiBold.ttf',
     ),
   },
+  NotoSansKR: {
+    normal: resolve(
+      '@expo-google-fonts/noto-sans-kr/400Regular/NotoSansKR_400Regular.ttf',
+    ),
+    bold: resolve(
+      '@expo-google-fonts/noto-sans-kr/600SemiBold/NotoSansKR_600SemiBold.ttf',
+    ),
+  },
 };
 
 const [PRIMARY_FAMILY] = Object.keys(FONTS);
