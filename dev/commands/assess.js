@@ -9,7 +9,7 @@ import { assessIncome } from '../../functions/domain/income/index.js';
 import { extractDocuments } from '../../functions/extraction/index.js';
 import { UnreadableFileError } from '../../functions/extraction/readers/unreadable-file-error.js';
 
-async function readDocuments({ filePath, kind, fileKey }) {
+async function readDocuments({ filePath, kind, fileKey, uploadedAt }) {
   const bytes = await readFile(filePath);
   const sha256 = createHash('sha256').update(bytes).digest('hex');
   try {
@@ -20,6 +20,7 @@ async function readDocuments({ filePath, kind, fileKey }) {
       fileKey,
       fileName: path.basename(filePath),
       sha256,
+      uploadedAt,
       status: 'verified',
     }));
   } catch (error) {
@@ -39,7 +40,12 @@ async function assessCase(caseFile) {
   for (const [index, { file, kind }] of entries.entries()) {
     const filePath = path.resolve(path.dirname(caseFile), file);
     documents.push(
-      ...(await readDocuments({ filePath, kind, fileKey: `file-${index}` })),
+      ...(await readDocuments({
+        filePath,
+        kind,
+        fileKey: `file-${index}`,
+        uploadedAt: `${assessedOn}T00:00:00.000Z`,
+      })),
     );
   }
 

@@ -50,6 +50,18 @@ export function countDaysBetween(startDate, endDate) {
   return differenceInCalendarDays(parseISO(endDate), parseISO(startDate));
 }
 
+/** The days in `{ periodStart, periodEnd }`, both included. */
+export function countPeriodDays({ periodStart, periodEnd }) {
+  return countDaysBetween(periodStart, periodEnd) + 1;
+}
+
+/** The days that two `{ periodStart, periodEnd }` ranges share. */
+export function countSharedDays(left, right) {
+  const [, periodStart] = [left.periodStart, right.periodStart].sort();
+  const [periodEnd] = [left.periodEnd, right.periodEnd].sort();
+  return Math.max(0, countPeriodDays({ periodStart, periodEnd }));
+}
+
 /** The year in which the financial year of `date` ends: 2027 for 1 July 2026. */
 export function getFinancialYear(date) {
   const { year, month } = splitDate(date);

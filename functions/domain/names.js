@@ -17,6 +17,14 @@ const LEGAL_FORM_WORDS = new Set([
   'incorporated',
 ]);
 
+// Given names that have the shape of initials.
+const SHORT_GIVEN_NAMES = new Set(
+  'ai al an anh ann art ash bo di ed em ha ji jo ju le li lu mo my qi su tu ty vi vy xi yi yu'.split(
+    ' ',
+  ),
+);
+const UMLAUT_SPELLINGS = { ä: 'ae', ö: 'oe', ü: 'ue', ø: 'oe', å: 'aa' };
+
 function foldText(text) {
   return text
     .normalize('NFKD')
@@ -67,9 +75,11 @@ function splitAround(words, target) {
   return [words];
 }
 
-/** True for "j", and for initials printed without spaces, such as "jm". */
+/** True for "j", and for initials printed without spaces, such as "ja" or "jmk". */
 function isInitials(word) {
-  return /^[a-z][^aeiouy]{0,2}$/.test(word);
+  return (
+    /^[a-z](?:[a-z]|[^aeiouy]{2})?$/.test(word) && !SHORT_GIVEN_NAMES.has(word)
+  );
 }
 
 function hasGivenName(words, givenWords) {
@@ -100,11 +110,7 @@ function sharesFamilyName(words, familyHolder, holders) {
   );
 }
 
-/**
- * True when `printedName` names the person, alone or as a joint holder. Order,
- * case, accents, titles, initials and middle names make no difference.
- */
-export function isSamePerson(printedName, { givenName, familyName }) {
+function matchesName(printedName, { givenName, familyName }) {
   const givenWords = listWords(givenName);
   const givenKey = givenWords.join('');
   const familyKey = listWords(familyName).join('');
@@ -135,6 +141,28 @@ export function isSamePerson(printedName, { givenName, familyName }) {
       segments.some(segment => hasGivenName(segment, givenWords))
     );
   });
+}
+
+/** "Müller" as a bank or a passport prints it: "mueller". */
+function expandUmlauts(name) {
+  return name
+    .normalize('NFC')
+    .toLowerCase()
+    .replace(/[äöüøå]/g, letter => UMLAUT_SPELLINGS[letter]);
+}
+
+/**
+ * True when `printedName` names the person, alone or as a joint holder. Order,
+ * case, accents, titles, initials and middle names make no difference.
+ */
+export function isSamePerson(printedName, { givenName, familyName }) {
+  return (
+    matchesName(printedName, { givenName, familyName }) ||
+    matchesName(expandUmlauts(printedName), {
+      givenName: expandUmlauts(givenName),
+      familyName: expandUmlauts(familyName),
+    })
+  );
 }
 
 /** True for a salutation such as "Ms Zhou" or "April", which neither identifies the person nor names another. */

@@ -205,3 +205,22 @@ describe('source agreement', () => {
     ]);
   });
 });
+
+test('lists a commitment once after a change of job', () => {
+  const lines = [
+    buildLine({
+      type: 'deduction',
+      category: 'childSupport',
+      amountCents: 10_000,
+    }),
+  ];
+  const documents = buildFortnights([{ fields: OTHER_EMPLOYER }, {}], {
+    lines,
+  });
+
+  expect(
+    listCommitments({ applicant: buildApplicant(), documents }),
+  ).toMatchObject([
+    { sourceName: 'Wattlebrook Health Pty Ltd', annualCents: 260_000 },
+  ]);
+});

@@ -10,6 +10,7 @@ test.each([
   'Dr April M. Zhou',
   'A M ZHOU',
   'AM ZHOU',
+  'MS AE ZHOU',
   'Zhou, Ms April May',
   'Mary April Zhou',
   'AprilZhou',
@@ -26,6 +27,7 @@ test.each([
 test.each([
   'Daniel Zhou',
   'Adam Zhou',
+  'Ann Zhou',
   'MR D A ZHOU',
   'April Szabo',
   'April Szabo & Daniel Zhou',
@@ -41,6 +43,7 @@ test.each([
   ['SIOBHAN M O HALLORAN', 'Siobhán', 'O’Halloran'],
   ['A M VANDERMEULEN', 'Anne-Marie', 'Van der Meulen'],
   ['DHALIWAL Meiling K', 'Mei Ling', 'Dhaliwal'],
+  ['JUERGEN MUELLER', 'Jürgen', 'Müller'],
   ['王伟', '伟', '王'],
 ])('recognises %j as %s %s', (printedName, givenName, familyName) => {
   expect(isSamePerson(printedName, { givenName, familyName })).toBe(true);

@@ -14,8 +14,11 @@ const CASH_PAYER_PATTERN =
 const TRANSFER_PATTERN = /\b(transfer|tfr|trf|tfer|xfer|from|redraw)\b/;
 const INTERNAL_TRANSFER_PATTERN =
   /\b(internal (transfer|tfr)|(own|linked) acc(oun)?t?)\b/;
+// Banks name the sender of another person's payment, and only number the customer's own account.
+const NUMBERED_TRANSFER_PATTERN =
+  /\b(transfer|tfr|trf|tfer|xfer)\b.* from( \d+)+( (salary|wages?|pay))?$/;
 const OWN_ACCOUNT_PATTERN =
-  /\b(savings?|\w*saver|everyday|offset|redraw|own|self|linked|internal|accounts?|acct?|a c|x{2,}\d+)\b/;
+  /\b(savings?|\w*saver|everyday|spending|offset|redraw|own|self|linked|internal|accounts?|acct?|a c|x{2,}\d+)\b/;
 const BANKING_WORD_PATTERN =
   /^(.*\d.*|transfer|tfr|trf|tfer|xfer|funds|fast|osko|npp|payid|payment|deposit|direct|credit|receipt|received|internet|online|mobile|banking|inward)$/;
 export const SALARY_PATTERN = /\b(salary|wages?|payroll|pay)\b/;
@@ -76,7 +79,8 @@ function startsWithName(payerWords, applicant) {
 
 /** True for a cash deposit or a transfer from the applicant's own account: anyone can make those for any amount. */
 export function isSelfFunded(description, applicant, employerKeys) {
-  const words = listWords(description);
+  // "Pay Anyone" is the banks' name for a transfer, not a word for salary.
+  const words = listWords(description.replace(/pay anyone/i, 'transfer'));
   const payerWords = listPayerWords(words, employerKeys);
   const text = words.join(' ');
   const payerText = payerWords.join(' ');
@@ -85,6 +89,7 @@ export function isSelfFunded(description, applicant, employerKeys) {
     CASH_PAYER_PATTERN.test(payerText) ||
     (TRANSFER_PATTERN.test(text) && OWN_ACCOUNT_PATTERN.test(payerText)) ||
     INTERNAL_TRANSFER_PATTERN.test(text) ||
+    NUMBERED_TRANSFER_PATTERN.test(text) ||
     startsWithName(payerWords, applicant)
   );
 }

@@ -9,8 +9,10 @@ import {
 } from '../documents/index.js';
 import { DAYS_AFTER_PERIOD_END, getPaidOn } from '../income/payslip.js';
 import { isWithinOneDollar } from '../money.js';
+import { listOrganisationKeys } from '../names.js';
 import { hasUncertainReading } from './check-result.js';
 import {
+  hasEmployerName,
   hasReadTransactions,
   isDateCovered,
   isSelfFunded,
@@ -44,6 +46,7 @@ function buildPay(employer, payslip, credits) {
     payslip,
     payDate,
     netCents,
+    employerKeys: listOrganisationKeys(employer.name),
     isInWindow,
     splitAmounts: listSplitAmounts(payslip, netCents),
     nearbyCredits: credits.filter(credit => isInWindow(credit.transaction)),
@@ -65,6 +68,11 @@ function assignCredits(expectedPayments, isAvailable) {
     candidates,
     ({ expected, credit }) =>
       Math.abs(countDaysBetween(expected.pay.payDate, credit.transaction.date)),
+    ({ expected, credit }) =>
+      !hasEmployerName(
+        credit.transaction.description,
+        expected.pay.employerKeys,
+      ),
     ({ expected, credit }) =>
       Math.abs(expected.cents - credit.transaction.amountCents),
   );
@@ -91,6 +99,7 @@ function isUncertain(pay, statements) {
     hasUncertainReading(pay.payslip, [
       fields.netPay,
       fields.payDate ?? fields.periodEnd,
+      ...getLines(pay.payslip, 'payment'),
     ]) ||
     statements.some(statement =>
       hasUncertainReading(

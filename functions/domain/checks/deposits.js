@@ -1,7 +1,11 @@
 import { formatDate } from '../dates.js';
-import { getText } from '../documents/index.js';
+import { getCents, getText } from '../documents/index.js';
 import { createEvidence, createFinding } from '../findings.js';
-import { DAYS_AFTER_PERIOD_END } from '../income/payslip.js';
+import {
+  DAYS_AFTER_PERIOD_END,
+  getPaidOn,
+  hasEarnings,
+} from '../income/payslip.js';
 import { formatCents } from '../money.js';
 import {
   NO_PAYSLIP_REASON,
@@ -97,10 +101,36 @@ function createNotCoveredFinding(match) {
   });
 }
 
+/** One skipped outcome for each payslip that lacks a value needed to look for its deposit. */
+function skipUntraceablePays(payslips) {
+  return payslips
+    .filter(
+      payslip =>
+        getCents(payslip, 'netPay') === null ||
+        !getPaidOn(payslip) ||
+        !hasEarnings(payslip),
+    )
+    .map(() => skipSubject('A payslip’s amounts or date were not found'));
+}
+
 function getNoPayReason(payslips) {
   return payslips.length > 0
-    ? 'No dated payslip shows net pay'
+    ? 'No payslip has pay to deposit'
     : NO_PAYSLIP_REASON;
+}
+
+function getDepositOutcome(match, statements) {
+  if (match.status === 'matched') return PASSED;
+  if (match.status === 'missing')
+    return createMissingFinding(match, statements);
+  return skipSubject(SKIP_REASON_BY_STATUS[match.status]);
+}
+
+function getCoverageOutcome(match) {
+  if (['matched', 'missing'].includes(match.status)) return PASSED;
+  if (['notCovered', 'partial'].includes(match.status))
+    return createNotCoveredFinding(match);
+  return skipSubject(SKIP_REASON_BY_STATUS[match.status]);
 }
 
 /** A payslip is easy to make up; the matching credit on a bank statement is independent evidence. */
@@ -110,12 +140,10 @@ export function checkDeposits({ depositMatches, payslips, statements }) {
     title: `Net pay deposited within ${DEPOSIT_WINDOW_DAYS} days and $1`,
     subjectNoun: 'pay',
     noSubjectReason: getNoPayReason(payslips),
-    outcomes: depositMatches.map(match => {
-      if (match.status === 'matched') return PASSED;
-      if (match.status === 'missing')
-        return createMissingFinding(match, statements);
-      return skipSubject(SKIP_REASON_BY_STATUS[match.status]);
-    }),
+    outcomes: [
+      ...depositMatches.map(match => getDepositOutcome(match, statements)),
+      ...skipUntraceablePays(payslips),
+    ],
   });
 }
 
@@ -126,11 +154,9 @@ export function checkDepositCoverage({ depositMatches, payslips }) {
     title: 'Statements cover each pay',
     subjectNoun: 'pay',
     noSubjectReason: getNoPayReason(payslips),
-    outcomes: depositMatches.map(match => {
-      if (['matched', 'missing'].includes(match.status)) return PASSED;
-      if (['notCovered', 'partial'].includes(match.status))
-        return createNotCoveredFinding(match);
-      return skipSubject(SKIP_REASON_BY_STATUS[match.status]);
-    }),
+    outcomes: [
+      ...depositMatches.map(getCoverageOutcome),
+      ...skipUntraceablePays(payslips),
+    ],
   });
 }

@@ -5,6 +5,7 @@ import {
   getText,
   isEntityReturn,
   isLowConfidence,
+  listFieldDefinitions,
 } from '../documents/index.js';
 import { createFieldEvidence, createFinding } from '../findings.js';
 import { listBusinessNames } from '../income/businesses.js';
@@ -20,16 +21,19 @@ import {
 const NAME_FIELDS = ['employeeName', 'accountName', 'taxpayerName'];
 const ABN_FIELDS = ['employerAbn', 'abn'];
 
-function listPrintedFields(documents, fieldNames) {
+/** Each `{ document, fieldName }` that the document's type can hold, whether or not it was found. */
+function listExpectedFields(documents, fieldNames) {
   return documents.flatMap(document =>
-    fieldNames
-      .filter(fieldName => getText(document, fieldName))
-      .map(fieldName => ({ document, fieldName })),
+    listFieldDefinitions(document)
+      .filter(({ name }) => fieldNames.includes(name))
+      .map(({ name }) => ({ document, fieldName: name })),
   );
 }
 
 function compareName({ document, fieldName }, applicant, businessKeys) {
   const printedName = getText(document, fieldName);
+  if (!printedName) return skipSubject('No name was found on a document');
+
   const isBusinessAccount =
     fieldName === 'accountName' &&
     hasOverlap(listOrganisationKeys(printedName), businessKeys);
@@ -65,7 +69,7 @@ export function checkNames({ applicant, documents }) {
     title: 'Documents name the applicant',
     subjectNoun: 'document',
     noSubjectReason: 'No document names a person',
-    outcomes: listPrintedFields(personalDocuments, NAME_FIELDS).map(field =>
+    outcomes: listExpectedFields(personalDocuments, NAME_FIELDS).map(field =>
       compareName(field, applicant, businessKeys),
     ),
   });
@@ -96,6 +100,8 @@ export function checkAbns({ documents }) {
     title: 'Printed ABNs pass the checksum',
     subjectNoun: 'document',
     noSubjectReason: 'No document prints an ABN',
-    outcomes: listPrintedFields(documents, ABN_FIELDS).map(validateAbn),
+    outcomes: listExpectedFields(documents, ABN_FIELDS)
+      .filter(({ document, fieldName }) => getText(document, fieldName))
+      .map(validateAbn),
   });
 }

@@ -2,11 +2,18 @@ import { countDaysBetween, formatDate } from '../dates.js';
 import { getText } from '../documents/index.js';
 import { createFieldEvidence, createFinding } from '../findings.js';
 import { getPaidOn } from '../income/payslip.js';
-import { NO_PAYSLIP_REASON, PASSED, summariseCheck } from './check-result.js';
+import {
+  NO_PAYSLIP_REASON,
+  PASSED,
+  skipSubject,
+  summariseCheck,
+} from './check-result.js';
 
 const MAX_PAYSLIP_AGE_DAYS = 60;
 // Payroll issues a payslip a few days before the money moves.
 const MAX_DAYS_BEFORE_PAY_DATE = 7;
+// A monthly salary can be paid in advance.
+const MAX_DAYS_BEFORE_PERIOD_END = 31;
 
 export function isRecent(paidOn, assessedOn) {
   return countDaysBetween(paidOn, assessedOn) <= MAX_PAYSLIP_AGE_DAYS;
@@ -25,15 +32,15 @@ function createDateFinding(payslip, content) {
 
 function compareAge(payslip, employer, assessedOn) {
   const paidOn = getPaidOn(payslip);
-  if (
-    getText(payslip, 'payDate') &&
-    countDaysBetween(assessedOn, paidOn) > MAX_DAYS_BEFORE_PAY_DATE
-  ) {
+  const maxDaysAhead = getText(payslip, 'payDate')
+    ? MAX_DAYS_BEFORE_PAY_DATE
+    : MAX_DAYS_BEFORE_PERIOD_END;
+  if (countDaysBetween(assessedOn, paidOn) > maxDaysAhead) {
     return createDateFinding(payslip, {
       code: 'payDateInFuture',
       severity: 'info',
-      title: 'Pay date is in the future',
-      message: `The pay date is ${formatDate(paidOn)}, after the assessment on ${formatDate(assessedOn)}. It may have been misread.`,
+      title: 'Payslip is dated in the future',
+      message: `This payslip is dated ${formatDate(paidOn)}, after the assessment on ${formatDate(assessedOn)}. It may have been misread.`,
     });
   }
   if (isRecent(paidOn, assessedOn)) return PASSED;
@@ -50,17 +57,21 @@ function compareAge(payslip, employer, assessedOn) {
 }
 
 /** An old payslip does not show that the applicant still has the job or the pay. */
-export function checkPayslipAge({ employers, assessedOn }) {
+export function checkPayslipAge({ employers, payslips, assessedOn }) {
+  const ageOutcomes = employers.flatMap(employer =>
+    [
+      ...employer.outdatedPayslips,
+      ...employer.periods.map(period => period.payslip),
+    ].map(payslip => compareAge(payslip, employer, assessedOn)),
+  );
+  const undatedOutcomes = payslips
+    .filter(payslip => !getPaidOn(payslip))
+    .map(() => skipSubject('No date was found on a payslip'));
   return summariseCheck({
     code: 'payslipStale',
     title: `Payslips are no more than ${MAX_PAYSLIP_AGE_DAYS} days old`,
     subjectNoun: 'payslip',
     noSubjectReason: NO_PAYSLIP_REASON,
-    outcomes: employers.flatMap(employer =>
-      [
-        ...employer.outdatedPayslips,
-        ...employer.periods.map(period => period.payslip),
-      ].map(payslip => compareAge(payslip, employer, assessedOn)),
-    ),
+    outcomes: [...ageOutcomes, ...undatedOutcomes],
   });
 }

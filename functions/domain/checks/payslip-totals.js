@@ -73,8 +73,8 @@ function compareNet(payslip, grossComparison) {
     printedCents,
     isEqual,
     readings: [
-      grossPay,
-      taxWithheld,
+      ...(grossPay ? [grossPay] : getLines(payslip, 'earning')),
+      ...(taxWithheld ? [taxWithheld] : getLines(payslip, 'tax')),
       netPay,
       ...getLines(payslip, 'deduction'),
       ...getLines(payslip, 'reimbursement'),
@@ -90,9 +90,11 @@ function compareTotals(payslip) {
     comparison => comparison && !comparison.isEqual,
   );
   if (failures.length === 0) {
-    return netComparison
+    if (!netComparison)
+      return skipSubject('Gross, tax or net pay was not found');
+    return getLines(payslip, 'earning').length > 0
       ? PASSED
-      : skipSubject('Gross, tax or net pay was not found');
+      : skipSubject('No earnings lines were found');
   }
 
   const mismatches = failures.filter(

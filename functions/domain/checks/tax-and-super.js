@@ -124,6 +124,7 @@ function compareSuper(period) {
       `There is no super rate for ${formatFinancialYear(financialYear)}`,
     );
   if (!frequency) return UNKNOWN_FREQUENCY;
+  if (amounts.base <= 0) return skipSubject('The period has no base pay');
 
   const expected = applyPercent(amounts.base, guarantee.ratePct);
   if (!isBelowMinimum(superCents, expected)) return PASSED;

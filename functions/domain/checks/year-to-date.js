@@ -1,5 +1,5 @@
 import { Big } from 'big.js';
-import { sumBy } from '../collections.js';
+import { listUnique, sumBy } from '../collections.js';
 import { formatDate, getFinancialYear } from '../dates.js';
 import { getCents } from '../documents/index.js';
 import {
@@ -8,7 +8,11 @@ import {
   createFinding,
 } from '../findings.js';
 import { isNextPeriod } from '../income/pay-periods.js';
-import { getGrossCents, getPaidOn } from '../income/payslip.js';
+import {
+  getGrossCents,
+  getPaidOn,
+  listPossiblePayDates,
+} from '../income/payslip.js';
 import { countPaysElapsed, findYtdPayslip } from '../income/year-to-date.js';
 import {
   formatCents,
@@ -138,6 +142,11 @@ function compareAdvance(earlierPeriod, laterPeriod) {
   const grossCents = sumBy(paidBetween, getGrossCents);
   const advanceCents = getYtdCents(later) - getYtdCents(earlier);
   if (isWithinOneDollar(advanceCents, grossCents)) return PASSED;
+
+  // Year to date restarts when the last period of June is paid in July.
+  const possibleYears = listPossiblePayDates(later).map(getFinancialYear);
+  if (listUnique(possibleYears).length > 1)
+    return skipSubject('With no pay date, the financial year is not known');
   if (
     isUncertain(later) ||
     hasUncertainReading(earlier, [earlier.fields.ytdGross])

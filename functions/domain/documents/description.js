@@ -19,6 +19,12 @@ export function getDocumentPeriod(document) {
   };
 }
 
+/** True when the document's period had not ended at upload, so its figures cover only part of it. */
+export function isPeriodUnfinished(document) {
+  const { periodEnd } = getDocumentPeriod(document);
+  return periodEnd !== null && document.uploadedAt < periodEnd;
+}
+
 function formatPeriod(document, options) {
   // A cached list row has the stored period but may have no fields.
   const current = getDocumentPeriod(document);

@@ -48,11 +48,25 @@ function buildCommitment(employer, { type, category }) {
   };
 }
 
-/** The ongoing commitments that payslips reveal, per employer. They never change the assessed income. */
+function listEmployerCommitments(employer) {
+  return COMMITMENT_LINES.map(line => buildCommitment(employer, line)).filter(
+    Boolean,
+  );
+}
+
+/**
+ * The ongoing commitments that payslips reveal, per employer. They never change the
+ * assessed income. One that moved from an ended job to a current one is listed once.
+ */
 export function listCommitments({ applicant, documents }) {
-  return listEmployers(applicant, listDistinctDocuments(documents))
-    .flatMap(employer =>
-      COMMITMENT_LINES.map(line => buildCommitment(employer, line)),
-    )
-    .filter(Boolean);
+  const employers = listEmployers(applicant, listDistinctDocuments(documents));
+  const current = employers
+    .filter(employer => employer.isCurrent)
+    .flatMap(listEmployerCommitments);
+  const currentCategories = current.map(({ category }) => category);
+  const former = employers
+    .filter(employer => !employer.isCurrent)
+    .flatMap(listEmployerCommitments)
+    .filter(({ category }) => !currentCategories.includes(category));
+  return [...current, ...former];
 }

@@ -96,12 +96,31 @@ function findInactivity(business, latest, documents) {
   });
 }
 
+function findMissingYear(business, years) {
+  const [latest, prior] = [...years].reverse();
+  const missingYear = latest.financialYear - 1;
+  if (!prior || prior.financialYear === missingYear) return null;
+
+  return createYearsFinding(business, [prior, latest], {
+    code: 'taxYearMissing',
+    severity: 'info',
+    title: `No figure for ${formatFinancialYear(missingYear)}`,
+    message: `The two latest years on file, ${describeYear(prior)} and ${describeYear(latest)}, are not consecutive. Ask for the ${formatFinancialYear(missingYear)} return, which may change the income.`,
+  });
+}
+
 function createUnauditedFinding(business, year) {
+  const isShareAssumed =
+    business.documents.every(isProfitAndLoss) &&
+    getNumber(year.document, 'ownershipPct') === null;
+  const shareAdvice = isShareAssumed
+    ? ' All of it is counted: enter the applicant’s share if the business has other owners.'
+    : '';
   return createYearsFinding(business, [year], {
     code: 'unauditedFigures',
     severity: 'info',
     title: 'Unaudited figures used',
-    message: `The ${describeYear(year)} comes from a profit and loss statement, as there is no tax return for that year. The return may not be lodged yet.`,
+    message: `The ${describeYear(year)} comes from a profit and loss statement, as there is no tax return for that year. The return may not be lodged yet.${shareAdvice}`,
     subjects: [year.document.id],
   });
 }
@@ -141,6 +160,7 @@ export function listBusinessFindings({
   return [
     findInactivity(business, years.at(-1), documents),
     isCounted && findTrend(business, years),
+    isCounted && findMissingYear(business, years),
     ...years
       .slice(-2)
       .filter(year => isProfitAndLoss(year.document))

@@ -1,3 +1,4 @@
+import { Big } from 'big.js';
 import { groupBy, sortBy } from '../collections.js';
 import { formatFinancialYear } from '../dates.js';
 import {
@@ -129,7 +130,10 @@ export function findGrowthExcess(years, usedYears, { growthCapPct }) {
   if (growthCapPct === null || years.length === 1) return null;
 
   const prior = years.at(-2);
-  const limit = prior.total.plus(applyPercent(prior.total.abs(), growthCapPct));
+  // After a loss the limit is zero, so that the cap never turns a profit into a loss.
+  const limit = prior.total.lt(0)
+    ? Big(0)
+    : applyPercent(prior.total, 100 + growthCapPct);
   const total = sumExact(usedYears.map(year => year.total)).div(
     usedYears.length,
   );

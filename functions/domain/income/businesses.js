@@ -7,7 +7,8 @@ import {
   sortBy,
 } from '../collections.js';
 import {
-  countDaysBetween,
+  addCalendarDays,
+  countPeriodDays,
   getFinancialYear,
   getFinancialYearRange,
 } from '../dates.js';
@@ -18,6 +19,7 @@ import {
   getText,
   isEntityReturn,
   isIndividualReturn,
+  isPeriodUnfinished,
 } from '../documents/index.js';
 import { UNNAMED_KEY, listIdentityKeys } from './source-keys.js';
 
@@ -29,22 +31,32 @@ export function isProfitAndLoss(document) {
   return document.subtype === 'profitAndLoss';
 }
 
+/**
+ * The financial year that a return or a profit and loss statement stands for, or null.
+ * Unless the user has set the year, it is the one that holds most of the printed
+ * period: the twelve months to September 2026 are no year after 2025–26.
+ */
 export function getBusinessYear(document) {
+  const financialYear = getNumber(document, 'financialYear');
   const periodEnd = getText(document, 'periodEnd');
-  return (
-    getNumber(document, 'financialYear') ??
-    (periodEnd && getFinancialYear(periodEnd))
+  if (!periodEnd || (financialYear && document.fields.financialYear.corrected))
+    return financialYear;
+
+  const periodStart = getText(document, 'periodStart') ?? periodEnd;
+  const halfDayCount = Math.floor(
+    countPeriodDays({ periodStart, periodEnd }) / 2,
   );
+  return getFinancialYear(addCalendarDays(periodStart, halfDayCount));
 }
 
 /** True when a dated document covers twelve months that had ended by its upload. With no start date, it starts on 1 July. */
 export function isFullYear(document) {
-  const { periodStart, periodEnd } = getDocumentPeriod(document);
-  if (document.uploadedAt && document.uploadedAt < periodEnd) return false;
+  if (isPeriodUnfinished(document)) return false;
 
+  const { periodStart, periodEnd } = getDocumentPeriod(document);
   const startDate =
     periodStart ?? getFinancialYearRange(getBusinessYear(document)).periodStart;
-  const dayCount = countDaysBetween(startDate, periodEnd) + 1;
+  const dayCount = countPeriodDays({ periodStart: startDate, periodEnd });
   return dayCount >= FULL_YEAR_DAYS.min && dayCount <= FULL_YEAR_DAYS.max;
 }
 
@@ -70,18 +82,25 @@ function listValidAbns(documents) {
     .filter(abn => abn && isValidAbn(abn));
 }
 
+/** Groups the returns of one subtype by entity. Two trusts can share a trustee's name, but not an ABN. */
+function groupEntityReturns(returns) {
+  const groups = groupBySharedKeys(returns, listBusinessKeys);
+  const namedGroups = groups.filter(group => group.keys[0] !== UNNAMED_KEY);
+  const linkedGroups =
+    namedGroups.length <= 1 ? [returns] : groups.map(group => group.items);
+  return linkedGroups.flatMap(group =>
+    listValidAbns(group).length === group.length
+      ? groupBy(group, document => getText(document, 'abn'))
+      : [group],
+  );
+}
+
 /** A person has one ABN and reports all sole trading in one figure, so their own returns are one business. */
 function groupReturns(documents) {
   const entityGroups = groupBy(
     documents.filter(isEntityReturn),
     document => document.subtype,
-  ).flatMap(returns => {
-    const groups = groupBySharedKeys(returns, listBusinessKeys);
-    const namedGroups = groups.filter(group => group.keys[0] !== UNNAMED_KEY);
-    return namedGroups.length <= 1
-      ? [returns]
-      : groups.map(group => group.items);
-  });
+  ).flatMap(groupEntityReturns);
   const individualReturns = documents.filter(isIndividualReturn);
   // An employee's return can print 0 in the business boxes.
   const isTrading = individualReturns.some(
@@ -120,18 +139,23 @@ function listGroupKeys(documents) {
   return documents.some(isIndividualReturn) ? [SOLE_TRADER_KEY, ...keys] : keys;
 }
 
-/** A sole trader and their later company can share a name. A shared key would share their overrides. */
-function listSourceKeys(documents, groups) {
+/** An entity's keys are repeated with its subtype, since a sole trader and their later company can share a name. */
+function listCandidateKeys(documents) {
   const keys = listGroupKeys(documents);
-  const otherKeys = groups
-    .filter(group => group !== documents)
-    .flatMap(listGroupKeys);
   const entityKeys = isEntityReturn(documents[0])
     ? keys.map(key => `${documents[0].subtype}-${key}`)
     : [];
-  return [...entityKeys, ...keys.filter(key => !otherKeys.includes(key))].map(
-    key => `business-${key}`,
-  );
+  return [...entityKeys, ...keys];
+}
+
+/** The keys that no other business has: a shared key would share their overrides. */
+function listSourceKeys(documents, groups) {
+  const otherKeys = groups
+    .filter(group => group !== documents)
+    .flatMap(listCandidateKeys);
+  return listCandidateKeys(documents)
+    .filter(key => !otherKeys.includes(key))
+    .map(key => `business-${key}`);
 }
 
 /**

@@ -115,18 +115,3 @@ export function buildComponent(context, source, draft) {
     },
   };
 }
-
-/** Finds a component by its current id or by one that it had before an upload. */
-export function findComponentById(components, componentId) {
-  return components.find(component => component.aliasIds.includes(componentId));
-}
-
-/** The applicant's new `inclusionOverrides`. An `includePct` of null restores the default. */
-export function updateInclusionOverrides(overrides, component, includePct) {
-  const otherEntries = Object.entries(overrides ?? {}).filter(
-    ([id]) => !component.aliasIds.includes(id),
-  );
-  const newEntries =
-    includePct === null ? [] : component.aliasIds.map(id => [id, includePct]);
-  return Object.fromEntries([...otherEntries, ...newEntries]);
-}

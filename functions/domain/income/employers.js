@@ -6,7 +6,7 @@ import {
   listUnique,
   sortBy,
 } from '../collections.js';
-import { addCalendarMonths, countDaysBetween } from '../dates.js';
+import { addCalendarMonths, countSharedDays } from '../dates.js';
 import { getText, isReadByOcr } from '../documents/index.js';
 import { listOrganisationKeys } from '../names.js';
 import { listPayPeriods } from './pay-periods.js';
@@ -15,6 +15,8 @@ import { UNNAMED_KEY, listIdentityKeys } from './source-keys.js';
 
 const MAX_PAYSLIP_AGE_MONTHS = 12;
 const CHARACTERS_PER_OCR_ERROR = 10;
+// Differs from UNNAMED_KEY, under which the only employer's overrides are stored.
+const UNASSIGNED_KEY = 'unassigned';
 export const MIN_CONCURRENT_DAYS = 14;
 
 function isEmploymentDocument({ kind, subtype }) {
@@ -73,9 +75,10 @@ function groupByEmployer(documents) {
       ),
   );
   if (unnamed.length === 0) return groups;
-  return groups.length === 1
-    ? [{ keys: [...groups[0].keys, UNNAMED_KEY], items: documents }]
-    : [...groups, { keys: [UNNAMED_KEY], items: unnamed }];
+  if (groups.length > 1)
+    return [...groups, { keys: [UNASSIGNED_KEY], items: unnamed }];
+  const namedKeys = groups.flatMap(group => group.keys);
+  return [{ keys: [...namedKeys, UNNAMED_KEY], items: documents }];
 }
 
 function listValues(documents, fieldName) {
@@ -114,7 +117,7 @@ function buildEmployer({ keys, items: documents }, applicant) {
     abn:
       sortBy(listValues(byPrecedence, 'employerAbn'), isValidAbn).at(-1) ??
       null,
-    isUnnamed: keys[0] === UNNAMED_KEY,
+    isUnnamed: [UNNAMED_KEY, UNASSIGNED_KEY].includes(keys[0]),
     isRecorded: hasOverlap(
       keys,
       listIdentityKeys(applicant.abn, [applicant.employerName]),
@@ -130,23 +133,18 @@ function buildEmployer({ keys, items: documents }, applicant) {
   };
 }
 
-function countOverlappingDays(leftPeriods, rightPeriods) {
-  const [, startDate] = [
-    leftPeriods[0].periodStart,
-    rightPeriods[0].periodStart,
-  ].sort();
-  const [endDate] = [
-    leftPeriods.at(-1).periodEnd,
-    rightPeriods.at(-1).periodEnd,
-  ].sort();
-  return countDaysBetween(startDate, endDate) + 1;
+function getDateSpan({ periods }) {
+  return {
+    periodStart: periods[0].periodStart,
+    periodEnd: periods.at(-1).periodEnd,
+  };
 }
 
 function isConcurrent(employer, primary) {
   return (
     employer.periods.length > 0 &&
     !employer.isUnnamed &&
-    countOverlappingDays(employer.periods, primary.periods) >=
+    countSharedDays(getDateSpan(employer), getDateSpan(primary)) >=
       MIN_CONCURRENT_DAYS
   );
 }

@@ -1,17 +1,20 @@
 import { sumBy } from '../collections.js';
 import {
   FREQUENCY_LABELS,
-  LINE_CATEGORY_LABELS,
   PERIODS_PER_YEAR,
   getLines,
 } from '../documents/index.js';
-import { createEvidence, createFinding } from '../findings.js';
-import { formatCents, formatDollars } from '../money.js';
+import { formatDollars } from '../money.js';
 import { formatCount } from '../text.js';
 import { appendStep } from './annualise.js';
 import { calculateBase } from './base-pay.js';
+import {
+  createBaseVariesFinding,
+  createNotItemisedFinding,
+  createSinglePeriodFinding,
+  findFrequencyMismatch,
+} from './employment-findings.js';
 import { listPayslipIds } from './pay-periods.js';
-import { getEarningLines } from './payslip.js';
 import { VARIABLE_CATEGORIES, calculateVariablePay } from './variable-pay.js';
 
 const WEEKS_PER_YEAR = PERIODS_PER_YEAR.weekly;
@@ -39,98 +42,57 @@ function applyCasualWeeks(calculation, employer, { casualWeeksPerYear }) {
   };
 }
 
-function findPayslipWith(period, category) {
-  return (
-    period.payslips.find(
-      payslip => getEarningLines(payslip, category).length > 0,
-    ) ?? period.payslip
-  );
-}
-
-function createEarningEvidence(period, category) {
-  const payslip = findPayslipWith(period, category);
-  return createEvidence(payslip, {
-    label: LINE_CATEGORY_LABELS.earning[category],
-    valueCents: period.amounts[category],
-    location: getEarningLines(payslip, category)[0],
-  });
-}
-
-function createBaseVariesFinding(employer, periods) {
-  const [previous, latest] = periods.slice(-2);
-  return createFinding({
-    code: 'baseVaries',
-    severity: 'info',
-    title: 'Base pay varies',
-    message: `Base pay is ${formatCents(latest.amounts.base)} on the latest payslip and ${formatCents(previous.amounts.base)} on the one before. Varying hours or a recent pay change usually explain this.`,
-    document: latest.payslip,
-    subjects: employer.sourceKeys,
-    values: periods.map(period => period.amounts.base),
-    evidence: [previous, latest].map(period =>
-      createEarningEvidence(period, 'base'),
-    ),
-    differenceCents: latest.amounts.base - previous.amounts.base,
-  });
-}
-
-function createSinglePeriodFinding(employer, period, category) {
-  const label = LINE_CATEGORY_LABELS.earning[category];
-  return createFinding({
-    code: 'singlePeriod',
-    severity: 'info',
-    title: `${label} seen in one period`,
-    message: `${label} of ${formatCents(period.amounts[category])} appears in one pay period, and two are needed, so the default is 0%. It may be a one-off; another payslip that shows it would include it.`,
-    document: findPayslipWith(period, category),
-    subjects: employer.sourceKeys.map(sourceKey => `${sourceKey}_${category}`),
-    values: [period.periodEnd, period.amounts[category]],
-    evidence: [createEarningEvidence(period, category)],
-  });
-}
-
 function assessBase(employer) {
   const base = calculateBase(employer);
   if (!base) return null;
 
-  const isItemised = base.periods.every(
-    period => getLines(period.payslip, 'earning').length > 0,
+  const unitemisedPeriods = base.periods.filter(
+    period => getLines(period.payslip, 'earning').length === 0,
   );
   return {
     key: 'base',
-    calculation: isItemised
-      ? base.calculation
-      : appendStep(
-          base.calculation,
-          'Gross pay is taken as base where no earnings are itemised',
-        ),
+    calculation:
+      unitemisedPeriods.length === 0
+        ? base.calculation
+        : appendStep(
+            base.calculation,
+            'Gross pay is taken as base where no earnings are itemised',
+          ),
     documentIds: listPayslipIds(base.periods),
-    finding: base.isVarying
-      ? createBaseVariesFinding(employer, base.periods)
-      : null,
+    findings: [
+      base.isVarying && createBaseVariesFinding(employer, base.periods),
+      ...unitemisedPeriods.map(createNotItemisedFinding),
+    ],
   };
 }
 
 function assessCategory(employer, category, policy) {
-  const paidPeriods = employer.countedPeriods.filter(
+  const nonZeroPeriods = employer.countedPeriods.filter(
     period => period.amounts[category] !== 0,
   );
-  if (paidPeriods.length === 0) return null;
+  if (nonZeroPeriods.length === 0) return null;
 
   const calculation = calculateVariablePay(employer, category, policy);
+  // A negative amount corrects an earlier pay, so it is no second period.
+  const paidPeriods = nonZeroPeriods.filter(
+    period => period.amounts[category] > 0,
+  );
+  const seenPeriods = paidPeriods.length > 0 ? paidPeriods : nonZeroPeriods;
   const isSinglePeriod =
-    paidPeriods.length === 1 && VARIABLE_CATEGORIES.includes(category);
+    seenPeriods.length === 1 && VARIABLE_CATEGORIES.includes(category);
   return {
     key: category,
     calculation,
     // An average also rests on the periods that paid nothing.
     documentIds: listPayslipIds(
       calculation.frequency === 'annual'
-        ? paidPeriods
+        ? nonZeroPeriods
         : employer.countedPeriods,
     ),
     exclusionReason: isSinglePeriod ? 'Seen in one period only' : null,
-    finding: isSinglePeriod
-      ? createSinglePeriodFinding(employer, paidPeriods[0], category)
-      : null,
+    findings: isSinglePeriod
+      ? [createSinglePeriodFinding(employer, seenPeriods[0], category)]
+      : [],
   };
 }
 
@@ -181,6 +143,9 @@ export function assessEmployer(employer, policy) {
         exclusionReason: getExclusionReason(employer) ?? exclusionReason,
       }),
     ),
-    findings: results.map(result => result.finding).filter(Boolean),
+    findings: [
+      ...results.flatMap(result => result.findings),
+      ...periods.map(findFrequencyMismatch),
+    ].filter(Boolean),
   };
 }

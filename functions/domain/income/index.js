@@ -1,3 +1,7 @@
 export { assessIncome } from './assess-income.js';
-export { findComponentById, updateInclusionOverrides } from './components.js';
 export { listMissingValues } from './missing-values.js';
+export {
+  findComponentById,
+  migrateInclusionOverrides,
+  updateInclusionOverrides,
+} from './overrides.js';

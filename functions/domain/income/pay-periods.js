@@ -3,44 +3,17 @@ import { addCalendarDays, countDaysBetween } from '../dates.js';
 import { PERIODS_PER_YEAR, getText, isVerified } from '../documents/index.js';
 import {
   EARNING_CATEGORIES,
+  getCycleDayCount,
   getEarningCents,
   getGrossCents,
   getPaidOn,
   getTotalEarningCents,
+  hasBase,
 } from './payslip.js';
+import { assignPeriodEnds } from './period-assignment.js';
 
-const DAYS_PER_YEAR = 365;
 // Month lengths and moved pay days vary the distance between periods; a skipped period doubles it.
 const MAX_CONSECUTIVE_DISTANCE_RATIO = 1.5;
-
-function getPeriodDayCount(frequency) {
-  return Math.round(DAYS_PER_YEAR / PERIODS_PER_YEAR[frequency]);
-}
-
-function hasBase(payslip) {
-  return getEarningCents(payslip, 'base') !== 0;
-}
-
-/** The end date of the pay period that `payslip` belongs to. */
-function getPeriodKey(payslip, regularPayslips) {
-  const periodEnd = getText(payslip, 'periodEnd');
-  if (periodEnd && hasBase(payslip)) return periodEnd;
-
-  const date = periodEnd ?? getPaidOn(payslip);
-  const paidSameDay = periodEnd
-    ? null
-    : regularPayslips.find(other => getPaidOn(other) === date);
-  // An off-cycle payslip often prints only its own day as the period.
-  const enclosing = hasBase(payslip)
-    ? null
-    : regularPayslips.find(
-        other =>
-          getText(other, 'periodStart') <= date &&
-          date <= getText(other, 'periodEnd'),
-      );
-  const match = paidSameDay ?? enclosing;
-  return match ? getText(match, 'periodEnd') : date;
-}
 
 /** Payslips with no base repeat each other when the amount, or the pay date and categories, are equal. */
 function groupOffCycleVersions(payslips) {
@@ -81,7 +54,7 @@ function buildPayPeriod(periodEnd, suppliedPayslips) {
       .map(version => getText(version, 'payFrequency'))
       .find(Boolean) ?? null;
   const impliedStart = frequency
-    ? addCalendarDays(periodEnd, 1 - getPeriodDayCount(frequency))
+    ? addCalendarDays(periodEnd, 1 - getCycleDayCount(frequency))
     : periodEnd;
 
   return {
@@ -110,15 +83,14 @@ function buildPayPeriod(periodEnd, suppliedPayslips) {
  * `duplicates` are the versions that do not count.
  */
 export function listPayPeriods(payslips) {
-  const regularPayslips = sortBy(
-    payslips.filter(
-      payslip => hasBase(payslip) && getText(payslip, 'periodEnd'),
+  const periods = groupBy(
+    assignPeriodEnds(payslips),
+    entry => entry.periodEnd,
+  ).map(entries =>
+    buildPayPeriod(
+      entries[0].periodEnd,
+      entries.map(entry => entry.payslip),
     ),
-    payslip => getText(payslip, 'periodEnd'),
-  );
-  const getKey = payslip => getPeriodKey(payslip, regularPayslips);
-  const periods = groupBy(payslips, getKey).map(group =>
-    buildPayPeriod(getKey(group[0]), group),
   );
   return sortBy(periods, period => period.periodEnd);
 }
@@ -129,7 +101,7 @@ export function isNextPeriod(earlier, later) {
     return countDaysBetween(earlier.periodEnd, later.periodStart) === 1;
   return (
     countDaysBetween(earlier.periodEnd, later.periodEnd) <
-    getPeriodDayCount(later.frequency) * MAX_CONSECUTIVE_DISTANCE_RATIO
+    getCycleDayCount(later.frequency) * MAX_CONSECUTIVE_DISTANCE_RATIO
   );
 }
 

@@ -1,20 +1,44 @@
 import { sumBy } from '../collections.js';
+import { addCalendarDays } from '../dates.js';
 import {
   LINE_CATEGORY_LABELS,
+  PERIODS_PER_YEAR,
   getCents,
   getLines,
   getText,
   sumAmounts,
 } from '../documents/index.js';
 
+const DAYS_PER_YEAR = 365;
+
 export const EARNING_CATEGORIES = Object.keys(LINE_CATEGORY_LABELS.earning);
 
 /** The latest that pay is expected when a payslip prints no pay date. */
 export const DAYS_AFTER_PERIOD_END = 7;
 
+/** The usual length of one pay period at `frequency`. */
+export function getCycleDayCount(frequency) {
+  return Math.round(DAYS_PER_YEAR / PERIODS_PER_YEAR[frequency]);
+}
+
+/** The printed `{ periodStart, periodEnd }`, or null unless both dates are known. */
+export function getPrintedPeriod(payslip) {
+  const periodStart = getText(payslip, 'periodStart');
+  const periodEnd = getText(payslip, 'periodEnd');
+  return periodStart && periodEnd ? { periodStart, periodEnd } : null;
+}
+
 /** The pay date, else the period end. It decides a payslip's age and financial year. */
 export function getPaidOn(payslip) {
   return getText(payslip, 'payDate') ?? getText(payslip, 'periodEnd');
+}
+
+/** The pay date, or with none printed, the period end and the latest day on which pay is expected. */
+export function listPossiblePayDates(payslip) {
+  const paidOn = getPaidOn(payslip);
+  return getText(payslip, 'payDate')
+    ? [paidOn]
+    : [paidOn, addCalendarDays(paidOn, DAYS_AFTER_PERIOD_END)];
 }
 
 export function getEarningLines(document, category) {
@@ -41,6 +65,10 @@ export function getTotalEarningCents(payslip) {
 /** The printed gross, else the sum of the earnings lines. */
 export function getGrossCents(payslip) {
   return getCents(payslip, 'grossPay') ?? getTotalEarningCents(payslip);
+}
+
+export function hasBase(payslip) {
+  return getEarningCents(payslip, 'base') !== 0;
 }
 
 export function hasEarnings(payslip) {

@@ -6,6 +6,7 @@ import {
   getNumber,
   getText,
   isIndividualReturn,
+  isPeriodUnfinished,
   sumAmounts,
 } from '../documents/index.js';
 import { createFieldEvidence, createFinding } from '../findings.js';
@@ -46,11 +47,12 @@ function readSalary(employer, document) {
   };
 }
 
-/** Best evidence first: a letter, then the latest year, the recorded employer and the latest start. */
+/** Best evidence first: a letter, then the latest completed year, the recorded employer and the latest start. */
 function sortByPrecedence(salaries, getTieBreaker) {
   return sortBy(
     salaries,
     salary => salary.isLetter,
+    salary => !isPeriodUnfinished(salary.document),
     salary => salary.financialYear,
     salary => salary.employer.isRecorded,
     salary => salary.startDate,
@@ -131,15 +133,20 @@ function assessSalary({ employer, document, cents }, exclusionReason) {
   };
 }
 
+function describeBasis(salary) {
+  if (!salary) return 'no salary is counted';
+  const basis = `salary rests on the ${formatDollars(salary.cents)} in the ${lowerFirst(describeDocument(salary.document).name)}`;
+  return isPeriodUnfinished(salary.document)
+    ? `${basis}, which covers only part of a year`
+    : basis;
+}
+
 function createPayslipMissingFinding(salary, documents) {
-  const basis = salary
-    ? `salary rests on the ${formatDollars(salary.cents)} in the ${lowerFirst(describeDocument(salary.document).name)}`
-    : 'no salary is counted';
   return createFinding({
     code: 'payslipMissing',
     severity: 'warning',
     title: 'No payslip',
-    message: `There is no payslip for this PAYG applicant, so ${basis}. A new starter may not have one yet. Ask for the two most recent.`,
+    message: `There is no payslip for this PAYG applicant, so ${describeBasis(salary)}. A new starter may not have one yet. Ask for the two most recent.`,
     document: salary?.document ?? documents[0],
     subjects: ['applicant'],
     fieldNames: salary ? [salary.fieldName] : [],

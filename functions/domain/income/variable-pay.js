@@ -59,7 +59,7 @@ function isPaidEveryPeriod(periods, getCents) {
   return (
     periods.length >= 2 &&
     !hasGaps(periods) &&
-    periods.every(period => getCents(period) !== 0)
+    periods.every(period => getCents(period) > 0)
   );
 }
 

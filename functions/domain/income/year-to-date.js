@@ -1,13 +1,12 @@
 import { listUnique, sortBy } from '../collections.js';
 import {
-  addCalendarDays,
   countDaysBetween,
   getFinancialYear,
   getFinancialYearRange,
   splitDate,
 } from '../dates.js';
 import { getCents, getText } from '../documents/index.js';
-import { DAYS_AFTER_PERIOD_END } from './payslip.js';
+import { listPossiblePayDates } from './payslip.js';
 
 const DAYS_BETWEEN_PAYS = { weekly: 7, fortnightly: 14, fourWeekly: 28 };
 const LAST_DAY_OF_FIRST_HALF = 15;
@@ -79,10 +78,7 @@ export function countPaysElapsed(employer, period) {
   const { payDate, payslip } = period;
   const startDate = findStartDate(employer, period);
   const yearStart = getYearStart(payDate);
-  const possiblePayDates = getText(payslip, 'payDate')
-    ? [payDate]
-    : [payDate, addCalendarDays(payDate, DAYS_AFTER_PERIOD_END)];
-  const payCounts = possiblePayDates.flatMap(date =>
+  const payCounts = listPossiblePayDates(payslip).flatMap(date =>
     countPaysTo(date, period, startDate),
   );
   return {

@@ -47,6 +47,9 @@ test.each([
   'Deposit - branch',
   'Transfer from xx4821 Salary',
   'TFR FROM SAVINGS',
+  'FUNDS TFER TRANSFER 482113 FROM 012345678',
+  'Pay Anyone P Raman',
+  'Transfer from Spending',
   'Internal transfer from 99912345',
   'Fast Transfer From P Raman Wattlebrook Health pay',
   'Osko Deposit - Receipt 917085 Priya Raman - Wages',
@@ -245,4 +248,15 @@ describe('regular credits with no payslip', () => {
   ])('ignores %j on %j', (description, dates) => {
     expect(assessPayer(description, dates).codes).toEqual([]);
   });
+});
+
+test('gives a credit that fits two employers’ pays to the one that it names', () => {
+  const unpaid = buildPayslip();
+  const result = assessFile([
+    unpaid,
+    buildPayslip({ fields: OTHER_EMPLOYER }),
+    buildBankStatement({ transactions: [{ description: 'Quillby Hotels' }] }),
+  ]);
+
+  expect(findFinding(result, 'depositMissing').documentId).toBe(unpaid.id);
 });

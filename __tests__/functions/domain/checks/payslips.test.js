@@ -18,6 +18,19 @@ function getStatus(code, options) {
 }
 
 describe('totals', () => {
+  test('awaits an uncertain earnings line that stands in for an unprinted gross', () => {
+    const status = getStatus('totalsMismatch', {
+      baseCents: 0,
+      lines: [
+        buildLine({ category: 'base', amountCents: 800_000, confidence: 0.5 }),
+      ],
+      fields: { grossPay: null, taxWithheld: 90_000, netPay: 210_000 },
+      pages: OCR_PAGES,
+    });
+
+    expect(status).toBe('notRun');
+  });
+
   test.each([
     [{ grossPay: 300_100 }, 'passed'],
     [{ grossPay: 300_101 }, 'flagged'],

@@ -209,3 +209,12 @@ describe('company returns', () => {
     });
   });
 });
+
+test('adds two trusts that share a trustee and have their own ABNs', () => {
+  const returns = [
+    { taxpayerName: 'Raman Pty Ltd ATF Raman Trust', abn: '83914571673' },
+    { taxpayerName: 'Raman Pty Ltd ATF Acacia Trust', abn: '53004085616' },
+  ].map(fields => buildCompanyReturn({ subtype: 'trustReturn', fields }));
+
+  expect(assessBusiness(returns).annualIncomeCents).toBe(19_000_000);
+});

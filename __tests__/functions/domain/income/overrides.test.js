@@ -141,3 +141,19 @@ test('does not apply a sole trader’s override to a company of the same name', 
       .annualIncomeCents,
   ).toBe(9_500_000);
 });
+
+test('does not apply an employer’s override to an unnamed payslip that has left its source', () => {
+  const documents = [
+    buildPayslip(),
+    buildPayslip({
+      periodEnd: '2026-11-15',
+      fields: { employerName: null, employerAbn: null },
+    }),
+  ];
+  const applicant = overrideComponent(documents, 'base', 50);
+  const secondJob = buildPayslip({ baseCents: 50_000, fields: OTHER_EMPLOYER });
+
+  expect(
+    assessFile([...documents, secondJob], { applicant }).annualIncomeCents,
+  ).toBe(5_200_000);
+});

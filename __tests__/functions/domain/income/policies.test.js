@@ -127,3 +127,12 @@ test.each([
 
   expect(error.issues[0].message).toBe(message);
 });
+
+test('caps growth after a loss at zero, not at a smaller loss', () => {
+  const result = assessFile(buildBusinessYears([-1_000_000, 9_000_000]), {
+    applicant: SOLE_TRADER,
+    policy: CONSERVATIVE_POLICY,
+  });
+
+  expect(result.annualIncomeCents).toBe(0);
+});
