@@ -87,6 +87,10 @@ function listValues(documents, fieldName) {
     .filter(Boolean);
 }
 
+function isCasual(document) {
+  return getText(document, 'employmentBasis') === 'casual';
+}
+
 function buildEmployer({ keys, items: documents }, applicant) {
   const payslips = sortBy(
     documents.filter(
@@ -96,10 +100,12 @@ function buildEmployer({ keys, items: documents }, applicant) {
         hasEarnings(document),
     ),
     getPaidOn,
+    isCasual,
   );
   const letters = sortBy(
     documents.filter(document => document.subtype === 'employmentLetter'),
     letter => getText(letter, 'startDate') ?? '',
+    isCasual,
   );
   const cutoffDate =
     payslips.length > 0
@@ -109,6 +115,7 @@ function buildEmployer({ keys, items: documents }, applicant) {
     payslips.filter(payslip => getPaidOn(payslip) >= cutoffDate),
   );
   // The last value wins, so the latest payslip takes precedence over a letter.
+  // Of two with one date, the casual one is last, so that upload order never decides.
   const byPrecedence = [...documents, ...letters, ...payslips];
 
   return {
