@@ -55,8 +55,10 @@ function compareWithholding({
     return skipSubject('No tax withheld is printed');
   if (!frequency) return UNKNOWN_FREQUENCY;
 
-  const financialYear = getFinancialYear(payDate);
   const taxableCents = sumBy(payslips, getTaxableCents);
+  if (taxableCents <= 0) return skipSubject('The period has no taxable pay');
+
+  const financialYear = getFinancialYear(payDate);
   const taxCents = sumBy(payslips, getTaxCents);
   const expectedCents = calculateWithholdingCents({
     taxableCents,

@@ -21,6 +21,7 @@ test.each([
 
 test.each([
   ['totalsMismatch', 'earnings lines', { fields: { grossPay: 300_000 } }],
+  ['withholdingLow', 'taxable pay', { baseCents: -50_000 }],
   ['superLow', 'base', { bonusCents: 500_000, fields: { superannuation: 0 } }],
 ])('does not run %s on a payslip with no %s', (code, description, options) => {
   const result = assessFile([buildPayslip({ baseCents: 0, ...options })]);
@@ -43,4 +44,10 @@ test('does not run ytdDiscontinuity when an unprinted pay date may be in July', 
   ]);
 
   expect(findCheck(result, 'ytdDiscontinuity').status).toBe('notRun');
+});
+
+test('does not pass the age of a payslip whose only date is months ahead', () => {
+  const payslip = buildPayslip({ periodEnd: '2027-11-28', payDate: null });
+
+  expect(assessFile([payslip]).codes).toEqual(['payDateInFuture']);
 });

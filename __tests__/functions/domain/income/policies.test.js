@@ -136,3 +136,19 @@ test('caps growth after a loss at zero, not at a smaller loss', () => {
 
   expect(result.annualIncomeCents).toBe(0);
 });
+
+test.each([
+  ['casual', 'partTime'],
+  ['partTime', 'casual'],
+])(
+  'counts a job as casual when payslips of one date say %s and %s',
+  (...bases) => {
+    const payslips = bases.map(employmentBasis =>
+      buildPayslip({ fields: { employmentBasis } }),
+    );
+
+    expect(
+      assessFile(payslips, { policy: CONSERVATIVE_POLICY }).annualIncomeCents,
+    ).toBe(7_200_000);
+  },
+);
