@@ -4,6 +4,7 @@ import * as fc from 'fast-check';
 import * as logger from 'firebase-functions/logger';
 import sharp from 'sharp';
 import { renderPayslip } from '../../../dev/samples/payslip.js';
+import { stageReassessment } from '../../../functions/applicants/reassessment.js';
 import { finishInterruptedWork } from '../../../functions/applicants/sweep.js';
 import { handleAnalysisTask } from '../../../functions/documents/analysis.js';
 import { extractDocuments } from '../../../functions/extraction/index.js';
@@ -17,6 +18,7 @@ import {
 import { buildLine, buildTransaction } from '../../support/builders.js';
 import { runBeforeNextCall } from '../../support/interleaving.js';
 
+vi.mock('../../../functions/applicants/reassessment.js', { spy: true });
 vi.mock('../../../functions/extraction/index.js', { spy: true });
 
 let fixture;
@@ -207,8 +209,9 @@ describe('faults', () => {
       bytes: await renderPayslipsAsOnePdf(2),
     });
     const [task] = taskQueue.tasks;
+    runBeforeNextCall(stageReassessment, () => handleAnalysisTask(task));
 
-    await Promise.all([handleAnalysisTask(task), handleAnalysisTask(task)]);
+    await handleAnalysisTask(task);
 
     expect((await fixture.readSummary()).documentCount).toBe(2);
     expect(await fixture.listAuditEvents('documentAnalysed')).toHaveLength(2);
