@@ -131,7 +131,7 @@ function buildEntry({ cells, figures }, upperRows, lowerTokens) {
       labelCells.length > 0 ? span : { ...span, left: 0 },
       nearRows,
     ),
-    figures: attachHeadings(figures, nearRows),
+    figures: attachHeadings(figures, upperRows),
   };
 }
 

@@ -11,6 +11,7 @@ import {
 const MAX_WRAP_GAP_LINES = 0.5;
 const MAX_WRAP_OFFSET_POINTS = 4;
 const MAX_HEADING_GAP_LINES = 4;
+const MIN_GRID_WIDTH = 3;
 
 /** Returns the column over `figure`. It stays in force down the page until a header row replaces it. */
 export function findFigureColumn(figure, upperRows) {
@@ -37,8 +38,11 @@ export function findFigureColumn(figure, upperRows) {
  * Adds to each of `figures` the `heading` printed directly over it, whatever its wording: the title
  * of a tile, or one of "Gross | Tax | Net". A figure under another shares its heading.
  */
-export function attachHeadings(figures, nearRows) {
-  const headings = figures.map(figure => findHeading(figure, nearRows));
+export function attachHeadings(figures, upperRows) {
+  const gridFigures = figures.length >= MIN_GRID_WIDTH ? figures : [];
+  const headings = figures.map(figure =>
+    findHeading(figure, gridFigures, upperRows),
+  );
   return figures.map((figure, index) => {
     const heading = headings[index];
     const sharers = figures.filter(
@@ -63,8 +67,12 @@ function findRowColumn({ columns, entries }, figure) {
   return column?.key || isHeaderRow ? column : null;
 }
 
-function findHeading(figure, nearRows) {
-  for (const [index, { entries, freeCells }] of nearRows.entries()) {
+// A column of a grid can be blank for several rows, so the distance to its heading is measured from
+// the highest row that has a figure over one of `gridFigures`.
+function findHeading(figure, gridFigures, upperRows) {
+  let gridTop = figure;
+  for (const [index, { entries, freeCells }] of upperRows.entries()) {
+    const isNear = span => getLineGap(span, gridTop) <= MAX_HEADING_GAP_LINES;
     const upperSpan = findNeighbour(
       entries.flatMap(entry => [...entry.labelCells, ...entry.figures]),
       figure,
@@ -77,9 +85,16 @@ function findHeading(figure, nearRows) {
       cell &&
       (freeCells.length > 2 || getHorizontalOverlap(cell, figure) > 0)
     ) {
-      const isNear = getLineGap(cell, figure) <= MAX_HEADING_GAP_LINES;
-      return isNear ? joinUpperLine(cell, nearRows.slice(index + 1)) : null;
+      return isNear(cell)
+        ? joinUpperLine(cell, upperRows.slice(index + 1, index + 3))
+        : null;
     }
+    gridTop =
+      entries.find(
+        entry =>
+          isNear(entry) &&
+          gridFigures.some(other => findNeighbour(entry.figures, other)),
+      ) ?? gridTop;
   }
   return null;
 }

@@ -8,6 +8,11 @@ export function getMagnitude(item) {
   return Math.abs(item.amount.cents);
 }
 
+/** Reports whether an item's amount has no cents, as tax and study loan repayments have none. */
+export function isWholeDollars(item) {
+  return item.amount.cents % 100 === 0;
+}
+
 /** Returns the first of `values` with the highest score, or undefined when there is none. */
 export function findBest(values, getScore) {
   return [...values].sort(

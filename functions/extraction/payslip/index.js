@@ -1,4 +1,4 @@
-import { indexFields } from '../layout/index.js';
+import { CONFIDENCE, indexFields } from '../layout/index.js';
 import { buildAbnField, findEmployerAbn } from './details/abn.js';
 import { buildDateFields } from './details/dates.js';
 import { buildEmployeeField } from './details/employee.js';
@@ -18,7 +18,23 @@ import { buildYtdGrossField } from './totals/year-to-date.js';
 
 /** Extracts every payslip in `layoutPages`: one result for each pay, however many pages it has. */
 export function extractPayslips(layoutPages) {
-  return splitPayslips(layoutPages).map(extractPayslip);
+  return splitPayslips(layoutPages).map(group =>
+    group.isTruncated
+      ? markUncertain(extractPayslip(group))
+      : extractPayslip(group),
+  );
+}
+
+function markUncertain(payslip) {
+  const capConfidence = value => ({
+    ...value,
+    confidence: Math.min(value.confidence, CONFIDENCE.uncertain),
+  });
+  return {
+    ...payslip,
+    fields: indexFields(Object.values(payslip.fields).map(capConfidence)),
+    lines: payslip.lines.map(capConfidence),
+  };
 }
 
 function extractPayslip({ sheets, firstPage, lastPage }) {

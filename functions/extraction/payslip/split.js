@@ -1,73 +1,37 @@
-import { buildLayoutPages } from '../layout/index.js';
 import { buildDateFields } from './details/dates.js';
-import { readDetailPairs } from './details/pairs.js';
-import { readItems } from './items/read-items.js';
+import { hasPay, isComplete, readSheets } from './sheets.js';
 
 const PAGE_MARKER = /\bpage:? ?(\d+)/i;
-const MIN_PAYSLIP_ROW_COUNT = 6;
 // Bounds the arithmetic search when a long document of another kind is uploaded as a payslip.
-const MAX_READ_PAGE_COUNT = 6;
+const MAX_SHEET_COUNT = 8;
 
 /**
- * A page, or the part of one that holds a payslip, with what was read from it.
- * @typedef {{ page: object, items: Item[], pairs: object[] }} Sheet
- */
-
-/**
- * Groups the pages of a file into payslips.
- * @returns {{ sheets: Sheet[], firstPage: number, lastPage: number }[]}
+ * Groups the pages of a file into payslips. Every page is tested for the start of another payslip.
+ * @returns {{ sheets: Sheet[], firstPage: number, lastPage: number, isTruncated: boolean }[]}
+ *   `isTruncated` is true when a page with amounts is left out of `sheets`.
  */
 export function splitPayslips(pages) {
   const payslips = [];
   for (const sheet of pages.flatMap(readSheets)) {
-    const current = payslips.at(-1);
     const { pageNumber } = sheet.page;
-    if (current && !startsPayslip(sheet, current.sheets)) {
-      current.sheets = [...current.sheets, sheet].slice(0, MAX_READ_PAGE_COUNT);
-      current.lastPage = pageNumber;
+    if (payslips.length === 0 || startsPayslip(sheet, payslips.at(-1).sheets)) {
+      payslips.push({ sheets: [], firstPage: pageNumber, isTruncated: false });
+    }
+    const payslip = payslips.at(-1);
+    payslip.lastPage = pageNumber;
+    if (payslip.sheets.length < MAX_SHEET_COUNT) {
+      payslip.sheets.push(sheet);
     } else {
-      payslips.push({
-        sheets: [sheet],
-        firstPage: pageNumber,
-        lastPage: pageNumber,
-      });
+      payslip.isTruncated ||= sheet.items.some(item => item.role);
     }
   }
   return payslips;
 }
 
-function readSheet(page) {
-  return { page, items: readItems(page), pairs: readDetailPairs(page) };
-}
-
-// Short payslips are printed two or three to a page, each starting with the same heading.
-function readSheets(page) {
-  const getWording = row => row.text.replace(/[^a-z]/gi, '').toLowerCase();
-  for (const heading of page.rows.slice(0, 2)) {
-    const starts = page.rows
-      .filter(row => getWording(row) === getWording(heading))
-      .map(row => row.index);
-    const parts = starts.map((start, index) =>
-      page.rows.slice(index === 0 ? 0 : start, starts[index + 1]),
-    );
-    if (
-      parts.length > 1 &&
-      parts.every(rows => rows.length >= MIN_PAYSLIP_ROW_COUNT)
-    ) {
-      const partPages = parts.map(rows => ({
-        ...page,
-        words: rows.flatMap(row => row.words),
-      }));
-      const sheets = buildLayoutPages(partPages).map(readSheet);
-      if (sheets.every(sheet => isComplete([sheet]))) {
-        return sheets;
-      }
-    }
-  }
-  return [readSheet(page)];
-}
-
 function startsPayslip(sheet, current) {
+  if (current.length === MAX_SHEET_COUNT && isComplete([sheet])) {
+    return true;
+  }
   const currentDates = readDates(current);
   const dates = readDates([sheet]);
   const sharedNames = ['periodEnd', 'payDate'].filter(
@@ -102,39 +66,5 @@ function readDates(sheets) {
   return buildDateFields(
     sheets.map(sheet => sheet.page),
     sheets.flatMap(sheet => sheet.pairs),
-  );
-}
-
-function hasItem(sheets, isMatch) {
-  return sheets.some(sheet => sheet.items.some(isMatch));
-}
-
-function hasPay(sheets) {
-  const isTotal = item =>
-    ['gross', 'net'].includes(item.role) ||
-    (item.sectionRole === 'earning' && item.isTotal);
-  const isWage = item =>
-    item.role === 'earning' &&
-    (item.isProduct || item.block.key?.role === 'earning');
-  return (
-    hasItem(sheets, item => item.amount && (isTotal(item) || isWage(item))) ||
-    isComplete(sheets)
-  );
-}
-
-// A later page can repeat the totals and list leave balances, but it has no earnings of its own.
-function isComplete(sheets) {
-  const isEarning = item =>
-    item.role === 'earning' &&
-    item.amount &&
-    !item.isTotal &&
-    !/leave|lve/i.test(item.label);
-  const isOutcome = item =>
-    item.role === 'net' ||
-    (item.role === 'payment' && item.figures.length === 1);
-  return (
-    hasItem(sheets, item => item.isProduct || isEarning(item)) &&
-    hasItem(sheets, isOutcome) &&
-    hasItem(sheets, item => item.role === 'tax')
   );
 }

@@ -24,6 +24,9 @@ const SURROUNDING_TEXT = [
   // "…, Level 2, 4 Quay St"
   String.raw`,? (?:(?:level|unit|suite|po box) )?\d+[a-z]?[ ,/](?!.*\b(?:ltd|limited)\b).*$`,
 ].map(source => new RegExp(source, 'i'));
+// The words of a sentence that lead up to a name: "Thank you for working with Wattle Freight Pty Ltd".
+const LEADING_CLAUSE =
+  /^.*(?<![\w'’/.-])(?!(?:of|and|the|for|as|atf|on|de|van) )[a-z]{2,} (?:(?:of|for) )?(?=[A-Z].* (?:Pty|Ltd|Limited))/;
 
 const HAS_LINK = new RegExp(String.raw`\w ${LINK} \w`, 'i');
 const ENDS_UNFINISHED = new RegExp(
@@ -57,7 +60,7 @@ export function readBusinessName(cell, start) {
     SURROUNDING_TEXT.reduce(
       (text, pattern) => text.replace(pattern, ''),
       principal,
-    ),
+    ).replace(LEADING_CLAUSE, ''),
   );
   if (!isPossibleName(name)) {
     return null;

@@ -7,6 +7,7 @@ import {
 import { isAddressLine } from '../../text/index.js';
 import { findBest } from '../amounts.js';
 import {
+  findOwnCell,
   isSamePosition,
   listCells,
   listCellsBelow,
@@ -18,10 +19,10 @@ import { classifyLabel } from '../labels.js';
 import { isSamePerson, listPersonNames } from './person-names.js';
 import { DETAIL_LABELS, OCCUPATIONS } from '../vocabulary/detail-labels.js';
 
-const LABEL_SCORE = 1.5;
+const LABEL_SCORE = 2;
 const LABELLED_WEIGHTS = {
   nameWording: 1,
-  isFirstChoice: 1,
+  isFirstChoice: 0.25,
   isLabelSpecific: 0.4,
 };
 const UNLABELLED_WEIGHTS = {
@@ -30,11 +31,11 @@ const UNLABELLED_WEIGHTS = {
   isAddressee: 0.5,
   fillsCell: 0.2,
   depthOnPage: -0.4,
-  hasPayrollWording: -0.5,
+  payrollWordShare: -0.8,
   hasOtherUse: -1.5,
 };
 const REPEAT_SCORE = 0.2;
-const MIN_SCORE = 0.5;
+const MIN_SCORE = 0.25;
 const MIN_CONFIDENT_SCORE = 0.65;
 const MIN_CONFIDENT_LEAD = 0.3;
 
@@ -80,6 +81,7 @@ function chooseName(pages, pairs, employerName) {
   };
   const candidates = [
     ...listTextValues(pairs, 'employee')
+      .filter(value => !isPayItemName(value))
       .flatMap(value => listPersonNames(value).slice(0, 1))
       .map(scoreLabelled),
     ...listCells(pages)
@@ -148,19 +150,46 @@ function scoreUnlabelled(
   const isAmong = values => values.some(value => isSamePosition(value, span));
   const score = weighEvidence(UNLABELLED_WEIGHTS, {
     nameWording,
-    headsAddress: listCellsBelow(cell, 1).some(other =>
-      isAddressLine(other.text),
-    ),
+    headsAddress: isOverAddress(cell),
     isAddressee: isAmong(addressees),
     fillsCell: span.text === cell.text.split(/ [·•] /)[0],
     depthOnPage: cell.rowIndex / cell.page.rows.length,
-    hasPayrollWording: Boolean(
-      classifyLabel(span.text).role ?? OCCUPATIONS.matchWithin(span.text),
-    ),
+    payrollWordShare: getPayrollWordShare(span.text),
     hasOtherUse:
       isAddressLine(cell.text) || isAmountLabel(cell) || isAmong(otherValues),
   });
   return { span, score };
+}
+
+// A street line starts with a number, whether or not its street type is a known one.
+function isOverAddress(cell) {
+  const [street = '', locality = ''] = listCellsBelow(cell, 2).map(
+    other => other.text,
+  );
+  const isNumbered = text => /^\d{1,4}\b/.test(text);
+  return (
+    !isNumbered(cell.text) &&
+    (isAddressLine(street) || (isNumbered(street) && isAddressLine(locality)))
+  );
+}
+
+// "Employee Share Plan  13.41" begins with a label word but names no employee.
+function isPayItemName(value) {
+  const cell = findOwnCell(value);
+  return (
+    value.relation === 'inline' &&
+    !cell.text.includes(':') &&
+    (isAmountLabel(cell) || getPayrollWordShare(value.text) === 1)
+  );
+}
+
+// Surnames such as Banks and Hand are payroll words too, so one such word is weak evidence.
+function getPayrollWordShare(text) {
+  const isPayrollText = part =>
+    Boolean(classifyLabel(part).role ?? OCCUPATIONS.matchWithin(part));
+  const words = text.split(' ');
+  const share = words.filter(isPayrollText).length / words.length;
+  return share || Number(isPayrollText(text));
 }
 
 function isAmountLabel(cell) {

@@ -28,6 +28,8 @@ const WEIGHTS = {
   isInLetterhead: 0.7,
   isLargeHeading: 0.5,
   personalWording: -1,
+  // A name capitalises each word, and a label such as "Employing department" only its first.
+  isSentenceCase: -1.5,
   // "Government of Victoria" is printed over the name of the agency that employs.
   isGovernmentBanner: -1,
   isOtherParty: -2.5,
@@ -93,10 +95,11 @@ function addTradingName(name, pairs) {
     : name;
 }
 
+// Lists the ABN's own cell, its label, the cell before that label and the cells over them.
 function listCellsNearAbn(cell) {
   const rowCells = cell.page.rows[cell.rowIndex].cells
     .filter(other => other.left <= cell.left)
-    .slice(-2)
+    .slice(/[a-z]/i.test(cell.text) ? -2 : -3)
     .map(other => ({ ...other, page: cell.page }));
   const labelCell =
     rowCells.findLast(other => /[a-z]/i.test(other.text)) ?? cell;
@@ -142,6 +145,8 @@ function scoreEmployer(cell, name, { labelledValues, otherValues, abnCells }) {
       isInLetterhead && getHeight(cell) > MIN_LARGE_TEXT_RATIO * bodyHeight,
     // Squared, because most short business names have the bare shape of a person's.
     personalWording: scorePersonName(name) ** 2,
+    isSentenceCase:
+      /^[A-Z][a-z]+(?: [a-z]+)+$/.test(name) && !hasLegalSuffix(name),
     isGovernmentBanner: /^government of|government$/i.test(name),
     isOtherParty:
       !isLabelled && (isOtherPartyText(cell.text) || isAmong(otherValues)),

@@ -34,10 +34,12 @@ export function findPayDate(pages, pairs, { start, end }) {
     end?.date,
   ).filter(isUnclaimed);
   const otherDates = listOtherDates(pages).filter(isUnclaimed);
+  // Dates inside the period are those of shifts and leave.
   const onlyDate =
-    end && new Set(otherDates.map(value => value.date)).size === 1
-      ? otherDates[0]
-      : undefined;
+    end &&
+    [otherDates, otherDates.filter(({ date }) => date > end.date)].find(
+      values => new Set(values.map(({ date }) => date)).size === 1,
+    )?.[0];
   const paidDate =
     [...possibleDates, ...otherDates].find(value =>
       isIntroducedAsPaid(value, pages),

@@ -38,18 +38,17 @@ export function findPeriodDates(pages, pairs, nearDate) {
   const agreesWithLabels = ({ start, end }) =>
     (starts[0] ?? start).date === start.date &&
     [start.date, end.date].includes((ends[0] ?? end).date);
+  const looseDates = listOtherDates(
+    pages,
+    listDates('payDate', 'possiblePayDate', 'otherDate', 'startDate'),
+  );
   const unlabelled = [
     [
       ...combineDates(listDates('from'), possibleEnds),
       ...listUnlabelledPeriods(pages, nearDate),
     ],
     listMonthPeriods(pages),
-    listLoosePeriods(
-      listOtherDates(
-        pages,
-        listDates('payDate', 'possiblePayDate', 'otherDate', 'startDate'),
-      ),
-    ),
+    listLoosePeriods(looseDates),
   ]
     .map(periods =>
       periods.filter(
@@ -61,6 +60,14 @@ export function findPeriodDates(pages, pairs, nearDate) {
     const period =
       unlabelled.find(other => isWidest(other, unlabelled)) ?? unlabelled[0];
     return ratePeriod(period, isWidest(period, unlabelled));
+  }
+  if (starts.length + ends.length === 0) {
+    return {
+      end: rateDate(
+        findLoneEnd(looseDates, listDates('payDate', 'possiblePayDate')[0]),
+        false,
+      ),
+    };
   }
   const isPlausible =
     ends.every(({ date }) => date <= ends[0].date) &&
@@ -83,6 +90,17 @@ function listLoosePeriods(dates) {
   return new Set(dates.map(({ date }) => date)).size <= MAX_LOOSE_DATE_COUNT
     ? combineDates(dates, dates)
     : [];
+}
+
+// The only date besides the pay date, under an unknown label, is probably the period's last day.
+function findLoneEnd(dates, payDate) {
+  const nearDates = dates.filter(
+    ({ date }) =>
+      payDate && date < payDate.date && isNearPeriodEnd(payDate.date, date),
+  );
+  return new Set(nearDates.map(({ date }) => date)).size === 1
+    ? nearDates[0]
+    : undefined;
 }
 
 function combineDates(starts, ends) {

@@ -15,10 +15,9 @@ const RATE_INTRODUCTION =
  * 'hours', 'rate', 'ytd', 'ignored', one of AMOUNT_ROLES, or null.
  */
 export function listFigureRoles(entry) {
-  const figures = entry.figures.map((figure, index) => {
-    const isFactor = /[@×x]$/.test(
-      entry.figures[index - 1]?.suffix?.text ?? '',
-    );
+  const ownFigures = dropPercentageBase(entry);
+  const figures = ownFigures.map((figure, index) => {
+    const isFactor = /[@×x]$/.test(ownFigures[index - 1]?.suffix?.text ?? '');
     const column = isOwnColumn(figure.column, entry) ? figure.column : null;
     return {
       ...figure,
@@ -50,6 +49,15 @@ export function getUnitRole({ text, suffix }) {
   return YTD_SUFFIX.test(unit) && suffix.isInline && suffix.isLast
     ? 'ytd'
     : null;
+}
+
+// The first figure of "Commission (2% of $90,000.00)  $1,800.00" is part of its label.
+function dropPercentageBase({ label, figures }) {
+  const isBase =
+    figures.length > 1 &&
+    figures[0].isInline &&
+    /\b(?:of|on)$/i.test(label?.text);
+  return isBase ? figures.slice(1) : figures;
 }
 
 // A heading that starts over the labels is the table's title.

@@ -14,8 +14,27 @@ export function assignFigures(entries) {
   const rows = entries.map(entry => assignByRole(listFigureRoles(entry)));
   const anchor =
     rows.find(row => row.isProduct)?.amount ?? findBasePay(entries, rows);
-  return addUnheadedYtd(
+  const assignedRows = addUnheadedYtd(
     rows.map(row => (row.amount ? row : assignByPosition(row, anchor))),
+  );
+  return assignedRows.map(row =>
+    isYtdOnly(row, assignedRows)
+      ? { ...row, amount: undefined, ytd: row.amount }
+      : row,
+  );
+}
+
+// An item of an earlier pay has one figure, in line with the year to date of the other rows.
+function isYtdOnly({ amount, ytd, isProduct }, rows) {
+  const isAligned = figure => getHorizontalOverlap(figure, amount) > 0;
+  const fullRows = rows.filter(row => row.amount && row.ytd);
+  return (
+    amount &&
+    !amount.role &&
+    !ytd &&
+    !isProduct &&
+    fullRows.length > 0 &&
+    fullRows.every(row => isAligned(row.ytd) && !isAligned(row.amount))
   );
 }
 

@@ -41,7 +41,8 @@ export function dropRowSubtotals(items) {
           sumBy(earlier.slice(start), getMagnitude) + own?.cents ===
           subtotal?.cents,
       );
-    return isSubtotal && !item.isTotal
+    const isOwnAmount = item.isProduct && item.amount.cents === subtotal?.cents;
+    return isSubtotal && !item.isTotal && !isOwnAmount
       ? { ...item, amount: own, ytd: undefined }
       : item;
   });
@@ -124,27 +125,4 @@ export function markAnnualSalaries(items) {
   return items.map(item =>
     isAnnual(item) ? { ...item, role: 'annualSalary', category: null } : item,
   );
-}
-
-/** Where no label says "net", the figure that earnings less tax and deductions arrive at is net pay. */
-export function markUnlabelledNet(items) {
-  if (items.some(item => item.role === 'net' && item.amount)) {
-    return items;
-  }
-  const lines = items.filter(item => item.amount?.cents);
-  const net = lines.find((item, index) => {
-    const earlier = lines.slice(0, index).filter(line => !line.isTotal);
-    return (
-      earlier.some(line => line.role === 'tax') &&
-      sumBy(earlier, getNetEffect) === getMagnitude(item)
-    );
-  });
-  return items.map(item => (item === net ? { ...item, role: 'net' } : item));
-}
-
-function getNetEffect(item) {
-  const sign = { reimbursement: 1, tax: -1, deduction: -1 }[item.role] ?? 0;
-  return item.role === 'earning'
-    ? item.amount.cents
-    : sign * getMagnitude(item);
 }

@@ -1,4 +1,5 @@
 import {
+  findCellBelow,
   getLineGap,
   joinSpans,
   sliceSpan,
@@ -16,43 +17,58 @@ const RATE_INTRODUCTION = /(?:\bat|[@×]|\bx|rate of)$/i;
 // "Super of $194.75 accrued on earnings of $1,622.94": the second amount is only its base.
 const BASE_INTRODUCTION = /\b(?:on|% of)(?: [a-z ]+ of)?$/i;
 
-/** Finds the runs of rows that are sentences, as in a letter or an email. */
+/** Finds the runs of cells that are sentences, as in a letter, an email or a note beside a table. */
 export function findParagraphs(page) {
   const paragraphs = [];
-  for (const row of page.rows) {
-    const previous = paragraphs.at(-1)?.at(-1);
-    const isContinued =
-      previous?.index === row.index - 1 &&
-      getLineGap(previous, row) <= MAX_LINE_GAP_LINES &&
-      !/[.:]$/.test(previous.text);
-    // "Total after tax and all other deductions: $2,725.00" is a label and its value.
-    const isRunningText =
-      row.cells.length === 1 && !/[:=] ?-?\$?[\d,.]+\d$/.test(row.text);
-    if (isRunningText && isContinued) {
-      paragraphs.at(-1).push(row);
+  for (const cell of page.rows.flatMap(listRunningText)) {
+    const paragraph = paragraphs.find(cells =>
+      isContinuedBy(cells.at(-1), cell, page),
+    );
+    if (paragraph) {
+      paragraph.push(cell);
     } else if (
-      isRunningText &&
-      row.text.match(/\b[a-z]+\b/g)?.length >= MIN_SENTENCE_WORD_COUNT
+      cell.text.match(/\b[a-z]+\b/g)?.length >= MIN_SENTENCE_WORD_COUNT
     ) {
-      paragraphs.push([row]);
+      paragraphs.push([cell]);
     }
   }
   return paragraphs;
+}
+
+// "Total after tax and all other deductions: $2,725.00" is a label and its value, and so is any
+// text with a figure in a later cell.
+function listRunningText({ cells }) {
+  return cells.filter(
+    (cell, index) =>
+      !/[:=] ?-?\$?[\d,.]+\d$/.test(cell.text) &&
+      (cells.length === 1 ||
+        cells
+          .slice(index, index + 2)
+          .every(({ text }) => /^\D*[a-z]{3}|[a-z]{3} [a-z]/i.test(text))),
+  );
+}
+
+function isContinuedBy(previous, cell, page) {
+  return (
+    !/[.:]$/.test(previous.text) &&
+    getLineGap(previous, cell) <= MAX_LINE_GAP_LINES &&
+    findCellBelow(page, previous) === cell
+  );
 }
 
 /**
  * Reads the amounts of one paragraph, each described by its own clause.
  * @returns {{ figure: object, meaning: object }[]} `meaning` is a result of `classifyLabel`.
  */
-export function readParagraphAmounts(rows) {
-  return splitSpan(joinSpans(rows), SENTENCE_END).flatMap(sentence => {
+export function readParagraphAmounts(cells) {
+  return splitSpan(joinSpans(cells), SENTENCE_END).flatMap(sentence => {
     const amounts = [];
     let scope = null;
     let subject = null;
     for (const clause of splitSpan(sentence, CLAUSE_END)) {
       const meaning = classifyClause(clause.text);
       const clauseAmounts = readClauseAmounts(
-        { ...clause, rowIndex: rows[0].index },
+        { ...clause, rowIndex: cells[0].rowIndex },
         meaning,
       );
       scope = meaning.scope ?? scope;

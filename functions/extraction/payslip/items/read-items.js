@@ -1,5 +1,5 @@
 import { groupBy, sortBy } from '../../../domain/collections.js';
-import { readEntries } from '../../layout/index.js';
+import { getHorizontalOverlap, readEntries } from '../../layout/index.js';
 import { findDates } from '../../text/index.js';
 import { markBareAmounts } from './bare-amounts.js';
 import { classifyEntry } from './entry-labels.js';
@@ -9,7 +9,7 @@ import { getColumnKey, getSectionKey } from '../labels.js';
 import { readLineType } from './line-types.js';
 import { isProduct } from './products.js';
 import { findParagraphs, readParagraphAmounts } from './prose.js';
-import { readSummaryRow } from './summary-rows.js';
+import { getQuantityRowKey, readSummaryRow } from './summary-rows.js';
 
 const ANNUAL_SUFFIX =
   /^\W*(?:a year|per year|per annum|p\.? ?a\b|annually|year\W*$|yr\b)/i;
@@ -29,10 +29,17 @@ const ANNUAL_SUFFIX =
 /** Reads every labelled amount of a page, from tables and from sentences, in reading order. */
 export function readItems(page) {
   const paragraphs = findParagraphs(page);
-  const proseRowIndexes = new Set(paragraphs.flat().map(row => row.index));
+  const isProse = ({ figures: [figure] }) =>
+    paragraphs
+      .flat()
+      .some(
+        cell =>
+          cell.rowIndex === figure.rowIndex &&
+          getHorizontalOverlap(cell, figure) > 0,
+      );
   const entries = markBareAmounts(
     readEntries(page, { getColumnKey, getSectionKey }).filter(
-      entry => !proseRowIndexes.has(entry.rowIndex) && !isEarlierPay(entry),
+      entry => !isProse(entry) && !isEarlierPay(entry),
     ),
   );
   const proseSection = { key: null, parentKey: null, isProse: true };
@@ -68,10 +75,15 @@ function readTableItems(entries, page) {
     rowScope =
       meaning.scope ??
       (entries[index - 1]?.rowIndex === entry.rowIndex ? rowScope : null);
+    if (getQuantityRowKey(entry)) {
+      return;
+    }
     if (summary) {
       items.push(
         ...summary.map(amount => ({
           ...buildSingleItem(amount, entry.section),
+          ...findColumnFactors(amount.figure, table),
+
           sectionRole: 'summary',
         })),
       );
@@ -90,6 +102,18 @@ function readTableItems(entries, page) {
     }
   });
   return items;
+}
+
+// The hours and rate of a pay item that has a column stand in the rows over its `amount`.
+function findColumnFactors(amount, table) {
+  const [hours, rate] = ['hours', 'rate'].map(key =>
+    table
+      .findLast(entry => getQuantityRowKey(entry) === key)
+      ?.figures.find(figure => getHorizontalOverlap(figure, amount) > 0),
+  );
+  return hours && rate && isProduct({ hours, rate, amount })
+    ? { hours, rate, isProduct: true }
+    : null;
 }
 
 // "Gross $3,000.00 (YTD $30,000.00)"

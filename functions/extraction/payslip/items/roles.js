@@ -5,10 +5,10 @@ import {
   dropRowSubtotals,
   markAnnualSalaries,
   markSubtotals,
-  markUnlabelledNet,
   markYtdTotals,
   MIN_ANNUAL_SALARY_CENTS,
 } from './magnitudes.js';
+import { inferUnknownLabels } from './unknown-labels.js';
 
 const LINE_ROLES = new Set([
   'earning',
@@ -28,7 +28,7 @@ export function resolveRoles(items) {
   const resolvedItems = groupByBlock(items).flatMap(block =>
     markSubtotals(resolveBlock(dropRowSubtotals(block))),
   );
-  return markAnnualSalaries(markUnlabelledNet(markYtdTotals(resolvedItems)));
+  return markAnnualSalaries(inferUnknownLabels(markYtdTotals(resolvedItems)));
 }
 
 // Tables run from earnings through gross to tax and deductions, so an unknown label takes its role

@@ -5,6 +5,8 @@ import { classifyLabel, getColumnKey, isSummaryRole } from '../labels.js';
 
 // A row with a meaningful label of its own is a summary only under this many different headings.
 const MIN_LABELLED_ROW_WIDTH = 3;
+const HOURS_PER_DAY = 24;
+const WEEKDAY = /\b(?:mon|tue|wed|thu|fri|sat|sun)/i;
 
 /**
  * Reads a row whose figures are named by the text over or under each: "Gross | Tax | Net", or tiles.
@@ -15,7 +17,7 @@ export function readSummaryRow(entry, rowMeaning, page) {
     !entry.label || (rowMeaning.isEmpty && rowMeaning.scope !== null);
   if (
     !isUnlabelled &&
-    rowMeaning.role &&
+    ![null, 'super'].includes(rowMeaning.role) &&
     entry.figures.length < MIN_LABELLED_ROW_WIDTH
   ) {
     return null;
@@ -29,21 +31,74 @@ export function readSummaryRow(entry, rowMeaning, page) {
     return null;
   }
   const meanings = entry.figures.map(figure => classifyFigure(figure, page));
+  if ([rowMeaning.role, entry.section.key?.role].includes('super')) {
+    const contributions = meanings.map(classifyContribution);
+    if (isContributionRow(contributions)) {
+      return pairWithFigures(contributions, entry, rowMeaning);
+    }
+  }
   const isSummary = isUnlabelled
     ? countKinds(meanings) > (entry.figures.length > 2 ? 1 : 0)
     : isLabelledSummary(rowMeaning, meanings);
-  if (!isSummary) {
+  return isSummary ? pairWithFigures(meanings, entry, rowMeaning) : null;
+}
+
+/**
+ * Returns 'hours' or 'rate' for such a row of a table that has a column for each pay item, else null.
+ */
+export function getQuantityRowKey({ label, figures }) {
+  const key = getColumnKey(label?.text ?? '');
+  const categories = figures.map(({ heading }) => {
+    const { role, category } = classifyLabel(heading?.text ?? '');
+    return role === 'earning' && !getColumnKey(heading.text) && category;
+  });
+  if (categories.filter(Boolean).length <= figures.length / 2) {
     return null;
   }
+  if (key === 'hours' || key === 'rate') {
+    return key;
+  }
+  const isTimesheetDay =
+    WEEKDAY.test(label?.text) &&
+    figures.every(
+      ({ value, text }) => value <= HOURS_PER_DAY && !text.includes('$'),
+    );
+  return isTimesheetDay ? 'hours' : null;
+}
+
+function pairWithFigures(meanings, entry, rowMeaning) {
+  // In "Gross YTD | Tax YTD | Net pay", the heading without a scope is for this pay.
+  const defaultScope =
+    meanings.filter(({ scope }) => scope === 'ytd').length > 1
+      ? 'period'
+      : null;
   return meanings.map((meaning, index) => ({
     figure: entry.figures[index],
-    meaning: { ...meaning, scope: rowMeaning.scope ?? meaning.scope },
+    meaning: {
+      ...meaning,
+      scope: rowMeaning.scope ?? meaning.scope ?? defaultScope,
+    },
   }));
 }
 
 function countKinds(meanings) {
   const known = meanings.filter(({ role }) => role && role !== 'ignored');
   return new Set(known.map(({ role, category }) => `${role} ${category}`)).size;
+}
+
+// In a super table, the heading "Employer" means employer super.
+function classifyContribution(meaning) {
+  const isContributor = /^(?:employe[er]|company|member|personal|total)$/i.test(
+    meaning.label,
+  );
+  return isContributor ? classifyLabel(`${meaning.label} super`) : meaning;
+}
+
+function isContributionRow(meanings) {
+  return (
+    countKinds(meanings) > 1 &&
+    meanings.some(({ category }) => category === 'guarantee')
+  );
 }
 
 function isLabelledSummary({ role, label, isTotal }, meanings) {
@@ -53,7 +108,10 @@ function isLabelledSummary({ role, label, isTotal }, meanings) {
     return hasRole('net') && countKinds(meanings) >= MIN_LABELLED_ROW_WIDTH;
   }
   const isAmountRow =
-    isTotal || getColumnKey(label) === 'amount' || hasRole('gross');
+    isTotal ||
+    getColumnKey(label) === 'amount' ||
+    hasRole('gross') ||
+    hasRole('net');
   return hasRole('annualSalary') || (countKinds(meanings) > 1 && isAmountRow);
 }
 

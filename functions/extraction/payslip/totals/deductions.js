@@ -8,15 +8,15 @@ import {
 
 /**
  * Chooses the deductions and reimbursements whose difference is `gapCents`, which is gross less tax
- * less net. `earnings` are the items already counted in gross.
+ * less net. `countedItems` are those already counted in gross or net.
  * @returns {{ deductions: Item[], reimbursements: Item[], isBalanced: boolean, changeCount: number }}
  */
 export function selectDeductions(
   items,
-  { earnings, gapCents, isGrossLabelled },
+  { countedItems, gapCents, isGrossLabelled },
 ) {
   const isCounted = item =>
-    earnings.some(earning => earning.figures === item.figures);
+    countedItems.some(other => other.figures === item.figures);
   const available = items.filter(
     item => item.amount?.isMoney && item.amount.cents !== 0 && !isCounted(item),
   );

@@ -74,8 +74,8 @@ export function sumEarnings(items) {
   return sumBy(items, item => item.amount.cents);
 }
 
-/** Reports whether more than its label shows that `item` is an earnings line. */
-export function isInEarningsTable(item) {
+// Reports whether more than its label shows that `item` is an earnings line.
+function isInEarningsTable(item) {
   return (
     (item.sectionRole === 'earning' || item.isProduct) &&
     item.timing !== 'postTax' &&

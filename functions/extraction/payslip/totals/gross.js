@@ -68,17 +68,22 @@ function restateGross(candidate, items) {
   const deductions = listLines(items, 'deduction');
   const reimbursements = listLines(items, 'reimbursement');
   const inTable = deductions.filter(item => item.sectionRole === 'earning');
-  const restatements = [[], deductions.filter(isPreTax), inTable].flatMap(
-    added =>
-      [[], reimbursements].map(removed => ({
-        ...candidate,
-        cents:
-          candidate.cents +
-          sumBy(added, getMagnitude) -
-          sumBy(removed, getMagnitude),
-        added,
-        removed,
-      })),
+  const inSuperTable = listLines(items, 'super').filter(isPreTax);
+  const restatements = [
+    [],
+    deductions.filter(isPreTax),
+    inTable,
+    inSuperTable,
+  ].flatMap(added =>
+    [[], reimbursements].map(removed => ({
+      ...candidate,
+      cents:
+        candidate.cents +
+        sumBy(added, getMagnitude) -
+        sumBy(removed, getMagnitude),
+      added,
+      removed,
+    })),
   );
   const isExact = ({ cents }) => {
     const { isBalanced, changeCount } = selectEarnings(items, cents);

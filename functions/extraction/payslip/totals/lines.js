@@ -3,10 +3,10 @@ import { buildLines, CONFIDENCE } from '../../layout/index.js';
 import { getMagnitude } from '../amounts.js';
 import { categoriseDeduction, isPreTax } from './deductions.js';
 import { categoriseEarning } from './earning-categories.js';
-import { isInEarningsTable } from './earnings.js';
+
 import { listSplitPayments } from './net.js';
 import { listTaxParts } from './tax.js';
-import { getTotalConfidence, isClearlyPrinted } from './total-fields.js';
+import { getTotalConfidence } from './total-fields.js';
 
 const DEFAULT_LABELS = {
   earning: 'Earnings',
@@ -16,7 +16,7 @@ const DEFAULT_LABELS = {
   payment: 'Bank account',
 };
 // Eight or more digits may be an account, member or tax file number, which a label must not store.
-const LONG_NUMBER = /\d(?:[ -]?\d){7,}/g;
+const LONG_NUMBER = /(?<!\d\/\d?)\d(?:[ -]?\d){7,}/g;
 
 // A leading pay code, and a trailing quantity, date or separator.
 const LABEL_NOISE =
@@ -24,12 +24,7 @@ const LABEL_NOISE =
 
 /** Builds the earning, tax, deduction, reimbursement and payment lines of a Reading. */
 export function buildPayslipLines(items, reading) {
-  const getOutgoingConfidence = item =>
-    getLineConfidence(
-      item,
-      reading.isNetBalanced,
-      item.role === item.labelRole || item.role === item.sectionRole,
-    );
+  const outgoingConfidence = getLineConfidence(reading.isNetBalanced);
   const preTaxItems = listPreTaxItems(items, reading);
   return buildLines([
     ...draftEarnings(reading),
@@ -40,12 +35,12 @@ export function buildPayslipLines(items, reading) {
       }),
     ),
     ...reading.deductions.map(item => ({
-      ...draftLine('deduction', item, getOutgoingConfidence(item)),
+      ...draftLine('deduction', item, outgoingConfidence),
       category: categoriseDeduction(item),
       isPreTax: preTaxItems.includes(item),
     })),
     ...reading.reimbursements.map(item =>
-      draftLine('reimbursement', item, getOutgoingConfidence(item)),
+      draftLine('reimbursement', item, outgoingConfidence),
     ),
     ...listSplitPayments(items, reading).map(item =>
       draftLine('payment', item, CONFIDENCE.verified),
@@ -86,17 +81,9 @@ function draftEarning(item, reading) {
   const { category, isGuess } = categoriseEarning(item, reading.earnings);
   const isBalanced =
     reading.isGrossBalanced || (reading.gross?.isSum && reading.isNetBalanced);
-  const confidence = getLineConfidence(
-    item,
-    isBalanced,
-    isInEarningsTable(item) || Boolean(item.amount.column),
-  );
+
   return {
-    ...draftLine(
-      'earning',
-      item,
-      isGuess ? Math.min(confidence, CONFIDENCE.uncertain) : confidence,
-    ),
+    ...draftLine('earning', item, getLineConfidence(isBalanced && !isGuess)),
     category,
     amountCents: item.amount.cents,
     ytdCents: item.ytd?.cents ?? null,
@@ -105,13 +92,9 @@ function draftEarning(item, reading) {
   };
 }
 
-function getLineConfidence(item, isBalanced, isIdentified) {
-  if (isBalanced) {
-    return CONFIDENCE.verified;
-  }
-  return isIdentified && isClearlyPrinted(item.amount)
-    ? CONFIDENCE.likely
-    : CONFIDENCE.uncertain;
+// Lines that do not add up may be misread, or one may be missing, even in a text layer.
+function getLineConfidence(isProven) {
+  return isProven ? CONFIDENCE.verified : CONFIDENCE.uncertain;
 }
 
 // Where no label says which deductions precede tax, the step from gross to taxable gross does.

@@ -27,12 +27,16 @@ export function listNetCandidates(items) {
       ...candidate,
       rank: RANK.derived,
     })),
-    ...listPrinted(
-      items,
-      item => (item.role === null || item.isTotal) && item.amount.isMoney,
-      RANK.misplaced,
-    ).reverse(),
+    ...listPrinted(items, isPossibleNet, RANK.misplaced).sort(
+      (first, second) => second.cents - first.cents,
+    ),
   ]);
+}
+
+function isPossibleNet({ role, labelRole, amount }) {
+  return (
+    amount.isMoney && !labelRole && !['earning', 'gross', 'tax'].includes(role)
+  );
 }
 
 /**

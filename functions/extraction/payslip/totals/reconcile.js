@@ -26,6 +26,7 @@ const MAX_PAID_TO_GROSS_RATIO = 1.35;
  * @property {boolean} isGrossBalanced The earnings add up to a gross that is printed apart from them.
  * @property {boolean} isNetBalanced Gross − tax − deductions + reimbursements is net.
  * @property {boolean} isPlausible Tax and net are not too large for gross.
+ * @property {number} relativeError How far net is from balancing, as a fraction of gross, or NaN.
  * @property {boolean} isTaxInDoubt
  * @property {{ gross, tax, net }} candidates Every Candidate that was considered.
  */
@@ -64,11 +65,13 @@ function buildReading(items, totals, earnings) {
   const { gross, tax, net } = totals;
   const gapCents = gross?.cents - (tax?.cents ?? 0) - net?.cents;
   const outgoings = selectDeductions(items, {
-    earnings: earnings.items,
+    countedItems: [...earnings.items, ...(net?.items ?? [])],
     gapCents,
     isGrossLabelled: gross?.rank === RANK.labelled,
   });
   const { deductions, reimbursements } = outgoings;
+  const isNetBalanced =
+    outgoings.isBalanced && !isTrivialBalance(totals, deductions);
   const isGrossBalanced = earnings.isBalanced && !gross.isSum;
   const isPlausible = !(
     tax?.cents > MAX_TAX_TO_GROSS_RATIO * gross?.cents ||
@@ -82,7 +85,7 @@ function buildReading(items, totals, earnings) {
   const score =
     sumBy([gross, tax, net].filter(Boolean), scoreCandidate) +
     (isGrossBalanced ? scoreBalance(earnings) / 2 : 0) +
-    (outgoings.isBalanced ? scoreBalance(outgoings) : 0) -
+    (isNetBalanced ? scoreBalance(outgoings) : 0) -
     (isPlausible ? 0 : IMPLAUSIBLE_PENALTY) -
     (relativeError < 1 ? relativeError : 1);
   return {
@@ -91,13 +94,27 @@ function buildReading(items, totals, earnings) {
     deductions,
     reimbursements,
     isGrossBalanced,
-    // With both an unlabelled net and changed lines, too many sums exist for a match to prove anything.
+    // With both an unlabelled total and changed lines, too many sums exist for a match to prove anything.
     isNetBalanced:
-      outgoings.isBalanced &&
-      (net.items[0].labelRole === 'net' || outgoings.changeCount < 2),
+      isNetBalanced &&
+      ((isLabelledNet(net) && !gross.isSum) || outgoings.changeCount < 2),
     isPlausible,
+    relativeError,
     score,
   };
+}
+
+function isLabelledNet(net) {
+  return net.items[0].labelRole === 'net';
+}
+
+// With no label for net pay, a second printing of gross balances when tax is missing, and any
+// deduction balances when it is exchanged with the true net pay.
+function isTrivialBalance({ tax, net }, deductions) {
+  return (
+    !isLabelledNet(net) &&
+    (!tax || deductions.some(item => getMagnitude(item) > net.cents))
+  );
 }
 
 function scoreCandidate(candidate) {

@@ -1,11 +1,18 @@
 import { sumBy } from '../../../domain/collections.js';
-import { dropRepeats, getMagnitude, groupByBlock } from '../amounts.js';
+import {
+  dropRepeats,
+  getMagnitude,
+  groupByBlock,
+  isWholeDollars,
+} from '../amounts.js';
 import {
   listMisplaced,
   listPrinted,
   RANK,
   rankCandidates,
 } from './candidates.js';
+
+const MIN_LOAN_TO_TAX_RATIO = 0.05;
 
 /** Lists the possible values of all tax withheld, study loan repayments included. */
 export function listTaxCandidates(items) {
@@ -57,16 +64,43 @@ export function listTaxParts(items, taxCents) {
 }
 
 /**
- * Reports whether a tax figure is printed that `taxCents` does not explain, or whether it includes
- * a line that only a heading calls tax. Net pay balances in both cases.
+ * Reports whether a tax figure is printed that `taxCents` does not explain, whether it includes a
+ * line that no label calls tax, or whether the line after it may be a study loan. Net pay balances
+ * in each case.
  */
 export function isTaxInDoubt(items, taxCents) {
   const parts = listTaxParts(items, taxCents);
   const isRival = item =>
     getMagnitude(item) > taxCents && item.sectionRole === 'summary';
+  const isUnnamed = item =>
+    item.labelRole !== 'tax' &&
+    (parts.length > 1 || item.sectionRole !== 'tax');
+  const hasLabelledTotal = items.some(
+    item =>
+      item.labelRole === 'tax' &&
+      item.isTotal &&
+      item.amount &&
+      getMagnitude(item) === taxCents,
+  );
   return (
     items.some(item => item.role === 'tax' && item.amount && isRival(item)) ||
-    (parts.length > 1 && parts.some(item => item.labelRole !== 'tax'))
+    (!hasLabelledTotal &&
+      parts.some(part => isUnnamed(part) || precedesPossibleLoan(part, items)))
+  );
+}
+
+function precedesPossibleLoan(part, items) {
+  const block = items.filter(
+    item => item.block === part.block && item.amount?.cents,
+  );
+  const next = block[block.indexOf(part) + 1];
+  return (
+    part.category !== 'studyLoan' &&
+    next?.role === 'deduction' &&
+    !next.labelRole &&
+    !next.isTotal &&
+    isWholeDollars(next) &&
+    getMagnitude(next) >= MIN_LOAN_TO_TAX_RATIO * getMagnitude(part)
   );
 }
 

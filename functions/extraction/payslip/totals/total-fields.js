@@ -8,6 +8,10 @@ import {
 import { getMagnitude, MIN_YTD_RATIO } from '../amounts.js';
 import { RANK } from './candidates.js';
 import { isPreTax } from './deductions.js';
+import { sumEarnings } from './earnings.js';
+
+// A larger gap suggests a figure from the wrong row or column, and not a line that was missed.
+const MAX_RELATIVE_ERROR = 0.25;
 
 /** Builds the gross, tax, net and taxable gross fields of a Reading. */
 export function buildTotalFields(items, reading) {
@@ -24,9 +28,9 @@ export function getTotalConfidence(role, reading) {
   const candidate = reading[role];
   // Taxable gross leads to net pay as well as gross does, so only the earnings can tell them apart.
   const isFromTaxable = candidate.items[0].role === 'taxableGross';
-  const isBalanced =
-    (reading.isNetBalanced && !isFromTaxable) ||
-    (role === 'gross' && reading.isGrossBalanced);
+  const isBalanced = isFromTaxable
+    ? reading.isNetBalanced && reading.isGrossBalanced
+    : reading.isNetBalanced || (role === 'gross' && reading.isGrossBalanced);
   const hasRival = reading.candidates[role].some(
     other =>
       other !== candidate &&
@@ -35,7 +39,7 @@ export function getTotalConfidence(role, reading) {
       other.cents < MIN_YTD_RATIO * candidate.cents,
   );
 
-  if (role === 'tax' && reading.isTaxInDoubt) {
+  if ((role === 'tax' && reading.isTaxInDoubt) || isGrossCumulative(reading)) {
     return CONFIDENCE.uncertain;
   }
   // Tax has parts that are labelled like the whole, so there a rival is no sign of a conflict.
@@ -48,14 +52,21 @@ export function getTotalConfidence(role, reading) {
   return candidate.rank === RANK.labelled &&
     !hasRival &&
     !isFromTaxable &&
-    candidate.items.every(item => isClearlyPrinted(item.amount))
+    reading.relativeError <= MAX_RELATIVE_ERROR &&
+    candidate.items.every(isClearlyPrinted)
     ? CONFIDENCE.likely
     : CONFIDENCE.uncertain;
 }
 
-/** Reports whether a figure that fails the arithmetic is certainly what the document prints. */
-export function isClearlyPrinted(figure) {
-  return !figure.isOcr && !figure.isRepaired;
+// Year-to-date totals balance among themselves too, so only the earnings lines expose them.
+function isGrossCumulative({ gross, earnings }) {
+  const earningsCents = sumEarnings(earnings);
+  return earningsCents > 0 && gross?.cents >= MIN_YTD_RATIO * earningsCents;
+}
+
+// Reports whether a total that fails the arithmetic is certainly what the document prints.
+function isClearlyPrinted({ amount, labelRole, isTotal }) {
+  return !amount.isOcr && !amount.isRepaired && (labelRole !== null || isTotal);
 }
 
 /** Returns the span around those of `figures` that share a page with the first. */

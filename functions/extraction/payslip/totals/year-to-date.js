@@ -4,6 +4,7 @@ import {
   CONFIDENCE,
   getReadingConfidence,
 } from '../../layout/index.js';
+import { findBest } from '../amounts.js';
 import { isPreTax } from './deductions.js';
 import { locateFigures } from './total-fields.js';
 
@@ -16,7 +17,8 @@ export function buildYtdGrossField(items, reading) {
   const lineSum = sumYtdLines(ytdItems, reading);
   const fromTaxable = restateTaxable(ytdItems, reading);
   const printed = findPrinted(ytdItems, reading);
-  const candidate = printed ?? lineSum ?? fromTaxable;
+  const candidate =
+    printed ?? lineSum ?? fromTaxable ?? findUnlabelled(ytdItems, reading);
   if (!candidate) {
     return null;
   }
@@ -90,7 +92,7 @@ function findSoleWages(ytdItems) {
 }
 
 // Some systems print a year to date for each pay item but no total.
-function sumYtdLines(ytdItems, { earnings }) {
+function sumYtdLines(ytdItems, { earnings, isGrossBalanced, isNetBalanced }) {
   const lines = ytdItems.filter(
     item => item.role === 'earning' && !item.isTotal,
   );
@@ -103,7 +105,9 @@ function sumYtdLines(ytdItems, { earnings }) {
   return {
     cents: sumBy(lines, getCents),
     figures: lines.map(item => item.ytd),
-    isComplete: earnings.every(item => item.ytd && !item.ytd.isOcr),
+    isComplete:
+      (isGrossBalanced || isNetBalanced) &&
+      earnings.every(item => lines.includes(item) && !item.ytd.isOcr),
   };
 }
 
@@ -113,4 +117,18 @@ function restateTaxable(ytdItems, { deductions }) {
   return item && preTaxLines.every(line => line.ytd)
     ? { cents: item.ytd.cents + sumYtd(preTaxLines), figures: [item.ytd] }
     : null;
+}
+
+// Beside year-to-date tax, the largest figure under an unknown label is probably gross.
+function findUnlabelled(ytdItems, reading) {
+  const item = findBest(ytdItems, other => other.ytd.cents);
+  const isGross =
+    item &&
+    !item.labelRole &&
+    !item.amount &&
+    ytdItems.some(
+      other => other.role === 'tax' && other.block === item.block,
+    ) &&
+    isLargest(item.ytd.cents, ytdItems, reading);
+  return isGross ? { cents: item.ytd.cents, figures: [item.ytd] } : null;
 }
