@@ -2,8 +2,10 @@ import { listUnique } from './collections.js';
 
 // Letters that Unicode decomposition does not reduce to ASCII.
 const TRANSLITERATIONS = { đ: 'd', ł: 'l', ø: 'o', ı: 'i', ß: 'ss', æ: 'ae' };
-const HOLDER_SEPARATOR =
-  /[&+/;\n]|\b(?:and|or|mr|mrs|ms|miss|mx|dr|prof|rev|sir)\b/;
+const TITLES = ['mr', 'mrs', 'ms', 'miss', 'mx', 'dr', 'prof', 'rev', 'sir'];
+const HOLDER_SEPARATOR = new RegExp(
+  `[&+/;\\n]|\\b(?:and|or|${TITLES.join('|')})\\b`,
+);
 const ORGANISATION_NAME_SEPARATOR =
   /\b(?:trading as|t\/as?|atf|(?:as |the )?trustees? for)\b/;
 const LEGAL_FORM_WORDS = new Set([
@@ -60,6 +62,11 @@ export function listWords(text) {
   return splitWords(foldText(text));
 }
 
+/** True for a lower-case personal title such as "ms". */
+export function isTitle(word) {
+  return TITLES.includes(word);
+}
+
 /** Splits `words` around each run of words that spells `target`. One segment means no occurrence. */
 function splitAround(words, target) {
   for (let start = 0; start < words.length; start += 1) {
@@ -80,6 +87,19 @@ function isInitials(word) {
   return (
     /^[a-z](?:[a-z]|[^aeiouy]{2})?$/.test(word) && !SHORT_GIVEN_NAMES.has(word)
   );
+}
+
+/** Splits holders that are printed with initials and no separator, such as "d szabo a zhou". */
+function splitAtInitials(words) {
+  const nextIndex = words.findIndex(
+    (word, index) =>
+      index > 0 && isInitials(word) && !isInitials(words[index - 1]),
+  );
+  const hasNextHolder =
+    nextIndex > 0 && isInitials(words[0]) && !isInitials(words.at(-1));
+  return hasNextHolder
+    ? [words.slice(0, nextIndex), ...splitAtInitials(words.slice(nextIndex))]
+    : [words];
 }
 
 function hasGivenName(words, givenWords) {
@@ -115,7 +135,10 @@ function matchesName(printedName, { givenName, familyName }) {
   const givenKey = givenWords.join('');
   const familyKey = listWords(familyName).join('');
   const foldedName = foldText(printedName);
-  const holders = foldedName.split(HOLDER_SEPARATOR).map(splitWords);
+  const holders = foldedName
+    .split(HOLDER_SEPARATOR)
+    .map(splitWords)
+    .flatMap(splitAtInitials);
 
   const fullNameKeys = [givenKey + familyKey, familyKey + givenKey];
   const isExactName = [splitWords(foldedName), ...holders].some(words =>

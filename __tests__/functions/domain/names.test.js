@@ -20,6 +20,7 @@ test.each([
   'ZHOU D + A',
   'Nikolai Szabo & April Zhou',
   'D J ZHOU A M ZHOU',
+  'D SZABO A ZHOU',
 ])('recognises April Zhou in %j', printedName => {
   expect(isSamePerson(printedName, APRIL)).toBe(true);
 });
@@ -32,6 +33,7 @@ test.each([
   'April Szabo',
   'April Szabo & Daniel Zhou',
   'D ZHOU & A SZABO',
+  'A SZABO D ZHOU',
   'April Zhoung',
   '',
 ])('does not recognise April Zhou in %j', printedName => {

@@ -1,6 +1,11 @@
 import { groupBy, sortBy } from '../collections.js';
 import { getCents, getText, getTransactions } from '../documents/index.js';
-import { isSamePerson, listOrganisationKeys, listWords } from '../names.js';
+import {
+  isSamePerson,
+  isTitle,
+  listOrganisationKeys,
+  listWords,
+} from '../names.js';
 
 // Banks truncate the payer's name, so only its start is compared.
 const EMPLOYER_PREFIX_LENGTH = 8;
@@ -23,10 +28,18 @@ const BANKING_WORD_PATTERN =
   /^(.*\d.*|transfer|tfr|trf|tfer|xfer|funds|fast|osko|npp|payid|payment|deposit|direct|credit|receipt|received|internet|online|mobile|banking|inward)$/;
 export const SALARY_PATTERN = /\b(salary|wages?|payroll|pay)\b/;
 
+/** "Pay Anyone" is the banks' name for a transfer, not a word for salary. */
+function listDescriptionWords(description) {
+  return listWords(
+    description.replace(/pay anyone/i, 'transfer').replace(/&/g, ' and '),
+  );
+}
+
 function indexOfEmployer(words, employerKeys) {
   return words.findIndex((word, index) => {
     const text = words
       .slice(index)
+      .filter(laterWord => laterWord !== 'and')
       .join('')
       .replace(/ptyltd/, '');
     return employerKeys.some(key =>
@@ -67,20 +80,25 @@ export function hasEmployerName(description, employerKeys) {
 
 /** A payroll bureau's credit can name the applicant too, but only after its own name. */
 function startsWithName(payerWords, applicant) {
-  const words = payerWords
-    .filter(word => !BANKING_WORD_PATTERN.test(word))
+  const nameWords = payerWords
+    .filter(word => !BANKING_WORD_PATTERN.test(word) && !isTitle(word))
     .slice(0, MAX_NAME_WORD_COUNT);
   const hasName = (start, end) =>
-    isSamePerson(words.slice(start, end).join(' '), applicant);
-  return words.some(
-    (word, index) => hasName(0, index + 1) && !hasName(1, index + 1),
+    isSamePerson(nameWords.slice(start, end).join(' '), applicant);
+  const isNameStart = start =>
+    nameWords.some(
+      (word, index) =>
+        hasName(start, index + 1) && !hasName(start + 1, index + 1),
+    );
+  const jointHolderIndex = nameWords.indexOf('and') + 1;
+  return (
+    isNameStart(0) || (jointHolderIndex > 0 && isNameStart(jointHolderIndex))
   );
 }
 
 /** True for a cash deposit or a transfer from the applicant's own account: anyone can make those for any amount. */
 export function isSelfFunded(description, applicant, employerKeys) {
-  // "Pay Anyone" is the banks' name for a transfer, not a word for salary.
-  const words = listWords(description.replace(/pay anyone/i, 'transfer'));
+  const words = listDescriptionWords(description);
   const payerWords = listPayerWords(words, employerKeys);
   const text = words.join(' ');
   const payerText = payerWords.join(' ');

@@ -49,6 +49,8 @@ test.each([
   'TFR FROM SAVINGS',
   'FUNDS TFER TRANSFER 482113 FROM 012345678',
   'Pay Anyone P Raman',
+  'Payment from MS PRIYA K RAMAN',
+  'Transfer from D & P RAMAN',
   'Transfer from Spending',
   'Internal transfer from 99912345',
   'Fast Transfer From P Raman Wattlebrook Health pay',
