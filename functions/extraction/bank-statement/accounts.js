@@ -1,7 +1,9 @@
 import { sumBy } from '../../domain/collections.js';
 import { splitAccounts } from './account-boundaries.js';
+import { chooseBalances, listBalanceCandidates } from './balances.js';
 import { inferColumns } from './columns.js';
 import { groupEntries, isPosted } from './entries.js';
+import { orientLiability } from './liabilities.js';
 import { maskRows } from './pages.js';
 import {
   isReadingSound,
@@ -9,11 +11,7 @@ import {
   solveMovement,
 } from './reconciliation.js';
 import { applySigns } from './signs.js';
-import {
-  chooseBalances,
-  findSummaryValues,
-  listBalanceCandidates,
-} from './summary.js';
+import { findSummaryValues } from './summary.js';
 import { readTable } from './table.js';
 import { areDatesDescending } from './transaction-dates.js';
 
@@ -87,7 +85,7 @@ function readLayout(pages, rowParts, layout) {
     .map(page => maskRows(page, row => tableRows.has(row)));
   const summaryValues = summaryPages.flatMap(findSummaryValues);
   const accounts = splitAccounts(entries, summaryValues).map(accountEntries =>
-    readAccount(accountEntries, summaryValues),
+    orientLiability(readAccount(accountEntries, summaryValues), summaryPages),
   );
   return { accounts, summaryPages };
 }

@@ -1,5 +1,6 @@
 import { getLineGap, sliceSpan } from '../layout/index.js';
 import { findDates } from '../text/index.js';
+import { removeLeadingSpan } from './row-parts.js';
 
 const MAX_STACK_GAP_LINES = 0.5;
 const DAY_NUMBER =
@@ -30,7 +31,7 @@ export function completeDayNumbers(rowParts) {
     const [cell] = parts.row.cells;
     if (findMonthCell(parts)) {
       lastMonthCell = cell;
-      return removeSpan(parts, cell);
+      return removeLeadingSpan(parts, cell);
     }
     const match = DAY_NUMBER.exec(cell.text);
     const below = findMonthCell(rowParts[index + 1]);
@@ -44,19 +45,6 @@ export function completeDayNumbers(rowParts) {
       return parts;
     }
     const span = sliceSpan(cell, 0, match[0].length);
-    return { ...removeSpan(parts, span), dates: [{ ...date, span }] };
+    return { ...removeLeadingSpan(parts, span), dates: [{ ...date, span }] };
   });
-}
-
-// `span` starts the row.
-function removeSpan(parts, span) {
-  return {
-    ...parts,
-    figures: parts.figures.filter(figure => figure.span.left !== span.left),
-    texts: parts.texts
-      .map(text =>
-        text.left === span.left ? sliceSpan(text, span.text.length) : text,
-      )
-      .filter(Boolean),
-  };
 }

@@ -6,6 +6,8 @@ const MAX_DATE_WORD_COUNT = 4;
 const MAX_SEARCH_DAYS = 31;
 const WEEKDAYS = ['sun', 'mon', 'tue', 'wed', 'thu', 'fri', 'sat'];
 const DAY_HEADING = /^[a-z]{2,7}day\b|\b\d\d?(?:st|nd|rd|th)\b/i;
+const DATE_FRAGMENT =
+  /\d|^(?:mon|tue|wed|thu|fri|sat|sun)$|(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)$/i;
 const RELATIVE_DAY = /^(?:today|yesterday)$/i;
 
 /** Creates a date with no day or month. `span` is what is printed in its position, or null. */
@@ -32,7 +34,7 @@ export function findIllegibleDate({ row, dates, figures }, columns) {
   const isInDateColumn =
     words[0]?.left < columns[0].right &&
     words.length < row.words.length &&
-    words.some(word => /\d/.test(word.text));
+    words.some(word => DATE_FRAGMENT.test(word.text));
   if (!isInDateColumn && !isDayHeading) {
     return null;
   }

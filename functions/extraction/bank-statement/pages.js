@@ -1,6 +1,7 @@
 import { removeSpecks } from '../forms/specks.js';
 import { findDateRange } from '../text/index.js';
 import { findTableHeaders } from './columns.js';
+import { addCompactDates } from './compact-dates.js';
 import { completeDayNumbers } from './day-numbers.js';
 import { splitSidebar, splitTwinTables } from './panels.js';
 import { findPeriods } from './period.js';
@@ -48,7 +49,7 @@ export function splitStatements(pages) {
 }
 
 function readRows(page) {
-  const rowParts = page.rows.map(splitRowParts);
+  const rowParts = addCompactDates(page.rows.map(splitRowParts));
   return { page, rowParts, headers: findTableHeaders(rowParts) };
 }
 

@@ -1,3 +1,4 @@
+import { addCalendarDays, addCalendarMonths } from '../../domain/dates.js';
 import {
   CONFIDENCE,
   findCellAbove,
@@ -13,6 +14,7 @@ import { PERIOD_LABELS } from './vocabulary.js';
 const MAX_DATE_OFFSET_CHARACTERS = 12;
 const MAX_TITLE_WORD_COUNT = 12;
 const MIN_INSIDE_SHARE = 0.85;
+const USUAL_MONTH_COUNTS = [1, 3, 6];
 
 /**
  * A candidate for the statement period.
@@ -69,8 +71,19 @@ function readRange(span, findRange, page) {
     startSpan: rangeSpan,
     endSpan: rangeSpan,
     isLabelled: Boolean(labelKey),
-    confidence: getReadingConfidence(rangeSpan),
+    confidence: getPeriodConfidence(range, [rangeSpan]),
   };
+}
+
+// A misread date is unlikely to leave the period a usual number of whole months.
+function getPeriodConfidence({ startDate, endDate }, spans) {
+  const isUsualLength = USUAL_MONTH_COUNTS.some(
+    monthCount =>
+      addCalendarMonths(startDate, monthCount) === addCalendarDays(endDate, 1),
+  );
+  return isUsualLength
+    ? CONFIDENCE.printed
+    : Math.min(...spans.map(getReadingConfidence));
 }
 
 function readWrappedRange(cell, page) {
@@ -115,9 +128,9 @@ export function buildPeriods(start, end) {
       startSpan: start.span,
       endSpan: end.span,
       isLabelled: true,
-      confidence: Math.min(
-        getReadingConfidence(start.span),
-        getReadingConfidence(end.span),
+      confidence: getPeriodConfidence(
+        { startDate: start.date, endDate: end.date },
+        [start.span, end.span],
       ),
     },
   ];

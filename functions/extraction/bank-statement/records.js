@@ -5,9 +5,9 @@ import {
   getBoundingBox,
   getReadingConfidence,
 } from '../layout/index.js';
+import { deriveBalances } from './balances.js';
 import { isReadingSound } from './reconciliation.js';
 import { findHintedSign } from './signs.js';
-import { deriveBalances } from './summary.js';
 
 // A card purchase can be dated a few days before the period in which it posts.
 const MAX_POSTING_DELAY_DAYS = 7;
@@ -37,19 +37,36 @@ function getAmountConfidence(entry, isBreakPrinted) {
     : CONFIDENCE.uncertain;
 }
 
+// A table that prints one date for each day never prints the same date on consecutive rows.
+function isEveryRowDated(transactions, dates) {
+  const ownDates = dates.filter((_, index) => transactions[index].hasOwnDate);
+  const repeatCount = ownDates.filter(
+    (date, index) => date === ownDates[index - 1],
+  ).length;
+  const undatedCount = dates.length - ownDates.length;
+  return (
+    repeatCount > undatedCount ||
+    ownDates.length > MIN_DATED_SHARE * dates.length
+  );
+}
+
 // Balances test amounts only, so dates are tested against the period and each other.
 function listDateDoubts(transactions, dates, period) {
   const earliestDate =
     period && addCalendarDays(period.startDate, -MAX_POSTING_DELAY_DAYS);
-  const isEveryRowDated =
-    transactions.filter(entry => entry.hasOwnDate).length >
-    MIN_DATED_SHARE * transactions.length;
+  const isDateExpected = isEveryRowDated(transactions, dates);
   return transactions.map((entry, index) => {
     const date = dates[index];
     const isOutsidePeriod =
       Boolean(period) && (date < earliestDate || date > period.endDate);
-    const isOutOfOrder = date < dates[index - 1] || date > dates[index + 1];
-    const isUnread = isEveryRowDated && !entry.hasOwnDate;
+    // Credits and debits can be listed apart, each in date order.
+    const getNeighbourDate = offset =>
+      transactions[index + offset]?.sectionKey === entry.sectionKey
+        ? dates[index + offset]
+        : date;
+    const isOutOfOrder =
+      date < getNeighbourDate(-1) || date > getNeighbourDate(1);
+    const isUnread = isDateExpected && !entry.hasOwnDate;
     const isEstimated = entry.dates[0].month === null;
     const { isOcr } = entry.lines[0].row;
     return (

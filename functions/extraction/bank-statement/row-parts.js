@@ -7,7 +7,7 @@ const MAX_DATE_LENGTH = 36;
 
 const WEEKDAY = String.raw`(?:(?:mon|tue|wed|thu|fri|sat|sun)(?:[a-z]*day|r?s?)|today|yesterday)[\s,.·–-]*`;
 const DATE_START = new RegExp(
-  String.raw`^(?:${WEEKDAY})?(?:[OIl]?\d|[a-z]{3,9}\.? ?\d\d?(?!\d))`,
+  String.raw`^(?:${WEEKDAY})?(?:[OIl]?\d|[Il][IlOSB]?[ -]|[a-z]{3,9}\.? ?\d\d?(?!\d))`,
   'i',
 );
 const DATE_PREFIX = new RegExp(`^(?:${WEEKDAY})?$`, 'i');
@@ -60,7 +60,7 @@ export function splitRowParts(row) {
 }
 
 function readLeadingDate(span) {
-  if (!DATE_START.test(span.text) || /^[\d,]+\.\d\d$/.test(span.text)) {
+  if (/^[\d,]+\.\d\d$/.test(span.text) || !DATE_START.test(span.text)) {
     return null;
   }
   const [date] = findDates(span.text.slice(0, MAX_DATE_LENGTH));
@@ -163,4 +163,17 @@ function applySignCells(parts) {
 export function getPrintedCents({ magnitudeCents, signMarker }) {
   const isNegative = signMarker === 'minus' || signMarker === 'debit';
   return isNegative && magnitudeCents > 0 ? -magnitudeCents : magnitudeCents;
+}
+
+/** Returns `parts` without `span`, which starts the row. */
+export function removeLeadingSpan(parts, span) {
+  return {
+    ...parts,
+    figures: parts.figures.filter(figure => figure.span.left !== span.left),
+    texts: parts.texts
+      .map(text =>
+        text.left === span.left ? sliceSpan(text, span.text.length) : text,
+      )
+      .filter(Boolean),
+  };
 }

@@ -111,6 +111,13 @@ export const DEBIT_HINTS = compilePhrases(
   { isExact: true },
 );
 
+/** Labels that only a credit card or a loan prints. */
+export const LIABILITY_LABELS = compilePhrases({
+  liability: `minimum payment, minimum repayment, minimum amount due, payment due,
+    balance owing, amount owing, credit card statement, loan statement,
+    loan account, loan balance`,
+});
+
 export const SUMMARY_LABELS = compilePhrases({
   opening: `${OPENING_PHRASES}, opening`,
   closing: `${CLOSING_PHRASES}, closing, new balance`,
@@ -144,7 +151,8 @@ export const HOLDER_LABELS = compilePhrases({
     name of account, name on account, in the name of, customer, customer name,
     customer names, client, client name, member, members, member name, holder,
     holders, owner, prepared for, statement for, issued to, held by, name, names,
-    account details, hi, hello, dear`,
+    account details, hi, hello, dear, borrower, borrowers, cardholder,
+    cardholder name, primary cardholder, ac name, acct name`,
   unrelated: `product name, branch name, bank name, customer number, customer id,
     customer service, customer care, client number, member number, member no`,
 });

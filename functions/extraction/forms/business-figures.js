@@ -1,19 +1,17 @@
-import { groupBy } from '../../domain/collections.js';
+import { findAddBackExpenses } from './business-expenses.js';
 import {
-  BUSINESS_LABELS,
-  WHOLE_BUSINESS_LABELS,
-} from './business-vocabulary.js';
+  INCOME_KEYS,
+  keyBusinessItems,
+  NET_KEYS,
+  subtractLines,
+} from './business-items.js';
 import {
   areCentsClose,
   buildFigure,
-  keyItems,
+  replaceCents,
   selectItems,
-  sumItems,
 } from './figures.js';
 
-const INCOME_KEYS = ['businessIncome', 'totalIncome', 'totalSales', 'sales'];
-const NET_KEYS = ['businessNet', 'preTaxNet', 'net', 'netPart', 'interimNet'];
-const SUBTOTAL_KEYS = [...INCOME_KEYS, 'grossProfit', 'otherIncome'];
 const LOSS_LABEL = /^(?!.*(?:profit|income|surplus)).*\b(?:loss|deficit)/i;
 
 /**
@@ -27,7 +25,10 @@ export function findBusinessFigures(businessItems) {
   const incomes = selectItems(items, ...INCOME_KEYS);
   const nets = selectItems(items, ...NET_KEYS).map(applyLossLabel);
   const results = incomes.flatMap(income =>
-    listResults(income, items).map(cents => ({ income, cents })),
+    [
+      ...listResults(income, items),
+      ...nets.flatMap(net => subtractLines(income, net, items) ?? []),
+    ].map(cents => ({ income, cents })),
   );
   const findResult = net =>
     results.find(({ cents }) =>
@@ -35,68 +36,26 @@ export function findBusinessFigures(businessItems) {
     );
   const agreedResult = nets.map(findResult).find(Boolean);
   const income = chooseIncome(incomes, agreedResult, items);
-  const isAgreed =
-    results.length > 0 && nets.length > 0 ? Boolean(agreedResult) : null;
+  // Without a printed total, the listed expenses may be only some of them.
+  const isTestable = [incomes, nets, selectItems(items, 'totalExpenses')].every(
+    found => found.length > 0,
+  );
+  const isAgreed = agreedResult || isTestable ? Boolean(agreedResult) : null;
   // With no result printed, a bare "Business income" may be the net figure.
   const mayBeNet = income?.key === 'sales' && nets.length === 0;
-  const expenses = items
-    .filter(item => item.amount && !isIncomeLine(item, income))
-    .map(removeSign);
+
   return {
     businessIncome: buildFigure(
       income ? [income] : [],
       mayBeNet ? false : isAgreed,
     ),
     businessNet: buildNetFigure(nets, findResult, isAgreed),
-    depreciation: findExpense(expenses, 'totalDepreciation', 'depreciation'),
-    interestExpense: findExpense(expenses, 'totalInterest', 'interest'),
+    ...findAddBackExpenses(items, income),
   };
 }
 
-/** Lists the items between a business's income and its total expenses or result. */
-export function listExpenseItems(items) {
-  const expenses = [];
-  let startIndex = null;
-  keyBusinessItems(items).forEach(
-    ({ key, amount, isHeading, sectionKey }, index) => {
-      if (isHeading && sectionKey !== 'business') {
-        startIndex = null;
-      } else if (amount ? INCOME_KEYS.includes(key) : key === 'totalExpenses') {
-        startIndex = index + 1;
-      } else if (
-        startIndex !== null &&
-        ['totalExpenses', ...NET_KEYS].includes(key)
-      ) {
-        expenses.push(...items.slice(startIndex, index + 1));
-        startIndex = key === 'totalExpenses' ? index + 1 : null;
-      }
-    },
-  );
-  return expenses;
-}
-
-function keyBusinessItems(items) {
-  return keyItems(items, BUSINESS_LABELS).map(item => {
-    const key = WHOLE_BUSINESS_LABELS.matchWhole(item.label)?.key;
-    return key && !item.isWholeLabel ? { ...item, key } : item;
-  });
-}
-
-// Income lines precede their total, unless they are in a panel to its left.
-function isIncomeLine(item, income) {
-  return item.index <= income?.index && item.amount.span.right > income.left;
-}
-
-function replaceCents(item, cents) {
-  return { ...item, amount: { ...item.amount, cents } };
-}
-
-// Reports print expenses with a sign or without.
-function removeSign(item) {
-  return replaceCents(item, Math.abs(item.amount.cents));
-}
-
-function applyLossLabel(item) {
+/** Returns `item` with a negative amount when its label calls it a loss. */
+export function applyLossLabel(item) {
   const label = item.label.replace(/income tax/i, '');
   return LOSS_LABEL.test(label)
     ? replaceCents(item, -Math.abs(item.amount.cents))
@@ -109,8 +68,11 @@ function listResults(income, items) {
     selectItems(items, key)
       .slice(0, 3)
       .map(item => Math.abs(item.amount.cents));
-  let results = listCents('totalExpenses').map(
-    cents => income.amount.cents - cents,
+  const grossProfits = selectItems(items, 'grossProfit').filter(profit =>
+    areCentsClose(subtractLines(income, profit, items), profit.amount.cents),
+  );
+  let results = [income, ...grossProfits].flatMap(({ amount }) =>
+    listCents('totalExpenses').map(cents => amount.cents - cents),
   );
   for (const [key, sign] of [
     ['costOfSales', -1],
@@ -161,46 +123,4 @@ function buildNetFigure(nets, findResult, isAgreed) {
     [replaceCents(net, signedCents)],
     areCentsClose(signedCents, result.cents),
   );
-}
-
-// Lines of one list add up ("Interest: loan", "Interest: overdraft"); a later list repeats them.
-function findExpense(expenses, totalKey, lineKey) {
-  const [total] = selectItems(expenses, totalKey);
-  const lines = expenses.filter(item => item.key === lineKey);
-  if (total || lines.length === 0) {
-    return buildFigure(total ? [total] : [], null);
-  }
-  const listEnd = expenses.find(
-    item => item.index > lines[0].index && NET_KEYS.includes(item.key),
-  );
-  const distinctLines = groupBy(
-    lines.filter(item => !(item.index > listEnd?.index)),
-    item => item.amount.cents,
-  ).map(([item]) => item);
-  return buildFigure(distinctLines, testExpenseTotal(expenses, lines[0]));
-}
-
-// Looks for a run of lines that includes `line` and sums to the total under it.
-function testExpenseTotal(expenses, line) {
-  const total = expenses.find(
-    item =>
-      item.index > line.index &&
-      ['totalExpenses', 'otherExpenses'].includes(item.key),
-  );
-  if (!total) {
-    return null;
-  }
-  const lines = expenses.filter(
-    item =>
-      item.index < total.index &&
-      !SUBTOTAL_KEYS.includes(item.key) &&
-      !/^total/i.test(item.label),
-  );
-  const isAgreed = lines.some(
-    (first, index) =>
-      first.index <= line.index &&
-      areCentsClose(sumItems(lines.slice(index)), total.amount.cents),
-  );
-  // A text layer is not misread, so there a failed sum says nothing about this line.
-  return isAgreed || (line.amount.span.isOcr ? false : null);
 }

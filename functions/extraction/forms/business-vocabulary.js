@@ -2,9 +2,11 @@ import { compilePhrases } from './phrases.js';
 
 export const BUSINESS_LABELS = compilePhrases({
   businessIncome: `total business income, gross business income,
-    total income from business, total business revenue, business turnover`,
+    total income from business, total business revenue, business turnover,
+    business receipts, business revenue, business sales, business takings`,
   totalIncome: `total income, total revenue, total operating income,
-    total operating revenue, total gross income, total receipts`,
+    total operating revenue, total gross income, total receipts, total takings,
+    total money in`,
   totalSales: `total trading income, total sales, total turnover, total fees,
     total sales revenue, total trading revenue, net sales`,
   otherIncome: `total other income, total non operating income,
@@ -14,7 +16,8 @@ export const BUSINESS_LABELS = compilePhrases({
   grossProfit: 'gross profit, gross margin, gross profit from trading',
   totalExpenses: `total expenses, total expense, total business expenses,
     total operating expenses, total expenditure, total overheads, total costs,
-    total outgoings, total business deductions`,
+    total outgoings, total business deductions, total operating costs,
+    total running costs, total money out`,
   otherExpenses: 'total other expenses, total non operating expenses',
   businessNet: `total net income or loss from business,
     net income or loss from business, net income from business,
@@ -27,7 +30,7 @@ export const BUSINESS_LABELS = compilePhrases({
     profit loss before tax, profit loss before income tax, net loss before tax,
     net profit loss before tax, net profit loss before income tax,
     operating profit before tax, operating profit before income tax,
-    earnings before tax`,
+    earnings before tax, npbt, pbt`,
   net: `net profit, net loss, net profit loss, net profit or loss, net income,
     net income loss, net income or loss, net earnings, net result, net surplus,
     profit for the year, loss for the year, profit for the period,
@@ -39,15 +42,16 @@ export const BUSINESS_LABELS = compilePhrases({
   interimNet: `net income or loss from business this year, operating profit,
     net operating profit, net operating income, operating loss, profit after tax,
     net profit after tax, net profit after income tax, profit after income tax,
-    net profit loss after tax, net profit loss after income tax`,
+    net profit loss after tax, net profit loss after income tax, npat`,
   totalDepreciation: 'total depreciation, total depreciation expenses',
   depreciation: `depreciation, depreciation expense, depreciation expenses,
-    depreciation and amortisation, decline in value, depn,
+    depreciation and amortisation, decline in value, depn, and depreciation,
     instant asset write off`,
   totalInterest: 'total interest expense, total interest paid',
   interest: `interest, interest expense, interest expenses, interest paid,
     interest expenses within australia, interest expenses overseas,
-    loan interest, interest charges, finance costs`,
+    loan interest, interest charges, finance costs, finance expenses,
+    and interest`,
   unrelated: `interest income, interest received, gross interest,
     interest earned, interest revenue, interest deductions, before interest,
     before depreciation, accumulated depreciation, add back depreciation,
@@ -56,7 +60,7 @@ export const BUSINESS_LABELS = compilePhrases({
     total net income or loss, net small business income, income tax,
     adjusted net profit, net profit margin, net profit after add backs,
     share of net income, retained profits, non deductible interest,
-    tax depreciation`,
+    tax depreciation, ebit, ebitda`,
 });
 
 /** Words that are a total only when they are the whole label. */
@@ -67,4 +71,12 @@ export const WHOLE_BUSINESS_LABELS = compilePhrases({
   totalExpenses: 'expenses, business expenses, operating expenses',
   businessNet: 'business income net, business net, business result',
   net: 'profit, loss, profit loss, profit or loss, surplus',
+});
+
+/** Words that name a total inside a sentence. */
+export const PROSE_BUSINESS_LABELS = compilePhrases({
+  totalSales: `turnover, turned over, revenue, sales, takings, receipts,
+    gross income, business income, billed, invoiced`,
+  totalExpenses: 'expenses, costs',
+  net: 'profit, loss',
 });

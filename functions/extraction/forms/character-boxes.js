@@ -48,7 +48,8 @@ function listRuns(words) {
 }
 
 function joinRun(run) {
-  if (run.length < MIN_BOX_COUNT) {
+  // "T & J" is two initials.
+  if (run.filter(({ text }) => text !== '&').length < MIN_BOX_COUNT) {
     return run;
   }
   const pitches = run.slice(1).map((word, index) => getPitch(run[index], word));

@@ -8,6 +8,7 @@ import {
 
 // Returns round each line to whole dollars, so a total can be out by a few.
 const MAX_ROUNDING_CENTS = 200;
+const TRAILING_NOTE = /\([^)]*\)$/;
 
 /**
  * An amount with the evidence for it.
@@ -33,11 +34,13 @@ export function selectItems(items, ...keys) {
 
 /**
  * Adds to each item the `key` of the longest phrase of `vocabulary` in its
- * label, and `isWholeLabel` when the phrase is all of it.
+ * label, and `isWholeLabel` when the phrase is all of it but a note in brackets.
  */
 export function keyItems(items, vocabulary) {
   return items.map(item => {
-    const wholeMatch = vocabulary.matchWhole(item.label);
+    const wholeMatch =
+      vocabulary.matchWhole(item.label) ??
+      vocabulary.matchWhole(item.label.replace(TRAILING_NOTE, ''));
     const match = wholeMatch ?? vocabulary.matchWithin(item.label);
     return {
       ...item,
@@ -80,4 +83,9 @@ export function buildFigureFields(figuresByName) {
     .map(([name, { cents, confidence, span }]) =>
       buildMoneyField(name, cents, confidence, span),
     );
+}
+
+/** Returns a copy of `item` whose amount is `cents`. */
+export function replaceCents(item, cents) {
+  return { ...item, amount: { ...item.amount, cents } };
 }

@@ -10,7 +10,7 @@ import { findFinancialYears } from '../text/index.js';
 const TITLE_ROW_COUNT = 10;
 const TITLE_WEIGHT = 3;
 const YEAR_WORDS =
-  '(?:return|(?:income|financial|tax|assessment) ?year|year of income|summary|statement|assessment|estimate)';
+  '(?:return|(?:income|financial|tax|assessment|payroll) ?year|year:|year of income|summary|statement|assessment|estimate)';
 const YEAR_AFTER_LABEL = new RegExp(
   String.raw`(?<=${YEAR_WORDS}(?: for [a-z]+)?[\s:–-]*)20\d\d(?! ?[-–—/] ?\d|\d)`,
   'gi',
@@ -55,10 +55,15 @@ export function listYearMentions(page) {
 
 /** Builds the financialYear field from the year that `pages` name most prominently. */
 export function findFinancialYearField(pages) {
+  return buildFinancialYearField(pages.flatMap(listYearMentions));
+}
+
+/** Builds the financialYear field from the most prominent year of `yearMentions`, or returns null. */
+export function buildFinancialYearField(yearMentions) {
   const getWeight = mentions =>
     sumBy(mentions, ({ isInTitle }) => (isInTitle ? TITLE_WEIGHT : 1));
   const [best, runnerUp = []] = groupBy(
-    pages.flatMap(listYearMentions),
+    yearMentions,
     mention => mention.year,
   ).sort((first, second) => getWeight(second) - getWeight(first));
   if (!best) {

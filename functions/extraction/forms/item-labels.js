@@ -1,16 +1,24 @@
-import { findCellAbove, getLineGap } from '../layout/index.js';
+import { findCellAbove, findCellBelow, getLineGap } from '../layout/index.js';
 import { findAbns } from '../text/index.js';
+import { isProseRow, readProseLabel } from './prose-labels.js';
 
 const MAX_WRAP_GAP_LINES = 0.6;
+const MAX_CAPTION_GAP_LINES = 1;
 
 /**
  * Labels the amounts of one item of `row`. A label can be in the row, wrap
  * around it, stand above each amount as in a tile, or be left out of a subtotal.
  * @param {object[][]} rowItems `splitRowItems` of each row of `page`.
- * @returns {{ label: string, amounts: object[], left?: number, isTile?: boolean }[]}
+ * @returns {{ label: string, amounts: object[], left?: number, isTile?: boolean, sentence?: string }[]}
  */
 export function labelItem({ labelSpan, amounts }, row, page, rowItems) {
   const ownText = labelSpan?.text ?? '';
+  if (amounts.length > 0 && isProseRow(page, row)) {
+    return amounts.map(amount => ({
+      ...readProseLabel(page, row, amount.span),
+      amounts: [amount],
+    }));
+  }
   if (amounts.length === 0 || /^[^a-z]/.test(ownText)) {
     return [{ label: ownText, amounts, left: labelSpan?.left }];
   }
@@ -34,7 +42,7 @@ export function labelItem({ labelSpan, amounts }, row, page, rowItems) {
     return [{ label, amounts }];
   }
   const captions = amounts.map(
-    ({ span }) => findCellAbove(page, span)?.text ?? '',
+    ({ span }) => findCaption(page, span, rowItems)?.text ?? '',
   );
   if (!captions.some(caption => /\p{L}{3}/u.test(caption))) {
     return [
@@ -46,6 +54,18 @@ export function labelItem({ labelSpan, amounts }, row, page, rowItems) {
     amounts: [amount],
     isTile: true,
   }));
+}
+
+// A caption is over its amount, unless a label with no amount of its own is much nearer under it.
+function findCaption(page, span, rowItems) {
+  const above = findCellAbove(page, span);
+  const below = findCellBelow(page, span);
+  const isCaptionBelow =
+    below &&
+    rowItems[below.rowIndex].every(item => item.amounts.length === 0) &&
+    getLineGap(span, below) < MAX_CAPTION_GAP_LINES &&
+    (!above || 2 * (below.top - span.bottom) < span.top - above.bottom);
+  return isCaptionBelow ? below : above;
 }
 
 // An unlabelled amount under a list is the total of the list's heading.

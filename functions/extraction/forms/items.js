@@ -1,12 +1,12 @@
 import { groupBy } from '../../domain/collections.js';
-import { findColumn } from '../layout/index.js';
+
 import { labelItem } from './item-labels.js';
 import { findItemCode, splitRowItems } from './row-amounts.js';
 import { readValueColumns, selectAmount } from './value-columns.js';
 
 const MAX_HEADING_WORD_COUNT = 10;
 const LABEL_PREFIX =
-  /^(?:(?:item )?[A-Z]{0,2}\d{1,2}[a-z]?[.)]?|[A-Z]|less:?|plus:?) /i;
+  /^(?:(?:item )?[A-Z]{0,2}\d{1,2}[a-z]?[.)]?|[A-Z]|less:?|plus:?|to|by) /i;
 
 /**
  * One labelled line of a form or report.
@@ -17,7 +17,8 @@ const LABEL_PREFIX =
  * @property {string} label Without item and box codes; '' when there is none.
  * @property {string|null} code The number of the form's item, such as '1' or 'D5'.
  * @property {{ cents, isSigned, span }|null} amount This year's value.
- * @property {object[]} amounts Every amount, each with its `heading` or null.
+ * @property {object[]} amounts Every amount.
+ * @property {string|null} sentence The sentence around an amount in prose.
  * @property {boolean} isHeading
  * @property {string|null} sectionKey The key of the last heading that `sections` recognised.
  */
@@ -53,7 +54,13 @@ export function readItems(pages, sections) {
         : rowItems[row.index].flatMap(item =>
             labelItem(item, row, page, rowItems),
           );
-      for (const { label, amounts, left = 0, isTile } of parts) {
+      for (const {
+        label,
+        amounts,
+        left = 0,
+        isTile,
+        sentence = null,
+      } of parts) {
         items.push({
           index: items.length,
           row,
@@ -62,8 +69,9 @@ export function readItems(pages, sections) {
           code: findItemCode(row),
           amounts,
           isHeading: Boolean(headingKey),
+          sentence,
           sectionKey,
-          columns: isTile ? [] : columns,
+          columns: isTile || sentence ? [] : columns,
           blockIndex,
         });
       }
@@ -103,9 +111,5 @@ function selectBlockAmounts(items) {
   return items.map(({ blockIndex, columns, ...item }) => ({
     ...item,
     amount: selectAmount(item.amounts, hasColumns ? columns : []),
-    amounts: item.amounts.map(amount => ({
-      ...amount,
-      heading: findColumn(columns, amount.span)?.text ?? null,
-    })),
   }));
 }

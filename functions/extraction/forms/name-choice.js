@@ -16,7 +16,9 @@ const MAX_TITLE_SCORE = 0.9;
 const TITLE_ROW_COUNT = 8;
 // The text between separators, as in "Tax summary – Sarah Nguyen".
 const TITLE_PART = /(?<=^| [-–—·•] |: ).+?(?=$| [-–—·•] |: )/g;
-const NAME_END = /,? (?:by|here|this|is|for|on|welcome|your)\b| [·•|–-] |!/;
+const NAME_END =
+  /,? (?:by|here|this|is|for|on|welcome|your)\b| [·•|–-] |!|,? of (?=\d|Unit )/;
+const LIST_NUMBER = /^\d ?[:.)–-] /;
 const IGNORED_WORDS = /\b(?:mr|mrs|ms|miss|mx|dr|and|the|pty|ltd|limited)\b/g;
 
 /** Lists the words of a name in lower case, without titles, initials and legal suffixes. */
@@ -118,5 +120,5 @@ export function joinNameParts(names) {
 
 /** Returns the name that starts `text`, without the words of a sentence that follow it. */
 export function takeLeadingName(text) {
-  return cleanName(text.split(NAME_END)[0]);
+  return cleanName(text.replace(LIST_NUMBER, '').split(NAME_END)[0]);
 }

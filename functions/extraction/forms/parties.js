@@ -6,7 +6,7 @@ import {
   getHorizontalOverlap,
   sliceSpan,
 } from '../layout/index.js';
-import { findAbns } from '../text/index.js';
+import { findAbns, hasLegalSuffix } from '../text/index.js';
 import { takeLeadingName } from './name-choice.js';
 import { compilePhrases } from './phrases.js';
 
@@ -31,6 +31,26 @@ const PARTY_WORDS = compilePhrases(
   },
   { isExact: true },
 );
+
+const FORM_CAPTIONS = compilePhrases(
+  {
+    caption: `abn, acn, tfn, australian business number, tax file number,
+    financial year, income year, year, period, status, date of birth, address,
+    postal address, business address, occupation, industry, branch, title,
+    main business activity, tax withheld, total gross, gross payments`,
+  },
+  { isExact: true },
+);
+const SENTENCE_CASE = /^\p{Lu}[\p{Ll}'’]+(?: \p{Ll}{2,}){2,}$/u;
+
+// In a row of captions, the cell beside one caption is the next caption, not its value.
+function isCaption(text) {
+  return (
+    text.endsWith(':') ||
+    SENTENCE_CASE.test(text) ||
+    Boolean(FORM_CAPTIONS.matchWhole(text.replace(/\(.*\)/, '')))
+  );
+}
 
 /** Returns the key of PARTY_WORDS for `text`, or null. */
 export function findParty(text) {
@@ -70,10 +90,15 @@ export function findLabelledNames(pages, vocabulary, isName) {
       const isLabel = hasColon || offset <= MAX_LABEL_OFFSET_CHARACTERS;
       // Words after a phrase make it another label: "Name of bank".
       const inline = values.find(({ relation }) => relation === 'inline');
-      const span = (/^[^(]/.test(inline?.text ?? '') ? [inline] : values).find(
+      const spans = (
+        /^[^(]/.test(inline?.text ?? '') ? [inline] : values
+      ).filter(
         ({ text }) =>
-          !vocabulary.matchWhole(text) && isName(takeLeadingName(text), key),
+          !vocabulary.matchWhole(text) &&
+          !isCaption(text) &&
+          isName(takeLeadingName(text), key),
       );
+      const span = spans.find(({ text }) => hasLegalSuffix(text)) ?? spans[0];
       if (!isLabel || !span) {
         return [];
       }

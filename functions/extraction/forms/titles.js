@@ -1,5 +1,5 @@
 const TITLE_ROW_COUNT = 20;
-const MAX_TITLE_WORD_COUNT = 12;
+const MAX_TITLE_WORD_COUNT = 18;
 const MAX_PHRASE_WORD_COUNT = 4;
 
 /** Returns the key of the first phrase of `titles` that heads `page`, or null. */

@@ -11,7 +11,7 @@ const AMOUNT = /\d,\d{3}|\d\.\d\d(?![.\d])|\$ ?\d|^(?!20\d\d$)\d+$/;
 
 const COLUMN_HEADINGS = compilePhrases({
   current: `this year, current year, current, amended, year to date, ytd, total,
-    totals, full year`,
+    totals, full year, year total, annual total, annual`,
   value: `amount, income, gross, gross income, gross payment, gross payments,
     actual, actuals, selected period, non primary production`,
   ignored: `last year, prior year, previous year, prior, previous, original,
@@ -19,6 +19,12 @@ const COLUMN_HEADINGS = compilePhrases({
     tax withheld, total tax withheld, withheld, tax, payg withheld, this month,
     current month, this quarter, primary production, of sales, of income,
     last year to date, ytd last year, prior ytd`,
+});
+
+/** Words that decide a heading whatever else it says. */
+const HEADING_WORDS = compilePhrases({
+  value: 'gross, earnings, earned',
+  ignored: 'withheld, withholding, payg, paygw, budget, variance',
 });
 
 function readHeading(cell) {
@@ -29,10 +35,17 @@ function readHeading(cell) {
     findFinancialYears(cell.text).at(-1)?.year ??
     findDates(cell.text).at(-1)?.year ??
     Number(BARE_YEAR.exec(cell.text)?.[1]);
-  const key = cell.text.includes('%')
-    ? 'ignored'
-    : COLUMN_HEADINGS.matchWhole(cell.text.replace(/\d|AUD|FY/g, ''))?.key;
-  return { ...cell, key: key ?? null, year: year || null };
+  return { ...cell, key: findHeadingKey(cell.text), year: year || null };
+}
+
+function findHeadingKey(text) {
+  if (text.includes('%')) {
+    return 'ignored';
+  }
+  const match =
+    COLUMN_HEADINGS.matchWhole(text.replace(/\d|AUD|FY/g, '')) ??
+    HEADING_WORDS.matchWithin(text);
+  return match?.key ?? null;
 }
 
 /**

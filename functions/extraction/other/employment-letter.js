@@ -17,7 +17,8 @@ import {
 } from './sentences.js';
 import { EMPLOYMENT_BASES, START_DATE_CUES } from './vocabulary.js';
 
-const CURRENT_ROLE = /\b(?:current|present|this|new) (?:role|position)|promot/i;
+const CURRENT_ROLE =
+  /\b(?:current|present|this|new) (?:role|position)|promot|\b(?:has|have) held\b|\b(?:moved|transferred|converted)\b/i;
 
 /** Reads an employment letter, whether it is written as prose or as a table. */
 export function readEmploymentLetter(pages) {

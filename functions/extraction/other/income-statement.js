@@ -4,20 +4,23 @@ import {
   buildFigure,
   buildFigureFields,
   keyItems,
+  replaceCents,
   selectItems,
   sumItems,
 } from '../forms/figures.js';
-import { findFinancialYearField } from '../forms/financial-year.js';
+import { buildFinancialYearField } from '../forms/financial-year.js';
 import { readItems } from '../forms/items.js';
 import { chooseNameField, listTitleNames } from '../forms/name-choice.js';
-import { buildAbnField, listAbns } from '../forms/parties.js';
+import { buildAbnField } from '../forms/parties.js';
+import { splitTableRows } from '../forms/table-rows.js';
 import { buildLines } from '../layout/index.js';
-import { scoreBusinessName, scorePersonName } from '../text/index.js';
+import { scorePersonName } from '../text/index.js';
+import { splitEmployerBlocks } from './employer-blocks.js';
+import { splitEmployerColumns } from './employer-columns.js';
 import { listLabelledParties } from './labelled-parties.js';
 import { INCOME_STATEMENT_LABELS, REPORT_SECTIONS } from './vocabulary.js';
 
 const ADDRESSEE_SCORE = 1.1;
-const MIN_EMPLOYER_NAME_SCORE = 0.7;
 const COMPONENT_KEYS = [
   'gross',
   'base',
@@ -28,42 +31,46 @@ const COMPONENT_KEYS = [
   'other',
 ];
 
-/** Reads an ATO income statement or a PAYG payment summary. */
-export function readIncomeStatement(pages) {
+/**
+ * Reads ATO income statements and PAYG payment summaries.
+ * @returns {{ pages, fields, lines }[]} One for each employer and year.
+ */
+export function readIncomeStatements(printedPages) {
+  const pages = printedPages.flatMap(splitEmployerColumns);
   const items = keyItems(
-    readItems(pages, REPORT_SECTIONS).flatMap(splitByHeading),
+    splitTableRows(
+      readItems(pages, REPORT_SECTIONS),
+      text => INCOME_STATEMENT_LABELS.matchWithin(text)?.key,
+    ),
     INCOME_STATEMENT_LABELS,
   );
-  const { grossPay, lines } = findGrossPay(items);
-  const taxItems = selectItems(items, 'totalTax', 'tax').slice(0, 1);
-  const tax = buildFigure(taxItems, null);
-  const abns = listAbns(pages).filter(({ party }) => party !== 'adviser');
-  const employerAbns = abns.filter(({ party }) => party === 'employer');
-  const fields = [
-    ...findNameFields(pages),
-    buildAbnField('employerAbn', employerAbns.length > 0 ? employerAbns : abns),
-    findFinancialYearField(pages),
-    ...buildFigureFields({
-      grossPay,
-      taxWithheld: tax && { ...tax, cents: Math.abs(tax.cents) },
-    }),
-  ];
-  return { fields, lines };
+  return splitEmployerBlocks(pages, items).map(block => {
+    const { grossPay, lines } = findGrossPay(block.items);
+    const fields = [
+      chooseNameField('employerName', block.names),
+      findEmployeeName(block.pages) ?? findEmployeeName(pages),
+      findEmployerAbn(block.abns),
+      buildFinancialYearField(block.years),
+      ...buildFigureFields({ grossPay, taxWithheld: findTax(block.items) }),
+    ];
+    return { pages: block.pages, fields, lines };
+  });
 }
 
-// In a table with one row for each employer, the headings are the labels.
-function splitByHeading(item) {
-  const keys = item.amounts.map(
-    ({ heading }) => INCOME_STATEMENT_LABELS.matchStart(heading ?? '')?.key,
+function findEmployerAbn(abns) {
+  const labelled = abns.filter(({ party }) => party === 'employer');
+  return buildAbnField('employerAbn', labelled.length > 0 ? labelled : abns);
+}
+
+function findTax(items) {
+  const [best, ...others] = selectItems(items, 'totalTax', 'tax').map(item =>
+    replaceCents(item, Math.abs(item.amount.cents)),
   );
-  if (new Set(keys.filter(Boolean)).size < 2) {
-    return item;
-  }
-  return item.amounts.map(amount => ({
-    ...item,
-    label: amount.heading ?? '',
-    amount,
-  }));
+  const hasRival = others.some(
+    ({ label, amount }) =>
+      label === best.label && amount.cents !== best.amount.cents,
+  );
+  return buildFigure(best ? [best] : [], hasRival ? false : null);
 }
 
 // Components become lines only under a total: a payment summary's gross excludes its allowances.
@@ -107,23 +114,16 @@ function findGrossPay(items) {
   return { grossPay, lines: buildLines(lines) };
 }
 
-function findNameFields(pages) {
-  const { employers, employees } = listLabelledParties(pages);
+function findEmployeeName(pages) {
+  const labelled = listLabelledParties(pages);
   const addressees = findAddressees(
     pages[0],
     text => scorePersonName(text) > 0,
   ).map(([span]) => ({ text: span.text, span, score: ADDRESSEE_SCORE }));
-  const titleEmployers = listTitleNames(pages, scoreBusinessName).filter(
-    ({ text }) =>
-      scoreBusinessName(text) >= MIN_EMPLOYER_NAME_SCORE &&
-      !/taxation office|australian government/i.test(text),
-  );
-  return [
-    chooseNameField('employerName', [...employers, ...titleEmployers]),
-    chooseNameField('employeeName', [
-      ...employees,
-      ...addressees,
-      ...listTitleNames(pages, scorePersonName),
-    ]),
-  ];
+  return chooseNameField('employeeName', [
+    ...labelled.employees,
+    ...labelled.addressees,
+    ...addressees,
+    ...listTitleNames(pages, scorePersonName),
+  ]);
 }

@@ -2,21 +2,32 @@ import { groupBy } from '../../domain/collections.js';
 import { joinCharacterBoxes } from '../forms/character-boxes.js';
 import { buildDocument, splitDocuments } from '../forms/documents.js';
 import { listYearMentions } from '../forms/financial-year.js';
-import { listAbns } from '../forms/parties.js';
 import { removeSpecks } from '../forms/specks.js';
 import { findTitleKey } from '../forms/titles.js';
 import { readEmploymentLetter } from './employment-letter.js';
-import { readIncomeStatement } from './income-statement.js';
+import { readIncomeStatements } from './income-statement.js';
 import { readProfitAndLoss } from './profit-and-loss.js';
 import { listCueKeys } from './sentences.js';
 import { SUBTYPE_CUES, TITLES } from './vocabulary.js';
 
 const MIN_CUE_COUNT = 3;
-const READERS = {
-  incomeStatement: readIncomeStatement,
-  employmentLetter: readEmploymentLetter,
-  profitAndLoss: readProfitAndLoss,
-  otherEvidence: () => ({ fields: [] }),
+// `keyFields` are those that together show a document to be of the subtype, given its `wording`.
+const SUBTYPES = {
+  profitAndLoss: {
+    readPages: pages => [{ pages, ...readProfitAndLoss(pages) }],
+    keyFields: ['businessNet', 'businessIncome'],
+    wording: /profit|\bloss\b|business/i,
+  },
+  incomeStatement: {
+    readPages: readIncomeStatements,
+    keyFields: ['grossPay', 'taxWithheld', 'financialYear'],
+    wording: /year|annual/i,
+  },
+  employmentLetter: {
+    readPages: pages => [{ pages, ...readEmploymentLetter(pages) }],
+    keyFields: ['annualSalary', 'employerName', 'employeeName'],
+    wording: /employ|salary/i,
+  },
 };
 
 /**
@@ -28,11 +39,36 @@ export function extractOtherDocuments(pages) {
   return splitDocuments(
     pages.map(removeSpecks).map(joinCharacterBoxes),
     identifyPage,
-  ).map(document => {
-    const { subtype = 'otherEvidence' } = document.identity;
-    const values = READERS[subtype](document.pages);
-    return buildDocument(document.pages, { subtype, ...values });
-  });
+  ).flatMap(extractDocuments);
+}
+
+// When the title suggests no subtype, or one whose main figure is absent, the figures decide.
+function extractDocuments({ identity, pages }) {
+  const titled = identity.subtype
+    ? readAsSubtype(pages, identity.subtype)
+    : null;
+  if (titled?.[0].fields[SUBTYPES[identity.subtype].keyFields[0]]) {
+    return titled;
+  }
+  const rows = pages.flatMap(page => page.rows);
+  const evidenced = Object.keys(SUBTYPES)
+    .filter(subtype =>
+      rows.some(row => SUBTYPES[subtype].wording.test(row.text)),
+    )
+    .map(subtype => readAsSubtype(pages, subtype))
+    .find(([{ subtype, fields }]) =>
+      SUBTYPES[subtype].keyFields.every(name => fields[name]),
+    );
+  return (
+    evidenced ??
+    titled ?? [buildDocument(pages, { subtype: 'otherEvidence', fields: [] })]
+  );
+}
+
+function readAsSubtype(pages, subtype) {
+  return SUBTYPES[subtype]
+    .readPages(pages)
+    .map(reading => buildDocument(reading.pages, { subtype, ...reading }));
 }
 
 function findSubtype(page) {
@@ -44,17 +80,11 @@ function findSubtype(page) {
   return findTitleKey(page, TITLES) ?? cuedSubtype;
 }
 
-// Each employer issues an income statement for each year.
 function identifyPage(page) {
   const subtype = findSubtype(page);
-  const isAnnual = subtype === 'incomeStatement' || subtype === 'profitAndLoss';
   const yearMention = listYearMentions(page).find(({ isInTitle }) => isInTitle);
-  const employer = listAbns([page]).find(
-    ({ party, isValid }) => party === 'employer' && isValid,
-  );
   return {
     subtype,
-    year: isAnnual ? yearMention?.year : null,
-    employerAbn: subtype === 'incomeStatement' ? employer?.abn : null,
+    year: subtype === 'profitAndLoss' ? yearMention?.year : null,
   };
 }

@@ -1,5 +1,9 @@
 import { findAddressees } from '../forms/addressees.js';
-import { chooseNameField, listTitleNames } from '../forms/name-choice.js';
+import {
+  chooseNameField,
+  listNameWords,
+  listTitleNames,
+} from '../forms/name-choice.js';
 import { sliceSpan } from '../layout/index.js';
 import {
   cleanName,
@@ -13,7 +17,13 @@ const SCORES = { cued: 1.4, legalName: 1.55, letterhead: 0.4 };
 
 const WORD = String.raw`(?:\p{Lu}[\p{L}\d'’-]*|\(\p{Lu}\p{L}*\.?\))`;
 const JOINER = String.raw`(?:(?<=\b(?:Mr|Mrs|Ms|Dr|Pty|St|\p{Lu}))\.)? (?:(?:&|de|da|di|van|von|der|den|la|le) )*`;
-const PERSON_RUN = new RegExp(`${WORD}(?:${JOINER}${WORD})+`, 'gu');
+const SINGLE_WORD = new RegExp(WORD, 'gu');
+// "OKAFOR, Thandiwe" is one name.
+const FAMILY_NAME_COMMA = String.raw`(?<=\p{Lu}{3}), `;
+const PERSON_RUN = new RegExp(
+  `${WORD}(?:(?:${JOINER}|${FAMILY_NAME_COMMA})${WORD})+`,
+  'gu',
+);
 const BUSINESS_RUN = new RegExp(
   `${WORD}(?:(?:${JOINER}| (?:and|trading as|t/as?|as trustee for) |(?<=Department|University|City|Shire|Bank|Institute|College) of )${WORD})*`,
   'gu',
@@ -24,6 +34,8 @@ const AFTER_EMPLOYEE =
   /^,? ?(?:\(.*?\) )?(?:\(\W?the \W?employee|has been|has worked|is (?:currently |presently )?(?:employed|engaged|an? )|was employed|commenced|joined|started|began|works)/i;
 const BEFORE_EMPLOYER =
   /\b(?:(?:employed|engaged|employment|work(?:s|ed|ing)?|position|role|been|commenced|started)\b.{0,60}\b(?:by|with|at|for)|employee of|behalf of|join(?:ed|ing)?)(?: the)? ?$/i;
+const SALUTATION = /^(?:Dear|Hi|Hello) (?:(?:Mr|Mrs|Ms|Miss|Mx|Dr)\.? )?$/;
+const STREET_NUMBER = /\b\d{1,3} $/;
 const SIGN_OFF =
   /^(?:yours |kind |warm |best )?(?:sincerely|faithfully|regards|truly)\b/i;
 const LENDER_NAME =
@@ -31,7 +43,7 @@ const LENDER_NAME =
 
 function listRuns(sentences, pattern) {
   return sentences.flatMap(sentence =>
-    [...sentence.text.matchAll(pattern)].map(match => {
+    [...sentence.tabbedText.matchAll(pattern)].map(match => {
       const end = match.index + match[0].length;
       return {
         text: cleanName(
@@ -46,6 +58,17 @@ function listRuns(sentences, pattern) {
   );
 }
 
+// After giving the full name once, a letter calls the employee "June" or "Ms Ashby".
+function listShortNames(sentences, isToEmployee) {
+  return listRuns(sentences, SINGLE_WORD)
+    .filter(
+      ({ textBefore, textAfter }) =>
+        AFTER_EMPLOYEE.test(textAfter) ||
+        (isToEmployee && SALUTATION.test(textBefore)),
+    )
+    .flatMap(({ text }) => listNameWords(text));
+}
+
 // The addressee is the employee only in a letter that speaks of "your" employment.
 function listEmployees(pages, sentences) {
   const signOffIndex = sentences.findIndex(({ text }) => SIGN_OFF.test(text));
@@ -57,12 +80,17 @@ function listEmployees(pages, sentences) {
     ),
   );
   const addresseeScore = isToEmployee ? SCORES.cued : 0;
+  const shortNames = listShortNames(body, isToEmployee);
   const runs = listRuns(body, PERSON_RUN)
-    .filter(({ text }) => scorePersonName(text) > 0)
+    .filter(
+      ({ text, textBefore }) =>
+        scorePersonName(text) > 0 && !STREET_NUMBER.test(textBefore),
+    )
     .map(run => {
       const isCued =
         BEFORE_EMPLOYEE.test(run.textBefore) ||
-        AFTER_EMPLOYEE.test(run.textAfter);
+        AFTER_EMPLOYEE.test(run.textAfter) ||
+        listNameWords(run.text).some(word => shortNames.includes(word));
       const salutationScore = run.isSalutation ? addresseeScore / 2 : 0;
       const cueScore = isCued ? SCORES.cued : salutationScore;
       return { ...run, score: cueScore + scorePersonName(run.text) / 4 };

@@ -1,5 +1,9 @@
-import { CONFIDENCE, getReadingConfidence } from '../layout/index.js';
-import { parseAmount, repairDigits } from '../text/index.js';
+import {
+  CONFIDENCE,
+  createSpan,
+  getReadingConfidence,
+} from '../layout/index.js';
+import { parseAmount, parseDate, repairDigits } from '../text/index.js';
 import { addContexts, listCueKeys, listCues } from './sentences.js';
 import { PAY_PERIOD_CUES, SALARY_CUES } from './vocabulary.js';
 
@@ -35,7 +39,7 @@ const SUPER_RATE =
  */
 export function findAnnualSalary(sentences, { isCasual }) {
   const letterText = sentences.map(sentence => sentence.text).join(' ');
-  const mentions = sentences.flatMap(listMentions);
+  const mentions = removeSuperseded(sentences.flatMap(listMentions), sentences);
   // A casual's hours are not assured, so an hourly rate gives no annual figure.
   const annualHours = isCasual ? null : findAnnualHours(letterText);
   const [best, ...others] = mentions
@@ -74,6 +78,36 @@ export function findAnnualSalary(sentences, { isCasual }) {
       ? getReadingConfidence(best.span)
       : CONFIDENCE.uncertain,
   };
+}
+
+// In a salary history, only the row with the latest date is current.
+function removeSuperseded(mentions, sentences) {
+  const words = sentences.flatMap(sentence =>
+    sentence.words.map(word => createSpan([word], sentence)),
+  );
+  const findRowDate = ({ span }) =>
+    parseDate(
+      words
+        .filter(
+          word =>
+            word.pageNumber === span.pageNumber &&
+            word.top < span.bottom &&
+            word.bottom > span.top,
+        )
+        .map(word => word.text)
+        .join(' '),
+    );
+  const hasSameCaption = (first, second) =>
+    first.sentence !== second.sentence &&
+    first.sentence.words[0] === second.sentence.words[0];
+  return mentions.filter(
+    mention =>
+      !mentions.some(
+        other =>
+          hasSameCaption(mention, other) &&
+          findRowDate(other) > findRowDate(mention),
+      ),
+  );
 }
 
 function listMentions(sentence) {

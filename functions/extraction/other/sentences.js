@@ -14,10 +14,24 @@ const SENTENCE_END =
 /**
  * Splits a letter into sentences. Wrapped lines are joined; a row of a table is
  * a sentence, and so is a value with the label above it.
- * @returns {Span[]}
+ * @returns {(Span & { tabbedText })[]} `tabbedText` has a tab, not a space, between two cells.
  */
 export function listSentences(pages) {
-  return pages.flatMap(listParagraphs).flatMap(splitSentences);
+  const cellEnds = new Set(
+    pages
+      .flatMap(page => page.rows)
+      .flatMap(row => row.cells.slice(0, -1))
+      .map(cell => cell.words.at(-1)),
+  );
+  return pages
+    .flatMap(listParagraphs)
+    .flatMap(splitSentences)
+    .map(sentence => ({
+      ...sentence,
+      tabbedText: sentence.words
+        .map(word => word.text + (cellEnds.has(word) ? '\t' : ' '))
+        .join(''),
+    }));
 }
 
 function listParagraphs(page) {
@@ -48,7 +62,7 @@ function isWrapped(previous, row, textWidth) {
 
 // Returns each cell with its label when the row holds values under a row of labels, else null.
 function listCaptionedValues(page, row) {
-  const captions = row.cells.map(cell => findCellAbove(page, cell));
+  const captions = row.cells.map(cell => findCaption(page, cell));
   const isCaption = cell =>
     cell && !/\d/.test(cell.text) && cell.words.length <= MAX_LABEL_WORD_COUNT;
   // Two cells that start with text are a label and its value.
@@ -56,6 +70,16 @@ function listCaptionedValues(page, row) {
   return isValueRow && captions.every(isCaption) && !row.text.includes(':')
     ? row.cells.map((cell, index) => [captions[index], cell])
     : null;
+}
+
+// Rows that have as many cells, and digits, are earlier rows of the same table.
+function findCaption(page, cell) {
+  const above = findCellAbove(page, cell);
+  const upperRow = page.rows[above?.rowIndex];
+  const isTableRow =
+    upperRow?.cells.length === page.rows[cell.rowIndex].cells.length &&
+    /\d/.test(upperRow.text);
+  return isTableRow ? findCaption(page, above) : above;
 }
 
 function splitSentences(paragraph) {

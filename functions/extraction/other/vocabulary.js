@@ -2,7 +2,9 @@ import { compilePhrases } from '../forms/phrases.js';
 
 export const TITLES = compilePhrases({
   incomeStatement: `payment summary, payg payment summary, payg summary,
-    employment income statement, group certificate, statement of earnings`,
+    employment income statement, group certificate, statement of earnings,
+    annual earnings summary, year end summary, end of year summary,
+    stp finalisation, earnings certificate`,
   profitAndLoss: `profit and loss, profit or loss statement, trading statement,
     statement of profit or loss, statement of financial performance,
     income and expenditure, statement of comprehensive income,
@@ -33,10 +35,10 @@ export const INCOME_STATEMENT_LABELS = compilePhrases({
     gross total, total payments`,
   gross: `gross, gross payments, gross payment, gross amount, gross income,
     gross earnings, gross pay, gross wages, gross salary, salary and wages,
-    gross salary and wages, ordinary earnings`,
+    gross salary and wages, ordinary earnings, you earned, paid you`,
   totalTax: 'total tax withheld, total tax, total payg withholding',
   tax: `tax withheld, payg withholding, payg withheld, payg tax, paygw, payg,
-    tax deducted, income tax, withholding, tax`,
+    tax deducted, income tax, withholding, withheld, tax`,
   base: 'paid leave, other paid leave, leave',
   overtime: 'overtime',
   bonus: 'bonus, bonuses, bonuses and commissions',
@@ -44,7 +46,8 @@ export const INCOME_STATEMENT_LABELS = compilePhrases({
   allowance: 'allowance, allowances, total allowances',
   other: 'directors fees, cash out of leave, back pay',
   unrelated: `tax file number, payg payment summary, tax year, tax ready,
-    foreign tax, fringe benefits, lump sum, tax offset, termination, tax agent`,
+    foreign tax, fringe benefits, lump sum, tax offset, termination, tax agent,
+    gross profit, gross margin, before tax profit, profit before tax, after tax`,
 });
 
 export const EMPLOYMENT_NAME_LABELS = compilePhrases({
@@ -55,6 +58,7 @@ export const EMPLOYMENT_NAME_LABELS = compilePhrases({
     payee name, payees name, staff member, employee full name, applicant,
     applicant name, employee details, payee details, prepared for, issued to`,
   name: 'name, full name',
+  salutation: 'dear',
   familyName: `surname, family name, last name, surname or family name,
     payees surname or family name, payees surname`,
   givenName: `given name, given names, first name, payees given name,
@@ -68,7 +72,7 @@ export const SALARY_CUES = compilePhrases({
     gross salary, annual salary, actual salary, pro rata salary, pro rated to,
     cash component, salary component`,
   pay: `salary, remuneration, paid, pay, earns, earning, earnings, income, rate,
-    wage, wages, receives, equates to, equivalent to, being, which is`,
+    wage, wages, receives, equates to, equivalent to, being, which is, is on`,
   package: `package, salary package, remuneration package, total remuneration,
     total fixed remuneration, fixed remuneration, total employment cost, trp, tfr,
     tec, total cost, total reward`,

@@ -1,7 +1,4 @@
-import {
-  findBusinessFigures,
-  listExpenseItems,
-} from '../forms/business-figures.js';
+import { findBusinessKey, listScheduleItems } from '../forms/business-items.js';
 import { joinCharacterBoxes } from '../forms/character-boxes.js';
 import { buildDocument, splitDocuments } from '../forms/documents.js';
 import { buildFigureFields, keyItems } from '../forms/figures.js';
@@ -11,8 +8,10 @@ import {
 } from '../forms/financial-year.js';
 import { readItems } from '../forms/items.js';
 import { removeSpecks } from '../forms/specks.js';
+import { splitTableRows } from '../forms/table-rows.js';
 import { findTitleKey } from '../forms/titles.js';
 import { CONFIDENCE } from '../layout/index.js';
+import { findBusinessTotals } from './businesses.js';
 import { findAbnField, findNameFields } from './identity.js';
 import { findSalary } from './salary.js';
 import { findTaxableIncome } from './taxable-income.js';
@@ -73,7 +72,10 @@ function inferSubtype(pages) {
 
 function findFields(pages, subtype) {
   const isEntity = ENTITY_SUBTYPES.includes(subtype);
-  const items = keyItems(readItems(pages, SECTION_HEADINGS), RETURN_LABELS)
+  const items = keyItems(
+    splitTableRows(readItems(pages, SECTION_HEADINGS), findBusinessKey),
+    RETURN_LABELS,
+  )
     .filter(item => !FOREIGN_FIGURE_WORDS.matchWithin(item.label))
     .map(item =>
       item.key === 'entityNet' && !(isEntity && item.isWholeLabel)
@@ -81,9 +83,9 @@ function findFields(pages, subtype) {
         : item,
     );
   const { taxpayerName, businessName } = findNameFields(pages, { isEntity });
-  const expenseItems = new Set(listExpenseItems(items));
-  const business = findBusinessFigures(
-    selectBusinessItems(items, expenseItems, isEntity),
+  const scheduleItems = new Set(listScheduleItems(items));
+  const business = findBusinessTotals(
+    selectBusinessItems(items, scheduleItems, isEntity),
   );
   const taxableIncome = findTaxableIncome(
     items,
@@ -99,7 +101,7 @@ function findFields(pages, subtype) {
   }
   // Wages that the business paid are an expense.
   const personalItems = items.filter(
-    item => !expenseItems.has(item) && item.sectionKey !== 'spouse',
+    item => !scheduleItems.has(item) && item.sectionKey !== 'spouse',
   );
   const salaryAndWages = isEntity
     ? null
@@ -124,7 +126,7 @@ function findFields(pages, subtype) {
 }
 
 // A person's return has income, interest and depreciation that are not the business's.
-function selectBusinessItems(items, expenseItems, isEntity) {
+function selectBusinessItems(items, scheduleItems, isEntity) {
   return items.filter(item => {
     if (item.sectionKey === 'rental') {
       return /business/i.test(item.label);
@@ -132,8 +134,8 @@ function selectBusinessItems(items, expenseItems, isEntity) {
     return (
       isEntity ||
       isInBusinessSchedule(item) ||
-      expenseItems.has(item) ||
-      BUSINESS_LABEL.test(item.label)
+      scheduleItems.has(item) ||
+      BUSINESS_LABEL.test(item.sentence ?? item.label)
     );
   });
 }

@@ -40,6 +40,7 @@ function endsSalaryBlock(item, start) {
   return (
     isNextItem ||
     item.isHeading ||
+    item.sentence !== null ||
     (!isPayerRow(item) &&
       ![null, 'payerDetail', 'unrelated'].includes(item.key))
   );
@@ -60,6 +61,9 @@ function isInColumn(item, start) {
 }
 
 function listPayments([start, ...followingItems]) {
+  if (start.sentence) {
+    return [start];
+  }
   const endIndex = followingItems.findIndex(item =>
     endsSalaryBlock(item, start),
   );

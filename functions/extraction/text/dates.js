@@ -1,6 +1,6 @@
 import { memoiseByText } from './memoise.js';
 import { MONTH_SOURCE, parseMonth } from './months.js';
-import { repairDigits } from './ocr-digits.js';
+import { repairDayNumbers, repairDigits } from './ocr-digits.js';
 
 const MIN_YEAR = 1900;
 const MAX_YEAR = 2099;
@@ -83,13 +83,13 @@ function readDateGroups(groups) {
  *   start: number, end: number, isRepaired: boolean }[]}
  */
 export function findDates(text) {
-  return /\d/.test(text) ? matchDatesOnce(text) : [];
+  return /\d/.test(repairDayNumbers(text)) ? matchDatesOnce(text) : [];
 }
 
 const matchDatesOnce = memoiseByText(matchDates);
 
 function matchDates(text) {
-  const repairedText = repairDigits(text);
+  const repairedText = repairDayNumbers(repairDigits(text));
   const dates = [];
   for (const pattern of DATE_PATTERNS) {
     pattern.lastIndex = 0;

@@ -69,7 +69,7 @@ export const DOCUMENT_WORDS = buildWordSet(`
   deduction deductions deposit deposits description detail details director
   document earnings email employee employer employment end ending engineer
   enquiries entitlements everyday expenses faithfully for fortnightly frequency
-  from full fund grade gross history holder hourly hours human id important
+  from full fund grade gross hello hi history holder hourly hours human id important
   income individual information interest is item job leave letter level
   location loss manager message method monthly name net no note notes notice
   number of office officer offset online opening operator ordinary other our

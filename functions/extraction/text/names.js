@@ -12,7 +12,7 @@ const MAX_BUSINESS_WORD_COUNT = 16;
 
 const LEGAL_SUFFIX =
   /pty\.? ?(?:[l1i]td|limited)|\b(?:pty|ltd|limited|p\/l|inc|incorporated|llp|atf)\b/i;
-const CAPITALISED_WORD = /^(?:[dl]['’])?\p{Lu}[\p{L}'’.-]*$/u;
+const CAPITALISED_WORD = /^(?:[dlo]['’])?\p{Lu}[\p{L}'’.-]*$/u;
 const STATE_AND_POSTCODE =
   /(?:NSW|VIC|QLD|SA|WA|TAS|NT|ACT|Victoria|Queensland|Tasmania|Wales|Territory)[ ,.]*\d{4}\b/i;
 const POSTAL_BOX = /\b(?:G?P\.? ?O\.? ?Box|Locked Bag|Private Bag)/i;
