@@ -27,9 +27,9 @@ function extractStatement(statement) {
     const listDates = period => resolveDates(account.transactions, period);
     const period = choosePeriod(
       [
-        ...printedPeriods.filter(({ isWholeMonths }) => !isWholeMonths),
+        ...printedPeriods.filter(({ isImplied }) => !isImplied),
         ...buildPeriods(account.opening?.date, account.closing?.date),
-        ...printedPeriods.filter(({ isWholeMonths }) => isWholeMonths),
+        ...printedPeriods.filter(({ isImplied }) => isImplied),
       ],
       listDates,
     );

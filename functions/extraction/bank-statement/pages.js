@@ -1,7 +1,7 @@
 import { removeSpecks } from '../forms/specks.js';
 import { findDateRange } from '../text/index.js';
+import { addAmbiguousDates } from './ambiguous-dates.js';
 import { findTableHeaders } from './columns.js';
-import { addCompactDates } from './compact-dates.js';
 import { completeDayNumbers } from './day-numbers.js';
 import { splitSidebar, splitTwinTables } from './panels.js';
 import { findPeriods } from './period.js';
@@ -49,7 +49,7 @@ export function splitStatements(pages) {
 }
 
 function readRows(page) {
-  const rowParts = addCompactDates(page.rows.map(splitRowParts));
+  const rowParts = addAmbiguousDates(page.rows.map(splitRowParts));
   return { page, rowParts, headers: findTableHeaders(rowParts) };
 }
 
@@ -84,7 +84,7 @@ function surveyPage(printedPage) {
     hasTable: tableIndex !== -1,
     period: [preamble, ...sidebarPages]
       .flatMap(findPeriods)
-      .find(period => period.isLabelled || !period.isWholeMonths),
+      .find(period => period.isLabelled || !period.isImplied),
     numbering: findNumbering([
       ...preamble.rows,
       ...page.rows.slice(-MARGIN_ROW_COUNT),

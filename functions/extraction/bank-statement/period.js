@@ -8,7 +8,12 @@ import {
   joinSpans,
   sliceSpan,
 } from '../layout/index.js';
-import { findDateRange, findDates, findMonthRange } from '../text/index.js';
+import {
+  findDateRange,
+  findDates,
+  findMonthRange,
+  findPeriodEnded,
+} from '../text/index.js';
 import { PERIOD_LABELS } from './vocabulary.js';
 
 const MAX_DATE_OFFSET_CHARACTERS = 12;
@@ -24,6 +29,7 @@ const USUAL_MONTH_COUNTS = [1, 3, 6];
  * @property {Span|null} startSpan
  * @property {Span} endSpan
  * @property {boolean} isLabelled
+ * @property {boolean} [isImplied] True when a month or a length is printed in place of two dates.
  * @property {number} confidence
  */
 
@@ -37,15 +43,19 @@ export function findPeriods(page) {
     ...page.rows.map(row => readRange(row, findDateRange, page)),
     ...cells.map(cell => readWrappedRange(cell, page)),
   ].filter(Boolean);
-  const monthRanges = cells
+  const impliedRanges = cells
     .filter(cell => cell.words.length <= MAX_TITLE_WORD_COUNT)
-    .map(cell => readRange(cell, findMonthRange, page))
+    .map(
+      cell =>
+        readRange(cell, findPeriodEnded, page) ??
+        readRange(cell, findMonthRange, page),
+    )
     .filter(Boolean);
   return [
     ...ranges.filter(range => range.isLabelled),
     ...findLabelledEnds(page),
     ...ranges.filter(range => !range.isLabelled),
-    ...monthRanges.map(range => ({ ...range, isWholeMonths: true })),
+    ...impliedRanges.map(range => ({ ...range, isImplied: true })),
   ];
 }
 

@@ -16,6 +16,7 @@ const DATE_SUFFIX = new RegExp(
   'i',
 );
 const AMOUNT_END = /[.,] ?[\dOIlSB]{2}(?:[-+)*.$ ]|CR|DR|DB|OD|AUD)*$/i;
+const AMOUNT_CAPTION = /^amount:?$/i;
 const PLAIN_NUMBER = /^[-+($]*\d[\d,.]*(?:[: ]\d\d)?\)?-?(?: ?[CD]R)?$/i;
 const SIGN_MARKERS = new Map([
   ...['c', 'cr', 'credit', 'in'].map(text => [text, 'credit']),
@@ -86,10 +87,12 @@ function splitTrailingFigures(span) {
     const words = text.words.slice(0, -figure.span.words.length);
     text = words.length > 0 ? createSpan(words, span) : null;
   }
+  const isCaptioned =
+    figures.length > 0 && AMOUNT_CAPTION.test(text?.text ?? '');
   for (const figure of figures) {
-    figure.isInline = text !== null;
+    figure.isInline = text !== null && !isCaptioned;
   }
-  return { text, figures };
+  return { text: isCaptioned ? null : text, figures };
 }
 
 function readTrailingAmount(span) {

@@ -46,11 +46,12 @@ export function readTableLine(parts, columns, stackedLine) {
     const column = isStrayNumber(figure, parts)
       ? null
       : findMoneyColumn(columns, figure);
-    if (!column) {
+    const isCaptionedBalance = figure.isInline && Boolean(caption);
+    if (!column && !isCaptionedBalance) {
       spans.push(figure.span);
     } else if (
+      isCaptionedBalance ||
       column.key === 'balance' ||
-      (figure.isInline && caption) ||
       isUnderAmount(figure, stackedLine)
     ) {
       balance = figure;

@@ -64,7 +64,8 @@ export const ROW_LABELS = compilePhrases({
     total at, total of, total this, total fees, total interest, total amount,
     total transactions, transaction totals, transaction total, page total,
     page totals, sub total, sub totals, period totals, statement totals,
-    daily total, day total, monthly total, net movement, net change,
+    daily total, day total, monthly total, net movement, net change, net for,
+    week total, weekly total, month total,
     available balance, available funds, current balance`,
 });
 
@@ -152,7 +153,7 @@ export const HOLDER_LABELS = compilePhrases({
     customer names, client, client name, member, members, member name, holder,
     holders, owner, prepared for, statement for, issued to, held by, name, names,
     account details, hi, hello, dear, borrower, borrowers, cardholder,
-    cardholder name, primary cardholder, ac name, acct name`,
+    cardholder name, primary cardholder, ac name, acct name, applicant`,
   unrelated: `product name, branch name, bank name, customer number, customer id,
     customer service, customer care, client number, member number, member no`,
 });

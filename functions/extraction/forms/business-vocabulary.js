@@ -67,7 +67,8 @@ export const BUSINESS_LABELS = compilePhrases({
 export const WHOLE_BUSINESS_LABELS = compilePhrases({
   sales: `business income, other business income, sales, gross sales, revenue,
     turnover, gross income, gross receipts, gross revenue, trading income,
-    fee income, income, takings`,
+    fee income, income, takings, sales revenue, operating revenue, gross fees,
+    professional fees received, revenue from contracts with customers, receipts`,
   totalExpenses: 'expenses, business expenses, operating expenses',
   businessNet: 'business income net, business net, business result',
   net: 'profit, loss, profit loss, profit or loss, surplus',

@@ -5,6 +5,7 @@ import { findItemCode, splitRowItems } from './row-amounts.js';
 import { readValueColumns, selectAmount } from './value-columns.js';
 
 const MAX_HEADING_WORD_COUNT = 10;
+const THOUSANDS_UNIT = /\$ ?['’]?[0O]{3}\b|\bin (?:\$ ?|AUD )?thousands/i;
 const LABEL_PREFIX =
   /^(?:(?:item )?[A-Z]{0,2}\d{1,2}[a-z]?[.)]?|[A-Z]|less:?|plus:?|to|by) /i;
 
@@ -35,7 +36,9 @@ export function readItems(pages, sections) {
   let blockIndex = 0;
   for (const page of pages) {
     const rowItems = page.rows.map(splitRowItems);
-    restoreDecimalPoints(rowItems.flat().flatMap(item => item.amounts));
+    const pageAmounts = rowItems.flat().flatMap(item => item.amounts);
+    restoreDecimalPoints(pageAmounts);
+    scaleThousands(pageAmounts, page);
     for (const row of page.rows) {
       const header = readValueColumns(row);
       const headingKey = findHeadingKey(
@@ -87,6 +90,14 @@ function restoreDecimalPoints(amounts) {
     if (amount.span.isOcr && /^\$?\d{2,3}00$/.test(amount.span.text)) {
       amount.cents /= 100;
     }
+  }
+}
+
+// A report can print its amounts in thousands of dollars. One with its own "$" is in dollars.
+function scaleThousands(amounts, page) {
+  const isInThousands = page.rows.some(row => THOUSANDS_UNIT.test(row.text));
+  for (const amount of isInThousands ? amounts : []) {
+    amount.cents *= amount.span.text.includes('$') ? 1 : 1000;
   }
 }
 

@@ -40,10 +40,22 @@ export function splitRowItems(row) {
     }
     rowOffset += cell.text.length + 1;
   }
-  return items.map(({ labelSpans, amounts }) => ({
+  return joinTrailingLabel(items).map(({ labelSpans, amounts }) => ({
     labelSpan: labelSpans.length > 0 ? joinSpans(labelSpans) : null,
     amounts,
   }));
+}
+
+// A summary can print each amount to the left of its label.
+function joinTrailingLabel(items) {
+  const [{ labelSpans, amounts }, second] = items;
+  const isAmountFirst =
+    items.length === 2 &&
+    labelSpans.length === 0 &&
+    second.amounts.length === 0 &&
+    /[$,]/.test(amounts[0].span.text) &&
+    /^\p{Lu}/u.test(second.labelSpans[0].text);
+  return isAmountFirst ? [{ ...second, amounts }] : items;
 }
 
 /** Returns the number of the form's item that `row` starts ("1", "D5"), or null. */

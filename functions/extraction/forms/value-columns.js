@@ -13,12 +13,12 @@ const COLUMN_HEADINGS = compilePhrases({
   current: `this year, current year, current, amended, year to date, ytd, total,
     totals, full year, year total, annual total, annual`,
   value: `amount, income, gross, gross income, gross payment, gross payments,
-    actual, actuals, selected period, non primary production`,
+    actual, actuals, selected period, non primary production, taxpayer, you`,
   ignored: `last year, prior year, previous year, prior, previous, original,
     comparative, budget, variance, change, difference, movement, note, notes,
     tax withheld, total tax withheld, withheld, tax, payg withheld, this month,
     current month, this quarter, primary production, of sales, of income,
-    last year to date, ytd last year, prior ytd`,
+    last year to date, ytd last year, prior ytd, spouse, your spouse`,
 });
 
 /** Words that decide a heading whatever else it says. */

@@ -26,7 +26,7 @@ const SUBTYPES = {
   employmentLetter: {
     readPages: pages => [{ pages, ...readEmploymentLetter(pages) }],
     keyFields: ['annualSalary', 'employerName', 'employeeName'],
-    wording: /employ|salary/i,
+    wording: /employ|salary|\b(?:role|position)\b/i,
   },
 };
 

@@ -11,18 +11,14 @@ import {
   getReadingConfidence,
   joinSpans,
 } from '../layout/index.js';
-import { findDateRange, findMonthRange, parseDate } from '../text/index.js';
+import {
+  findDateRange,
+  findMonthRange,
+  findPeriodEnded,
+  parseDate,
+} from '../text/index.js';
 
 const TITLE_ROW_COUNT = 12;
-const NUMBER_WORDS =
-  'one two three four five six seven eight nine ten eleven twelve'.split(' ');
-const MONTHS_BY_UNIT = { month: 1, quarter: 3, half: 6, year: 12 };
-const LENGTH_AND_END = new RegExp(
-  String.raw`(?:(?<count>\d+|${NUMBER_WORDS.join('|')})\)?[ -]?)?` +
-    String.raw`(?<unit>week|month|quarter|half|year)(?:s|[ -]year)? ?(?:period )?` +
-    String.raw`(?:end(?:ed|ing)|to(?![ -]date)\b|of\b)`,
-  'i',
-);
 const END_ONLY = /\b(?:period (?:end(?:ed|ing)|to)|year[ -]to[ -]date|ytd)\b/i;
 
 /**
@@ -72,28 +68,6 @@ function findStatedPeriod(text) {
   return findDateRange(text) ?? findPeriodEnded(text) ?? findMonthSpan(text);
 }
 
-function findEndDate(text, match) {
-  const rest = text.slice(match.index + match[0].length);
-  return parseDate(rest) ?? findMonthRange(rest)?.endDate;
-}
-
-function findPeriodEnded(text) {
-  const match = LENGTH_AND_END.exec(text);
-  const endDate = match && findEndDate(text, match);
-  if (!endDate) {
-    return null;
-  }
-  const countText = match.groups.count?.toLowerCase() ?? 'one';
-  const count = Number(countText) || NUMBER_WORDS.indexOf(countText) + 1;
-  const unit = match.groups.unit.toLowerCase();
-  const nextDate = addCalendarDays(endDate, 1);
-  const startDate =
-    unit === 'week'
-      ? addCalendarDays(nextDate, -7 * count)
-      : addCalendarMonths(nextDate, -MONTHS_BY_UNIT[unit] * count);
-  return { startDate, endDate };
-}
-
 // A single month is a column heading or the date of printing, not the period.
 function findMonthSpan(text) {
   const range = findMonthRange(text);
@@ -104,7 +78,8 @@ function findMonthSpan(text) {
 
 function findYearToDate(text) {
   const match = END_ONLY.exec(text);
-  const endDate = match && findEndDate(text, match);
+  const rest = match ? text.slice(match.index) : '';
+  const endDate = parseDate(rest) ?? findMonthRange(rest)?.endDate;
   if (!endDate) {
     return null;
   }

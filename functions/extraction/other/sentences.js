@@ -65,10 +65,20 @@ function listCaptionedValues(page, row) {
   const captions = row.cells.map(cell => findCaption(page, cell));
   const isCaption = cell =>
     cell && !/\d/.test(cell.text) && cell.words.length <= MAX_LABEL_WORD_COUNT;
+  // Amounts under "Previous" and "New" are also labelled by the start of their row.
+  const [first, ...others] = row.cells;
+  const hasRowLabel =
+    !/\d/.test(first.text) &&
+    others.every(({ text }) => /^[-+$\d.,% ]+$/.test(text));
+  const rowLabels = hasRowLabel ? [first] : [];
   // Two cells that start with text are a label and its value.
   const isValueRow = /^[$\d]/.test(row.text) || row.cells.length > 2;
-  return isValueRow && captions.every(isCaption) && !row.text.includes(':')
-    ? row.cells.map((cell, index) => [captions[index], cell])
+  return isValueRow &&
+    captions.slice(rowLabels.length).every(isCaption) &&
+    !row.text.includes(':')
+    ? row.cells
+        .map((cell, index) => [captions[index], ...rowLabels, cell])
+        .slice(rowLabels.length)
     : null;
 }
 

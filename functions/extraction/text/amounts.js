@@ -5,7 +5,7 @@ const MAX_DOLLAR_DIGIT_COUNT = 10;
 
 const CURRENCY = String.raw`AUD ?\$?|AU?\$|\$|S(?= ?[-\d])`;
 const DECORATED_NUMBER = new RegExp(
-  String.raw`^(?<prefix>(?:[-+( ]|CR|DR|${CURRENCY})*)` +
+  String.raw`^(?<prefix>(?:[-+( *]|CR|DR|${CURRENCY})*)` +
     String.raw`(?<number>[.\dOIl](?:[\d.,' OIlSB]*[\dOIlSB])?)` +
     String.raw`(?<suffix>(?:[-+) *]|CR|DR|DB|OD|AUD|\$)*)[.,;:]?$`,
   'i',

@@ -11,4 +11,5 @@ export {
   scorePersonName,
 } from './names.js';
 export { repairDigits } from './ocr-digits.js';
+export { findPeriodEnded } from './period-lengths.js';
 export { createVocabulary } from './vocabulary.js';
