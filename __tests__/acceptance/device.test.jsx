@@ -1,4 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { getAuth } from 'firebase/auth';
 import { createAdmin, createMember } from '../../dev/client/accounts';
 import { writeRecord } from '../../dev/client/emulator-admin';
 import { createFakePlanService } from '../../dev/stand-ins/plan-service';
@@ -87,6 +88,15 @@ describe('a restart', () => {
       await account.listRecords(`applicants/${applicantId}/documents`),
     ).toMatchObject([{ fileName: 'Raman payslip.pdf' }]);
   });
+});
+
+test('a session that ends without sign-out drops the cache and keeps waiting uploads', async () => {
+  const device = await launchWithWaitingUpload();
+
+  await getAuth().signOut();
+
+  await waitFor(async () => expect(await readStoredCache(device)).toBeNull());
+  expect(device.files.queueFiles.size).toBe(1);
 });
 
 describe('cached data is dropped', () => {

@@ -17,6 +17,7 @@ import {
   renderPayslip,
 } from '../../samples/payslip.js';
 
+const CACHE_WRITE_WAIT_MS = 3_000;
 const PAYS = buildPays({
   earningsByPeriod: [[ORDINARY_EARNINGS], [ORDINARY_EARNINGS]],
 });
@@ -142,6 +143,27 @@ export const scenes = [
     },
   },
   {
+    name: 'slow-network',
+    createAccount: createAccountWithApplicant,
+    async run({ page, capture }) {
+      await openApplicant(page, 'Priya Raman');
+      await waitForText(page, 'Still needed');
+      await page.waitForTimeout(CACHE_WRITE_WAIT_MS);
+
+      // After the reload, no request to the backend gets an answer.
+      const appPort = new URL(page.url()).port;
+      await page.route(
+        url => url.port !== appPort,
+        () => {},
+      );
+      await page.reload();
+      await waitForText(page, 'Priya Raman');
+      await capture('applicants');
+      await openApplicant(page, 'Priya Raman');
+      await capture('documents');
+    },
+  },
+  {
     name: 'lock',
     createAccount: createAdmin,
     async run({ page, capture }) {
@@ -151,6 +173,7 @@ export const scenes = [
       await capture('setting');
       await page.reload();
       await waitForText(page, 'Attesta is locked');
+      await page.getByText('No applicants yet').waitFor({ state: 'attached' });
       await capture('locked');
     },
   },

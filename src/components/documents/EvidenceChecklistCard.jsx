@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { buildEvidenceRequest } from '../../../functions/domain/evidence';
 import { useSession } from '../../contexts/session-context';
 import { useIsLargeText } from '../../hooks/use-is-large-text';
+import { useIsNarrowWindow } from '../../hooks/use-is-narrow-window';
 import { useShareText } from '../../hooks/use-share-text';
 import { createThemedStyles, spacing } from '../../theme';
 import { Button } from '../ui/Button';
@@ -50,9 +51,20 @@ function MissingEvidence({ applicant, checklist, canRequest }) {
           Still needed
         </Text>
         {checklist.missing.map(text => (
-          <Text key={text} variant="bodySmall">
-            {text}
-          </Text>
+          <View key={text} style={styles.missingItem}>
+            <Text
+              aria-hidden
+              variant="bodySmall"
+              color="textSecondary"
+              align="center"
+              style={styles.bullet}
+            >
+              •
+            </Text>
+            <Text variant="bodySmall" style={styles.flexibleText}>
+              {text}
+            </Text>
+          </View>
         ))}
       </View>
       <ErrorBanner error={share.error} />
@@ -81,10 +93,12 @@ function MissingEvidence({ applicant, checklist, canRequest }) {
 export function EvidenceChecklistCard({ applicant, checklist, canRequest }) {
   const styles = useStyles();
   const isLargeText = useIsLargeText();
+  const isNarrowWindow = useIsNarrowWindow();
   const { items, completeCount, missing } = checklist;
-  const columnStyles = isLargeText
-    ? [styles.onlyColumn]
-    : [styles.leftColumn, styles.rightColumn];
+  const columnStyles =
+    isLargeText || isNarrowWindow
+      ? [styles.onlyColumn]
+      : [styles.leftColumn, styles.rightColumn];
 
   return (
     <Card style={styles.card}>
@@ -156,6 +170,8 @@ const useStyles = createThemedStyles(({ colors }) =>
       borderTopWidth: 1,
       borderColor: colors.border,
     },
+    missingItem: { flexDirection: 'row', gap: 6 },
+    bullet: { width: 16 },
     missingTexts: { gap: spacing.xs },
   }),
 );

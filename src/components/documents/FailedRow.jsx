@@ -2,13 +2,13 @@ import FileX from 'lucide-react-native/icons/file-x';
 import { StyleSheet } from 'react-native';
 import { spacing } from '../../theme';
 import { Button } from '../ui/Button';
-import { ListRow } from '../ui/ListRow';
 import { Text } from '../ui/Text';
+import { FileRow } from './FileRow';
 
 /** The row of a failed upload or analysis. `retry` holds the Retry button's props, for a user who may use it. */
 export function FailedRow({ title, fileName, reason, retry, onPress }) {
   return (
-    <ListRow
+    <FileRow
       icon={FileX}
       tone="danger"
       title={title}

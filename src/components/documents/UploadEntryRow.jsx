@@ -1,8 +1,8 @@
 import { describeDocument } from '../../../functions/domain/documents';
-import { ListRow } from '../ui/ListRow';
 import { StatusChip } from '../ui/StatusChip';
 import { formatFileSize, formatFileType } from '../upload/file-labels';
 import { FailedRow } from './FailedRow';
+import { FileRow } from './FileRow';
 import { KIND_ICONS } from './kind-icons';
 import { RowProgress } from './RowProgress';
 
@@ -33,18 +33,18 @@ export function UploadEntryRow({
   };
   if (entry.status === 'uploading') {
     return (
-      <ListRow {...rowProps}>
+      <FileRow {...rowProps}>
         <RowProgress
           label="Upload progress"
           color="info"
           progress={entry.progress}
           text={`${Math.floor(entry.progress * 100)}%`}
         />
-      </ListRow>
+      </FileRow>
     );
   }
   return (
-    <ListRow
+    <FileRow
       {...rowProps}
       tone="neutral"
       subtitle={

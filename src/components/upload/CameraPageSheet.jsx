@@ -31,7 +31,7 @@ export function CameraPageSheet({
     <BottomSheet
       visible
       title={`Page ${pageIndex + 1} of ${pageCount}`}
-      message="Check that all four corners show and the figures are sharp."
+      message="Check that the whole page shows and is sharp."
       onClose={onClose}
       footer={
         <>

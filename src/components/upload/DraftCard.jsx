@@ -4,6 +4,7 @@ import X from 'lucide-react-native/icons/x';
 import { Image, StyleSheet } from 'react-native';
 import { sumBy } from '../../../functions/domain/collections';
 import { KIND_LABELS } from '../../../functions/domain/documents';
+import { useIsNarrowWindow } from '../../hooks/use-is-narrow-window';
 import { createThemedStyles, radii, spacing } from '../../theme';
 import { Card } from '../ui/Card';
 import { IconButton } from '../ui/IconButton';
@@ -12,10 +13,12 @@ import { ListRow } from '../ui/ListRow';
 import { SegmentedControl } from '../ui/SegmentedControl';
 import { formatFileSize, formatFileType } from './file-labels';
 
-const KIND_OPTIONS = Object.entries(KIND_LABELS).map(([value, label]) => ({
-  value,
-  label,
-}));
+const SHORT_KIND_LABELS = { ...KIND_LABELS, bankStatement: 'Statement' };
+
+function useKindOptions() {
+  const labels = useIsNarrowWindow() ? SHORT_KIND_LABELS : KIND_LABELS;
+  return Object.entries(labels).map(([value, label]) => ({ value, label }));
+}
 
 function DraftThumbnail({ draft }) {
   const styles = useStyles();
@@ -44,6 +47,7 @@ export function DraftCard({
   children,
 }) {
   const styles = useStyles();
+  const kindOptions = useKindOptions();
   const size = formatFileSize(sumBy(draft.parts, part => part.sizeBytes));
   return (
     <Card padded={false}>
@@ -64,7 +68,7 @@ export function DraftCard({
       {children}
       <SegmentedControl
         label={`Type of ${draft.title}`}
-        options={KIND_OPTIONS}
+        options={kindOptions}
         value={draft.kind}
         onChange={onKindChange}
         style={styles.kinds}

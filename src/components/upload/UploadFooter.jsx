@@ -3,6 +3,7 @@ import Upload from 'lucide-react-native/icons/upload';
 import { StyleSheet, View } from 'react-native';
 import { formatDate } from '../../../functions/domain/dates';
 import { formatCount } from '../../../functions/domain/text';
+import { useIsNarrowWindow } from '../../hooks/use-is-narrow-window';
 import { spacing } from '../../theme';
 import { ActionFooter } from '../layout/ActionFooter';
 import { Button } from '../ui/Button';
@@ -19,13 +20,14 @@ export function UploadFooter({
   disabled,
   onSubmit,
 }) {
+  const storageNote = useIsNarrowWindow() ? 'Encrypted' : 'Stored encrypted';
   return (
     <ActionFooter>
       <ErrorBanner error={error} />
       <View style={styles.note}>
         <Icon icon={Lock} size={13} color="textSecondary" />
         <Text variant="caption" color="textSecondary" style={styles.noteText}>
-          Stored encrypted · consent recorded {formatDate(consentDate)}
+          {storageNote} · consent recorded {formatDate(consentDate)}
         </Text>
       </View>
       <Button

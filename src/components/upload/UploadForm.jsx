@@ -1,11 +1,13 @@
 import FilePlus from 'lucide-react-native/icons/file-plus';
 import { useEffect, useRef } from 'react';
+import { StyleSheet } from 'react-native';
 import {
   MAX_FILE_BYTES,
   MAX_FILES_PER_UPLOAD,
 } from '../../../functions/domain/limits';
 import { useScreenExit } from '../../hooks/use-screen-exit';
 import { useUploadDrafts } from '../../hooks/use-upload-drafts';
+import { spacing } from '../../theme';
 import { Screen } from '../layout/Screen';
 import { UnsavedChangesGuard } from '../layout/UnsavedChangesGuard';
 import { EmptyState } from '../ui/EmptyState';
@@ -49,6 +51,7 @@ export function UploadForm({ applicant, header }) {
     <Screen
       header={header}
       scrollRef={scrollRef}
+      contentStyle={styles.content}
       footer={
         <UploadFooter
           consentDate={applicant.consentDate}
@@ -126,3 +129,5 @@ export function UploadForm({ applicant, header }) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ content: { paddingBottom: spacing.gap } });

@@ -15,7 +15,7 @@ function NoDocuments({ canUpload, onUpload }) {
       title="No documents yet"
       message={
         canUpload
-          ? 'Upload or photograph them, and Attesta reads the figures.'
+          ? 'Add one and Attesta reads the figures.'
           : 'Documents appear here once they’re uploaded.'
       }
       action={canUpload && { label: 'Upload documents', onPress: onUpload }}
