@@ -118,7 +118,9 @@ describe('corrections', () => {
     await pressControl('Reports', 'tab');
     await pressControl('View audit trail');
     expect(
-      await screen.findByText(/Gross pay.*\$3,000\.00 to \$3,100\.00/),
+      await screen.findByText(
+        /gross pay corrected from \$3,000\.00 to \$3,100\.00/,
+      ),
     ).toBeOnTheScreen();
   });
 
