@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useRef } from 'react';
 import {
   ScrollView,
   StyleSheet,
@@ -9,13 +9,11 @@ import { formatCents, formatDollars } from '../../../functions/domain/money';
 import { createThemedStyles, maxFontScales, spacing } from '../../theme';
 import { Card } from '../ui/Card';
 import { Text } from '../ui/Text';
+import { calculateColumnWidths } from './column-widths';
 import { Difference, PercentChange } from './Difference';
+import { StackedComparison } from './StackedComparison';
 
 // Lengths at the default text size. Rows have fixed heights so that the pinned labels line up with the scrolling values.
-const LABEL_WIDTH = 104;
-const MIN_VALUE_WIDTH = 78;
-const CHARACTER_WIDTH = 8.6;
-const HIGHLIGHT_PADDING = 10;
 const HEADER_HEIGHT = 38;
 const TITLED_HEADER_HEIGHT = 66;
 const ROW_HEIGHT = 50;
@@ -27,49 +25,41 @@ const ROW_HEIGHT = 50;
 export function ComparisonTable({ comparison }) {
   const styles = useStyles();
   const scrollRef = useRef(null);
-  const [viewportWidth, setViewportWidth] = useState(0);
-  const scale = Math.min(
-    Math.max(useWindowDimensions().fontScale, 1),
-    maxFontScales.content,
-  );
+  const { width: windowWidth, fontScale } = useWindowDimensions();
+  const scale = Math.min(Math.max(fontScale, 1), maxFontScales.content);
   const { items, rows, isAnnual } = comparison;
   const isPair = items.length === 2;
   const hasTitles = items.some(item => item.title !== items[0].title);
   const formatAmount = isAnnual ? formatDollars : formatCents;
 
-  const maxCharacterCount = Math.max(
+  const characterCount = Math.max(
     ...rows.flatMap(row =>
       row.values.map(cents => formatAmount(cents ?? 0).length),
     ),
   );
-  const valueWidth = Math.max(
-    maxCharacterCount * CHARACTER_WIDTH,
-    MIN_VALUE_WIDTH,
-  );
-  const changeWidth = valueWidth + HIGHLIGHT_PADDING;
-  const contentWidth =
-    (items.length * valueWidth + (isPair ? changeWidth : 0)) * scale;
-  const isScrollable = viewportWidth > 0 && contentWidth > viewportWidth;
-  // Scrolling stops on whole columns: a half-hidden amount would read as a smaller one.
-  const snapWidth = Math.max(
-    viewportWidth /
-      Math.max(Math.floor(viewportWidth / (valueWidth * scale)), 1),
-    valueWidth * scale,
-  );
+  const columns = calculateColumnWidths({
+    windowWidth,
+    scale,
+    itemCount: items.length,
+    characterCount,
+  });
+  if (!columns) {
+    return (
+      <StackedComparison
+        comparison={comparison}
+        hasTitles={hasTitles}
+        formatAmount={formatAmount}
+      />
+    );
+  }
 
   const headerStyle = [
     styles.row,
     { height: (hasTitles ? TITLED_HEADER_HEIGHT : HEADER_HEIGHT) * scale },
   ];
   const rowStyle = [styles.row, styles.bodyRow, { height: ROW_HEIGHT * scale }];
-  const valueStyle = [
-    styles.cell,
-    { width: isScrollable ? snapWidth : valueWidth * scale },
-  ];
-  const changeStyle = [
-    styles.cell,
-    { width: isScrollable ? snapWidth : changeWidth * scale },
-  ];
+  const valueStyle = [styles.cell, { width: columns.valueWidth }];
+  const changeStyle = [styles.cell, { width: columns.differenceWidth }];
 
   function describeRow({ label, values, changes }) {
     const cells = items.map((item, index) => {
@@ -88,9 +78,8 @@ export function ComparisonTable({ comparison }) {
       <View
         aria-hidden
         style={[
-          styles.labels,
-          isScrollable && styles.pinned,
-          { width: LABEL_WIDTH * scale },
+          columns.isScrollable && styles.pinned,
+          { width: columns.labelWidth },
         ]}
       >
         <View style={headerStyle}>
@@ -120,9 +109,9 @@ export function ComparisonTable({ comparison }) {
         ref={scrollRef}
         horizontal
         persistentScrollbar
-        snapToInterval={snapWidth}
+        snapToInterval={columns.valueWidth}
         decelerationRate="fast"
-        onLayout={event => setViewportWidth(event.nativeEvent.layout.width)}
+
         onContentSizeChange={() =>
           scrollRef.current?.scrollToEnd({ animated: false })
         }
@@ -218,7 +207,7 @@ function describeChange({ differenceCents, percentText, isHighlighted }) {
 const useStyles = createThemedStyles(({ colors }) =>
   StyleSheet.create({
     table: { flexDirection: 'row', paddingRight: spacing.xs },
-    labels: { maxWidth: '45%' },
+
     pinned: { borderRightWidth: 1, borderRightColor: colors.border },
     label: { flex: 1, paddingLeft: spacing.md },
     values: { flexDirection: 'column', flexGrow: 1 },

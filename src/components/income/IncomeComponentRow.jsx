@@ -1,9 +1,9 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { formatDollars } from '../../../functions/domain/money';
-import { useIsLargeText } from '../../hooks/use-is-large-text';
+import { useIsCompactLayout } from '../../hooks/use-is-compact-layout';
 import { createThemedStyles, heights, radii, spacing } from '../../theme';
 import { FadeInView } from '../ui/FadeInView';
 import { Icon } from '../ui/Icon';
@@ -11,14 +11,14 @@ import { PressableScale } from '../ui/PressableScale';
 import { Text } from '../ui/Text';
 import { SeriesSwatch } from './SeriesSwatch';
 
-const MIN_INLINE_WINDOW_WIDTH = 360;
+// Aligns text under the label, past the swatch.
+const LABEL_INDENT = 18;
 
 /** One component with its percentage and included amount. Its label expands the calculation steps. */
 export function IncomeComponentRow({ component, onEditInclusion }) {
   const styles = useStyles();
   const [isExpanded, setIsExpanded] = useState(false);
-  const { width } = useWindowDimensions();
-  const isStacked = useIsLargeText() || width < MIN_INLINE_WINDOW_WIDTH;
+  const isStacked = useIsCompactLayout();
   const { label, includePct, isOverridden } = component;
   const percentText = (
     <Text
@@ -104,8 +104,6 @@ export function IncomeComponentRow({ component, onEditInclusion }) {
     </View>
   );
 }
-
-const LABEL_INDENT = 18;
 
 const useStyles = createThemedStyles(({ colors }) =>
   StyleSheet.create({

@@ -52,10 +52,11 @@ export function IncomeOverview({ file }) {
     [applicant, documents, assessment, depositMatches],
   );
 
-  const openDocument = documentId =>
+  const openDocument = (documentId, flagId) =>
     navigation.navigate('DocumentReview', {
       applicantId: applicant.id,
       documentId,
+      flagId,
     });
   const unverifiedDocuments = documents.filter(
     ({ status }) => status === 'needsReview',
@@ -67,7 +68,7 @@ export function IncomeOverview({ file }) {
       tone={finding.severity}
       title={finding.title}
       message={finding.message}
-      onPress={() => openDocument(finding.documentId)}
+      onPress={() => openDocument(finding.documentId, finding.id)}
     />
   ));
 

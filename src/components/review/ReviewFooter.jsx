@@ -83,7 +83,7 @@ export function ReviewFooter({
           </Text>
           {access.canEdit && (
             <Button
-              label="Save for later"
+              label={isLargeText ? 'Save' : 'Save for later'}
               variant="text"
               size="medium"
               loading={save.isSaving}

@@ -12,6 +12,7 @@ import {
 import { useDocumentDraft } from '../../hooks/use-document-draft';
 import { useDocumentSave } from '../../hooks/use-document-save';
 import { useEditAccess } from '../../hooks/use-edit-access';
+import { useIsLargeText } from '../../hooks/use-is-large-text';
 import { usePageSplitLayout } from '../../hooks/use-page-split-layout';
 import { useReviewSelection } from '../../hooks/use-review-selection';
 import { spacing } from '../../theme';
@@ -100,24 +101,10 @@ export function ReviewWorkspace({
         />
         <View style={[styles.panel, layout.panelStyle]}>
           {!isKeyboardVisible && (
-            <SegmentedControl
-              label="Review section"
-              options={[
-                {
-                  value: 'figures',
-                  label: `Figures · ${countFigures(document).toLocaleString('en-AU')}`,
-                },
-                {
-                  value: 'flags',
-                  label:
-                    openFlags.length > 0
-                      ? `Flags · ${openFlags.length} open`
-                      : 'Flags · none open',
-                },
-              ]}
-              value={selection.tab}
-              onChange={selection.selectTab}
-              style={styles.tabs}
+            <ReviewTabs
+              selection={selection}
+              figureCount={countFigures(document)}
+              openFlagCount={openFlags.length}
             />
           )}
           {selection.tab === 'flags' ? (
@@ -190,6 +177,32 @@ export function ReviewWorkspace({
         message="Your corrections to this document haven’t been saved."
       />
     </Screen>
+  );
+}
+
+function ReviewTabs({ selection, figureCount, openFlagCount }) {
+  const isLargeText = useIsLargeText();
+  return (
+    <SegmentedControl
+      label="Review section"
+      options={[
+        {
+          value: 'figures',
+          label: isLargeText
+            ? 'Figures'
+            : `Figures · ${figureCount.toLocaleString('en-AU')}`,
+        },
+        {
+          value: 'flags',
+          label: isLargeText
+            ? `Flags · ${openFlagCount}`
+            : `Flags · ${openFlagCount || 'none'} open`,
+        },
+      ]}
+      value={selection.tab}
+      onChange={selection.selectTab}
+      style={styles.tabs}
+    />
   );
 }
 

@@ -21,6 +21,7 @@ import { QueryState } from '../../components/ui/QueryState';
 import { StatusChip } from '../../components/ui/StatusChip';
 import { useApplicantFile } from '../../hooks/use-applicant-file';
 import { useEditAccess } from '../../hooks/use-edit-access';
+import { useIsCompactLayout } from '../../hooks/use-is-compact-layout';
 import { useNow } from '../../hooks/use-now';
 import { useScreenExit } from '../../hooks/use-screen-exit';
 import { useToast } from '../../hooks/use-toast';
@@ -43,6 +44,7 @@ export function DocumentReviewScreen({ navigation, route }) {
   const { applicantId, documentId, flagId } = route.params;
   const showToast = useToast();
   const now = useNow();
+  const isCompact = useIsCompactLayout();
   const fileQuery = useApplicantFile(applicantId);
   const file = fileQuery.data;
   const document = file?.documents.find(({ id }) => id === documentId);
@@ -85,15 +87,16 @@ export function DocumentReviewScreen({ navigation, route }) {
 
   const { title, period } = describeDocument(document);
   const status = getEffectiveStatus(document, now);
+  const subtitleParts = isCompact
+    ? [STATUS_LABELS[status], period]
+    : [period, getFullName(file.applicant)];
   const header = (
     <ScreenHeader
       title={title}
-      subtitle={[period, getFullName(file.applicant)]
-        .filter(Boolean)
-        .join(' · ')}
+      subtitle={subtitleParts.filter(Boolean).join(' · ')}
       trailing={
         <>
-          <StatusChip status={status} />
+          {!isCompact && <StatusChip status={status} />}
           <IconButton
             icon={EllipsisVertical}
             label="More actions"
