@@ -88,7 +88,7 @@ export function DocumentReviewScreen({ navigation, route }) {
   const { title, period } = describeDocument(document);
   const status = getEffectiveStatus(document, now);
   const subtitleParts = isCompact
-    ? [STATUS_LABELS[status], period]
+    ? [isVerified(document) && 'Verified', period]
     : [period, getFullName(file.applicant)];
   const header = (
     <ScreenHeader
