@@ -2,6 +2,7 @@ import { formatFinancialYear } from '../dates.js';
 import {
   getCents,
   getNumber,
+  getText,
   isEntityReturn,
   isIndividualReturn,
 } from '../documents/index.js';
@@ -113,14 +114,18 @@ function createUnauditedFinding(business, year) {
   const isShareAssumed =
     business.documents.every(isProfitAndLoss) &&
     getNumber(year.document, 'ownershipPct') === null;
-  const shareAdvice = isShareAssumed
-    ? ' All of it is counted: enter the applicant’s share if the business has other owners.'
-    : '';
+  const sentences = [
+    `The ${describeYear(year)} comes from a profit and loss statement, as there is no tax return for that year. The return may not be lodged yet.`,
+    !getText(year.document, 'periodEnd') &&
+      'No period dates were found: enter them if it covers less than a year.',
+    isShareAssumed &&
+      'All of it is counted: enter the applicant’s share if the business has other owners.',
+  ];
   return createYearsFinding(business, [year], {
     code: 'unauditedFigures',
     severity: 'info',
     title: 'Unaudited figures used',
-    message: `The ${describeYear(year)} comes from a profit and loss statement, as there is no tax return for that year. The return may not be lodged yet.${shareAdvice}`,
+    message: sentences.filter(Boolean).join(' '),
     subjects: [year.document.id],
   });
 }

@@ -60,3 +60,11 @@ test('asks for the applicant’s share of a business known only from its account
     'enter the applicant’s share',
   );
 });
+
+test('says when a profit and loss statement counts as a year without period dates', () => {
+  const result = assessFile([buildProfitAndLoss()], { applicant: SOLE_TRADER });
+
+  expect(findFinding(result, 'unauditedFigures').message).toContain(
+    'No period dates were found',
+  );
+});
