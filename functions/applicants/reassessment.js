@@ -1,5 +1,8 @@
 import { reconcileFlags, runChecks } from '../domain/checks/index.js';
-import { assessIncome } from '../domain/income/index.js';
+import {
+  assessIncome,
+  migrateInclusionOverrides,
+} from '../domain/income/index.js';
 import { readApplicantRecords, stageDocuments } from './applicant-records.js';
 import { resolveAssessmentDate } from './assessment-date.js';
 import { getUserName } from './audit-events.js';
@@ -47,6 +50,12 @@ export async function stageReassessment(change, { assessedOn, editRecords }) {
     ...stored,
     ...editRecords?.(stored, settings),
   };
+  change.updateApplicant({
+    inclusionOverrides: migrateInclusionOverrides(
+      { applicant: change.applicant, documents, policy },
+      stored.components,
+    ),
+  });
   const { applicant, user } = change;
   const input = { ...settings, applicant, documents };
   const assessment = assessIncome(input);
@@ -65,7 +74,6 @@ export async function stageReassessment(change, { assessedOn, editRecords }) {
   change.updateApplicant({
     ...(user && { ownerName: getUserName(user) }),
     assessedOn: input.assessedOn,
-    inclusionOverrides: applicant.inclusionOverrides ?? {},
     reportCount: applicant.reportCount ?? 0,
     summary: buildSummary({ documents, flags: reconciled.flags, assessment }),
   });

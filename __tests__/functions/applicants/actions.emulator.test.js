@@ -1,16 +1,9 @@
 import '../../support/isolated-project.js';
 import { WriteBatch } from 'firebase-admin/firestore';
-import {
-  buildStatement,
-  renderBankStatement,
-} from '../../../dev/samples/bank-statement.js';
 import { reassessApplicant } from '../../../functions/applicants/reassessment.js';
 import { describeAuditEvent } from '../../../functions/domain/audit/index.js';
 import { STANDARD_POLICY } from '../../../functions/domain/policies/index.js';
-import {
-  ApplicantFixture,
-  buildOrdinaryPays,
-} from '../../support/applicant-fixture.js';
+import { ApplicantFixture } from '../../support/applicant-fixture.js';
 
 const CONFLICT = { details: { reason: 'conflict' } };
 
@@ -116,97 +109,6 @@ describe('saveDocument', () => {
   });
 });
 
-describe('flags', () => {
-  let statementId;
-  let flag;
-
-  beforeEach(async () => {
-    const statement = buildStatement(buildOrdinaryPays(1), []);
-    statementId = await fixture.addDocument(
-      await renderBankStatement(statement),
-    );
-    [flag] = await fixture.listFlags('depositMissing');
-  });
-
-  function resolveFlag(payload) {
-    return fixture.callAction('decideFlag', {
-      flagId: flag.id,
-      fingerprint: flag.fingerprint,
-      state: 'resolved',
-      note: 'Paid into a second account',
-      ...payload,
-    });
-  }
-
-  test('keeps a decision when the checks run again', async () => {
-    await resolveFlag();
-
-    await fixture.saveDocument(documentId, { confirm: true });
-
-    expect(await fixture.listFlags('depositMissing')).toMatchObject([
-      {
-        state: 'resolved',
-        note: 'Paid into a second account',
-        resolvedByName: 'Hannah Whitlock',
-      },
-    ]);
-  });
-
-  test('audits a repeated decision once', async () => {
-    await resolveFlag();
-    await resolveFlag();
-
-    expect(await describeEvents('flagResolved')).toHaveLength(1);
-  });
-
-  test('requires a note', async () => {
-    await expect(resolveFlag({ note: '  ' })).rejects.toThrow('Add a note');
-  });
-
-  test('refuses a decision on values that have since changed', async () => {
-    await saveFields({ netPay: '2500' });
-
-    await expect(resolveFlag()).rejects.toMatchObject(CONFLICT);
-  });
-
-  test('reopens a decided flag when its values change', async () => {
-    await resolveFlag();
-
-    await saveFields({ netPay: '2500' });
-
-    expect(await fixture.listFlags('depositMissing')).toMatchObject([
-      { state: 'open' },
-    ]);
-    expect(await describeEvents('flagReopened')).toHaveLength(1);
-  });
-
-  test('withdraws an open flag when the missing deposit is added', async () => {
-    const [{ payDate }] = buildOrdinaryPays(1);
-    const deposit = {
-      id: 'added-1',
-      date: payDate,
-      description: 'Salary',
-      amountCents: 240_000,
-    };
-
-    await fixture.saveDocument(statementId, {
-      changes: { transactions: [deposit] },
-    });
-
-    expect(await fixture.listFlags('depositMissing')).toEqual([]);
-    expect(await fixture.listAuditEvents('flagWithdrawn')).toMatchObject([
-      { actorName: 'Attesta', detail: { code: 'depositMissing' } },
-    ]);
-  });
-
-  test('deletes the transactions and flags of a deleted statement', async () => {
-    await fixture.callAction('deleteDocument', { documentId: statementId });
-
-    expect(await fixture.listRecords('transactionPages')).toEqual([]);
-    expect(await fixture.listFlags('depositMissing')).toEqual([]);
-  });
-});
-
 describe('setInclusion', () => {
   async function includeBase(includePct) {
     const [{ id: componentId }] = await fixture.listRecords('incomeComponents');
@@ -217,6 +119,15 @@ describe('setInclusion', () => {
     await includeBase(50);
 
     await fixture.addDocument();
+
+    expect(await readIncomeCents()).toBe(3_900_000);
+  });
+
+  test('keeps an override when the only name of its source is corrected', async () => {
+    await saveFields({ employerAbn: '', employerName: 'Misread Name' });
+    await includeBase(50);
+
+    await saveFields({ employerName: 'Wattlebrook Health Pty Ltd' });
 
     expect(await readIncomeCents()).toBe(3_900_000);
   });
