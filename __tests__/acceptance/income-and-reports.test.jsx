@@ -1,6 +1,6 @@
 import { execFileSync } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import {
   fireGestureHandler,
   getByGestureTestId,
@@ -189,6 +189,10 @@ describe('lender pack', () => {
   }
 
   async function placeBox() {
+    // Jest computes no layout, so the page's viewport is given a size.
+    fireEvent(await screen.findByLabelText(/^Page 1 of/), 'layout', {
+      nativeEvent: { layout: { width: 390, height: 300 } },
+    });
     await pressControl('Add a box to this page');
     await screen.findByLabelText('Page to draw a box on');
     act(() =>

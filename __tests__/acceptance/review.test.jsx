@@ -161,9 +161,7 @@ describe('corrections', () => {
     await pressControl('Back');
     await pressControl('Keep editing');
 
-    expect(await screen.findByLabelText('Net pay')).toHaveDisplayValue(
-      '$2,500.00',
-    );
+    expect(await screen.findByLabelText('Net pay')).toHaveDisplayValue('2500');
   });
 
   test('a save over a newer change is refused and keeps the typed value', async () => {
@@ -181,9 +179,7 @@ describe('corrections', () => {
     await pressControl('Save for later');
     await pressControl('Check the figures');
 
-    expect(await screen.findByLabelText('Net pay')).toHaveDisplayValue(
-      '$2,500.00',
-    );
+    expect(await screen.findByLabelText('Net pay')).toHaveDisplayValue('2500');
     const { fields } = await account.readRecord(getDocumentPath(payslip));
     expect(fields.netPay.valueCents).toBe(245_000);
   });

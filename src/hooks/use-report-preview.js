@@ -1,7 +1,7 @@
-import { randomUUID } from 'expo-crypto';
 import { useMemo, useState } from 'react';
 import { getLocalDate } from '../../functions/domain/dates';
 import { buildReportModel } from '../../functions/domain/reports';
+import { useServices } from '../contexts/services-context';
 import { useSession } from '../contexts/session-context';
 import { useAction } from './use-action';
 import { useTeam } from './use-team';
@@ -11,10 +11,11 @@ import { useTeam } from './use-team';
  * refuses when its total differs from this model's, so the PDF matches the preview.
  */
 export function useReportPreview(file, auditEvents) {
+  const { createUuid } = useServices();
   const { user } = useSession();
   const teamName = useTeam().data?.name;
   const action = useAction('generateReport');
-  const [previewId] = useState(randomUUID);
+  const [previewId] = useState(createUuid);
   const [timeZone] = useState(
     () => Intl.DateTimeFormat().resolvedOptions().timeZone,
   );

@@ -1,5 +1,4 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { Controller, useForm, useWatch } from 'react-hook-form';
 import {
@@ -12,6 +11,7 @@ import {
   formatRateText,
   lineFormSchema,
 } from '../../../functions/domain/review';
+import { useServices } from '../../contexts/services-context';
 import { FormTextField } from '../ui/FormTextField';
 import { SegmentedControl } from '../ui/SegmentedControl';
 import { FieldPair } from './FieldPair';
@@ -29,9 +29,9 @@ function formatOptionalCents(cents) {
   return cents == null ? '' : formatCents(cents);
 }
 
-function getFormValues(line) {
+function getFormValues(line, createUuid) {
   return {
-    id: line.id ?? randomUUID(),
+    id: line.id ?? createUuid(),
     type: line.type,
     category: line.category ?? null,
     label: line.label ?? '',
@@ -46,7 +46,8 @@ function getFormValues(line) {
 
 /** Edits `line`, or adds one of `lineTypes` when `line` has no id yet. */
 export function LineSheet({ document, line, lineTypes, onChange, onClose }) {
-  const [defaultValues] = useState(() => getFormValues(line));
+  const { createUuid } = useServices();
+  const [defaultValues] = useState(() => getFormValues(line, createUuid));
   const form = useForm({
     defaultValues,
     resolver: zodResolver(lineFormSchema),

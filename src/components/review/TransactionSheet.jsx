@@ -1,10 +1,10 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { formatDate } from '../../../functions/domain/dates';
 import { formatCents } from '../../../functions/domain/money';
 import { transactionFormSchema } from '../../../functions/domain/review';
+import { useServices } from '../../contexts/services-context';
 import { FormSegmentedControl } from '../ui/FormSegmentedControl';
 import { FormTextField } from '../ui/FormTextField';
 import { FieldPair } from './FieldPair';
@@ -13,10 +13,10 @@ import { RowSheet } from './RowSheet';
 
 const DIRECTION_LABELS = { credit: 'Deposit', debit: 'Withdrawal' };
 
-function getFormValues(transaction) {
+function getFormValues(transaction, createUuid) {
   if (!transaction) {
     return {
-      id: randomUUID(),
+      id: createUuid(),
       direction: 'credit',
       date: '',
       description: '',
@@ -37,7 +37,10 @@ function getFormValues(transaction) {
 
 /** Edits a statement's `transaction`, or adds one when it is null. */
 export function TransactionSheet({ document, transaction, onChange, onClose }) {
-  const [defaultValues] = useState(() => getFormValues(transaction));
+  const { createUuid } = useServices();
+  const [defaultValues] = useState(() =>
+    getFormValues(transaction, createUuid),
+  );
   const form = useForm({
     defaultValues,
     resolver: zodResolver(transactionFormSchema),

@@ -7,6 +7,7 @@ import {
   describeDocument,
   getEffectiveStatus,
   isAnalysed,
+  isVerified,
 } from '../../../functions/domain/documents';
 import { formatCount } from '../../../functions/domain/text';
 import { Screen } from '../../components/layout/Screen';
