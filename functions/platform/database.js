@@ -1,7 +1,11 @@
 import { initializeApp } from 'firebase-admin/app';
 import { Timestamp, getFirestore } from 'firebase-admin/firestore';
 
-export const firebaseApp = initializeApp();
+// Without `serviceAccountId`, enqueuing a task asks the metadata server for it.
+// That suits a deployed function, so only a local environment sets the variable.
+export const firebaseApp = initializeApp({
+  serviceAccountId: process.env.SERVICE_ACCOUNT_EMAIL,
+});
 export const database = getFirestore(firebaseApp);
 
 /** Converts a snapshot to a plain record with its `id` and ISO timestamps, or null when it does not exist. */
