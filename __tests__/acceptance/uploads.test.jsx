@@ -67,7 +67,7 @@ test('acceptance check 4: two fortnightly $3,000 payslips need review and annual
     expect(screen.getAllByText('Needs review').length).toBe(2),
   );
   await pressControl('Income', 'tab');
-  await pressControl(/^Base\b/);
+  await pressControl(/^Base.*× 26/);
   expect(await screen.findByText(/× 26.*\$78,000/)).toBeOnTheScreen();
 });
 

@@ -25,10 +25,8 @@ const CAMERA_PERMISSION = Platform.select({
 // iOS deletes a picked file within minutes, and an Android content:// URI is not a readable path.
 async function copyPickedDocument({ uri, name }) {
   const fileName = name ?? 'Document';
-  const [extension] = fileName.match(/\.\w+$/) ?? ['.bin'];
   const [copy] = await keepLocalCopy({
-    // React Native's iOS image loader treats a path with no extension as a bundled PNG's name.
-    files: [{ uri, fileName: `picked${extension}` }],
+    files: [{ uri, fileName: 'picked' }],
     destination: 'cachesDirectory',
   });
   return copy.status === 'success'
