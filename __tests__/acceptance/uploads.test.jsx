@@ -67,7 +67,9 @@ test('acceptance check 4: two fortnightly $3,000 payslips need review and annual
     expect(screen.getAllByText('Needs review').length).toBe(2),
   );
   await pressControl('Income', 'tab');
-  await pressControl(/^Base.*× 26/);
+  const baseRow = await screen.findByRole('button', { name: '$3,000.00 × 26' });
+  expect(baseRow).toHaveTextContent(/^Base/);
+  fireEvent.press(baseRow);
   expect(await screen.findByText(/× 26.*\$78,000/)).toBeOnTheScreen();
 });
 
