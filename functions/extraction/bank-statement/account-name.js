@@ -1,6 +1,7 @@
 import { findAddressees } from '../forms/addressees.js';
 import {
   chooseNameField,
+  isNamePart,
   listNameWords,
   listTitleNames,
   takeLeadingName,
@@ -21,6 +22,7 @@ const ADDRESS_SCORE = 0.5;
 const UNLABELLED_PENALTY = 0.3;
 const MIN_NAME_SCORE = 0.4;
 const MAX_WRAP_GAP_LINES = 0.7;
+const MAX_HOLDER_GAP_LINES = 1.5;
 const HOLDER_SEPARATOR = /\s*(?:&|\band\b|;|\/)\s*/i;
 const BANK_NAME =
   /\bbank(?:ing)?\b|credit union|building society|\bmutual\b|\bafsl\b/i;
@@ -63,6 +65,14 @@ function buildCandidate(lines, positionScore) {
   };
 }
 
+function isWrappedSurname(upper, lower) {
+  return (
+    lower.words.length === 1 &&
+    isNamePart(lower.text) &&
+    isHolderName(`${upper.text} ${lower.text}`)
+  );
+}
+
 function findLabelledLines(page) {
   return findPairs(page, HOLDER_LABELS)
     .filter(pair => pair.key === 'holder')
@@ -75,13 +85,26 @@ function findLabelledLines(page) {
       const isContinued =
         below &&
         getLineGap(value, below) <= MAX_WRAP_GAP_LINES &&
-        isHolderName(below.text) &&
+        (isHolderName(below.text) || isWrappedSurname(value, below)) &&
         !page.rows[below.rowIndex].cells.some(
           cell =>
             cell !== below && cell.right > label.left && cell.left < below.left,
         );
       return [isContinued ? [value, below] : [value]];
     });
+}
+
+// Each joint holder can have a label of their own, one close after the other.
+function joinJointHolders(lineGroups) {
+  const [[first] = [], [second] = []] = lineGroups;
+  const areJoint =
+    second &&
+    getLineGap(first, second) <= MAX_HOLDER_GAP_LINES &&
+    [first, second].every(
+      ({ text }) => scorePersonName(text) > MIN_NAME_SCORE,
+    ) &&
+    listNameWords(first.text)[0] !== listNameWords(second.text)[0];
+  return areJoint ? [[first, second], ...lineGroups.slice(2)] : lineGroups;
 }
 
 /** Finds the account holders by their label, above their address or, failing those, alone. */
@@ -96,7 +119,7 @@ export function findAccountName(pages) {
       ? ADDRESSED_LABEL_SCORE
       : LABEL_SCORE;
   const labelled = pages
-    .flatMap(findLabelledLines)
+    .flatMap(page => joinJointHolders(findLabelledLines(page)))
     .map(lines => buildCandidate(lines, getLabelScore(lines)));
   const unlabelled = listTitleNames(
     pages,

@@ -1,14 +1,16 @@
-import { createSpan, sliceSpan } from '../layout/index.js';
+import { sliceSpan } from '../layout/index.js';
 import { findDateRange, findDates } from '../text/index.js';
-import { removeLeadingSpan } from './row-parts.js';
+import { splitRowAfter } from './row-parts.js';
 
 // Each pattern has the replacement that rewrites it day first, with slashes.
-const COMPACT_FORMATS = [
-  [/^(20\d\d)(0\d|1[0-2])(\d\d)$/, '$3/$2/$1'],
-  [/^(\d\d)(\d\d)((?:20)?\d\d)$/, '$1/$2/$3'],
-  [/^(\d\d)[.-](\d\d)\.?$/, '$1/$2'],
+const LEADING_FORMATS = [
+  [/^(20\d\d)(0\d|1[0-2])(\d\d)(?!\S)/, '$3/$2/$1'],
+  [/^(\d\d) ?(\d\d) ?((?:20)?\d\d)(?!\S)/, '$1/$2/$3'],
+  [/^(\d\d)[.-](\d\d)\.?(?!\S)/, '$1/$2'],
+  // The day and the month in columns of their own
+  [/^(\d\d?) ([a-z]{3,9})(?!\S)/i, '$1/$2'],
+  [/^([a-z]{3,9}) (\d\d?)(?!\S)/i, '$2/$1'],
 ];
-
 const BEFORE_EMBEDDED_DATE =
   /(?:[·•,–-]|^date:?|^posted:?) ?(?:[a-z]{3,9},? )?$/i;
 const MAX_STRAY_DATE_COUNT = 2;
@@ -26,7 +28,7 @@ export function addAmbiguousDates(rowParts) {
   if (datedRowCount > MAX_STRAY_DATE_COUNT) {
     return rowParts;
   }
-  const datedParts = [addCompactDate, addEmbeddedDate]
+  const datedParts = [addLeadingDate, addEmbeddedDate]
     .map(addDate =>
       rowParts.map(parts => (parts.dates.length === 0 ? addDate(parts) : null)),
     )
@@ -38,12 +40,16 @@ export function addAmbiguousDates(rowParts) {
   return rowParts.map((parts, index) => datedParts?.[index] ?? parts);
 }
 
-function addCompactDate(parts) {
-  const span = createSpan(parts.row.words.slice(0, 1), parts.row);
-  const format = COMPACT_FORMATS.find(([pattern]) => pattern.test(span.text));
-  const [date] = format ? findDates(span.text.replace(...format)) : [];
+function addLeadingDate({ row }) {
+  const format = LEADING_FORMATS.find(([pattern]) => pattern.test(row.text));
+  if (!format) {
+    return null;
+  }
+  const [pattern, replacement] = format;
+  const span = sliceSpan(row, 0, pattern.exec(row.text)[0].length);
+  const [date] = findDates(span.text.replace(pattern, replacement));
   return date
-    ? { ...removeLeadingSpan(parts, span), dates: [{ ...date, span }] }
+    ? { ...splitRowAfter(row, span), dates: [{ ...date, span }] }
     : null;
 }
 

@@ -7,7 +7,7 @@ import {
 import { COLUMN_HEADINGS } from './vocabulary.js';
 
 const AMOUNT_KEYS = ['debit', 'credit', 'amount'];
-const MONEY_KEYS = [...AMOUNT_KEYS, 'balance'];
+export const MONEY_KEYS = [...AMOUNT_KEYS, 'balance'];
 const MAX_WRAP_GAP_LINES = 0.6;
 const MAX_HEADING_WORD_COUNT = 5;
 // How far a figure may lie beside a heading that it does not overlap.

@@ -1,6 +1,6 @@
 import { getLineGap, sliceSpan } from '../layout/index.js';
 import { findDates } from '../text/index.js';
-import { removeLeadingSpan } from './row-parts.js';
+import { splitRowAfter } from './row-parts.js';
 
 const MAX_STACK_GAP_LINES = 0.5;
 const DAY_NUMBER =
@@ -31,7 +31,7 @@ export function completeDayNumbers(rowParts) {
     const [cell] = parts.row.cells;
     if (findMonthCell(parts)) {
       lastMonthCell = cell;
-      return removeLeadingSpan(parts, cell);
+      return splitRowAfter(parts.row, cell);
     }
     const match = DAY_NUMBER.exec(cell.text);
     const below = findMonthCell(rowParts[index + 1]);
@@ -45,6 +45,6 @@ export function completeDayNumbers(rowParts) {
       return parts;
     }
     const span = sliceSpan(cell, 0, match[0].length);
-    return { ...removeLeadingSpan(parts, span), dates: [{ ...date, span }] };
+    return { ...splitRowAfter(parts.row, span), dates: [{ ...date, span }] };
   });
 }

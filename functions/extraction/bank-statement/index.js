@@ -1,4 +1,6 @@
+import { sumBy } from '../../domain/collections.js';
 import { buildTextField, CONFIDENCE, indexFields } from '../layout/index.js';
+import { findDates } from '../text/index.js';
 import { findAccountName } from './account-name.js';
 import { readAccounts } from './accounts.js';
 import { splitStatements } from './pages.js';
@@ -7,9 +9,12 @@ import {
   choosePeriod,
   findLatestDate,
   findPeriods,
+  findUnlabelledPeriods,
 } from './period.js';
 import { buildBalanceFields, buildTransactions } from './records.js';
 import { resolveDates } from './transaction-dates.js';
+
+const MAX_SUMMARY_ROW_COUNT = 4;
 
 /**
  * Extracts one document for each account of each statement in `pages`.
@@ -23,6 +28,9 @@ function extractStatement(statement) {
   const { accounts, summaryPages } = readAccounts(statement);
   const accountName = findAccountName(summaryPages.slice(0, 2));
   const printedPeriods = summaryPages.flatMap(findPeriods);
+  const isMostlyUnread =
+    sumBy(accounts, ({ transactions }) => transactions.length) * 2 <
+    statement.rowParts.filter(hasDatedAmount).length - MAX_SUMMARY_ROW_COUNT;
   return accounts.map(account => {
     const listDates = period => resolveDates(account.transactions, period);
     const period = choosePeriod(
@@ -30,6 +38,7 @@ function extractStatement(statement) {
         ...printedPeriods.filter(({ isImplied }) => !isImplied),
         ...buildPeriods(account.opening?.date, account.closing?.date),
         ...printedPeriods.filter(({ isImplied }) => isImplied),
+        ...findUnlabelledPeriods(summaryPages[0]),
       ],
       listDates,
     );
@@ -37,6 +46,7 @@ function extractStatement(statement) {
       period ?? { startDate: null, endDate: findLatestDate(statement.pages) },
     );
     const isIncomplete =
+      isMostlyUnread ||
       dates.includes(null) ||
       (statement.isPageMissing && !account.closing?.isConfirmed);
     return {
@@ -52,6 +62,13 @@ function extractStatement(statement) {
       transactions: buildTransactions(account, dates, period),
     };
   });
+}
+
+function hasDatedAmount({ row, dates }) {
+  return (
+    /\d\.\d\d/.test(row.text) &&
+    (dates.length > 0 || findDates(row.text).length > 0)
+  );
 }
 
 // With no period printed, the transactions show the least that the statement covers.

@@ -3,6 +3,7 @@ import { findDateRange } from '../text/index.js';
 import { addAmbiguousDates } from './ambiguous-dates.js';
 import { findTableHeaders } from './columns.js';
 import { completeDayNumbers } from './day-numbers.js';
+import { splitMergedCells } from './merged-cells.js';
 import { splitSidebar, splitTwinTables } from './panels.js';
 import { findPeriods } from './period.js';
 import { splitRowParts } from './row-parts.js';
@@ -49,8 +50,9 @@ export function splitStatements(pages) {
 }
 
 function readRows(page) {
-  const rowParts = addAmbiguousDates(page.rows.map(splitRowParts));
-  return { page, rowParts, headers: findTableHeaders(rowParts) };
+  const printedParts = addAmbiguousDates(page.rows.map(splitRowParts));
+  const headers = findTableHeaders(printedParts);
+  return { page, rowParts: splitMergedCells(printedParts, headers), headers };
 }
 
 // Returns the page's tables, each with its rows, and the panels beside them.

@@ -1,23 +1,12 @@
-import { buildLayoutPages, getHeight } from '../layout/index.js';
+import { partitionPage } from '../forms/panels.js';
+import { getHeight } from '../layout/index.js';
+import { MONEY_KEYS } from './columns.js';
 
 const MIN_GUTTER_POINTS = 8;
 const MIN_TABLE_COLUMN_COUNT = 3;
 const MAX_TITLE_DISTANCE_LINES = 3;
 const MIN_LABEL_COUNT = 3;
 const MAX_SHARED_ROW_SHARE = 0.8;
-
-// Returns two pages: the cells that `isInSecond` rejects, and those that it accepts.
-function partitionPage(page, isInSecond) {
-  const cells = page.rows.flatMap(row => row.cells);
-  return buildLayoutPages(
-    [false, true].map(isSecond => ({
-      ...page,
-      words: cells
-        .filter(cell => isInSecond(cell) === isSecond)
-        .flatMap(cell => cell.words),
-    })),
-  );
-}
 
 /**
  * Splits a page that prints two tables side by side, which `columns` shows by
@@ -29,7 +18,7 @@ export function splitTwinTables(page, columns) {
     half >= MIN_TABLE_COLUMN_COUNT &&
     columns[0].key === 'date' &&
     columns[half]?.key === 'date' &&
-    columns[1].key === columns[half + 1].key;
+    MONEY_KEYS.includes(columns[half - 1].key);
   if (!isRepeated) {
     return null;
   }

@@ -85,13 +85,16 @@ function readRange(span, findRange, page) {
   };
 }
 
-// A misread date is unlikely to leave the period a usual number of whole months.
-function getPeriodConfidence({ startDate, endDate }, spans) {
-  const isUsualLength = USUAL_MONTH_COUNTS.some(
+function hasUsualLength({ startDate, endDate }) {
+  return USUAL_MONTH_COUNTS.some(
     monthCount =>
       addCalendarMonths(startDate, monthCount) === addCalendarDays(endDate, 1),
   );
-  return isUsualLength
+}
+
+// A misread date is unlikely to leave the period a usual number of whole months.
+function getPeriodConfidence(period, spans) {
+  return hasUsualLength(period)
     ? CONFIDENCE.printed
     : Math.min(...spans.map(getReadingConfidence));
 }
@@ -124,6 +127,28 @@ function findLabelledEnds(page) {
   const end =
     findLabelledDate(pairs, 'end') ?? findLabelledDate(pairs, 'issued');
   return buildPeriods(start, end);
+}
+
+/**
+ * Lists the periods between neighbouring dates under unknown labels. Only a
+ * usual length shows that such a pair is the period.
+ */
+export function findUnlabelledPeriods(page) {
+  const dates = page.rows.flatMap(row =>
+    findDates(row.text).map(({ date, start, end }) => ({
+      date,
+      span: sliceSpan(row, start, end),
+    })),
+  );
+  return dates
+    .flatMap((start, index) => buildPeriods(start, dates[index + 1]))
+    .map(period => ({
+      ...period,
+      isLabelled: false,
+      confidence: hasUsualLength(period)
+        ? CONFIDENCE.likely
+        : CONFIDENCE.uncertain,
+    }));
 }
 
 /** Returns the period between two `{ date, span }` as a list of one, or of none. */

@@ -151,9 +151,11 @@ function buildBalanceField(
       ? null
       : buildMoneyField(name, derivedCents, confidence, derivedSpan);
   }
-  const unconfirmed = printed.span.isOcr
-    ? CONFIDENCE.uncertain
-    : CONFIDENCE.printed;
+  // A balance that the rows contradict is either altered or another figure, wrongly taken.
+  const unconfirmed =
+    printed.span.isOcr || derivedCents !== null
+      ? CONFIDENCE.uncertain
+      : CONFIDENCE.printed;
   const confidence = Math.min(
     printed.isConfirmed ? CONFIDENCE.verified : unconfirmed,
     maxConfidence,

@@ -6,16 +6,18 @@ const MAX_DATE_COUNT = 2;
 const MAX_DATE_LENGTH = 36;
 
 const WEEKDAY = String.raw`(?:(?:mon|tue|wed|thu|fri|sat|sun)(?:[a-z]*day|r?s?)|today|yesterday)[\s,.·–-]*`;
+const TIME = String.raw`\d\d?:\d\d(?::\d\d)?(?: ?[ap]m\b)?`;
 const DATE_START = new RegExp(
   String.raw`^(?:${WEEKDAY})?(?:[OIl]?\d|[Il][IlOSB]?[ -]|[a-z]{3,9}\.? ?\d\d?(?!\d))`,
   'i',
 );
-const DATE_PREFIX = new RegExp(`^(?:${WEEKDAY})?$`, 'i');
+const DATE_PREFIX = new RegExp(`^(?:${TIME}[ ,·]+)?(?:${WEEKDAY})?$`, 'i');
 const DATE_SUFFIX = new RegExp(
-  String.raw`^[\s,.*]*(?:\d\d?:\d\d(?::\d\d)?(?: ?[ap]m\b)?|\(?${WEEKDAY}\)?$)?\s*`,
+  String.raw`^[\s,.*]*(?:${TIME}|\(?${WEEKDAY}\)?$)?\s*`,
   'i',
 );
-const AMOUNT_END = /[.,] ?[\dOIlSB]{2}(?:[-+)*.$ ]|CR|DR|DB|OD|AUD)*$/i;
+const AMOUNT_END = /[.,] ?[\dOIlSB]{2}(?:[-+)*.$ ]|CR?|DR?|DB|OD|AUD)*$/i;
+const SHORT_MARKER = /(?<=\d ?[CD])$/;
 const AMOUNT_CAPTION = /^amount:?$/i;
 const PLAIN_NUMBER = /^[-+($]*\d[\d,.]*(?:[: ]\d\d)?\)?-?(?: ?[CD]R)?$/i;
 const SIGN_MARKERS = new Map([
@@ -105,7 +107,9 @@ function readTrailingAmount(span) {
     const candidate = index === 0 ? span : createSpan(words.slice(index), span);
     // After text, "21 450.00" and "- 450.00" begin with part of the description.
     const startsInText = index > 0 && /^(?:\d+|[-–]) /.test(candidate.text);
-    const amount = startsInText ? null : parseAmount(candidate.text);
+    const amount = startsInText
+      ? null
+      : parseAmount(candidate.text.replace(SHORT_MARKER, 'R'));
     if (amount?.hasDecimals) {
       // OCR can lose one bracket of a pair.
       const hasBracket = index === 0 && /[()]/.test(candidate.text);
@@ -168,15 +172,11 @@ export function getPrintedCents({ magnitudeCents, signMarker }) {
   return isNegative && magnitudeCents > 0 ? -magnitudeCents : magnitudeCents;
 }
 
-/** Returns `parts` without `span`, which starts the row. */
-export function removeLeadingSpan(parts, span) {
-  return {
-    ...parts,
-    figures: parts.figures.filter(figure => figure.span.left !== span.left),
-    texts: parts.texts
-      .map(text =>
-        text.left === span.left ? sliceSpan(text, span.text.length) : text,
-      )
-      .filter(Boolean),
-  };
+/** Returns the parts of `row` that follow `span`, which starts it. */
+export function splitRowAfter(row, span) {
+  const cells = row.cells.flatMap(cell => {
+    const words = cell.words.filter(word => !span.words.includes(word));
+    return words.length > 0 ? createSpan(words, cell) : [];
+  });
+  return { ...splitRowParts({ cells }), row };
 }

@@ -1,4 +1,8 @@
-import { COLUMN_HEADINGS, SECTION_HEADINGS } from './vocabulary.js';
+import {
+  COLUMN_HEADINGS,
+  DIRECTION_WORDS,
+  SECTION_HEADINGS,
+} from './vocabulary.js';
 
 const MAX_HEADING_WORD_COUNT = 8;
 const MAX_HEADING_INDENT_POINTS = 12;
@@ -22,27 +26,56 @@ export function isHeadingRow({ row, dates, figures }, gapLines, columns) {
 }
 
 /**
- * Returns the section in force after the row at `index`, as `{ key, index }` or
- * null. An excluded section, such as "Pending", ends at a page break, a date
- * heading, or a header other than its own.
+ * Returns the section in force after the row at `index`, as
+ * `{ key, index, pageNumber }` or null. Any section ends at a later header on
+ * its page; an excluded one, such as "Pending", also at a page break or a date heading.
  */
-export function advanceSection(section, parts, { index, isHeading, isHeader }) {
-  if (!isHeader && isRateHeader(parts)) {
-    return { key: 'excluded', index };
+export function advanceSection(
+  section,
+  parts,
+  { index, isHeading, header, isAboveHeader },
+) {
+  if (header) {
+    const key = findHeaderDirection(header);
+    const isOwnHeader = index - section?.index <= MAX_HEADER_DISTANCE_ROWS;
+    const isRepeatedHeader =
+      section?.key !== 'excluded' &&
+      section?.pageNumber !== parts.row.pageNumber;
+    if (key) {
+      return { key, index, pageNumber: parts.row.pageNumber };
+    }
+    return isOwnHeader || isRepeatedHeader ? section : null;
   }
-  const key = isHeading && !isHeader ? findSectionKey(parts.row) : null;
+  const key = findSectionKey(parts, { isHeading, isAboveHeader });
   if (key) {
-    return { key, index };
+    return { key, index, pageNumber: parts.row.pageNumber };
   }
-  const endsExclusion = isHeader
-    ? index - section?.index > MAX_HEADER_DISTANCE_ROWS
-    : parts.row.index === 0 || isDateHeading(parts);
+  const endsExclusion = parts.row.index === 0 || isDateHeading(parts);
   return section?.key === 'excluded' && endsExclusion ? null : section;
 }
 
-function findSectionKey(row) {
-  const keys = row.cells.map(
-    cell => SECTION_HEADINGS.matchStart(cell.text)?.key,
+// "Date, Receipts, Amount" heads a table of credits.
+function findHeaderDirection(columns) {
+  const keys = columns.map(column => column.key);
+  const directions = keys.filter(key => key === 'debit' || key === 'credit');
+  const isOneWay =
+    directions.length === 1 &&
+    keys.includes('amount') &&
+    !keys.includes('description');
+  return isOneWay ? directions[0] : null;
+}
+
+function findSectionKey(parts, { isHeading, isAboveHeader }) {
+  if (isRateHeader(parts)) {
+    return 'excluded';
+  }
+  if (!isHeading) {
+    return null;
+  }
+  const keys = parts.row.cells.map(
+    ({ text }) =>
+      SECTION_HEADINGS.matchStart(text)?.key ??
+      (isAboveHeader ? DIRECTION_WORDS.matchWithin(text)?.key : null),
   );
   // "Money in" beside "Money out" labels a summary, not a section.
   return keys.filter(Boolean).length === 1 ? keys[0] : null;

@@ -1,5 +1,5 @@
 import { getPrintedCents } from './row-parts.js';
-import { CREDIT_HINTS, DEBIT_HINTS } from './vocabulary.js';
+import { CREDIT_HINTS, DEBIT_HINTS, DIRECTION_WORDS } from './vocabulary.js';
 
 const SIGN_BY_KEY = { debit: -1, credit: 1 };
 
@@ -56,22 +56,35 @@ function findSign(entry, conventions) {
   if (amount.signMarker) {
     return { sign: isNegative(amount) ? -1 : 1, signBasis: 'printed' };
   }
-  const sectionSign = conventions.hasBothSections
-    ? SIGN_BY_KEY[entry.sectionKey]
-    : null;
-  const sign = sectionSign ?? conventions.unmarkedSign;
+  const statedSign = findStatedSign(entry, conventions);
+  const sign = statedSign ?? conventions.unmarkedSign;
   if (sign && !amount.span.isOcr) {
     return {
       sign,
-      signBasis: sectionSign ? 'implied' : 'printed',
+      signBasis: statedSign ? 'implied' : 'printed',
     };
   }
   const hintedSign = findHintedSign(entry.description);
   // OCR loses about one minus sign in seven.
-  const isMarkLost = !sectionSign && sign === 1 && hintedSign === -1;
+  const isMarkLost = !statedSign && sign === 1 && hintedSign === -1;
   return sign && !isMarkLost
     ? { sign, signBasis: 'implied' }
     : { sign: hintedSign ?? -1, signBasis: 'guessed' };
+}
+
+// Where no amount is marked, a "Withdrawal" cell or the section's heading gives the direction.
+function findStatedSign(
+  { lines, sectionKey },
+  { unmarkedSign, hasBothSections },
+) {
+  if (hasBothSections && SIGN_BY_KEY[sectionKey]) {
+    return SIGN_BY_KEY[sectionKey];
+  }
+  const cells = unmarkedSign ? [] : lines.flatMap(({ row }) => row.cells);
+  const match = cells
+    .map(({ text }) => DIRECTION_WORDS.matchWhole(text))
+    .find(Boolean);
+  return SIGN_BY_KEY[match?.key] ?? null;
 }
 
 // A minus in a column of unsigned amounts is a reversal.

@@ -39,17 +39,19 @@ function findLabelledValues(page) {
   return findPairs(page, SUMMARY_LABELS).flatMap(pair => {
     const spans = listValueSpans(page, pair);
     const date = spans.map(readDate).find(Boolean) ?? null;
-    return selectAmountSpans(page, pair.label, spans.find(readAmount)).map(
+    return selectAmountSpans(page, pair.label, spans.filter(readAmount)).map(
       span => ({ key: pair.key, ...readAmount(span), date }),
     );
   });
 }
 
 // With no amount beside it, a label is the caption of the nearer of the amounts under and over it.
-function selectAmountSpans(page, label, valueSpan) {
+function selectAmountSpans(page, label, spans) {
+  const [valueSpan] = spans;
   const isBelow = valueSpan?.rowIndex > label.rowIndex;
   if (valueSpan && !isBelow) {
-    return [valueSpan];
+    // "Totals and closing balance" labels several amounts, and the ledger chooses among them.
+    return spans.filter(span => !(span.rowIndex > label.rowIndex));
   }
   const above = findCellAbove(page, label);
   const isCaptionUnder =
@@ -108,7 +110,12 @@ function readAmount(span) {
     token === first ||
     (span.relation === 'inline' && first.words.length <= MAX_LEAD_WORD_COUNT);
   return token?.figure?.isMoney && isNearLabel
-    ? { cents: token.figure.cents, span: token }
+    ? {
+        cents: /overdrawn|in debit/i.test(span.text)
+          ? -Math.abs(token.figure.cents)
+          : token.figure.cents,
+        span: token,
+      }
     : null;
 }
 

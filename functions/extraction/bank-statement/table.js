@@ -3,7 +3,8 @@ import { advanceSection, isHeadingRow } from './sections.js';
 import { readTableLine } from './table-lines.js';
 
 const MAX_ROW_GAP_LINES = 3;
-const PENDING_CELL = /^\(?pending\b/i;
+const UNPOSTED_CELL =
+  /^[([]?(?:pending\b|(?:declined|failed|cancelled|authori[sz]ed|on hold|processing|scheduled)\W?$)/i;
 
 /**
  * Reads every row from the first header onwards. Columns stay in force across
@@ -36,16 +37,20 @@ function readRuns(rowParts, { headers, isStacked, columns: inferredColumns }) {
         ? Infinity
         : getLineGap(rowParts[index - 1].row, parts.row);
     const header = headers?.get(parts);
-    const nextColumns = headers?.get(rowParts[index + 1]) ?? columns;
-    const isHeader = Boolean(header);
-    const isHeading = isHeadingRow(parts, gapLines, nextColumns);
-    section = advanceSection(section, parts, { index, isHeading, isHeader });
+    const nextHeader = headers?.get(rowParts[index + 1]);
+    const isHeading = isHeadingRow(parts, gapLines, nextHeader ?? columns);
+    section = advanceSection(section, parts, {
+      index,
+      isHeading,
+      header,
+      isAboveHeader: Boolean(nextHeader),
+    });
     columns = header ?? columns;
     const isInDateColumn = isHeading && columns?.[0].key === 'date';
     if (gapLines > MAX_ROW_GAP_LINES || isInDateColumn) {
       runs.push([]);
     }
-    if (columns && !isHeader && section?.index !== index) {
+    if (columns && !header && section?.index !== index) {
       const run = runs.at(-1);
       const line = readTableLine(parts, columns, isStacked ? run.at(-1) : null);
       line.sectionKey = section?.key ?? null;
@@ -64,7 +69,7 @@ function setStandings(run) {
     const isExcluded =
       line.sectionKey === 'excluded' ||
       line.labelKey === 'total' ||
-      line.row.cells.some(cell => PENDING_CELL.test(cell.text));
+      line.row.cells.some(cell => UNPOSTED_CELL.test(cell.text));
     // A description that ends in a figure can run under a money column.
     const mayBeText =
       line.amount?.mayBeText && !line.balance && line.dates.length === 0;

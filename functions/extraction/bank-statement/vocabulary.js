@@ -85,7 +85,8 @@ export const SECTION_HEADINGS = compilePhrases({
     scheduled payments, scheduled transfers, future payments, regular payments,
     coming up, fee summary, fees summary, summary of fees, interest rates,
     transaction fee summary, fees and charges summary, interest summary,
-    interest rate summary, daily balances, daily balance summary,
+    interest rate summary, daily balances, daily balance summary, daily ending balance,
+    daily closing balances, end of day balances,
     spending summary, spending by category, other accounts, your other accounts`,
   posted: `transactions, posted, cleared, completed, processed transactions,
     transaction history, transaction details, account activity`,
@@ -94,6 +95,18 @@ export const SECTION_HEADINGS = compilePhrases({
   debit: `withdrawals, debits, money out, payments out, paid out, outgoing,
     purchases, card purchases, payments and withdrawals, fees and charges`,
 });
+
+/** Words that give the direction of a section that they head, or of a row whose cell they fill. */
+export const DIRECTION_WORDS = compilePhrases(
+  {
+    credit: `deposit, deposits, credits, money in, paid in, transfers in, incoming,
+    received, payments received, income`,
+    debit: `withdrawal, withdrawals, debits, money out, paid out, transfers out,
+    outgoing, sent, spent, spending, payments, purchase, purchases, fees, charges,
+    card transactions, bills`,
+  },
+  { isExact: true },
+);
 
 /** Words of a description that imply its direction when no sign is printed. */
 export const CREDIT_HINTS = compilePhrases(
@@ -136,10 +149,10 @@ export const PERIOD_LABELS = compilePhrases({
   start: `from, from date, date from, start date, period start, period from,
     period start date, period beginning, statement from, statement starts,
     statement start, statement start date, statement begins, opening date,
-    starts, begins, first day`,
+    starts, begins, first day, first date, commencing, beginning`,
   end: `to, to date, date to, end date, period end, period to, period end date,
     period ending, period ended, statement to, statement ends, statement end,
-    statement end date, closing date, ends, last day, until`,
+    statement end date, closing date, ends, last day, last date, ending, until`,
   issued: `statement date, date of issue, issue date, issued, as at, printed,
     generated`,
   unrelated: `next statement, previous statement, last statement, offer,

@@ -1,9 +1,14 @@
-import { findCellAbove, getLineGap } from '../layout/index.js';
+import { findCellAbove, getLineGap, sliceSpan } from '../layout/index.js';
 import { isAddressLine } from '../text/index.js';
 
 const MAX_NAME_LINE_COUNT = 3;
 const MAX_LINE_GAP_LINES = 1.5;
 const MAX_EDGE_OFFSET_POINTS = 8;
+const ADDRESSEE_SCORE = 1.1;
+const GREETING_SCORE = 1;
+// "Dear Ms Okafor" gives only part of a name.
+const GREETED_NAME =
+  /(?<=^(?:Dear|Hello|Hi|Welcome(?: back)?),? )(?!(?:M(?:rs?|s|iss|x)|Dr)\.? \S+$)\p{Lu}[^,!:]+/u;
 const PREMISES_LINE =
   /^(?:(?:unit|level|suite|shop|lot|apt|flat) ?)?\d|^c\/[o-]/i;
 
@@ -46,4 +51,27 @@ export function findAddressees(page, isName) {
     }
   }
   return [...blocks.values()];
+}
+
+/**
+ * Lists as name candidates whom `page` is addressed to: above a postal address
+ * or, less surely, in a greeting. `isName(text)` accepts a name.
+ */
+export function listRecipients(page, isName) {
+  const greeted = page.rows
+    .flatMap(row => row.cells)
+    .flatMap(cell => {
+      const match = GREETED_NAME.exec(cell.text);
+      return match && isName(match[0])
+        ? sliceSpan(cell, match.index, match.index + match[0].length)
+        : [];
+    });
+  return [
+    ...findAddressees(page, isName).map(([span]) => ({
+      text: span.text,
+      span,
+      score: ADDRESSEE_SCORE,
+    })),
+    ...greeted.map(span => ({ text: span.text, span, score: GREETING_SCORE })),
+  ];
 }

@@ -1,9 +1,11 @@
 import { findCellAbove, findCellBelow, getLineGap } from '../layout/index.js';
 import { findAbns } from '../text/index.js';
-import { isProseRow, readProseLabel } from './prose-labels.js';
+import { readProseLabel } from './prose-labels.js';
 
 const MAX_WRAP_GAP_LINES = 0.6;
 const MAX_CAPTION_GAP_LINES = 1;
+const UNFINISHED_LABEL =
+  /\b(?:and|or|of|from|on|for|before|taxable|[a-z]+ (?:total|net))$/i;
 
 /**
  * Labels the amounts of one item of `row`. A label can be in the row, wrap
@@ -11,15 +13,29 @@ const MAX_CAPTION_GAP_LINES = 1;
  * @param {object[][]} rowItems `splitRowItems` of each row of `page`.
  * @returns {{ label: string, amounts: object[], left?: number, isTile?: boolean, sentence?: string }[]}
  */
-export function labelItem({ labelSpan, amounts }, row, page, rowItems) {
-  const ownText = labelSpan?.text ?? '';
-  if (amounts.length > 0 && isProseRow(page, row)) {
-    return amounts.map(amount => ({
-      ...readProseLabel(page, row, amount.span),
-      amounts: [amount],
-    }));
+export function labelItem(item, row, page, rowItems) {
+  const proseLabels = item.amounts.map(({ span }) =>
+    readProseLabel(page, span),
+  );
+  if (!proseLabels.some(Boolean)) {
+    return labelByPosition(item, row, page, rowItems);
   }
-  if (amounts.length === 0 || /^[^a-z]/.test(ownText)) {
+  // An amount beside a paragraph belongs to another panel.
+  return item.amounts.flatMap((amount, index) =>
+    proseLabels[index]
+      ? { ...proseLabels[index], amounts: [amount] }
+      : labelByPosition(
+          { labelSpan: null, amounts: [amount] },
+          row,
+          page,
+          rowItems,
+        ),
+  );
+}
+
+function labelByPosition({ labelSpan, amounts }, row, page, rowItems) {
+  const ownText = labelSpan?.text ?? '';
+  if (amounts.length === 0) {
     return [{ label: ownText, amounts, left: labelSpan?.left }];
   }
   const readWrappedLine = (index, maxGap) => {
@@ -32,14 +48,20 @@ export function labelItem({ labelSpan, amounts }, row, page, rowItems) {
       (labelSpan || item.labelSpan.right < amounts[0].span.left);
     return isWrapped ? item.labelSpan.text.split('. ').at(-1) : '';
   };
+  const textAbove = readWrappedLine(row.index - 1, MAX_WRAP_GAP_LINES);
+  const textBelow = readWrappedLine(
+    row.index + 1,
+    ownText ? MAX_WRAP_GAP_LINES : 0,
+  );
   const label = [
-    readWrappedLine(row.index - 1, MAX_WRAP_GAP_LINES),
-    ownText || readWrappedLine(row.index + 1, 0),
+    continuesLine(textAbove, ownText) ? textAbove : '',
+    ownText,
+    continuesLine(ownText, textBelow) ? textBelow : '',
   ]
     .join(' ')
     .trim();
   if (label || findAbns(row.text).length > 0) {
-    return [{ label, amounts }];
+    return [{ label, amounts, left: labelSpan?.left }];
   }
   const captions = amounts.map(
     ({ span }) => findCaption(page, span, rowItems)?.text ?? '',
@@ -54,6 +76,12 @@ export function labelItem({ labelSpan, amounts }, row, page, rowItems) {
     amounts: [amount],
     isTile: true,
   }));
+}
+
+function continuesLine(upperText, lowerText) {
+  return (
+    !upperText || !/^[^a-z]/.test(lowerText) || UNFINISHED_LABEL.test(upperText)
+  );
 }
 
 // A caption is over its amount, unless a label with no amount of its own is much nearer under it.

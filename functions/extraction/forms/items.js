@@ -118,9 +118,18 @@ function findHeadingKey(row, items, header, sections) {
 
 // Column headings choose nothing in a block that has a single column of amounts.
 function selectBlockAmounts(items) {
-  const hasColumns = items.some(item => item.amounts.length > 1);
-  return items.map(({ blockIndex, columns, ...item }) => ({
-    ...item,
-    amount: selectAmount(item.amounts, hasColumns ? columns : []),
-  }));
+  const lastTableItem = items.findLast(item => item.amounts.length > 1);
+  return items.map(({ blockIndex, columns, ...item }) => {
+    // A lone amount after the table may lie under an ignored column by chance.
+    const isAfterTable =
+      item.index > lastTableItem?.index && item.amounts.length > 0;
+    const fallback = isAfterTable
+      ? { ...item.amounts[0], isGuessed: true }
+      : null;
+    return {
+      ...item,
+      amount:
+        selectAmount(item.amounts, lastTableItem ? columns : []) ?? fallback,
+    };
+  });
 }

@@ -15,7 +15,8 @@ const NAME_PARTS_SCORE = 2;
 const MAX_TITLE_SCORE = 0.9;
 const TITLE_ROW_COUNT = 8;
 // The text between separators, as in "Tax summary – Sarah Nguyen".
-const TITLE_PART = /(?<=^| [-–—·•] |: ).+?(?=$| [-–—·•] |: )/g;
+const TITLE_PART =
+  /(?<=^| [-–—·•] |: |(?:summary|return|statement|report) for ).+?(?=$| [-–—·•] |: |(?<=summary|return|statement|report) for )/gi;
 const NAME_END =
   /,? (?:by|here|this|is|for|on|welcome|your)\b| [·•|–-] |!|,? of (?=\d|Unit )/;
 const LIST_NUMBER = /^\d ?[:.)–-] /;
@@ -51,11 +52,11 @@ export function chooseNameField(name, candidates) {
     .slice(0, MAX_CANDIDATE_COUNT)
     .map(candidate => ({
       ...candidate,
-      score:
+      totalScore:
         candidate.score +
         (isRepeated(candidate, candidates) ? AGREEMENT_SCORE : 0),
     }))
-    .sort((first, second) => second.score - first.score);
+    .sort((first, second) => second.totalScore - first.totalScore);
   if (!best) {
     return null;
   }
@@ -65,9 +66,11 @@ export function chooseNameField(name, candidates) {
   const hasRival = candidates.some(
     ({ text, score }) => text !== best.text && score >= MIN_UNRIVALLED_SCORE,
   );
-  const minScore = hasRival ? MIN_CLEAR_SCORE : MIN_UNRIVALLED_SCORE;
-  const confidence =
-    best.score >= minScore ? clearConfidence : CONFIDENCE.uncertain;
+  // A second printing shows that a text was read correctly, not that it is the name.
+  const isClear =
+    best.totalScore >= MIN_CLEAR_SCORE ||
+    (!hasRival && best.score >= MIN_UNRIVALLED_SCORE);
+  const confidence = isClear ? clearConfidence : CONFIDENCE.uncertain;
   return buildTextField(name, best.text, confidence, best.span);
 }
 

@@ -2,8 +2,11 @@ import {
   buildTextField,
   CONFIDENCE,
   findCellAbove,
+  findCellBelow,
   findPairs,
   getHorizontalOverlap,
+  getLineGap,
+  joinSpans,
   sliceSpan,
 } from '../layout/index.js';
 import { findAbns, hasLegalSuffix } from '../text/index.js';
@@ -13,6 +16,8 @@ import { compilePhrases } from './phrases.js';
 const MAX_HEADING_DISTANCE_ROWS = 5;
 const MAX_HEADING_WORD_COUNT = 6;
 const MAX_LABEL_OFFSET_CHARACTERS = 5;
+const MAX_WRAP_GAP_LINES = 0.7;
+const NAME_ENDING = /^(?:\p{L}+ )?(?:pty\.? )?(?:ltd\.?|limited|trust)$/iu;
 
 /** Whom a label or heading is about. */
 const PARTY_WORDS = compilePhrases(
@@ -98,7 +103,9 @@ export function findLabelledNames(pages, vocabulary, isName) {
           !isCaption(text) &&
           isName(takeLeadingName(text), key),
       );
-      const span = spans.find(({ text }) => hasLegalSuffix(text)) ?? spans[0];
+      const wholeSpans = spans.map(span => joinWrappedName(page, label, span));
+      const span =
+        wholeSpans.find(({ text }) => hasLegalSuffix(text)) ?? wholeSpans[0];
       if (!isLabel || !span) {
         return [];
       }
@@ -112,6 +119,20 @@ export function findLabelledNames(pages, vocabulary, isName) {
       };
     }),
   );
+}
+
+// A name wraps when the line close under it completes it and has no label of its own.
+function joinWrappedName(page, label, span) {
+  const below = findCellBelow(page, { rowIndex: label.rowIndex, ...span });
+  if (!below || getLineGap(span, below) > MAX_WRAP_GAP_LINES) {
+    return span;
+  }
+  const hasOwnLabel = page.rows[below.rowIndex].cells.some(
+    cell => cell.right > label.left && cell.left < below.left,
+  );
+  const isEnding =
+    !/\b(?:ltd|limited)\b/i.test(span.text) && NAME_ENDING.test(below.text);
+  return isEnding && !hasOwnLabel ? joinSpans([span, below]) : span;
 }
 
 /**

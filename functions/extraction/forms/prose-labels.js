@@ -1,7 +1,13 @@
-import { getLineGap } from '../layout/index.js';
+import {
+  findCellAbove,
+  findCellBelow,
+  getLineGap,
+  joinSpans,
+} from '../layout/index.js';
 
 const MIN_PROSE_WORD_COUNT = 10;
 const MAX_LINE_GAP_LINES = 1.1;
+const MAX_INDENT_POINTS = 20;
 const VERB =
   /\b(?:is|are|was|were|has|have|had|shows?|made|paid|earned|[a-z]{4,}ed)\b/;
 const SENTENCE_END = /(?<=[a-z\d)])\. (?=\p{Lu})/u;
@@ -10,37 +16,36 @@ const MONEY = /\$ ?[\d,]*\d(?:\.\d\d)?/;
 const TRAILING_LABEL =
   /^ (?:in|of|from|as|was) (?!the\b|\d)(?:salary and wages|.+?(?= and | for | with |[,.;(]|$))/;
 
-/** Reports whether `row` is a line of a paragraph that quotes an amount. */
-export function isProseRow(page, row) {
-  const text = listParagraphRows(page, row)
-    .map(line => line.text)
-    .join(' ');
-  return (
-    row.cells.length === 1 &&
-    MONEY.test(row.text) &&
-    isLongText(text) &&
-    VERB.test(text) &&
-    /[a-z\d)]\.(?: |$)/.test(text)
-  );
-}
-
 /**
- * Returns the `sentence` around the amount at `span`, and as its `label` the
- * words that follow and name it or else those since the previous amount.
+ * For an amount at `span` inside a paragraph, returns its `sentence` and as its
+ * `label` the words since the previous amount and any that follow and name it.
+ * Returns null for an amount that is not in prose.
  */
-export function readProseLabel(page, row, span) {
-  const rows = listParagraphRows(page, row);
-  const joinWords = isSelected =>
-    rows
-      .flatMap(line => line.words.filter(word => isSelected(line, word)))
-      .map(word => word.text)
-      .join(' ');
-  const isBefore = (line, word) =>
-    line.index < row.index || (line === row && word.right <= span.left);
-  const textBefore = `${joinWords(isBefore)} `.split(SENTENCE_END).at(-1);
-  const [textFromAmount] = joinWords(
-    (line, word) => !isBefore(line, word),
-  ).split(SENTENCE_END);
+export function readProseLabel(page, span) {
+  const cell = page.rows[span.rowIndex].cells.findLast(
+    ({ left }) => left <= span.left,
+  );
+  const lines = listParagraphLines(page, cell);
+  const paragraph = joinSpans(lines);
+  if (
+    !span.text.includes('$') ||
+    !isLongText(paragraph.text) ||
+    !isSentence(paragraph.text)
+  ) {
+    return null;
+  }
+  const amountWord = cell.words.findLast(({ left }) => left <= span.left);
+  const amountIndex = paragraph.words.indexOf(amountWord);
+  const texts = paragraph.words.map(word => `${word.text} `);
+  const textBefore = texts
+    .slice(0, amountIndex)
+    .join('')
+    .split(SENTENCE_END)
+    .at(-1);
+  const [textFromAmount] = texts
+    .slice(amountIndex)
+    .join('')
+    .split(SENTENCE_END);
   const trailingLabel =
     TRAILING_LABEL.exec(textFromAmount.split(MONEY)[1] ?? '')?.[0] ?? '';
   const leadingLabel = textBefore
@@ -57,19 +62,23 @@ function isLongText(text) {
   return text.split(' ').length >= MIN_PROSE_WORD_COUNT;
 }
 
-function listParagraphRows({ rows }, row) {
-  const isWrapped = index =>
-    rows[index]?.cells.length === 1 &&
-    rows[index - 1]?.cells.length === 1 &&
-    isLongText(rows[index - 1].text) &&
-    getLineGap(rows[index - 1], rows[index]) <= MAX_LINE_GAP_LINES;
-  let startIndex = row.index;
-  while (isWrapped(startIndex)) {
-    startIndex -= 1;
+function isSentence(text) {
+  return VERB.test(text) && /[a-z\d)]\.(?: |$)/.test(text);
+}
+
+function listParagraphLines(page, cell) {
+  const isWrapped = (upper, lower) =>
+    upper &&
+    lower &&
+    isLongText(upper.text) &&
+    Math.abs(upper.left - lower.left) <= MAX_INDENT_POINTS &&
+    getLineGap(upper, lower) <= MAX_LINE_GAP_LINES;
+  const lines = [cell];
+  while (isWrapped(findCellAbove(page, lines[0]), lines[0])) {
+    lines.unshift(findCellAbove(page, lines[0]));
   }
-  let endIndex = row.index + 1;
-  while (isWrapped(endIndex)) {
-    endIndex += 1;
+  while (isWrapped(lines.at(-1), findCellBelow(page, lines.at(-1)))) {
+    lines.push(findCellBelow(page, lines.at(-1)));
   }
-  return rows.slice(startIndex, endIndex);
+  return lines;
 }

@@ -11,7 +11,9 @@ const NUMBER = new RegExp(
   'g',
 );
 const LOSS_MARKER =
-  /^(?:\s?[.,]?00)?\s?(?:[/1I]\s?L\b|\(?(?:loss|LOSS|Loss)\)?$|L$)/;
+  /^(?:\s?[.,]?00)?\s?(?:[/1I]\s?L\b|\((?:L|loss|LOSS|Loss)\)|(?:L|loss|LOSS|Loss)(?=$| (?:\d\d? )?[A-Z]))/;
+const BRACKETED_NOTE = /\([^()]*(?:\p{L}{3}|:)[^()]*\)/gu;
+const WRITTEN_AMOUNT = /\$|\d[,.] ?\d\d/;
 const LEADING_ITEM_CODE = /^(?:item )?[A-Z]{0,2}\d{1,2}[a-z]?[.)]?\s/i;
 
 /**
@@ -74,15 +76,25 @@ function isFurniture(text) {
 function listAmountMatches(cell, row) {
   const abns = findAbns(cell.text);
   const isItemCode = cell === row.cells[0] && findItemCode(row) !== null;
-  const text = cell.isOcr ? repairDigits(cell.text) : cell.text;
+  const text = maskNotes(cell.isOcr ? repairDigits(cell.text) : cell.text, row);
   // OCR reads the letter of a box as a digit.
   const isBoxCode = cell.isOcr && /^[1-9]$/.test(text);
   const isBare = isFurniture(text) && !isItemCode && !isBoxCode;
   return [...text.matchAll(NUMBER)].filter(
     match =>
-      (isBare || /\$|\d[,.] ?\d\d/.test(match[0])) &&
+      (isBare || WRITTEN_AMOUNT.test(match[0])) &&
       !abns.some(({ start, end }) => match.index >= start && match.index < end),
   );
+}
+
+// In "Salary (tax withheld 13,660)  71,474", only the amount outside the brackets is the label's.
+function maskNotes(text, row) {
+  const hasOtherAmount = /\$ ?\d|\d,\d{3}|\d{3}$/.test(
+    row.text.replace(BRACKETED_NOTE, ''),
+  );
+  return hasOtherAmount
+    ? text.replace(BRACKETED_NOTE, note => note.replace(/\d/g, ' '))
+    : text;
 }
 
 function readAmount(match, cell, followingText) {

@@ -29,10 +29,16 @@ export function splitTableRows(items, findKey) {
       }
       return amounts.map((amount, index) => ({
         ...rowItems[0],
-        label: columns[index]?.text ?? '',
+        label: columns[index] ? buildLabel(row, columns[index]) : '',
         amount,
         amounts: [amount],
       }));
     })
     .map((item, index) => ({ ...item, index }));
+}
+
+function buildLabel(row, heading) {
+  const needsPrefix =
+    /^(?:grand |year )?total/i.test(row.text) && !/^total/i.test(heading.text);
+  return needsPrefix ? `Total ${heading.text}` : heading.text;
 }

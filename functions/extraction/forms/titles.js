@@ -19,7 +19,7 @@ export function findTitleKey(page, titles) {
 function isSentence(text, match) {
   const textBefore = text.slice(0, match.start);
   return (
-    /\b(?:your|the|this|an?|our|my) $/i.test(textBefore) ||
+    /\p{L} (?:your|the|this|an?|our|my) $/iu.test(textBefore) ||
     (text.endsWith('.') && text.split(' ').length > MAX_PHRASE_WORD_COUNT)
   );
 }

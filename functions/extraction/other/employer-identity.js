@@ -2,6 +2,7 @@ import { listTitleNames } from '../forms/name-choice.js';
 import { findParty, listAbns } from '../forms/parties.js';
 import {
   cleanName,
+  findDates,
   scoreBusinessName,
   scorePersonName,
 } from '../text/index.js';
@@ -63,7 +64,16 @@ function listLeadingName(row) {
   const text = cleanName(span?.text ?? '');
   const isName =
     scoreBusinessName(text) > 0 &&
+    !isPeriodName(text) &&
     scorePersonName(text) < MIN_PERSON_NAME_SCORE &&
     !INCOME_STATEMENT_LABELS.matchStart(text);
   return isName ? [{ text, span, score: LEADING_NAME_SCORE }] : [];
+}
+
+// An employer's own report has one row for each month, quarter or pay run.
+function isPeriodName(text) {
+  return (
+    /^(?:Q|quarter|qtr|week|period|pay run) ?\d/i.test(text) ||
+    findDates(`1 ${text}`).length > 0
+  );
 }

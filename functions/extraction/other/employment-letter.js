@@ -18,7 +18,7 @@ import {
 import { EMPLOYMENT_BASES, START_DATE_CUES } from './vocabulary.js';
 
 const CURRENT_ROLE =
-  /\b(?:current|present|this|new) (?:role|position)|promot|\b(?:has|have) held\b|\b(?:moved|transferred|converted)\b/i;
+  /\b(?:current|present|this|new|in) (?:role|position)|promot|\b(?:has|have) held\b|\b(?:moved|transferred|converted)\b/i;
 
 /** Reads an employment letter, whether it is written as prose or as a table. */
 export function readEmploymentLetter(pages) {

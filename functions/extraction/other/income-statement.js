@@ -1,4 +1,4 @@
-import { findAddressees } from '../forms/addressees.js';
+import { listRecipients } from '../forms/addressees.js';
 import {
   areCentsClose,
   buildFigure,
@@ -20,7 +20,6 @@ import { splitEmployerColumns } from './employer-columns.js';
 import { listLabelledParties } from './labelled-parties.js';
 import { INCOME_STATEMENT_LABELS, REPORT_SECTIONS } from './vocabulary.js';
 
-const ADDRESSEE_SCORE = 1.1;
 const COMPONENT_KEYS = [
   'gross',
   'base',
@@ -115,15 +114,9 @@ function findGrossPay(items) {
 }
 
 function findEmployeeName(pages) {
-  const labelled = listLabelledParties(pages);
-  const addressees = findAddressees(
-    pages[0],
-    text => scorePersonName(text) > 0,
-  ).map(([span]) => ({ text: span.text, span, score: ADDRESSEE_SCORE }));
   return chooseNameField('employeeName', [
-    ...labelled.employees,
-    ...labelled.addressees,
-    ...addressees,
+    ...listLabelledParties(pages).employees,
+    ...listRecipients(pages[0], text => scorePersonName(text) > 0),
     ...listTitleNames(pages, scorePersonName),
   ]);
 }

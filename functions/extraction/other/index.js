@@ -21,7 +21,7 @@ const SUBTYPES = {
   incomeStatement: {
     readPages: readIncomeStatements,
     keyFields: ['grossPay', 'taxWithheld', 'financialYear'],
-    wording: /year|annual/i,
+    wording: /gross|withh|payg/i,
   },
   employmentLetter: {
     readPages: pages => [{ pages, ...readEmploymentLetter(pages) }],

@@ -9,7 +9,6 @@ import { EMPLOYMENT_NAME_LABELS } from './vocabulary.js';
 
 const LABEL_SCORE = 1.6;
 const BARE_LABEL_SCORE = 1.2;
-const SALUTATION_SCORE = 0.5;
 
 function isLabelledName(text, key) {
   if (key === 'givenName' || key === 'familyName') {
@@ -30,7 +29,7 @@ function findRole({ key, party, text }) {
   return scorePersonName(text) > 0 ? 'employee' : null;
 }
 
-/** Lists the labelled candidates for the employer, the employee and whom a salutation greets. */
+/** Lists the labelled candidates for the employer's and the employee's name. */
 export function listLabelledParties(pages) {
   const names = findLabelledNames(
     pages,
@@ -42,11 +41,6 @@ export function listLabelledParties(pages) {
   }));
   return {
     employers: names.filter(name => findRole(name) === 'employer'),
-    addressees: names
-      .filter(
-        ({ key, text }) => key === 'salutation' && scorePersonName(text) > 0,
-      )
-      .map(name => ({ ...name, score: SALUTATION_SCORE })),
     employees: [
       ...joinNameParts(names),
       ...names.filter(name => findRole(name) === 'employee'),

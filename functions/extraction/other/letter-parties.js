@@ -36,6 +36,9 @@ const BEFORE_EMPLOYER =
   /\b(?:(?:employed|engaged|employment|work(?:s|ed|ing)?|position|role|been|commenced|started)\b.{0,60}\b(?:by|with|at|for)|employee of|behalf of|join(?:ed|ing)?)(?: the)? ?$/i;
 const SALUTATION = /^(?:Dear|Hi|Hello) (?:(?:Mr|Mrs|Ms|Miss|Mx|Dr)\.? )?$/;
 const STREET_NUMBER = /\b\d{1,3} $/;
+const POSTCODE = /^,? \d{4}\b/;
+const SECOND_PERSON =
+  /\byour (?:\w+ ){0,3}(?:employment|salary|position|role|remuneration|service|appointment)|offer you|\byou (?:are|were|will be|have been) (?:\w+ )?(?:employed|paid|appointed|engaged)|\byou (?:joined|commenced|started)/i;
 const SIGN_OFF =
   /^(?:yours |kind |warm |best )?(?:sincerely|faithfully|regards|truly)\b/i;
 const LENDER_NAME =
@@ -74,17 +77,15 @@ function listEmployees(pages, sentences) {
   const signOffIndex = sentences.findIndex(({ text }) => SIGN_OFF.test(text));
   const body =
     signOffIndex === -1 ? sentences : sentences.slice(0, signOffIndex);
-  const isToEmployee = body.some(({ text }) =>
-    /\byour (?:\w+ ){0,2}(?:employment|salary|position|role|remuneration)|offer you/i.test(
-      text,
-    ),
-  );
+  const isToEmployee = body.some(({ text }) => SECOND_PERSON.test(text));
   const addresseeScore = isToEmployee ? SCORES.cued : 0;
   const shortNames = listShortNames(body, isToEmployee);
   const runs = listRuns(body, PERSON_RUN)
     .filter(
-      ({ text, textBefore }) =>
-        scorePersonName(text) > 0 && !STREET_NUMBER.test(textBefore),
+      ({ text, textBefore, textAfter }) =>
+        scorePersonName(text) > 0 &&
+        !STREET_NUMBER.test(textBefore) &&
+        !POSTCODE.test(textAfter),
     )
     .map(run => {
       const isCued =

@@ -14,7 +14,7 @@ const MAX_ROUNDING_SHARE = 0.005;
 const SCORE_BY_KEY = { base: 4, pay: 3, package: 1, fullTimeEquivalent: 0 };
 
 const MONEY =
-  /(?:AUD ?\$?|A?\$|\bS(?=\d)) ?\d+(?:[,. ] ?\d{3}(?!\d))*(?:\.\d\d)?k?|(?<![\d,.])\d{1,3}(?:,\d{3})+(?:\.\d\d)?|(?<=(?:salary|income)\W+)\d{5,6}(?:\.\d\d)?\b/g;
+  /(?:AUD ?\$?|A?\$|\bS(?=\d)) ?\d+(?:[,. ] ?\d{3}(?!\d))*(?:\.\d\d)?k?|(?<![\d,.])\d{1,3}(?:,\d{3})+(?:\.\d\d)?|(?<=(?:[Ss]alary|[Ii]ncome|[Bb]ase)(?: \(.{1,20}\))?\W+)\d{5,6}(?:\.\d\d)?\b/g;
 const SUPER = String.raw`[^$]{0,40}?\bsuper(?:annuation)?\b`;
 const INCLUDES_SUPER = new RegExp(String.raw`\binc(?:l|\b)${SUPER}`, 'i');
 const EXCLUDES_SUPER = new RegExp(

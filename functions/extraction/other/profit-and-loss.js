@@ -41,6 +41,16 @@ function scoreReportName(text) {
   return isOtherText ? 0 : scoreBusinessName(text);
 }
 
+// A letterhead can give the firm's trade on the line under its name.
+function isAdviserName(page, span) {
+  const below = page.rows.find(
+    row => row.top > span.top && !row.words.includes(span.words[0]),
+  );
+  return /^(?:chartered |certified |public |practising |registered )*(?:accountants|tax agents)\b/i.test(
+    below?.text ?? '',
+  );
+}
+
 // Reports print the business first, beside their title.
 function findBusinessName(pages) {
   const labelled = findLabelledNames(
@@ -48,7 +58,13 @@ function findBusinessName(pages) {
     REPORT_NAME_LABELS,
     text => scoreReportName(text) > 0,
   ).filter(({ text }) => text.includes(' '));
-  const titles = listTitleNames(pages.slice(0, 2), scoreReportName);
+  const titles = pages
+    .slice(0, 2)
+    .flatMap(page =>
+      listTitleNames([page], scoreReportName).filter(
+        ({ span }) => !isAdviserName(page, span),
+      ),
+    );
   return chooseNameField('businessName', [
     ...labelled.map(name => ({ ...name, score: LABEL_SCORE })),
     ...titles.map((name, index) => ({

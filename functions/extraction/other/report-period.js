@@ -13,13 +13,16 @@ import {
 } from '../layout/index.js';
 import {
   findDateRange,
+  findFinancialYears,
   findMonthRange,
   findPeriodEnded,
   parseDate,
 } from '../text/index.js';
 
 const TITLE_ROW_COUNT = 12;
-const END_ONLY = /\b(?:period (?:end(?:ed|ing)|to)|year[ -]to[ -]date|ytd)\b/i;
+const PART_YEAR = /\b(?:Q[1-4]|H[12])\b/;
+const END_ONLY =
+  /\b(?:period (?:end(?:ed|ing)|to)|year[ -]to[ -]date|ytd|as (?:at|of))\b/i;
 
 /**
  * Builds the financialYear, periodStart and periodEnd fields of a report from
@@ -27,14 +30,19 @@ const END_ONLY = /\b(?:period (?:end(?:ed|ing)|to)|year[ -]to[ -]date|ytd)\b/i;
  */
 export function findPeriodFields(pages) {
   const spans = pages.flatMap(listTitleSpans);
-  const [period] = [findStatedPeriod, findYearToDate].flatMap(findPeriod =>
-    spans.flatMap(span => {
-      const found = findPeriod(span.text);
-      return found ? { ...found, span } : [];
-    }),
-  );
+  const listPeriods = findPeriod =>
+    spans
+      .map(span => ({ ...findPeriod(span.text), span }))
+      .filter(({ endDate }) => endDate);
+  const yearField = findFinancialYearField(pages);
+  // A report on one year can be printed "as at" a date in the next.
+  const isInNamedYear = ({ endDate }) =>
+    !yearField || yearField.valueText === String(getFinancialYear(endDate));
+  const period =
+    listPeriods(findStatedPeriod)[0] ??
+    listPeriods(findYearToDate).find(isInNamedYear);
   if (!period) {
-    return [findFinancialYearField(pages)];
+    return [yearField];
   }
   const { startDate, endDate, span, isStartAssumed } = period;
   const confidence = getReadingConfidence(span);
@@ -57,7 +65,10 @@ export function findPeriodFields(pages) {
 
 // Each cell, and then each pair of rows, since a title can wrap.
 function listTitleSpans(page) {
-  const rows = page.rows.slice(0, TITLE_ROW_COUNT);
+  // A row with several quarters heads columns.
+  const rows = page.rows
+    .slice(0, TITLE_ROW_COUNT)
+    .filter(row => row.text.split(PART_YEAR).length <= 2);
   return [
     ...rows.flatMap(row => row.cells),
     ...rows.slice(1).map((row, index) => joinSpans([rows[index], row])),
@@ -65,7 +76,12 @@ function listTitleSpans(page) {
 }
 
 function findStatedPeriod(text) {
-  return findDateRange(text) ?? findPeriodEnded(text) ?? findMonthSpan(text);
+  return (
+    findDateRange(text) ??
+    findPeriodEnded(text) ??
+    findMonthSpan(text) ??
+    findPartYear(text)
+  );
 }
 
 // A single month is a column heading or the date of printing, not the period.
@@ -74,6 +90,23 @@ function findMonthSpan(text) {
   return range?.startDate.slice(0, 7) === range?.endDate.slice(0, 7)
     ? null
     : range;
+}
+
+// "Q4 FY26" and "H1 2025–26" count from July.
+function findPartYear(text) {
+  const match = PART_YEAR.exec(text);
+  const [mention] = findFinancialYears(text);
+  if (!match || !mention) {
+    return null;
+  }
+  const monthCount = match[0].startsWith('Q') ? 3 : 6;
+  const { periodStart } = getFinancialYearRange(mention.year);
+  const startDate = addCalendarMonths(
+    periodStart,
+    monthCount * (Number(match[0][1]) - 1),
+  );
+  const endDate = addCalendarDays(addCalendarMonths(startDate, monthCount), -1);
+  return { startDate, endDate };
 }
 
 function findYearToDate(text) {

@@ -89,7 +89,15 @@ function findCaption(page, cell) {
   const isTableRow =
     upperRow?.cells.length === page.rows[cell.rowIndex].cells.length &&
     /\d/.test(upperRow.text);
-  return isTableRow ? findCaption(page, above) : above;
+  if (isTableRow) {
+    return findCaption(page, above);
+  }
+  const upper = above && findCellAbove(page, above);
+  const isWrappedCaption =
+    upper &&
+    2 * getLineGap(upper, above) < getLineGap(above, cell) &&
+    !/\d/.test(upper.text);
+  return isWrappedCaption ? joinSpans([upper, above]) : above;
 }
 
 function splitSentences(paragraph) {

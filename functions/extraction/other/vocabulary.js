@@ -53,12 +53,13 @@ export const INCOME_STATEMENT_LABELS = compilePhrases({
 export const EMPLOYMENT_NAME_LABELS = compilePhrases({
   employer: `employer, employer name, employers name, name of employer, payer,
     payer name, payers name, company, company name, organisation, business name,
-    employing entity, legal name, employer details, payer details, paid by`,
+    employing entity, legal name, employers legal name,
+    registered name, employer details, payer details, paid by`,
   employee: `employee, employee name, employees name, name of employee, payee,
-    payee name, payees name, staff member, team member, employee full name, applicant,
+    payee name, payees name, staff member, team member, worker, name of worker,
+    name of applicant, employee full name, applicant,
     applicant name, employee details, payee details, prepared for, issued to`,
   name: 'name, full name',
-  salutation: 'dear',
   familyName: `surname, family name, last name, surname or family name,
     payees surname or family name, payees surname`,
   givenName: `given name, given names, first name, payees given name,
@@ -81,7 +82,7 @@ export const SALARY_CUES = compilePhrases({
   unrelated: `superannuation, super, bonus, bonuses, allowance, allowances,
     commission, commissions, overtime, incentive, year to date, ytd, relocation,
     on target earnings, ote, salary sacrifice, salary packaging, net, loan,
-    shares, reimbursement, vehicle, last financial year`,
+    shares, reimbursement, vehicle, last financial year, eligible for, up to`,
 });
 
 export const PAY_PERIOD_CUES = compilePhrases(

@@ -1,4 +1,4 @@
-import { findAddressees } from '../forms/addressees.js';
+import { listRecipients } from '../forms/addressees.js';
 import {
   chooseNameField,
   isNamePart,
@@ -17,7 +17,7 @@ import { NAME_LABELS } from './vocabulary.js';
 
 const NAME_PART_KEYS = ['givenName', 'middleName', 'familyName'];
 const OTHER_PARTIES = ['employer', 'adviser', 'relative'];
-const SCORES = { entityLabel: 2, label: 1.3, addressee: 1.1 };
+const SCORES = { entityLabel: 2, label: 1.3 };
 
 function scoreEntityName(text) {
   return findParty(text) === 'adviser' ? 0 : scoreBusinessName(text);
@@ -55,9 +55,6 @@ export function findNameFields(pages, { isEntity }) {
       party !== 'relative' &&
       !(OTHER_PARTIES.includes(party) && /^(?:full )?name$/i.test(label)),
   );
-  const addressees = findAddressees(pages[0], text => scoreName(text) > 0).map(
-    ([span]) => ({ text: span.text, span, score: SCORES.addressee }),
-  );
   return {
     taxpayerName: chooseNameField('taxpayerName', [
       ...(isEntity
@@ -66,7 +63,7 @@ export function findNameFields(pages, { isEntity }) {
       ...scoreNames(ownNames, 'taxpayer', SCORES.label).filter(
         ({ text }) => scoreName(text) > 0,
       ),
-      ...addressees,
+      ...listRecipients(pages[0], text => scoreName(text) > 0),
       ...listTitleNames(pages, scoreName),
     ]),
     businessName: chooseNameField(

@@ -7,6 +7,7 @@ import {
   listYearMentions,
 } from '../forms/financial-year.js';
 import { readItems } from '../forms/items.js';
+import { splitPanels } from '../forms/panels.js';
 import { removeSpecks } from '../forms/specks.js';
 import { splitTableRows } from '../forms/table-rows.js';
 import { findTitleKey } from '../forms/titles.js';
@@ -37,7 +38,7 @@ export function extractTaxReturns(pages) {
     identifyPage,
   ).map(document => {
     const subtype = document.identity.subtype ?? inferSubtype(document.pages);
-    const fields = findFields(document.pages, subtype);
+    const fields = findFields(document.pages.flatMap(splitPanels), subtype);
     return buildDocument(document.pages, { subtype, fields });
   });
 }

@@ -11,6 +11,10 @@ const LEADING_DAY = new RegExp(
   String.raw`(?<![\d/.-])(\d\d?)(?:st|nd|rd|th)?\s*${CONNECTOR}\s*$`,
   'i',
 );
+const TRAILING_DAY = new RegExp(
+  String.raw`^ ?${CONNECTOR} ?(?<day>\d\d?),? (?<year>20\d\d)`,
+  'i',
+);
 const MONTH_RANGE = new RegExp(
   String.raw`(?<![a-z\d]|\b\d\d?(?:st|nd|rd|th)?[ -])` +
     String.raw`(?:(?<firstMonth>${MONTH_SOURCE}),? ?(?<firstYear>20\d\d)? ?${CONNECTOR} ?)?` +
@@ -59,7 +63,18 @@ export function findDateRange(text) {
       return { ...range, endDate: last.date, end: last.end };
     }
   }
-  return null;
+  return dates.length > 0 ? findMonthFirstRange(text, dates[0]) : null;
+}
+
+// "Nov 1 – 30, 2026"
+function findMonthFirstRange(text, { day, month, start, end, isRepaired }) {
+  const match = TRAILING_DAY.exec(text.slice(end));
+  const year = Number(match?.groups.year);
+  const endDate = match && buildDate(year, month, Number(match.groups.day));
+  const startDate = endDate && buildDate(year, month, day);
+  return startDate && startDate < endDate
+    ? { startDate, endDate, start, end: end + match[0].length, isRepaired }
+    : null;
 }
 
 /**

@@ -20,6 +20,8 @@ const DATE_PATTERNS = [
   String.raw`${START}(?<!(?<![\d-])\d\d?-\d\d?-)(?<year>${LONG_YEAR})(?<separator>[-/.])(?<month>\d\d?)\k<separator>(?<day>\d\d?)(?![\d/])`,
   // 17/11/2026, 17.11.26, 17 / 11 / 2026
   String.raw`${START}(?<day>\d\d?) ?(?<separator>[-/.]) ?(?<month>\d\d?) ?\k<separator> ?(?<year>${LONG_YEAR}|\d\d${END})`,
+  // 17 11 2026
+  String.raw`${START}(?<!\d )(?<day>\d\d) (?<month>\d\d) (?<year>20\d\d)(?! ?\d)`,
   // 17 November 2026, 17th day of Nov, 2026, 17-Nov-2026
   String.raw`${START}${DAY}(?: day)?(?: of)?[-/., ]{0,3}${MONTH_NAME}[-/., ]{0,3}(?<year>${LONG_YEAR})${END}`,
   // 17-Nov-26, 17NOV26, 17 Nov '26, but not the "3 Nov 17" of "3 Nov 17 Nov"
