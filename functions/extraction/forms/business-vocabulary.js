@@ -34,7 +34,8 @@ export const BUSINESS_LABELS = compilePhrases({
   net: `net profit, net loss, net profit loss, net profit or loss, net income,
     net income loss, net income or loss, net earnings, net result, net surplus,
     profit for the year, loss for the year, profit for the period,
-    profit loss for the year, surplus deficit`,
+    profit loss for the year, surplus deficit, result for the year,
+    surplus for the year, deficit for the year`,
   netPart: `net income or loss from business primary production,
     net income or loss from business non primary production,
     net primary production income or loss from business,
@@ -71,7 +72,7 @@ export const WHOLE_BUSINESS_LABELS = compilePhrases({
     professional fees received, revenue from contracts with customers, receipts`,
   totalExpenses: 'expenses, business expenses, operating expenses',
   businessNet: 'business income net, business net, business result',
-  net: 'profit, loss, profit loss, profit or loss, surplus',
+  net: 'profit, loss, profit loss, profit or loss, surplus, net',
 });
 
 /** Words that name a total inside a sentence. */

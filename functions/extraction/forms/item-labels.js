@@ -4,6 +4,7 @@ import { readProseLabel } from './prose-labels.js';
 
 const MAX_WRAP_GAP_LINES = 0.6;
 const MAX_CAPTION_GAP_LINES = 1;
+const BARE_TOTAL = /^(?:sub-?)?total:?$/i;
 const UNFINISHED_LABEL =
   /\b(?:and|or|of|from|on|for|before|taxable|[a-z]+ (?:total|net))$/i;
 
@@ -60,6 +61,10 @@ function labelByPosition({ labelSpan, amounts }, row, page, rowItems) {
   ]
     .join(' ')
     .trim();
+  const upperRowItems = rowItems.slice(0, row.index);
+  if (BARE_TOTAL.test(label)) {
+    return [{ label: findSubtotalLabel(upperRowItems) || label, amounts }];
+  }
   if (label || findAbns(row.text).length > 0) {
     return [{ label, amounts, left: labelSpan?.left }];
   }
@@ -67,9 +72,7 @@ function labelByPosition({ labelSpan, amounts }, row, page, rowItems) {
     ({ span }) => findCaption(page, span, rowItems)?.text ?? '',
   );
   if (!captions.some(caption => /\p{L}{3}/u.test(caption))) {
-    return [
-      { label: findSubtotalLabel(rowItems.slice(0, row.index)), amounts },
-    ];
+    return [{ label: findSubtotalLabel(upperRowItems), amounts }];
   }
   return amounts.map((amount, index) => ({
     label: captions[index],
@@ -96,7 +99,7 @@ function findCaption(page, span, rowItems) {
   return isCaptionBelow ? below : above;
 }
 
-// An unlabelled amount under a list is the total of the list's heading.
+// Under a list, an amount with no label or a bare "Total" is the total of the list's heading.
 function findSubtotalLabel(upperRowItems) {
   const items = upperRowItems.flat();
   const heading = items.findLast(item => item.amounts.length === 0);

@@ -2,7 +2,11 @@ import { groupBy } from '../../domain/collections.js';
 
 import { labelItem } from './item-labels.js';
 import { findItemCode, splitRowItems } from './row-amounts.js';
-import { readValueColumns, selectAmount } from './value-columns.js';
+import {
+  applyGroupHeadings,
+  readValueColumns,
+  selectAmount,
+} from './value-columns.js';
 
 const MAX_HEADING_WORD_COUNT = 10;
 const THOUSANDS_UNIT = /\$ ?['’]?[0O]{3}\b|\bin (?:\$ ?|AUD )?thousands/i;
@@ -50,7 +54,7 @@ export function readItems(pages, sections) {
       if (header || headingKey) {
         blockIndex += 1;
       }
-      columns = header ?? columns;
+      columns = header ? applyGroupHeadings(header, columns) : columns;
       sectionKey = headingKey ?? sectionKey;
       const parts = header
         ? [{ label: row.cells[0].text, amounts: [] }]
@@ -118,7 +122,11 @@ function findHeadingKey(row, items, header, sections) {
 
 // Column headings choose nothing in a block that has a single column of amounts.
 function selectBlockAmounts(items) {
-  const lastTableItem = items.findLast(item => item.amounts.length > 1);
+  const lastTableItem = items.findLast(
+    (item, index) =>
+      item.amounts.length > 1 ||
+      (item.amounts.length > 0 && items[index - 1]?.row === item.row),
+  );
   return items.map(({ blockIndex, columns, ...item }) => {
     // A lone amount after the table may lie under an ignored column by chance.
     const isAfterTable =

@@ -51,7 +51,7 @@ const SENTENCE_CASE = /^\p{Lu}[\p{Ll}'’]+(?: \p{Ll}{2,}){2,}$/u;
 // In a row of captions, the cell beside one caption is the next caption, not its value.
 function isCaption(text) {
   return (
-    text.endsWith(':') ||
+    /:$|^\p{Ll}+ \p{Ll}+:/u.test(text) ||
     SENTENCE_CASE.test(text) ||
     Boolean(FORM_CAPTIONS.matchWhole(text.replace(/\(.*\)/, '')))
   );

@@ -39,6 +39,7 @@ export function splitTableRows(items, findKey) {
 
 function buildLabel(row, heading) {
   const needsPrefix =
-    /^(?:grand |year )?total/i.test(row.text) && !/^total/i.test(heading.text);
+    /^(?:grand |year )?total|^\P{L}+$/iu.test(row.text) &&
+    !/^total/i.test(heading.text);
   return needsPrefix ? `Total ${heading.text}` : heading.text;
 }

@@ -1,5 +1,5 @@
-import { sumBy } from '../../domain/collections.js';
-import { findColumn } from '../layout/index.js';
+import { sortBy, sumBy } from '../../domain/collections.js';
+import { findColumn, getHorizontalOverlap } from '../layout/index.js';
 import { findDates, findFinancialYears } from '../text/index.js';
 import { compilePhrases } from './phrases.js';
 
@@ -16,7 +16,7 @@ const COLUMN_HEADINGS = compilePhrases({
     actual, actuals, selected period, non primary production, taxpayer, you`,
   ignored: `last year, prior year, previous year, prior, previous, original,
     comparative, budget, variance, change, difference, movement, note, notes,
-    tax withheld, total tax withheld, withheld, tax, payg withheld, this month,
+    tax withheld, total tax withheld, withheld, tax, payg withheld, month, this month,
     current month, this quarter, primary production, of sales, of income,
     last year to date, ytd last year, prior ytd, spouse, your spouse`,
 });
@@ -72,16 +72,40 @@ export function readValueColumns(row) {
   return knownColumns.length >= 2 ? columns : null;
 }
 
+/** Gives each "Actual" in `columns` the key of the heading in the row above, such as "Year to date". */
+export function applyGroupHeadings(columns, upperColumns) {
+  if (upperColumns[0]?.rowIndex !== columns[0].rowIndex - 1) {
+    return columns;
+  }
+  return columns.map(column => {
+    const [group] = sortBy(
+      upperColumns,
+      upper => -getHorizontalOverlap(upper, column),
+    );
+    return column.key === 'value' && group.key
+      ? { ...column, key: group.key }
+      : column;
+  });
+}
+
 /**
  * Returns the one of a row's `amounts` that is this year's value, or null. It
  * has `isGuessed` when neither a heading nor a sum tells it from the others.
  */
 export function selectAmount(amounts, columns) {
-  const getKey = amount => findColumn(columns, amount.span)?.key;
+  const getColumn = amount => findColumn(columns, amount.span);
+  const [value, ...otherValues] = amounts.filter(
+    amount => getColumn(amount)?.key === 'value',
+  );
+  const isGuessed = otherValues.some(
+    other => getColumn(other).text === getColumn(value).text,
+  );
   return (
-    amounts.findLast(amount => getKey(amount) === 'current') ??
-    amounts.find(amount => getKey(amount) === 'value') ??
-    selectUnheaded(amounts.filter(amount => getKey(amount) !== 'ignored'))
+    amounts.findLast(amount => getColumn(amount)?.key === 'current') ??
+    (value && { ...value, isGuessed }) ??
+    selectUnheaded(
+      amounts.filter(amount => getColumn(amount)?.key !== 'ignored'),
+    )
   );
 }
 

@@ -69,7 +69,7 @@ function findStartDate(sentences) {
     ({ keys, sentence }) =>
       keys.at(-1) === 'weak' &&
       !keys.includes('unrelated') &&
-      /employ|position|role|appoint/i.test(sentence.text),
+      /employ|position|role|appoint|served|worked/i.test(sentence.text),
   );
   const candidates = [
     stated.filter(({ textBefore }) => !CURRENT_ROLE.test(textBefore)),
@@ -88,5 +88,11 @@ function findEmploymentBasis(sentences) {
         span: sliceSpan(sentence, start, end),
       })),
   );
-  return buildUnanimousField('employmentBasis', candidates);
+  const field = buildUnanimousField('employmentBasis', candidates);
+  const mayHaveConverted =
+    field?.valueText === 'casual' &&
+    sentences.some(({ text }) => /\bpermanent\b/i.test(text));
+  return mayHaveConverted
+    ? { ...field, confidence: CONFIDENCE.uncertain }
+    : field;
 }

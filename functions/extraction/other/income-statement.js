@@ -69,7 +69,16 @@ function findTax(items) {
     ({ label, amount }) =>
       label === best.label && amount.cents !== best.amount.cents,
   );
-  return buildFigure(best ? [best] : [], hasRival ? false : null);
+  // A study loan repayment is tax too, but the tax line may already include it.
+  const studyLoans =
+    best?.key === 'tax'
+      ? selectItems(items, 'studyLoan').filter(({ amount }) => amount.cents > 0)
+      : [];
+  const isDoubtful = hasRival || studyLoans.length > 0;
+  return buildFigure(
+    best ? [best, ...studyLoans] : [],
+    isDoubtful ? false : null,
+  );
 }
 
 // Components become lines only under a total: a payment summary's gross excludes its allowances.

@@ -31,7 +31,7 @@ const BUSINESS_RUN = new RegExp(
 const BEFORE_EMPLOYEE =
   /(?:\b(?:that|employment (?:of|for)|regarding|employee|employs|confirm|certify),?|^(?:re|subject)\b.*[:–—-]|^(?:re|subject)\b.*\b(?:for|of)|(?:employment|income|verification|confirmation) ?[:–—-]) ?$/i;
 const AFTER_EMPLOYEE =
-  /^,? ?(?:\(.*?\) )?(?:\(\W?the \W?employee|has been|has worked|is (?:currently |presently )?(?:employed|engaged|an? )|was employed|commenced|joined|started|began|works)/i;
+  /^,? ?(?:\(.*?\) )?(?:\(\W?(?:the \W?)?(?:employee|you)\W?\)|has been|has worked|is (?:currently |presently )?(?:employed|engaged|an? )|was employed|commenced|joined|started|began|works)/i;
 const BEFORE_EMPLOYER =
   /\b(?:(?:employed|engaged|employment|work(?:s|ed|ing)?|position|role|been|commenced|started)\b.{0,60}\b(?:by|with|at|for)|employee of|behalf of|join(?:ed|ing)?)(?: the)? ?$/i;
 const SALUTATION = /^(?:Dear|Hi|Hello) (?:(?:Mr|Mrs|Ms|Miss|Mx|Dr)\.? )?$/;
@@ -50,7 +50,10 @@ function listRuns(sentences, pattern) {
       const end = match.index + match[0].length;
       return {
         text: cleanName(
-          match[0].replace(/^(?:Dear|Between|For|At|With|Re) |['’]s$/g, ''),
+          match[0].replace(
+            /^(?:Dear|Hi|Hello|Congratulations|Between|For|At|With|Re) |['’]s$/g,
+            '',
+          ),
         ),
         span: sliceSpan(sentence, match.index, end),
         isSalutation: match[0].startsWith('Dear '),

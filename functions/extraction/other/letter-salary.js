@@ -133,10 +133,18 @@ function listMentions(sentence) {
     const key =
       classifyAmount(amount, clauseAfter) ??
       (/\bto $/.test(amount.textBefore) ? mentions.at(-1)?.key : null) ??
+      findSubjectKey(amount) ??
       (period ? 'pay' : null);
     mentions.push({ ...amount, key, period: period ?? 'year' });
   }
   return mentions;
+}
+
+// In "Her salary, without overtime of $x, is $y", the verb returns to the sentence's subject.
+function findSubjectKey({ sentence, textBefore }) {
+  return /[,)] (?:is|are) $/.test(textBefore)
+    ? listCueKeys(sentence.text, SALARY_CUES)[0]
+    : null;
 }
 
 function classifyAmount({ textBefore, textAfter, start }, clauseAfter) {

@@ -7,7 +7,9 @@ import {
 
 const MAX_LINE_GAP_LINES = 1.1;
 const MIN_WRAPPED_LINE_SHARE = 0.7;
+const MIN_TEXT_WIDTH_SHARE = 0.5;
 const MAX_LABEL_WORD_COUNT = 6;
+const UNFINISHED_LINE = / (?:that|from|since|of|on|by|with|is)$/;
 const SENTENCE_END =
   /(?<!\b(?:Mr|Mrs|Ms|Dr|Pty|St|No|incl|excl|[A-Z]))[.!?](?= ?\p{Lu}\p{Ll}| [AI] )/gu;
 
@@ -35,7 +37,10 @@ export function listSentences(pages) {
 }
 
 function listParagraphs(page) {
-  const textWidth = Math.max(...page.rows.map(row => row.right - row.left));
+  const textWidth = Math.max(
+    MIN_TEXT_WIDTH_SHARE * page.width,
+    ...page.rows.map(row => row.right - row.left),
+  );
   const paragraphs = [];
   for (const row of page.rows) {
     const previous = page.rows[row.index - 1];
@@ -53,10 +58,12 @@ function isWrapped(previous, row, textWidth) {
     previous.cells.length === 1 &&
     previous.right - previous.left >= MIN_WRAPPED_LINE_SHARE * textWidth;
   const isListItem = /^[•·*–-] |^[\p{L} ]{3,30}:/u.test(row.text);
+  const isContinuation =
+    /^[a-z(]/.test(row.text) ||
+    (isFullLine && row.cells.length === 1 && !isListItem);
   return (
-    getLineGap(previous, row) <= MAX_LINE_GAP_LINES &&
-    (/^[a-z(]/.test(row.text) ||
-      (isFullLine && row.cells.length === 1 && !isListItem))
+    (previous.cells.length === 1 && UNFINISHED_LINE.test(previous.text)) ||
+    (isContinuation && getLineGap(previous, row) <= MAX_LINE_GAP_LINES)
   );
 }
 
