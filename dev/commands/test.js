@@ -1,5 +1,8 @@
 // Starts an empty backend and runs every test against it. Arguments filter test files by path.
-import { startBackend } from '../environment/backend.js';
+import {
+  requireNoExternalRequests,
+  startBackend,
+} from '../environment/backend.js';
 import { startBundler } from '../environment/bundlers.js';
 import { findChromium } from '../environment/prerequisites.js';
 import { runCommand, runProgram } from '../environment/processes.js';
@@ -22,5 +25,6 @@ await runCommand(async () => {
     ...filterArgs,
     '--forceExit',
   ]);
+  requireNoExternalRequests();
   return serverExitCode || appExitCode;
 });

@@ -2,7 +2,11 @@ import { existsSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { getInstance } from './instance.js';
 import { writeLocalSettings } from './local-settings.js';
 import { startMailCatcher } from './mail-catcher.js';
-import { requireEmulatorPrograms, requireFreePorts } from './prerequisites.js';
+import {
+  SetupError,
+  requireEmulatorPrograms,
+  requireFreePorts,
+} from './prerequisites.js';
 import { startService } from './processes.js';
 
 const EMULATOR_NAMES = [
@@ -80,4 +84,18 @@ export async function startBackend({
     logFile: instance.emulatorLogFile,
     readyPattern: /All emulators ready/,
   });
+}
+
+/** Throws if the Functions emulator has reported a request to another host. */
+export function requireNoExternalRequests() {
+  const { emulatorLogFile } = getInstance();
+  if (
+    /(External network resource|Google API) requested/.test(
+      readFileSync(emulatorLogFile, 'utf8'),
+    )
+  ) {
+    throw new SetupError(
+      `A function sent a request to another host. See ${emulatorLogFile}`,
+    );
+  }
 }

@@ -31,6 +31,8 @@ export function writeLocalSettings({ projectId, ports, directory }) {
     MAIL_FROM: 'Attesta <no-reply@attesta.example>',
     // The emulator starts one process for each concurrent analysis.
     ANALYSIS_CONCURRENCY: 2,
+    // Without this, enqueuing a task makes the Admin SDK query the cloud metadata server.
+    SERVICE_ACCOUNT_EMAIL: 'functions@attesta.example',
   });
   writeEnvFile(path.join(directory, 'portal.env'), {
     PLAN_WEBHOOK_URL: getFunctionUrl('writePlanStatus'),

@@ -6,10 +6,3 @@ export const MAX_CAMERA_PAGES = 20;
 
 /** Cloud Functions caps a response at 32 MB, or 10 MB when streamed. */
 export const DOWNLOAD_RANGE_BYTES = 8 * MEBIBYTE;
-
-export const ACCEPTED_MIME_TYPES = [
-  'application/pdf',
-  'image/jpeg',
-  'image/png',
-  'image/heic',
-];
