@@ -16,8 +16,8 @@ const MAX_GROUP_GAP_LINES = 1.6;
 /**
  * Reads the text `cells` of one row as column headings. `upperCells` are those above them, and
  * `getKey(text)` recognises a heading.
- * @returns {(Span & { key, groupKey })[]} `key` is null for an unrecognised cell. `groupKey` is that
- *   of a heading over several columns, such as "Year to date".
+ * @returns {(Span & { key, groupKey, rowKeys })[]} `key` is null for an unrecognised cell. `groupKey` is that
+ *   of a heading over several columns, such as "Year to date". `rowKeys` are the keys of the whole row.
  */
 export function readColumns(cells, upperCells, getKey) {
   const columns = cells
@@ -33,6 +33,7 @@ export function readColumns(cells, upperCells, getKey) {
   return columns.map(column => ({
     ...column,
     groupKey: findGroup(column, columns, groups)?.key ?? null,
+    rowKeys: columns.map(other => other.key),
   }));
 }
 

@@ -11,6 +11,10 @@ const MAX_LOOKBACK_ROWS = 4;
 const UNIT_PATTERN =
   /^(?:[^a-z]|hours?|hourly|hrs?|h|days?|units?|weeks?|wks?|shifts?|kms?|each|ea|per|an|at|ph?|x)*$/i;
 
+// "Hours: 76.00  Rate: $40.00  Amount: $3,040.00" is one entry too.
+const STEP_LABEL = /^(?:rate|amount):$/i;
+const MAX_FACTOR = 250;
+
 /**
  * A label and the figures that follow it in one table.
  * @typedef {object} Entry
@@ -111,6 +115,8 @@ function isInsideEntry(token, { cells, figures }) {
   const isBracketOpen = /\([^)]*$/.test(joinSpans([...cells, ...figures]).text);
   return (
     (!token.figure && UNIT_PATTERN.test(token.text)) ||
+    (STEP_LABEL.test(token.text) &&
+      figures.every(({ value }) => value <= MAX_FACTOR)) ||
     (token.isInline && isBracketOpen) ||
     (cells.length > 0 &&
       figures.at(-1).isPrecise &&

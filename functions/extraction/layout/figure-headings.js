@@ -78,7 +78,7 @@ function findHeading(figure, gridFigures, upperRows) {
       figure,
     );
     if (upperSpan) {
-      return upperSpan.heading ?? null;
+      return (isNear(upperSpan) && upperSpan.heading) || null;
     }
     const cell = findColumn(freeCells, figure);
     if (

@@ -6,8 +6,9 @@ const MAX_BLOCK_GAP_LINES = 3;
 /**
  * A block of entries with nothing between them but small gaps.
  * @typedef {object} Section
- * @property {string|null} key The key of its heading, or null under an unrecognised one.
- * @property {string|null} parentKey The key of a heading stacked above its own or an earlier sibling's.
+ * @property {object|null} key The key of its heading, or null under an unrecognised one.
+ * @property {object|null} parentKey The key of a heading stacked above its own or an earlier sibling's.
+ *   A key with `isTopLevel` ends a run of siblings.
  * @property {number} top Where its heading begins, in points.
  * @property {number} left Where its first entry begins, in points.
  * @property {boolean} isDetached True when a wide gap separates it from that heading.
@@ -26,7 +27,8 @@ export function findSection(entry, upperRows, getSectionKey) {
       : neighbour.section;
   }
   const [title, parentTitle] = rows.filter(row => row.key);
-  const inheritedKey = title ? neighbour?.section.parentKey : null;
+  const inheritedKey =
+    title && !title.key.isTopLevel ? neighbour?.section.parentKey : null;
   return {
     key: title?.key ?? null,
     parentKey:

@@ -3,6 +3,9 @@ import { createSpan, sliceWord } from './spans.js';
 
 const AMOUNT_PREFIX = /^[-−–+(]?(?:AUD|AU?\$|[$Ss])[-−–(]?$/;
 const AMOUNT_SUFFIX = /^(?:CR|DR|AUD)$/i;
+// "6 360.00" may be hours and an amount, unless it fills its cell or follows a currency symbol.
+const BARE_SPACED_AMOUNT = /^-?[1-9]\d? \d{3}\.\d\d-?$/;
+const SPACED_AMOUNT = /(?:\$|AUD) ?-?[1-9]\d{0,2} \d{3}\.\d\d\W?$/;
 const SIGN = /^[-−–+]$/;
 // OCR and some PDF writers drop the spaces around amounts. Each pattern matches a missing space.
 const MISSING_SPACE = new RegExp(
@@ -76,11 +79,11 @@ function groupAmountWords(words) {
   words.forEach((word, index) => {
     const isSigned =
       index === 1 && SIGN.test(words[0].text) && /^[$\d]/.test(word.text);
+    const joinTexts = list => list.map(({ text }) => text).join(' ');
     const hasSpaceSeparator =
-      index === 1 &&
-      /^-?\$?[1-9]\d? \d{3}\.\d\d-?$/.test(
-        words.map(({ text }) => text).join(' '),
-      );
+      index > 0 &&
+      (BARE_SPACED_AMOUNT.test(joinTexts(words)) ||
+        SPACED_AMOUNT.test(joinTexts([...groups.at(-1), word])));
     if (
       isSigned ||
       hasSpaceSeparator ||

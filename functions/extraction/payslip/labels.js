@@ -1,7 +1,6 @@
 import { hasLegalSuffix } from '../text/index.js';
 import {
   AMBIGUOUS_PHRASE,
-  LABEL_RULES,
   SCOPE_WORDS,
   TIMING_WORDS,
   TOTAL_WORDS,
@@ -12,9 +11,12 @@ import {
   COLUMN_HEADINGS,
   SECTION_RULES,
 } from './vocabulary/headings.js';
+import { LABEL_RULES } from './vocabulary/label-rules.js';
 
 const MAX_HEADING_WORD_COUNT = 6;
-const FINANCIAL_YEAR = /^20\d\d ?[/–-] ?(?:20)?\d\d$/;
+// "2026-27", "Totals for the 2026/27 year" and "since 01/07/2026", but not "Bonus 2025/26".
+const DATED_YEAR =
+  /(?<=^|(?:totals?|earnings|gross|tax|summary) )(?:for (?:the )?)?20\d\d ?[/–-] ?(?:20)?[2-9]\d(?: year)?\W*$|since 0?1[/.-]0?7\S*/i;
 const LEAVE_LOADING_RATE = /loading\W+17\.50? ?%?|17\.50? ?% loading/i;
 const DATED_WEEKDAY =
   /\b(?:sat|sun)[a-z]*,? \d\d?(?:\/\d|\w* (?:jan|feb|ma|apr|ju|aug|sep|oct|nov|dec))/gi;
@@ -26,7 +28,7 @@ const NOT_A_HEADING =
 const LINE_ROLES = new Set(['earning', 'deduction', 'tax', 'payment']);
 // "Tax (incl. STSL)" is tax and "Overtime (exempt from super)" is overtime.
 const QUALIFIER =
-  /(?<=\w\W+)(?:(?:inc|incl|includes|including|ex|excl|excludes|excluding)\b|exempt from|no super|non[- ]super|(?:not )?subject to|(?:before|after) (?:salary|deductions|sacrifice|packaging)|(?:\d+(?:\.\d+)? ?% )?(?:on|of) (?:gross|taxable|ordinary|OTE)).*/i;
+  /(?<=\w\W+)(?:(?:inc|incl|includes|including|ex|excl|excludes|excluding)\b|exempt from|net of|no (?:super|loading)|non[- ]super|(?:not )?subject to|(?:before|after) (?:salary|deductions|sacrifice|packaging)|(?:\d+(?:\.\d+)? ?% )?(?:on|of) (?:gross|taxable|ordinary|OTE)).*/i;
 
 /**
  * Says what an amount's label means.
@@ -35,7 +37,7 @@ const QUALIFIER =
  *   `isEmpty` is true when the label has no words besides its scope.
  */
 export function classifyLabel(text) {
-  const scope = SCOPE_WORDS.matchWithin(text);
+  const scope = findScope(text);
   const subject = removeMatch(text, scope)
     .replace(QUALIFIER, '')
     .replace(LEAVE_LOADING_RATE, 'leave loading')
@@ -48,7 +50,10 @@ export function classifyLabel(text) {
     role = null,
     category = null,
     phrase = '',
+    context,
   } = wholeRole ? { role: wholeRole } : (findRule(name) ?? {});
+  // "FY26 bonus" is paid now, for a past year.
+  const isAwardYear = category === 'bonus' && /^fy$|year$/.test(scope?.phrase);
   return {
     label: text,
     role,
@@ -57,11 +62,18 @@ export function classifyLabel(text) {
       LINE_ROLES.has(wholeRole) ||
       (role === 'deduction' && !category) ||
       TOTAL_WORDS.matchWithin(name) !== null,
-    isAmbiguous: AMBIGUOUS_PHRASE.test(phrase),
-    scope: scope?.key ?? (FINANCIAL_YEAR.test(text) ? 'ytd' : null),
+    isAmbiguous: !context && AMBIGUOUS_PHRASE.test(phrase),
+    scope: (!isAwardYear && scope?.key) || null,
     timing: timing?.key ?? null,
     isEmpty: !/[a-z]/i.test(subject),
   };
+}
+
+/** Returns the earnings category that `text` mentions, whatever else it says, or null. */
+export function findEarningCategory(text) {
+  return (
+    listRules(text).find(rule => rule.role === 'earning')?.category ?? null
+  );
 }
 
 /** Reports whether `role` is that of a figure for the whole payslip, as against one of its lines. */
@@ -84,9 +96,9 @@ export function getColumnKey(text) {
   );
 }
 
-/** Returns `{ role, scope, timing, category }` for a section heading, or null for other text. */
+/** Returns `{ role, scope, timing, category, isTopLevel }` for a section heading, or null for other text. */
 export function getSectionKey(text) {
-  const scope = SCOPE_WORDS.matchWithin(text);
+  const scope = findScope(text);
   const subject = removeMatch(text, scope).replace(/\(.*/, '');
   const wordCount = subject.match(/[a-z]{2,}/gi)?.length ?? 0;
   const isLabelledValue = !scope && /:\s*\w/.test(subject);
@@ -104,8 +116,26 @@ export function getSectionKey(text) {
   const timing = TIMING_WORDS.matchWithin(text)?.key ?? null;
   const category = CATEGORY_HEADINGS.matchWhole(subject)?.key ?? null;
   return role || scope
-    ? { role: role ?? null, scope: scope?.key ?? null, timing, category }
+    ? {
+        role: role ?? null,
+        scope: scope?.key ?? null,
+        timing,
+        category,
+        isTopLevel: scope !== null,
+      }
     : null;
+}
+
+function findScope(text) {
+  const match = SCOPE_WORDS.matchWithin(text);
+  // "O/T pay" is overtime, not "T/pay".
+  if (match && !/\b[a-z][/.]$/i.test(text.slice(0, match.start))) {
+    return match;
+  }
+  const year = DATED_YEAR.exec(text);
+  return (
+    year && { key: 'ytd', start: year.index, end: year.index + year[0].length }
+  );
 }
 
 function removeMatch(text, match) {
@@ -119,12 +149,26 @@ function matchWholeLabel(text) {
     ?.key;
 }
 
-// An approximate match gives way to a closer one of the same words in a later rule.
+// "Tax on bonus", "Bonus tax" and "Super on commission" are not the earnings that they mention.
 function findRule(text) {
-  const matches = LABEL_RULES.map(rule => ({
-    ...rule,
-    ...rule.vocabulary.matchWithin(text),
-  })).filter(match => match.phrase);
+  const [first, ...others] = listRules(text);
+  const isSubject = ({ role, start, end }) =>
+    ['tax', 'super'].includes(role) &&
+    ((start === 0 && /^ (?:on|for|[-–(])/i.test(text.slice(end))) ||
+      (role === 'tax' &&
+        /\w (?:tax|payg)\W*$/i.test(text) &&
+        first.category !== 'allowance'));
+  return (first?.role === 'earning' && others.find(isSubject)) || first;
+}
+
+// An approximate match gives way to a closer one of the same words in a later rule.
+function listRules(text) {
+  const matches = LABEL_RULES.flatMap(rule => {
+    const match = rule.vocabulary.matchWithin(text);
+    return match && (!rule.context || rule.context.matchWithin(text))
+      ? { ...rule, ...match }
+      : [];
+  });
   const isOverruled = match =>
     matches.some(
       other =>
@@ -132,5 +176,5 @@ function findRule(text) {
         other.start <= match.start &&
         other.end >= match.end,
     );
-  return matches.find(match => !isOverruled(match));
+  return matches.filter(match => !isOverruled(match));
 }

@@ -18,12 +18,14 @@ const MIN_OWNER_WORDING = 0.7;
 const OTHER_PARTY =
   /\bfund|\busi\b|\bhost\b|\bclient\b|bureau\b(?! of)|(?:prepared|processed|powered|generated|produced|administered|services|provided) (?:by|with|using)/i;
 
+const NOT_A_FUND =
+  /retirement (?:village|living|home)|^super (?!fund|paid|to|goes|contrib|guarantee)[a-z ]+ (?:pty|ltd|limited)/i;
+
 /** Reports whether `text` introduces a super fund, a host or a payroll provider. */
 export function isOtherPartyText(text) {
   const subject = text.split(/on behalf of/i).at(-1);
   const isFund =
-    classifyLabel(subject).role === 'super' &&
-    !/retirement (?:village|living|home)/i.test(subject);
+    classifyLabel(subject).role === 'super' && !NOT_A_FUND.test(subject);
   return isFund || OTHER_PARTY.test(subject);
 }
 
@@ -100,9 +102,14 @@ function findOwnerText({ cell, span }) {
     leftCell?.text ?? '',
   ];
   // "Quay Dental · ABN …" names its owner, however little the words say.
-  return /[a-z] [·•–-] A/.test(textBefore)
-    ? textBefore
-    : (texts.find(namesOwner) ?? '');
+  if (/[a-z] [·•–-] A/.test(textBefore)) {
+    return textBefore;
+  }
+  const index = texts.findIndex(namesOwner);
+  const introduction = /\b(?:to|by|at):?$/i.test(texts[index + 1])
+    ? `${texts[index + 1]} `
+    : '';
+  return index === -1 ? '' : introduction + texts[index];
 }
 
 function scoreAbn({ cell, isLabelled, isValid, ownerText }) {

@@ -1,13 +1,23 @@
-import { joinSpans, sliceSpan } from '../../layout/index.js';
+import {
+  getHeight,
+  getLineGap,
+  joinSpans,
+  sliceSpan,
+} from '../../layout/index.js';
 import {
   cleanName,
   findDates,
+  hasLegalSuffix,
   isAddressLine,
   scoreBusinessName,
+  scorePersonName,
 } from '../../text/index.js';
-import { listCellsBelow } from './pairs.js';
+import { listCellsAbove, listCellsBelow } from './pairs.js';
 import { repairName } from './name-repair.js';
 import { DETAIL_LABELS } from '../vocabulary/detail-labels.js';
+
+const MAX_HEIGHT_DIFFERENCE = 0.05;
+const MAX_WRAP_GAP_LINES = 0.6;
 
 const TITLE = String.raw`(?:(?:employee )?pay ?slip|(?:pay|payment|payroll|salary|remittance) (?:advice|statement))`;
 // What joins a legal name to its trading name or trust.
@@ -16,17 +26,19 @@ const LINK = String.raw`(?:t\/as?|trading as|atf|as trustee for)`;
 // Each pattern matches text that shares a cell with the name but is no part of it.
 const SURROUNDING_TEXT = [
   // "Your payslip from …", "Employer: …", "Pay advice - …", "© 2026 …"
-  String.raw`^(?:.*\b(?:copy of|from|by)\b:?|[^:]*:|${TITLE}\W+|©[ \d]*)\s*`,
+  String.raw`^(?:.*\b(?:(?:copy|a division|part|a member|name) of|(?:\w+ed|paid|sent) by|from)\b:?|[^:]*:|${TITLE}\W+|©[ \d]*)\s*`,
   // "… Pty Ltd paid you", but not "… Pty Ltd ATF Wattle Trust"
   String.raw`(?<=\b(?:ltd|limited))\b(?!.*\b(?:${LINK}|partnership|ltd)).*$`,
-  // "… Payslip", "… · Perth"
-  String.raw`(?:\W+${TITLE}|\s[·•–—-]\s).*$`,
+  // "is …", "Tarni Okafor · … Pty Ltd"
+  String.raw`^(?:is |.*\s[·•]\s(?=.*\b(?:ltd|limited)\b))`,
+  // "… Payslip", "… · Perth", but not "… - North Pty Ltd"
+  String.raw`(?:\W+${TITLE}|\s[·•–—-]\s(?!.*\b(?:ltd|limited)\b)).*$`,
   // "…, Level 2, 4 Quay St"
   String.raw`,? (?:(?:level|unit|suite|po box) )?\d+[a-z]?[ ,/](?!.*\b(?:ltd|limited)\b).*$`,
 ].map(source => new RegExp(source, 'i'));
 // The words of a sentence that lead up to a name: "Thank you for working with Wattle Freight Pty Ltd".
 const LEADING_CLAUSE =
-  /^.*(?<![\w'’/.-])(?!(?:of|and|the|for|as|atf|on|de|van) )[a-z]{2,} (?:(?:of|for) )?(?=[A-Z].* (?:Pty|Ltd|Limited))/;
+  /^.*\b[a-z]{2,} (?:.* )?(?!(?:of|and|the|for|as|atf|on|de|van) )[a-z]{2,} (?:(?:of|for) )?(?=[A-Z].* (?:Pty|Ltd|Limited))/;
 
 const HAS_LINK = new RegExp(String.raw`\w ${LINK} \w`, 'i');
 const ENDS_UNFINISHED = new RegExp(
@@ -39,7 +51,12 @@ const STARTS_AS_CONTINUATION = new RegExp(
 );
 const PUBLIC_BODY =
   /^(?:(?:City|Shire|Office|Diocese|Ministry) of [A-Z]|(?!Payroll|Head|Registered)(?:[A-Z]\w+ ){2,}(?:Office|Commission|District|Police|Board|Network)$)/;
-const PUBLIC_BODY_SCORE = 0.7;
+const PARTNERSHIP =
+  /^[A-Z]\.? ?[A-Z]?\.? & [A-Z]\.? ?[A-Z]?\.? [A-Z]\w+$|\w (?:& Sons?|Bros|Brothers)\b/;
+const UNINCORPORATED_SCORE = 0.7;
+// "Paid by" introduces a payment method as often as an employer.
+const PAYMENT_METHOD =
+  /^(?:eft|cash|cheque|(?:bank |electronic )?(?:funds )?transfer|direct (?:credit|deposit|entry))(?:$| (?:on|to|into)\b)/i;
 
 /**
  * Reads the text of `cell` from character `start` as a business name, with its wrapped second line.
@@ -55,7 +72,8 @@ export function readBusinessName(cell, start) {
     joinSpans(isWrapped ? [cell, cellBelow] : [cell]),
     start,
   );
-  const principal = cleanName(whole.text.replace(/^.*on behalf of/i, ''));
+  const repairedText = repairName(whole.text, cell);
+  const principal = cleanName(repairedText.replace(/^.*on behalf of/i, ''));
   const name = cleanName(
     SURROUNDING_TEXT.reduce(
       (text, pattern) => text.replace(pattern, ''),
@@ -65,11 +83,30 @@ export function readBusinessName(cell, start) {
   if (!isPossibleName(name)) {
     return null;
   }
-  const offset = Math.max(whole.text.indexOf(name), 0);
+  const offset = Math.max(repairedText.indexOf(name), 0);
   return {
-    name: repairName(name, cell),
+    name,
     span: sliceSpan(whole, offset, offset + name.length),
   };
+}
+
+/**
+ * Returns the cell over `cell` when it looks like the first line of the same name: as tall, directly
+ * above, at least as wide, and neither a person nor a short form of the name.
+ */
+export function findFirstLine(cell) {
+  const [upper] = listCellsAbove(cell, 1);
+  const isWrapped =
+    upper &&
+    Math.abs(getHeight(upper) / getHeight(cell) - 1) < MAX_HEIGHT_DIFFERENCE &&
+    getLineGap(upper, cell) < MAX_WRAP_GAP_LINES &&
+    upper.text.length >= cell.text.length &&
+    /^[\p{L}&'’() ]+$/u.test(upper.text) &&
+    scoreBusinessName(upper.text) > 0 &&
+    scorePersonName(upper.text) === 0 &&
+    !hasLegalSuffix(upper.text) &&
+    !cell.text.toLowerCase().includes(upper.words[0].text.toLowerCase());
+  return isWrapped ? upper : null;
 }
 
 /** Scores from 0 to 1 how much `name` reads as that of an employer. */
@@ -77,7 +114,7 @@ export function scoreEmployerWording(name) {
   return Math.max(
     scoreBusinessName(name),
     Number(HAS_LINK.test(name)),
-    PUBLIC_BODY.test(name) ? PUBLIC_BODY_SCORE : 0,
+    PUBLIC_BODY.test(name) || PARTNERSHIP.test(name) ? UNINCORPORATED_SCORE : 0,
   );
 }
 
@@ -86,6 +123,7 @@ function isPossibleName(text) {
     /[a-z]{2}/i.test(text) &&
     !DETAIL_LABELS.matchWhole(text) &&
     !STARTS_AS_CONTINUATION.test(text) &&
+    !PAYMENT_METHOD.test(text) &&
     !isAddressLine(text) &&
     findDates(text).length === 0
   );

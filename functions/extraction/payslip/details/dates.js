@@ -8,7 +8,7 @@ import {
 import { findFrequency } from './frequency.js';
 import { findPayDate } from './pay-date.js';
 import { findPeriodDates } from './period-dates.js';
-import { inferPeriodStart, isPayPeriod } from './period.js';
+import { inferPeriodEnd, inferPeriodStart, isPayPeriod } from './period.js';
 
 /** Builds the period, pay date, pay frequency and start date fields, keyed by name. */
 export function buildDateFields(pages, pairs) {
@@ -18,8 +18,8 @@ export function buildDateFields(pages, pairs) {
   const { start, end } = findPeriodDates(pages, pairs, nearDate);
   const frequency = findFrequency(pages, pairs, { start, end });
   const dates = {
-    periodStart: start ?? deriveStart(end, frequency),
-    periodEnd: end,
+    periodStart: start ?? deriveDate(end, frequency, inferPeriodStart),
+    periodEnd: end ?? deriveDate(start, frequency, inferPeriodEnd),
     payDate: findPayDate(pages, pairs, { start, end }),
     startDate: findEmploymentStart(pairs, { start, end }),
   };
@@ -38,14 +38,14 @@ export function buildDateFields(pages, pairs) {
   ]);
 }
 
-function deriveStart(end, frequency) {
-  const date = end && frequency && inferPeriodStart(end.date, frequency.key);
+function deriveDate(known, frequency, inferOtherDate) {
+  const date = known && frequency && inferOtherDate(known.date, frequency.key);
   return (
     date && {
       date,
-      span: end.span,
+      span: known.span,
       confidence: Math.min(
-        end.confidence,
+        known.confidence,
         frequency.confidence,
         CONFIDENCE.likely,
       ),

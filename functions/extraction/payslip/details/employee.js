@@ -1,6 +1,7 @@
 import {
   buildTextField,
   CONFIDENCE,
+  getLineGap,
   getReadingConfidence,
   joinSpans,
 } from '../../layout/index.js';
@@ -34,6 +35,7 @@ const UNLABELLED_WEIGHTS = {
   payrollWordShare: -0.8,
   hasOtherUse: -1.5,
 };
+const MAX_WRAP_GAP_LINES = 0.6;
 const REPEAT_SCORE = 0.2;
 const MIN_SCORE = 0.25;
 const MIN_CONFIDENT_SCORE = 0.65;
@@ -82,7 +84,7 @@ function chooseName(pages, pairs, employerName) {
   const candidates = [
     ...listTextValues(pairs, 'employee')
       .filter(value => !isPayItemName(value))
-      .flatMap(value => listPersonNames(value).slice(0, 1))
+      .flatMap(value => listPersonNames(joinWrappedName(value)).slice(0, 1))
       .map(scoreLabelled),
     ...listCells(pages)
       .flatMap(listPersonNames)
@@ -110,12 +112,34 @@ function chooseName(pages, pairs, employerName) {
         isSame(other, best) ||
         getScore(best) - getScore(other) >= MIN_CONFIDENT_LEAD,
     );
+  // An address block may print "T Okafor" for a name that is printed in full elsewhere.
+  const { span } =
+    [best, ...candidates].find(
+      name => isSame(name, best) && hasGivenName(name.span.text),
+    ) ?? best;
   return {
-    span: best.span,
-    confidence: isConfident
-      ? getReadingConfidence(best.span)
-      : CONFIDENCE.uncertain,
+    span,
+    confidence: isConfident ? getReadingConfidence(span) : CONFIDENCE.uncertain,
   };
+}
+
+function hasGivenName(text) {
+  return (
+    text.replace(/^(?:mrs?|ms|miss|mx|dr)\b/i, '').match(/[\p{L}'’-]{2,}/gu)
+      ?.length > 1
+  );
+}
+
+// One word is not a whole name, so the line under it holds the rest.
+function joinWrappedName(value) {
+  const [cellBelow] = listCellsBelow(value, 1);
+  const isWrapped =
+    cellBelow &&
+    /^\p{Lu}[\p{L}'’-]+$|\p{L}[,-]$/u.test(value.text) &&
+    getLineGap(value, cellBelow) < MAX_WRAP_GAP_LINES;
+  return isWrapped
+    ? { ...value, ...joinSpans([value, cellBelow]), isFirstChoice: false }
+    : value;
 }
 
 // A labelled value that is not written like a name, such as one in lower case or partly misread.
@@ -151,7 +175,8 @@ function scoreUnlabelled(
   const score = weighEvidence(UNLABELLED_WEIGHTS, {
     nameWording,
     headsAddress: isOverAddress(cell),
-    isAddressee: isAmong(addressees),
+    isAddressee:
+      isAmong(addressees) || /^pay ?(?:slip|advice) ?[:–—·-]/i.test(cell.text),
     fillsCell: span.text === cell.text.split(/ [·•] /)[0],
     depthOnPage: cell.rowIndex / cell.page.rows.length,
     payrollWordShare: getPayrollWordShare(span.text),

@@ -11,7 +11,11 @@ import {
 } from '../../text/index.js';
 import { isOtherPartyText } from './abn.js';
 import { findBest } from '../amounts.js';
-import { readBusinessName, scoreEmployerWording } from './business-names.js';
+import {
+  findFirstLine,
+  readBusinessName,
+  scoreEmployerWording,
+} from './business-names.js';
 import {
   isSamePosition,
   listCells,
@@ -74,14 +78,20 @@ export function buildEmployerField(pages, pairs, abn) {
         best.score - other.score >= MIN_CONFIDENT_LEAD,
     );
   // A letterhead often shows the short form of a legal name that is printed in full elsewhere.
-  const { name, span } =
+  const { name, span, cell } =
     [best, ...candidates].find(
       other => isSameName(other, best) && hasLegalSuffix(other.name),
     ) ?? best;
+  const firstLine =
+    name === cell.text && hasLegalSuffix(name) && findFirstLine(cell);
+  // Where a wrapped or dashed name begins is a guess.
+  const hasClearStart = !firstLine && !/\s[–—-]\s/.test(name);
   return buildTextField(
     'employerName',
-    addTradingName(name, pairs),
-    isConfident ? getReadingConfidence(span) : CONFIDENCE.uncertain,
+    addTradingName(firstLine ? `${firstLine.text} ${name}` : name, pairs),
+    isConfident && hasClearStart
+      ? getReadingConfidence(span)
+      : CONFIDENCE.uncertain,
     span,
   );
 }
@@ -122,7 +132,7 @@ function readCandidate(cell, context) {
       value ? Math.max(cell.text.indexOf(value.text), 0) : 0,
     );
   return reading
-    ? { ...reading, score: scoreEmployer(cell, reading.name, context) }
+    ? { ...reading, cell, score: scoreEmployer(cell, reading.name, context) }
     : null;
 }
 

@@ -13,7 +13,11 @@ const MIN_ANNUAL_SALARY_CENTS = 500_000;
 export function buildAnnualSalaryField(items) {
   const figure = items
     .filter(item => item.role === 'annualSalary')
-    .flatMap(item => item.figures)
+    .flatMap(({ figures }) =>
+      figures.filter(
+        figure => figures.length === 1 || figure.column?.key !== 'ytd',
+      ),
+    )
     .find(
       ({ cents, isMoney, text }) =>
         cents >= MIN_ANNUAL_SALARY_CENTS && (isMoney || text.includes(',')),

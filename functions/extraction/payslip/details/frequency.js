@@ -40,12 +40,20 @@ export function findFrequency(pages, pairs, { start, end }) {
     };
   }
   const cells = pages.flatMap(page => page.rows.flatMap(row => row.cells));
-  const mentions = listMentions(
-    cells.filter(
-      cell =>
-        !OTHER_SUBJECT.test(cell.text) || /end(?:ing|ed)/i.test(cell.text),
-    ),
-  );
+  // "Fortnight ending" outranks the "W/E" of its timesheet rows.
+  const labelMentions = listMentions(
+    [start?.label, end?.label].filter(Boolean),
+  ).filter(({ key }) => key !== 'weekly');
+  const mentions =
+    labelMentions.length > 0
+      ? labelMentions
+      : listMentions(
+          cells.filter(
+            cell =>
+              !OTHER_SUBJECT.test(cell.text) ||
+              /end(?:ing|ed)/i.test(cell.text),
+          ),
+        );
   if (new Set(mentions.map(mention => mention.key)).size !== 1) {
     return null;
   }

@@ -5,14 +5,15 @@ import {
   getAlignmentError,
   sliceSpan,
 } from '../../layout/index.js';
-import { DETAIL_LABELS } from '../vocabulary/detail-labels.js';
+import { DETAIL_LABELS, PARTY_HEADINGS } from '../vocabulary/detail-labels.js';
 
 const MAX_STACK_OFFSET_POINTS = 6;
+const MAX_ROWS_BELOW_HEADING = 2;
 
 /** Finds the labels of names, dates and terms on a page. Each pair also holds its `page`. */
 export function readDetailPairs(page) {
   return findPairs(page, DETAIL_LABELS).map(({ key, label, values }) => ({
-    key,
+    key: findPartyKey({ ...label, page }) ?? key,
     label,
     page,
     values: values.map(value =>
@@ -91,6 +92,23 @@ export function isSamePosition(first, second) {
   );
 }
 
+// "Name" belongs to the party of the heading over it.
+function findPartyKey(label) {
+  if (!/^(?:legal |full )?name$/i.test(label.text)) {
+    return undefined;
+  }
+  const hasValue = cell => {
+    const next = label.page.rows[cell.rowIndex].cells.find(
+      other => other.left > cell.right,
+    );
+    return next && !isLabel(next.text) && !/details$/i.test(next.text);
+  };
+  return listCellsAbove(label, MAX_ROWS_BELOW_HEADING)
+    .filter(cell => !hasValue(cell))
+    .map(({ text }) => PARTY_HEADINGS.matchWhole(text)?.key)
+    .find(Boolean);
+}
+
 function followCells(cell, count, findNext) {
   const next = count > 0 ? findNext(cell.page, cell) : null;
   const nextCell = next && { ...next, page: cell.page };
@@ -118,10 +136,10 @@ function isFreestanding({ key, page, label }) {
   const hasMoreWords = /[a-z]{2}/i.test(text.slice(label.text.length));
   const isPlainLabel =
     key === 'employee' ||
-    /employer|name|occ|position|role|client|fund/i.test(label.text);
+    /employer|name|occ|position|role|client|fund|^prop$/i.test(label.text);
   return (
     (text.startsWith(label.text) && (!hasMoreWords || isPlainLabel)) ||
-    text.replaceAll(' :', ':').includes(`${label.text}:`) ||
+    text.replace(/[ ).]+:/g, ':').includes(`${label.text}:`) ||
     /\b(?:for|to|by|of|with|as)$/i.test(label.text)
   );
 }

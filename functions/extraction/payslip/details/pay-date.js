@@ -7,7 +7,7 @@ import {
 import { isNearPeriodEnd } from './period.js';
 
 const PAYMENT_WORDS =
-  /paid|payment|credit|deposit|bank|account|transfer|\beft\b|funds|money|take.home/i;
+  /paid|payment|credit|deposit|bank|account|transfer|\beft\b|funds|money|remitted|lodged|\bpd\b|net pay|take.home/i;
 const OTHER_PAYEE_WORDS = /super|contribution/i;
 const CONTEXT_WORD_COUNT = 5;
 const CONTEXT_ROW_COUNT = 3;
@@ -27,6 +27,7 @@ export function findPayDate(pages, pairs, { start, end }) {
   ].filter(Boolean);
   const isUnclaimed = value =>
     isPlausible(value) &&
+    !isSuperDate(value, pages) &&
     !claimedDates.some(other => isSameDateText(value, other));
   const possibleDates = listLabelledDates(
     pairs,
@@ -56,10 +57,18 @@ function listRowsDownTo({ span }, pages) {
   return rows.filter(row => row.top <= span.top);
 }
 
+// "Super will be paid to your fund on 25/11/2026"
+function isSuperDate(value, pages) {
+  const { cells } = listRowsDownTo(value, pages).at(-1);
+  return /^(?:your |employer )?super/i.test(
+    cells.findLast(cell => cell.left <= value.span.left)?.text,
+  );
+}
+
 function isIntroducedAsPaid(value, pages) {
-  const wordsBefore = listRowsDownTo(value, pages)
-    .at(-1)
-    .words.filter(word => word.left < value.span.left);
+  const { words } = listRowsDownTo(value, pages).at(-1);
+  const wordsBefore = words.filter(word => word.left < value.span.left);
+
   const text = [value.label, ...wordsBefore.slice(-CONTEXT_WORD_COUNT)]
     .map(span => span?.text ?? '')
     .join(' ');

@@ -1,4 +1,5 @@
 import { CONFIDENCE } from '../../layout/index.js';
+import { findBest } from '../amounts.js';
 import {
   listLabelledDates,
   listLabelledPeriods,
@@ -69,13 +70,26 @@ export function findPeriodDates(pages, pairs, nearDate) {
       ),
     };
   }
-  const isPlausible =
-    ends.every(({ date }) => date <= ends[0].date) &&
-    (!nearDate || !ends[0] || isNearPeriodEnd(nearDate, ends[0].date));
   return {
     start: rateDate(starts[0], ends.length === 0),
-    end: rateDate(ends[0], isPlausible),
+    end: chooseEnd(ends, nearDate),
   };
+}
+
+// Each week of a fortnight can have a "Week ending". A lone date after "Period" may be its first day.
+function chooseEnd(ends, nearDate) {
+  const nearEnds = ends.filter(
+    ({ date }) => !nearDate || isNearPeriodEnd(nearDate, date),
+  );
+  const twins = nearEnds.filter(
+    ({ label }) => label.text === ends[0].label.text,
+  );
+  const end = findBest(twins, ({ date }) => Date.parse(date)) ?? ends[0];
+  const isPlausible =
+    nearEnds.includes(end) &&
+    ends.every(({ date }) => date <= ends[0].date) &&
+    ends.some(({ label }) => !/period$/i.test(label.text));
+  return rateDate(end, isPlausible);
 }
 
 // Taking one week of a fortnight for the period would double the income.

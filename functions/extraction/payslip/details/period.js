@@ -46,6 +46,18 @@ export function inferPeriodStart(endDate, frequency) {
   return nextStartDate.endsWith('-01') ? `${yearAndMonth}-16` : null;
 }
 
+/** Returns the last day of the period that starts on `startDate`, or null for half-monthly pay. */
+export function inferPeriodEnd(startDate, frequency) {
+  if (frequency === 'halfMonthly') {
+    return null;
+  }
+  const nextStartDate =
+    frequency === 'monthly'
+      ? addCalendarMonths(startDate, 1)
+      : addCalendarDays(startDate, DAY_COUNT_BY_FREQUENCY[frequency]);
+  return addCalendarDays(nextStartDate, -1);
+}
+
 /** Reports whether `period` runs forwards and is no longer than a pay period can be. */
 export function isPayPeriod(period) {
   const dayCount = period

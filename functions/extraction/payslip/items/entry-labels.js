@@ -40,16 +40,33 @@ export function isFreeText(cell, page) {
   );
 }
 
-function joinCaption(meaning, { caption }) {
+function joinCaption(meaning, { caption, figures }) {
   if (!caption || getColumnKey(caption.text)) {
     return meaning;
   }
   if (!/[a-z]/i.test(meaning.label.replace(QUANTITY_WORDS, ''))) {
     return classifyLabel(caption.text);
   }
-  return /^[a-z(]/.test(meaning.label)
-    ? classifyLabel(`${caption.text} ${meaning.label}`)
+  if (
+    /^[a-z(]/.test(meaning.label) ||
+    (meaning.isEmpty && figures.length === 1)
+  ) {
+    return classifyLabel(`${caption.text} ${meaning.label}`);
+  }
+  // The name of a pay item can stand over a line that explains it.
+  return !meaning.role && !meaning.isTotal && isPayItemName(caption.text)
+    ? { ...classifyLabel(caption.text), isAmbiguous: true }
     : meaning;
+}
+
+function isPayItemName(text) {
+  const { role, category } = classifyLabel(text);
+  return (
+    role === 'earning' &&
+    category !== null &&
+    !getSectionKey(text) &&
+    !LABEL_FRAGMENT.test(text)
+  );
 }
 
 // "Annual leave" with "loading" wrapped under it is not annual leave.

@@ -46,9 +46,12 @@ export function getUnitRole({ text, suffix }) {
   if (RATE_SUFFIX.test(unit)) {
     return 'rate';
   }
-  return YTD_SUFFIX.test(unit) && suffix.isInline && suffix.isLast
-    ? 'ytd'
-    : null;
+  return hasYtdSuffix({ suffix }) && suffix.isLast ? 'ytd' : null;
+}
+
+/** Reports whether a figure is printed as "$34,100.00 YTD". */
+export function hasYtdSuffix({ suffix }) {
+  return Boolean(suffix?.isInline) && YTD_SUFFIX.test(suffix.text);
 }
 
 // The first figure of "Commission (2% of $90,000.00)  $1,800.00" is part of its label.
@@ -68,7 +71,13 @@ function isOwnColumn(column, { label }) {
 }
 
 function getColumnRole(column) {
-  const { key = null, groupKey } = column ?? {};
+  const { key = null, groupKey, rowKeys } = column ?? {};
+  // "Period to date" is this pay, unless another column is.
+  if (key === 'periodToDate') {
+    return rowKeys.includes('period') || rowKeys.includes('amount')
+      ? 'ignored'
+      : 'period';
+  }
   if (groupKey === 'ytd' && key !== 'period' && key !== 'ytd') {
     return AMOUNT_ROLES.includes(key) ? 'ytd' : 'ignored';
   }

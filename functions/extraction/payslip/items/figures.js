@@ -17,23 +17,24 @@ export function assignFigures(entries) {
   const assignedRows = addUnheadedYtd(
     rows.map(row => (row.amount ? row : assignByPosition(row, anchor))),
   );
+  const fullRows = assignedRows.filter(row => row.amount && row.ytd);
+  const hasYtdColumn = fullRows.length >= assignedRows.length / 2;
   return assignedRows.map(row =>
-    isYtdOnly(row, assignedRows)
+    hasYtdColumn && isYtdOnly(row, fullRows)
       ? { ...row, amount: undefined, ytd: row.amount }
       : row,
   );
 }
 
 // An item of an earlier pay has one figure, in line with the year to date of the other rows.
-function isYtdOnly({ amount, ytd, isProduct }, rows) {
+function isYtdOnly({ amount, ytd, isProduct }, fullRows) {
   const isAligned = figure => getHorizontalOverlap(figure, amount) > 0;
-  const fullRows = rows.filter(row => row.amount && row.ytd);
   return (
     amount &&
     !amount.role &&
     !ytd &&
     !isProduct &&
-    fullRows.length > 0 &&
+    fullRows.length > 1 &&
     fullRows.every(row => isAligned(row.ytd) && !isAligned(row.amount))
   );
 }
@@ -77,7 +78,10 @@ function assignByRole(figures) {
 
 // In "Current | Adjustment | Total", this pay is the total.
 function findRowTotal(firstAmount, figures) {
-  const parts = firstAmount ? figures.slice(figures.indexOf(firstAmount)) : [];
+  const amounts = figures.filter(
+    ({ role }) => role !== 'hours' && role !== 'rate',
+  );
+  const parts = firstAmount ? amounts.slice(amounts.indexOf(firstAmount)) : [];
   return parts.find(
     (figure, index) =>
       index > 1 &&

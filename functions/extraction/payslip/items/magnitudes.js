@@ -1,6 +1,6 @@
 import { groupBy, sumBy } from '../../../domain/collections.js';
 import { getMagnitude, groupByBlock, MIN_YTD_RATIO } from '../amounts.js';
-import { isSummaryRole } from '../labels.js';
+import { findEarningCategory, isSummaryRole } from '../labels.js';
 
 export const MIN_ANNUAL_SALARY_CENTS = 1_500_000;
 const MIN_SALARY_TO_NET_RATIO = 8;
@@ -21,7 +21,9 @@ export function markSubtotals(items) {
         earlier.filter(line => item.isEmpty && line.role === 'earning'),
       ) ??
       findParts(item, lines.slice(index + 1));
-    return parts ? { ...item, role: parts[0].role, isTotal: true } : item;
+    return parts
+      ? { ...item, role: parts[0].role, isTotal: true, isInferredTotal: true }
+      : item;
   });
 }
 
@@ -46,6 +48,48 @@ export function dropRowSubtotals(items) {
       ? { ...item, amount: own, ytd: undefined }
       : item;
   });
+}
+
+/**
+ * "Gross salary", "Net commission" or "Lease allowance" is an earnings line when it adds up with the
+ * other earnings to a later total. Single Touch Payroll calls ordinary pay just "Gross".
+ */
+export function markGrossLines(items) {
+  const isLine = item =>
+    item.amount &&
+    !item.isTotal &&
+    (item.role === 'earning' || isPossibleLine(item));
+  const listParts = total =>
+    items.slice(0, items.indexOf(total)).filter(isLine);
+  const total = items.find(item => {
+    const parts = item.role === 'gross' || item.isTotal ? listParts(item) : [];
+    return (
+      parts.length > 1 &&
+      parts.some(part => ['earning', 'gross'].includes(part.role)) &&
+      parts.every(part => part.amount.cents < item.amount?.cents) &&
+      sumBy(parts, part => part.amount.cents) === item.amount.cents
+    );
+  });
+  return items.map(item => {
+    if (!isPossibleLine(item) || !total || !listParts(total).includes(item)) {
+      return item;
+    }
+    return {
+      ...item,
+      role: 'earning',
+      category: findEarningCategory(item.label) ?? 'base',
+    };
+  });
+}
+
+function isPossibleLine({ role, label }) {
+  const namesPayItem = ['allowance', 'commission', 'bonus'].includes(
+    findEarningCategory(label),
+  );
+  return (
+    role === 'gross' ||
+    (['net', 'tax', 'deduction'].includes(role) && namesPayItem)
+  );
 }
 
 function findParts(total, neighbours) {

@@ -26,9 +26,7 @@ export function findParagraphs(page) {
     );
     if (paragraph) {
       paragraph.push(cell);
-    } else if (
-      cell.text.match(/\b[a-z]+\b/g)?.length >= MIN_SENTENCE_WORD_COUNT
-    ) {
+    } else if (isSentence(cell.text)) {
       paragraphs.push([cell]);
     }
   }
@@ -48,9 +46,18 @@ function listRunningText({ cells }) {
   );
 }
 
+function isSentence(text) {
+  const wordCount = text.match(/\b[a-z]+\b/g)?.length;
+  const hasFullStop = /\$\d.*[a-z]{3}\.$/.test(text);
+  return wordCount >= MIN_SENTENCE_WORD_COUNT / (hasFullStop ? 2 : 1);
+}
+
 function isContinuedBy(previous, cell, page) {
+  const isEnded =
+    /[.:]$/.test(previous.text) ||
+    (/\.\d\d$/.test(previous.text) && /^[A-Z][a-z]/.test(cell.text));
   return (
-    !/[.:]$/.test(previous.text) &&
+    !isEnded &&
     getLineGap(previous, cell) <= MAX_LINE_GAP_LINES &&
     findCellBelow(page, previous) === cell
   );

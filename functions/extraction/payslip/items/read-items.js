@@ -6,11 +6,14 @@ import { classifyEntry } from './entry-labels.js';
 import { MAX_HOURS } from './figure-roles.js';
 import { assignFigures } from './figures.js';
 import { getColumnKey, getSectionKey } from '../labels.js';
+import { mergeLeadingColumns } from './leading-columns.js';
 import { readLineType } from './line-types.js';
 import { isProduct } from './products.js';
 import { findParagraphs, readParagraphAmounts } from './prose.js';
 import { getQuantityRowKey, readSummaryRow } from './summary-rows.js';
 
+const EARLIER_PAY =
+  /^(?:(?:last|previous|prev|prior|earlier|opening)\.? (?:pays?|(?:pay )?periods?|week|fortnight|month|(?:financial )?year(?: to date)?|ytd|totals?)|(?:ytd )?(?:brought forward|b\/f(?:wd)?))\W*$/i;
 const ANNUAL_SUFFIX =
   /^\W*(?:a year|per year|per annum|p\.? ?a\b|annually|year\W*$|yr\b)/i;
 
@@ -37,11 +40,11 @@ export function readItems(page) {
           cell.rowIndex === figure.rowIndex &&
           getHorizontalOverlap(cell, figure) > 0,
       );
-  const entries = markBareAmounts(
-    readEntries(page, { getColumnKey, getSectionKey }).filter(
-      entry => !isProse(entry) && !isEarlierPay(entry),
-    ),
-  );
+  const tableEntries = readEntries(page, {
+    getColumnKey,
+    getSectionKey,
+  }).filter(entry => !isProse(entry) && !isEarlierPay(entry));
+  const entries = markBareAmounts(mergeLeadingColumns(tableEntries));
   const proseSection = { key: null, parentKey: null, isProse: true };
   const proseItems = paragraphs
     .flatMap(readParagraphAmounts)
@@ -56,7 +59,7 @@ function isEarlierPay({ section, label }) {
   const text = label?.text ?? '';
   return section.key?.role === 'history'
     ? findDates(text).length > 0
-    : /^(?:last|previous) (?:pay|period)$/i.test(text);
+    : EARLIER_PAY.test(text);
 }
 
 function readTableItems(entries, page) {

@@ -1,9 +1,9 @@
-import { sumBy } from '../../../domain/collections.js';
 import { groupByBlock } from '../amounts.js';
 import { isSummaryRole } from '../labels.js';
 import {
   dropRowSubtotals,
   markAnnualSalaries,
+  markGrossLines,
   markSubtotals,
   markYtdTotals,
   MIN_ANNUAL_SALARY_CENTS,
@@ -26,7 +26,7 @@ const LINE_ROLES = new Set([
  */
 export function resolveRoles(items) {
   const resolvedItems = groupByBlock(items).flatMap(block =>
-    markSubtotals(resolveBlock(dropRowSubtotals(block))),
+    markSubtotals(resolveBlock(markGrossLines(dropRowSubtotals(block)))),
   );
   return markAnnualSalaries(inferUnknownLabels(markYtdTotals(resolvedItems)));
 }
@@ -46,9 +46,7 @@ function resolveBlock(items) {
     const isFromHeading = item.sectionRole === item.block.key?.role;
     const sectionRole =
       isPastSection && isFromHeading ? null : item.sectionRole;
-    const role = isBaseLabelledGross(item, items)
-      ? 'earning'
-      : resolveRole({ ...item, sectionRole }, impliedRole);
+    const role = resolveRole({ ...item, sectionRole }, impliedRole);
     const hasEarnings = resolvedItems.some(other => other.role === 'earning');
     const isClosing =
       role === 'net' ||
@@ -79,26 +77,6 @@ function getNextImpliedRole(role, impliedRole) {
     return role;
   }
   return ['net', 'super', 'payment'].includes(role) ? null : impliedRole;
-}
-
-// "Gross salary" can name base pay, with overtime and a true total under it.
-function isBaseLabelledGross(item, items) {
-  const later = items
-    .slice(items.indexOf(item) + 1)
-    .filter(other => other.amount);
-  const totalIndex = later.findIndex(
-    other => other.isTotal || other.role !== 'earning',
-  );
-  return (
-    item.role === 'gross' &&
-    item.amount?.cents > 0 &&
-    totalIndex > 0 &&
-    later[totalIndex].amount.cents > item.amount.cents &&
-    later[totalIndex].isTotal &&
-    /salary|wages/i.test(item.label) &&
-    sumBy([item, ...later.slice(0, totalIndex)], line => line.amount.cents) ===
-      later[totalIndex].amount.cents
-  );
 }
 
 function resolveRole(item, impliedRole) {
@@ -165,7 +143,18 @@ function isPaidLine({ label, sectionRole, amount, block }) {
 }
 
 // Reports whether an item keeps the role of its label against that of its section.
-function isLabelDecisive({ role, category, sectionRole, block, isTotal }) {
+function isLabelDecisive({
+  role,
+  category,
+  sectionRole,
+  block,
+  isTotal,
+  label,
+}) {
+  // An allowance is earnings even when it is not taxed.
+  if (sectionRole === 'reimbursement' && category === 'allowance') {
+    return block.key?.timing === 'postTax' && /\ball/i.test(label);
+  }
   if (role === 'reimbursement') {
     return sectionRole !== 'deduction' && sectionRole !== 'super';
   }

@@ -1,6 +1,6 @@
 import { findCellBelow } from '../../layout/index.js';
 import { isFreeText } from './entry-labels.js';
-import { MAX_HOURS } from './figure-roles.js';
+import { hasYtdSuffix, MAX_HOURS } from './figure-roles.js';
 import { classifyLabel, getColumnKey, isSummaryRole } from '../labels.js';
 
 // A row with a meaningful label of its own is a summary only under this many different headings.
@@ -72,13 +72,19 @@ function pairWithFigures(meanings, entry, rowMeaning) {
     meanings.filter(({ scope }) => scope === 'ytd').length > 1
       ? 'period'
       : null;
-  return meanings.map((meaning, index) => ({
-    figure: entry.figures[index],
-    meaning: {
-      ...meaning,
-      scope: rowMeaning.scope ?? meaning.scope ?? defaultScope,
-    },
-  }));
+  return meanings.map((meaning, index) => {
+    const figure = entry.figures[index];
+    const scope =
+      rowMeaning.scope ??
+      meaning.scope ??
+      (hasYtdSuffix(figure) ? 'ytd' : defaultScope);
+    // The "Gross" of a row named "Overtime" is that pay item's amount.
+    const { label } =
+      meaning.role === 'gross' && rowMeaning.role === 'earning'
+        ? rowMeaning
+        : meaning;
+    return { figure, meaning: { ...meaning, label, scope } };
+  });
 }
 
 function countKinds(meanings) {

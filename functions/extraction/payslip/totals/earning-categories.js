@@ -1,3 +1,4 @@
+import { OCCUPATIONS } from '../vocabulary/detail-labels.js';
 import { sumEarnings } from './earnings.js';
 
 const MAX_ALLOWANCE_SHARE = 0.1;
@@ -51,7 +52,14 @@ export function categoriseEarning(item, lines) {
   }
 
   if (hasBaseRate || isMainPay) {
-    return { category: 'base', isGuess: !item.isProduct && !item.labelRole };
+    return {
+      category: 'base',
+      isGuess:
+        !item.isProduct && !item.labelRole && !isClassification(item.label),
+    };
+  }
+  if (/\b(?:hours|hrs|day|taken)\b/i.test(item.label) && !(rateRatio < 1)) {
+    return { category: 'base', isGuess: true };
   }
   const isSmall =
     item.amount.cents > 0 &&
@@ -75,6 +83,14 @@ function getWordedCategory({
     !category || (category === 'base' && !/leave|ordinary|salary/i.test(label));
   return (
     (isGeneric && sectionRole === 'earning' && sectionCategory) || category
+  );
+}
+
+// Some systems name base pay by the job or its grade.
+function isClassification(label) {
+  return (
+    OCCUPATIONS.matchWithin(label) !== null ||
+    /\b(?:level|grade|band|step|year) \d/i.test(label)
   );
 }
 

@@ -62,12 +62,18 @@ export function listEarnings(items) {
       item.amount?.isMoney &&
       item.amount.cents !== 0,
   );
-  const itemised = lines.filter(item => item.sectionRole !== 'summary');
+  const summaryLines = lines.filter(item => item.sectionRole === 'summary');
+  // Where columns name the pay items, the rows over their totals are days or shifts.
+  const isShift = item =>
+    !item.labelRole && summaryLines.some(other => other.block === item.block);
+  const itemised = lines.filter(
+    item => !summaryLines.includes(item) && !isShift(item),
+  );
   // Beside a real table, a stray "Base hours 38.00" counts only if the sum needs it.
   const tabulated = groupByBlock(itemised)
     .filter(block => block.some(isTabulated))
     .flat();
-  return [tabulated, itemised].find(list => list.length > 0) ?? lines;
+  return [tabulated, itemised].find(list => list.length > 0) ?? summaryLines;
 }
 
 export function sumEarnings(items) {

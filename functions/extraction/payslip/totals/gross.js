@@ -16,6 +16,9 @@ export function listGrossCandidates(items) {
     listLines(items, 'deduction').filter(isPreTax),
     getMagnitude,
   );
+  const untaxedCents = sumEarnings(
+    earnings.filter(item => item.timing === 'postTax'),
+  );
   const printed = [
     ...listPrinted(items, item => item.role === 'gross', RANK.labelled),
     ...listPrinted(
@@ -30,7 +33,7 @@ export function listGrossCandidates(items) {
     RANK.derived,
   ).map(candidate => ({
     ...candidate,
-    cents: candidate.cents + preTaxCents,
+    cents: candidate.cents + preTaxCents + untaxedCents,
   }));
   const [first, ...others] = [...printed, ...taxable];
   const isPromoted =
@@ -39,14 +42,28 @@ export function listGrossCandidates(items) {
     ...(isPromoted
       ? [{ ...first, rank: RANK.labelled }, ...others]
       : [...printed, ...taxable]),
-    {
-      cents: sumEarnings(earnings),
-      rank: RANK.derived,
-      items: earnings,
-      isSum: true,
-    },
+    ...listSums(earnings, items),
     ...listMisplaced(items, 'gross'),
   ]);
+}
+
+// "Tools" or "Meals" after the tax line may be a charge or an allowance. Net pay shows which.
+function listSums(earnings, items) {
+  const lateLines = items.filter(
+    item =>
+      item.amount &&
+      item.labelRole === 'earning' &&
+      item.role === 'deduction' &&
+      !item.sectionRole,
+  );
+  const lineSets =
+    lateLines.length > 0 ? [earnings, [...earnings, ...lateLines]] : [earnings];
+  return lineSets.map(lines => ({
+    cents: sumEarnings(lines),
+    rank: RANK.derived,
+    items: lines,
+    isSum: true,
+  }));
 }
 
 // The one total of the only earnings table is as good as a label that says "Gross".

@@ -31,7 +31,8 @@ export function listTaxCandidates(items) {
     items: [...lines, ...loans],
   });
   const isTotalCertain = totals.some(
-    total => total.items[0].amount.isMoney && !total.items[0].amount.isOcr,
+    ({ items: [{ amount, isInferredTotal }] }) =>
+      amount.isMoney && !amount.isOcr && !isInferredTotal,
   );
   // "Tax" may or may not include a study loan that is printed beside it. Net pay shows which.
   const variants = loans.length > 0 ? [...payg, ...totals.map(addLoans)] : [];

@@ -36,10 +36,15 @@ export function getTotalConfidence(role, reading) {
       other !== candidate &&
       other.rank === RANK.labelled &&
       other.cents > 0 &&
+      !isSubtotal(other, reading.earnings) &&
       other.cents < MIN_YTD_RATIO * candidate.cents,
   );
 
-  if ((role === 'tax' && reading.isTaxInDoubt) || isGrossCumulative(reading)) {
+  if (
+    (role === 'tax' && reading.isTaxInDoubt) ||
+    (role === 'gross' && hasUncountedEarnings(reading)) ||
+    isGrossCumulative(reading)
+  ) {
     return CONFIDENCE.uncertain;
   }
   // Tax has parts that are labelled like the whole, so there a rival is no sign of a conflict.
@@ -56,6 +61,21 @@ export function getTotalConfidence(role, reading) {
     candidate.items.every(isClearlyPrinted)
     ? CONFIDENCE.likely
     : CONFIDENCE.uncertain;
+}
+
+// Each of several positions or weeks can have a "Gross" of its own.
+function isSubtotal({ cents, items: [total] }, earnings) {
+  const parts = earnings.filter(item => item.block === total.block);
+  return parts.length < earnings.length && sumEarnings(parts) === cents;
+}
+
+// Net pay balances just as well when an allowance is taken for a reimbursement.
+function hasUncountedEarnings({ gross, reimbursements }) {
+  return reimbursements.some(
+    item =>
+      item.role !== 'reimbursement' &&
+      (item.labelRole === 'earning' || gross.rank < RANK.labelled),
+  );
 }
 
 // Year-to-date totals balance among themselves too, so only the earnings lines expose them.

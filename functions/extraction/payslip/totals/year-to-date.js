@@ -1,4 +1,5 @@
 import { sumBy } from '../../../domain/collections.js';
+import { PERIODS_PER_YEAR } from '../../../domain/documents/index.js';
 import {
   buildMoneyField,
   CONFIDENCE,
@@ -19,7 +20,7 @@ export function buildYtdGrossField(items, reading) {
   const printed = findPrinted(ytdItems, reading);
   const candidate =
     printed ?? lineSum ?? fromTaxable ?? findUnlabelled(ytdItems, reading);
-  if (!candidate) {
+  if (!(candidate?.cents > 0)) {
     return null;
   }
   const span = locateFigures(candidate.figures);
@@ -31,10 +32,11 @@ export function buildYtdGrossField(items, reading) {
   const unverifiedConfidence = isPlausible
     ? getReadingConfidence(span)
     : CONFIDENCE.uncertain;
+  const confidence = isVerified ? CONFIDENCE.verified : unverifiedConfidence;
   return buildMoneyField(
     'ytdGross',
     candidate.cents,
-    isVerified ? CONFIDENCE.verified : unverifiedConfidence,
+    candidate.isInDoubt ? CONFIDENCE.uncertain : confidence,
     span,
   );
 }
@@ -66,21 +68,42 @@ function findPrinted(ytdItems, { gross }) {
   const totals = ytdItems.filter(
     item => item.role === 'earning' && item.isTotal && !item.category,
   );
+  const grossTotals = [...labelled, ...totals].filter(isGrossTotal);
+  const stated = grossTotals.filter(isStatedYtd);
   const item =
-    [...labelled, ...totals].find(isGrossTotal) ??
-    labelled[0] ??
-    findSoleWages(ytdItems);
+    stated[0] ?? grossTotals[0] ?? labelled[0] ?? findSoleWages(ytdItems);
   if (!item) {
     return null;
   }
+  const hasRival = (stated.length > 0 ? stated : grossTotals).some(
+    other => other.role === item.role && other.ytd.cents !== item.ytd.cents,
+  );
   const isRestated = item.amount && item.amount.cents !== gross?.cents;
   const { added = [], removed = [] } = (isRestated && gross) || {};
   return {
     cents: sumYtd([item, ...added]) - sumYtd(removed),
     figures: [item.ytd],
+    isInDoubt: hasRival || isAnnualised(item),
     isComplete:
       isGrossTotal(item) && [...added, ...removed].every(line => line.ytd),
   };
+}
+
+// Size alone cannot tell the year to date from a total of earlier pays.
+function isStatedYtd({ scope, ytd, block }) {
+  return [scope, ytd.role, block.key?.scope, block.parentKey?.scope].includes(
+    'ytd',
+  );
+}
+
+// A column of yearly equivalents adds up just as the year to date does.
+function isAnnualised(item) {
+  return (
+    !isStatedYtd(item) &&
+    Object.values(PERIODS_PER_YEAR).some(
+      count => Math.round(item.ytd.cents / count) === item.amount?.cents,
+    )
+  );
 }
 
 // "Wages" is the whole of gross in a year-to-date panel that lists no other earnings.

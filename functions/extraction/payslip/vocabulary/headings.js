@@ -8,7 +8,9 @@ export const COLUMN_HEADINGS = compilePhrases({
   period: `this pay, this period, this pay period, this payslip, this run, this pay run, current,
     current pay, current period, current amount, current value, current values, current pay totals,
     period, period amount, period total, t/pay, this week, this fortnight, this month,
-    amount this pay, this pay amount, ptd, fortnight, month, now`,
+    amount this pay, this pay amount, fortnight, month, now, current fortnight, current week,
+    current month, this f/n, this time, this payment, pay period amount`,
+  periodToDate: 'ptd, period to date, mtd, month to date',
   amount: `amount, amt, value, total, totals, line total, amount aud, aud, pay, paid, gross,
     gross amount, total amount, payment, contribution, extension, subtotal, subtotals, credited`,
   earning: 'payments, earnings, additions, credit',
@@ -18,14 +20,16 @@ export const COLUMN_HEADINGS = compilePhrases({
     year to date amount, year to date total, financial year, this financial year, fin year,
     financial year to date, financial ytd, fy to date, fy total, this fy, this year, tax year,
     tax year to date, year, year so far, cumulative, accumulated, progressive, running total,
-    since 1 july, carried forward, fy so far`,
+    since 1 july, carried forward, fy so far, so far this year, new ytd, c/fwd`,
   type: 'type, category, class, pay type',
   description: `description, details, item, pay item, component, particulars, element, code, pay code`,
   ignored: `balance, bal, accrued, taken, used, opening, closing, entitlement, ytd hours, ytd hrs,
     hours ytd, ytd units, factor, multiplier, mult, loading, percent, base, annual, annualised,
-    per annum, mtd, qtd, month to date, quarter to date, period to date, last pay, previous,
+    per annum, qtd, quarter to date, this quarter, last pay, previous,
     previous pay, prior period, last period, previous period, last month, change, variance,
-    brought forward`,
+    brought forward, b/fwd, previous ytd, prior ytd, opening ytd, previous pays, last year,
+    previous year, prior year, life to date, last week, last fortnight, previous week,
+    previous fortnight, previous month, difference, yearly, per year, annual equivalent`,
 });
 
 /** A heading belongs to the first of these with a phrase in it: "Leave payments" are earnings. */
@@ -92,7 +96,7 @@ export const LINE_TYPES = compilePhrases({
     before tax deduction, after tax deduction, superannuation deductions, super deduction,
     superannuation deductions before tax, superannuation deductions after tax`,
   super:
-    'super, superannuation, superannuation expenses, super expense, employer expenses, employer',
+    'super, superannuation, superannuation expenses, super expense, employer expenses, employer, benefit',
   leave: 'entitlements, accrual, leave accrual',
   reimbursement: 'reimbursement',
 });
