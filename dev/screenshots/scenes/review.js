@@ -47,6 +47,8 @@ export const scenes = [
       await capture('figures');
       await fillField(page, 'Gross pay', '4815');
       await pressControl(page, 'Zoom in');
+      await capture('zoomed');
+      await pressControl(page, 'Zoom out');
       await capture('corrected');
       await pressControl(page, 'Confirm');
       await capture('earnings-mismatch');
@@ -61,6 +63,11 @@ export const scenes = [
       await pressControl(page, /^Resolve: /);
       await pressControl(page, 'Resolve flag');
       await capture('flag-decision');
+      await fillField(
+        page,
+        'Note (required)',
+        '$500 goes to her offset account.',
+      );
       await pressControl(page, /^Closest deposit/);
       await page
         .getByLabel(/^Page 1 of Bank statement/)
@@ -68,7 +75,9 @@ export const scenes = [
         .waitFor();
       await capture('evidence');
       await pressControl(page, 'Back');
+      await capture('flag-note');
       await pressControl(page, 'Close');
+      await pressControl(page, 'Discard');
 
       await pressControl(page, 'More actions');
       await capture('menu');

@@ -74,127 +74,134 @@ export function ComparisonTable({ comparison }) {
   }
 
   return (
-    <Card padded={false} style={styles.table}>
-      <View
-        aria-hidden
-        style={[
-          columns.isScrollable && styles.pinned,
-          { width: columns.labelWidth },
-        ]}
-      >
-        <View style={headerStyle}>
-          <Text
-            variant="caption"
-            weight="semibold"
-            color="textSecondary"
-            style={styles.label}
-          >
-            {isAnnual ? 'Per year' : 'Period ending'}
-          </Text>
-        </View>
-        {rows.map(row => (
-          <View key={row.key} style={rowStyle}>
+    <>
+      <Card padded={false} style={styles.table}>
+        <View
+          aria-hidden
+          style={[
+            columns.isScrollable && styles.pinned,
+            { width: columns.labelWidth },
+          ]}
+        >
+          <View style={headerStyle}>
             <Text
-              variant="bodySmall"
-              weight={row.isTotal ? 'semibold' : 'regular'}
-              numberOfLines={2}
+              variant="caption"
+              weight="semibold"
+              color="textSecondary"
               style={styles.label}
             >
-              {row.label}
+              {isAnnual ? 'Per year' : 'Period ending'}
             </Text>
           </View>
-        ))}
-      </View>
-      <ScrollView
-        ref={scrollRef}
-        horizontal
-        persistentScrollbar
-        snapToInterval={columns.valueWidth}
-        decelerationRate="fast"
-
-        onContentSizeChange={() =>
-          scrollRef.current?.scrollToEnd({ animated: false })
-        }
-        contentContainerStyle={styles.values}
-      >
-        <View aria-hidden style={headerStyle}>
-          {items.map(item => (
-            <View key={item.id} style={valueStyle}>
-              {hasTitles && (
-                <Text
-                  variant="caption"
-                  color="textSecondary"
-                  align="right"
-                  numberOfLines={2}
-                >
-                  {item.title}
-                </Text>
-              )}
+          {rows.map(row => (
+            <View key={row.key} style={rowStyle}>
               <Text
-                variant="caption"
-                weight="semibold"
-                color="textSecondary"
-                numberOfLines={1}
+                variant="bodySmall"
+                weight={row.isTotal ? 'semibold' : 'regular'}
+                numberOfLines={2}
+                style={styles.label}
               >
-                {item.columnLabel}
+                {row.label}
               </Text>
             </View>
           ))}
-          {isPair && (
-            <View style={changeStyle}>
-              <Text variant="caption" weight="semibold" color="textSecondary">
-                Difference
-              </Text>
-            </View>
-          )}
         </View>
-        {rows.map(row => (
-          <View
-            key={row.key}
-            accessible
-            aria-label={describeRow(row)}
-            style={rowStyle}
-          >
-            {row.values.map((cents, index) => (
-              <View
-                key={items[index].id}
-                style={[
-                  valueStyle,
-                  !isPair &&
-                    row.changes[index]?.isHighlighted &&
-                    styles.highlighted,
-                ]}
-              >
+        <ScrollView
+          ref={scrollRef}
+          horizontal
+          persistentScrollbar
+          snapToInterval={columns.valueWidth}
+          decelerationRate="fast"
+
+          onContentSizeChange={() =>
+            scrollRef.current?.scrollToEnd({ animated: false })
+          }
+          contentContainerStyle={styles.values}
+        >
+          <View aria-hidden style={headerStyle}>
+            {items.map(item => (
+              <View key={item.id} style={valueStyle}>
+                {hasTitles && (
+                  <Text
+                    variant="caption"
+                    color="textSecondary"
+                    align="right"
+                    numberOfLines={2}
+                  >
+                    {item.title}
+                  </Text>
+                )}
                 <Text
-                  variant="bodySmall"
-                  weight={row.isTotal ? 'semibold' : 'regular'}
-                  tabular
+                  variant="caption"
+                  weight="semibold"
+                  color="textSecondary"
                   numberOfLines={1}
                 >
-                  {cents === null ? '—' : formatAmount(cents)}
+                  {item.columnLabel}
                 </Text>
-                {!isPair && row.changes[index]?.isHighlighted && (
-                  <PercentChange change={row.changes[index]} />
-                )}
               </View>
             ))}
             {isPair && (
-              <View
-                style={[
-                  changeStyle,
-                  row.changes[1]?.isHighlighted && styles.highlighted,
-                ]}
-              >
-                <Difference
-                  change={row.changes[1]}
-                  formatAmount={formatAmount}
-                />
+              <View style={changeStyle}>
+                <Text variant="caption" weight="semibold" color="textSecondary">
+                  Difference
+                </Text>
               </View>
             )}
           </View>
-        ))}
-      </ScrollView>
-    </Card>
+          {rows.map(row => (
+            <View
+              key={row.key}
+              accessible
+              aria-label={describeRow(row)}
+              style={rowStyle}
+            >
+              {row.values.map((cents, index) => (
+                <View
+                  key={items[index].id}
+                  style={[
+                    valueStyle,
+                    !isPair &&
+                      row.changes[index]?.isHighlighted &&
+                      styles.highlighted,
+                  ]}
+                >
+                  <Text
+                    variant="bodySmall"
+                    weight={row.isTotal ? 'semibold' : 'regular'}
+                    tabular
+                    numberOfLines={1}
+                  >
+                    {cents === null ? '—' : formatAmount(cents)}
+                  </Text>
+                  {!isPair && row.changes[index]?.isHighlighted && (
+                    <PercentChange change={row.changes[index]} />
+                  )}
+                </View>
+              ))}
+              {isPair && (
+                <View
+                  style={[
+                    changeStyle,
+                    row.changes[1]?.isHighlighted && styles.highlighted,
+                  ]}
+                >
+                  <Difference
+                    change={row.changes[1]}
+                    formatAmount={formatAmount}
+                  />
+                </View>
+              )}
+            </View>
+          ))}
+        </ScrollView>
+      </Card>
+      {columns.isScrollable && (
+        <Text variant="caption" color="textSecondary" align="center">
+          Swipe the table for earlier columns
+        </Text>
+      )}
+    </>
   );
 }
 

@@ -2,6 +2,7 @@ import Info from 'lucide-react-native/icons/info';
 import { StyleSheet, View } from 'react-native';
 import { isAnalysed } from '../../../functions/domain/documents';
 import { formatCents } from '../../../functions/domain/money';
+import { useIsCompactLayout } from '../../hooks/use-is-compact-layout';
 import { spacing, useTheme } from '../../theme';
 import { KIND_ICONS } from '../documents/kind-icons';
 import { ListCard } from '../ui/ListCard';
@@ -13,6 +14,7 @@ const SEVERITY_TONES = { info: 'info', warning: 'warning', risk: 'danger' };
 /** The values behind a flag. Each opens its document's page, and the difference follows them. */
 export function FlagEvidence({ flag, documents, onOpen }) {
   const { colors } = useTheme();
+  const isCompact = useIsCompactLayout();
   const tone = SEVERITY_TONES[flag.severity];
   if (flag.evidence.length === 0) return null;
 
@@ -26,7 +28,7 @@ export function FlagEvidence({ flag, documents, onOpen }) {
           <ListRow
             key={index}
             size="compact"
-            icon={document ? KIND_ICONS[document.kind] : Info}
+            icon={isCompact ? undefined : (KIND_ICONS[document?.kind] ?? Info)}
             tone="neutral"
             title={evidence.label}
             subtitle={evidence.detail}

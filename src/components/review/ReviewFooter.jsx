@@ -84,6 +84,7 @@ export function ReviewFooter({
           {access.canEdit && (
             <Button
               label={isLargeText ? 'Save' : 'Save for later'}
+              accessibilityLabel="Save for later"
               variant="text"
               size="medium"
               loading={save.isSaving}
