@@ -25,11 +25,16 @@ export function launchBrowser() {
 /**
  * Opens the browser preview as a new installation and returns its Playwright page.
  * `search` is the URL's query string. `onProblem` receives the text of each
- * uncaught error and console error.
+ * uncaught error and console error. `isProduction` loads Metro's production bundle.
  */
 export async function openApp(
   browser,
-  { device = DEVICES.phone, search = '', onProblem = () => {} } = {},
+  {
+    device = DEVICES.phone,
+    search = '',
+    isProduction = false,
+    onProblem = () => {},
+  } = {},
 ) {
   const { width, height, insets } = device;
   const page = await browser.newPage({
@@ -48,6 +53,13 @@ export async function openApp(
 
   // Fast Refresh would draw its indicator over the app whenever a file changes.
   await page.routeWebSocket('**/hot', () => {});
+  if (isProduction) {
+    await page.route(/dev=true/, route =>
+      route.continue({
+        url: route.request().url().replace('dev=true', 'dev=false'),
+      }),
+    );
+  }
   const devtools = await page.context().newCDPSession(page);
   await devtools.send('Emulation.setSafeAreaInsetsOverride', { insets });
   await page.goto(`http://localhost:${getInstance().ports.web}/${search}`);

@@ -5,10 +5,8 @@ import { readdirSync } from 'node:fs';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 import { DEVICES, launchBrowser } from '../browser/driver.js';
+import { ensurePreview } from '../browser/preview.js';
 import { listRecords } from '../client/emulator-admin.js';
-import { startBackend } from '../environment/backend.js';
-import { startBundler } from '../environment/bundlers.js';
-import { getInstance } from '../environment/instance.js';
 import { SetupError } from '../environment/prerequisites.js';
 import { runCommand } from '../environment/processes.js';
 import { runScene } from '../screenshots/run-scene.js';
@@ -36,23 +34,10 @@ async function loadScenes(namePrefixes) {
   return scenes;
 }
 
-function isListening(origin) {
-  return fetch(origin).then(
-    () => true,
-    () => false,
-  );
-}
-
-async function startMissingServices({ needsSeed }) {
-  const { ports } = getInstance();
-  if (!(await isListening(`http://127.0.0.1:${ports.hub}`)))
-    await startBackend();
-  if (!(await isListening(`http://localhost:${ports.web}`)))
-    await startBundler('web');
-
+async function ensureSeed() {
   const users = await listRecords('users');
   const isSeeded = users.some(({ email }) => email === TEST_LOGINS.admin.email);
-  if (needsSeed && !isSeeded) await seedBackend();
+  if (!isSeeded) await seedBackend();
 }
 
 await runCommand(async () => {
@@ -67,7 +52,8 @@ await runCommand(async () => {
     );
   }
   const scenes = await loadScenes(positionals);
-  await startMissingServices({ needsSeed: scenes.some(scene => scene.login) });
+  await ensurePreview();
+  if (scenes.some(scene => scene.login)) await ensureSeed();
 
   const outputDirectory = path.join('screenshots', values.device);
   const browser = await launchBrowser();

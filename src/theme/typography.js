@@ -30,4 +30,10 @@ export const typography = {
 };
 
 /** Content follows the system text size to 200%; large type and bars stop sooner. */
-export const maxFontScales = { content: 2, largeType: 1.4, bar: 1.25 };
+export const maxFontScales = {
+  content: 2,
+  title: 1.7,
+  titleLarge: 1.4,
+  display: 1.4,
+  bar: 1.25,
+};

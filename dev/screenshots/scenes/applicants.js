@@ -3,6 +3,7 @@ import {
   openApplicant,
   pressControl,
   scrollDown,
+  signIn,
   waitForText,
 } from '../../browser/driver.js';
 import { createAdmin, createMember } from '../../client/accounts.js';
@@ -11,7 +12,43 @@ import { TEST_LOGINS } from '../../seed/test-logins.js';
 const LONGEST_NAME =
   'Wolfeschlegelsteinhausen-Bergerdorff Featherstonehaugh de la Cruz Montgomery III';
 
+/** Calls `handleRoute` for each Firestore request that starts a list query on `collectionName`. */
+function interceptListQuery(page, collectionName, handleRoute) {
+  return page.route('**/Listen/channel*', route => {
+    const body = decodeURIComponent(route.request().postData() ?? '');
+    return body.includes(`"collectionId":"${collectionName}"`)
+      ? handleRoute(route)
+      : route.continue();
+  });
+}
+
 export const scenes = [
+  {
+    name: 'loading',
+    async run({ page, capture }) {
+      // Firestore sends its requests in order, so every later query waits too.
+      await interceptListQuery(page, 'applicants', () => {});
+      await signIn(page, (await createAdmin()).email);
+      await pressControl(page, 'Applicants', 'tab');
+      await capture('applicants');
+      await pressControl(page, 'Team', 'tab');
+      await capture('team');
+    },
+  },
+  {
+    name: 'load-error',
+    async run({ page, capture }) {
+      // Firestore rejects an IN filter whose value is not a list.
+      await interceptListQuery(page, 'applicants', route =>
+        route.continue({
+          postData: route.request().postData().replaceAll('EQUAL', 'IN'),
+        }),
+      );
+      await signIn(page, (await createAdmin()).email);
+      await waitForText(page, 'We couldn’t load this');
+      await capture('applicants');
+    },
+  },
   {
     name: 'applicants',
     login: TEST_LOGINS.admin,

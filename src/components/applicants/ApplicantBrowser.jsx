@@ -21,6 +21,7 @@ import { useApplicantSearch } from './use-applicant-search';
 /** The loaded Applicants screen: the workload hero, search, filters and rows. */
 export function ApplicantBrowser({ query, onOpen }) {
   const { searchText, setSearchText, results } = useApplicantSearch(query.data);
+  const [isSearchFocused, setIsSearchFocused] = useState(false);
   const [activeFilter, setActiveFilter] = useState(APPLICANT_FILTERS.all);
   const rows = useMemo(
     () => results.filter(activeFilter.matches),
@@ -28,15 +29,20 @@ export function ApplicantBrowser({ query, onOpen }) {
   );
   const handleSelect = useCallback(({ id }) => onOpen(id), [onOpen]);
 
+  // Above an open keyboard there is room for the hero or for the results.
+  const isSearching = isSearchFocused || searchText !== '';
+
   const header = (
     <>
       <ReceivedInvitations />
       <WaitingUploadsBanner />
-      <WorkloadHero applicants={query.data} onOpen={onOpen} />
+      {!isSearching && <WorkloadHero applicants={query.data} onOpen={onOpen} />}
       <SearchField
         placeholder="Search name, employer or ABN"
         value={searchText}
         onChangeText={setSearchText}
+        onFocus={() => setIsSearchFocused(true)}
+        onBlur={() => setIsSearchFocused(false)}
       />
       <ScrollView
         horizontal

@@ -137,6 +137,7 @@ const useStyles = createThemedStyles(({ colors }) =>
       justifyContent: 'space-between',
       height: heights.tabBar - 1 + FAB_OVERHANG,
       marginTop: -FAB_OVERHANG,
+      paddingHorizontal: 2,
     },
     fab: {
       width: heights.fab,

@@ -1,7 +1,9 @@
 import { StyleSheet, View } from 'react-native';
+import { useHasRoomForIllustration } from '../../hooks/use-has-room-for-illustration';
 import { spacing } from '../../theme';
 import { Button } from './Button';
 import { DocumentIllustration } from './DocumentIllustration';
+import { IconTile } from './IconTile';
 import { Text } from './Text';
 
 /**
@@ -19,9 +21,19 @@ export function EmptyState({
   style,
   children,
 }) {
+  const hasRoomForIllustration = useHasRoomForIllustration();
   return (
     <View style={[styles.container, isCentered && styles.centered, style]}>
-      <DocumentIllustration icon={icon} tone={tone} />
+      {hasRoomForIllustration ? (
+        <DocumentIllustration icon={icon} tone={tone} />
+      ) : (
+        <IconTile
+          icon={icon}
+          tone={tone}
+          size="extraLarge"
+          style={styles.tile}
+        />
+      )}
       <View style={styles.texts}>
         <Text role="heading" variant={titleVariant} align="center">
           {title}
@@ -46,6 +58,7 @@ export function EmptyState({
 const styles = StyleSheet.create({
   container: { gap: spacing.xl, paddingTop: spacing.xxl },
   centered: { flexGrow: 1, justifyContent: 'center', paddingBottom: 96 },
+  tile: { alignSelf: 'center' },
   texts: { alignItems: 'center', gap: spacing.sm },
   message: { maxWidth: 300 },
   action: { alignSelf: 'center', minWidth: 210, maxWidth: '100%' },

@@ -5,7 +5,12 @@ import { createThemedStyles, heights } from '../../theme';
 import { IconButton } from './IconButton';
 import { TextField } from './TextField';
 
-export function SearchField({ value, onChangeText, placeholder }) {
+export function SearchField({
+  value,
+  onChangeText,
+  placeholder,
+  ...inputProps
+}) {
   const styles = useStyles();
   return (
     <TextField
@@ -19,6 +24,7 @@ export function SearchField({ value, onChangeText, placeholder }) {
       autoCorrect={false}
       enterKeyHint="search"
       boxStyle={styles.box}
+      inputStyle={styles.input}
       trailing={
         value ? (
           <IconButton
@@ -29,12 +35,14 @@ export function SearchField({ value, onChangeText, placeholder }) {
           />
         ) : null
       }
+      {...inputProps}
     />
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) =>
   StyleSheet.create({
+    input: { paddingRight: 0 },
     box: { minHeight: heights.touchTarget + 2, borderColor: colors.border },
   }),
 );

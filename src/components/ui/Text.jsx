@@ -3,7 +3,6 @@ import { StyleSheet } from 'react-native';
 import { Text as PaperText } from 'react-native-paper';
 import { fontFamilies, maxFontScales, typography, useTheme } from '../../theme';
 
-const LARGE_VARIANTS = ['display', 'titleLarge', 'title'];
 const ParentVariantContext = createContext('body');
 
 /**
@@ -22,13 +21,12 @@ export function Text({
   const { colors } = useTheme();
   const parentVariant = use(ParentVariantContext);
   const resolvedVariant = variant ?? parentVariant;
-  const isLargeType = LARGE_VARIANTS.includes(resolvedVariant);
 
   return (
     <ParentVariantContext value={resolvedVariant}>
       <PaperText
         maxFontSizeMultiplier={
-          isLargeType ? maxFontScales.largeType : maxFontScales.content
+          maxFontScales[resolvedVariant] ?? maxFontScales.content
         }
         style={[
           typography[resolvedVariant],

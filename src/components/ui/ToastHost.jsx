@@ -99,7 +99,7 @@ const animations = css.create({
   },
 });
 
-const useStyles = createThemedStyles(({ colors }) =>
+const useStyles = createThemedStyles(({ colors, isDark }) =>
   StyleSheet.create({
     host: {
       position: 'absolute',
@@ -119,7 +119,8 @@ const useStyles = createThemedStyles(({ colors }) =>
       borderWidth: 1,
       borderColor: colors.border,
       borderRadius: radii.card,
-      backgroundColor: colors.surface,
+      // A shadow cannot lift it above dark cards, so a lighter surface does.
+      backgroundColor: isDark ? colors.surfaceMuted : colors.surface,
       boxShadow: shadows.toast,
     },
     texts: { flex: 1, gap: 2, marginLeft: spacing.md },

@@ -15,12 +15,14 @@ import { FormTextField } from '../../components/ui/FormTextField';
 import { Text } from '../../components/ui/Text';
 import { useSession } from '../../contexts/session-context';
 import { useFormSubmit } from '../../hooks/use-form-submit';
+import { useHasRoomForIllustration } from '../../hooks/use-has-room-for-illustration';
 import { spacing } from '../../theme';
 
 const formSchema = z.object({ email: emailSchema });
 
 export function SignInScreen({ navigation }) {
   const { requestCode } = useSession();
+  const hasRoomForIllustration = useHasRoomForIllustration();
   const form = useForm({
     resolver: zodResolver(formSchema),
     defaultValues: { email: '' },
@@ -36,7 +38,7 @@ export function SignInScreen({ navigation }) {
   return (
     <AuthLayout>
       <Wordmark />
-      <SignInIllustration />
+      {hasRoomForIllustration && <SignInIllustration />}
       <AuthHeading
         title={
           <>
