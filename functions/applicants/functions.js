@@ -1,6 +1,7 @@
 import { onDocumentWritten } from 'firebase-functions/firestore';
 import { onCall } from 'firebase-functions/https';
 import { onSchedule } from 'firebase-functions/scheduler';
+import { runBackgroundHandler } from '../platform/log-failure.js';
 import { listUnauditedFormEvents } from './form-changes.js';
 
 export const runApplicantAction = onCall(
@@ -26,7 +27,11 @@ export const auditApplicantForm = onDocumentWritten(
       return;
     }
     const { reassessApplicant } = await import('./reassessment.js');
-    await reassessApplicant(event.params);
+    await runBackgroundHandler(
+      'auditApplicantForm',
+      () => reassessApplicant(event.params),
+      event.params,
+    );
   },
 );
 
@@ -39,6 +44,6 @@ export const sweepUnfinishedWork = onSchedule(
   },
   async () => {
     const { finishInterruptedWork } = await import('./sweep.js');
-    await finishInterruptedWork();
+    await runBackgroundHandler('sweepUnfinishedWork', finishInterruptedWork);
   },
 );

@@ -1,6 +1,7 @@
 import { onRequest } from 'firebase-functions/https';
 import { defineInt } from 'firebase-functions/params';
 import { onTaskDispatched } from 'firebase-functions/tasks';
+import { runBackgroundHandler } from '../platform/log-failure.js';
 import { FILE_MASTER_KEYS } from '../platform/settings.js';
 import { ANALYSIS_TIMEOUT_SECONDS } from './analysis-limits.js';
 
@@ -47,6 +48,10 @@ export const analyseDocument = onTaskDispatched(
   },
   async request => {
     const { handleAnalysisTask } = await import('./analysis.js');
-    await handleAnalysisTask(request.data);
+    await runBackgroundHandler(
+      'analyseDocument',
+      () => handleAnalysisTask(request.data),
+      request.data.analysis,
+    );
   },
 );

@@ -17,3 +17,18 @@ export function logFailure(summary, error, context = {}) {
     stackFrames,
   });
 }
+
+/**
+ * Runs the `handler` of a trigger, task or schedule. The platform logs a thrown
+ * error whole, so a failure is replaced with one that names only `functionName`,
+ * which still makes the platform retry.
+ */
+export async function runBackgroundHandler(functionName, handler, context) {
+  try {
+    await handler();
+  } catch (error) {
+    logFailure(`${functionName} failed`, error, context);
+    // eslint-disable-next-line preserve-caught-error -- A `cause` would be logged too.
+    throw new Error(`${functionName} failed`);
+  }
+}

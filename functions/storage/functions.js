@@ -1,4 +1,5 @@
 import { onSchedule } from 'firebase-functions/scheduler';
+import { runBackgroundHandler } from '../platform/log-failure.js';
 import { FILE_MASTER_KEYS } from '../platform/settings.js';
 
 export const rewrapFileKeys = onSchedule(
@@ -12,6 +13,6 @@ export const rewrapFileKeys = onSchedule(
   },
   async () => {
     const { rewrapAllFileKeys } = await import('./key-rotation.js');
-    await rewrapAllFileKeys();
+    await runBackgroundHandler('rewrapFileKeys', rewrapAllFileKeys);
   },
 );
