@@ -30,8 +30,8 @@ export function listTransactionPages(document) {
 }
 
 // A running analysis stores the pages of a long file before their documents exist.
-function listPagesAwaitingDocuments(stored) {
-  if (!stored.documents.some(document => document.analysisId)) {
+function listPagesAwaitingDocuments(stored, documents) {
+  if (!documents.some(document => document.analysisId)) {
     return [];
   }
   const documentIds = new Set(stored.documents.map(document => document.id));
@@ -44,7 +44,7 @@ function listPagesAwaitingDocuments(stored) {
 export function stageDocuments(change, stored, documents) {
   const omitTransactions = ({ transactions, ...record }) => record;
   const pages = [
-    ...listPagesAwaitingDocuments(stored),
+    ...listPagesAwaitingDocuments(stored, documents),
     ...documents.flatMap(listTransactionPages),
   ];
   const pagesById = new Map(pages.map(page => [page.id, page]));

@@ -1,4 +1,5 @@
 import { database, readRecord, readRecords } from '../platform/database.js';
+import { deleteAllFiles } from '../storage/files.js';
 import { requireOwner } from './access.js';
 import { writeAuditEvent } from './audit-events.js';
 import { getApplicantRef } from './references.js';
@@ -46,6 +47,7 @@ export async function purgeApplicant(applicantId, now = new Date()) {
   if (!tombstone) {
     throw new Error(`Applicant ${applicantId} has no tombstone`);
   }
+  await deleteAllFiles(applicantId);
   await database.recursiveDelete(getApplicantRef(applicantId));
   if (now - Date.parse(tombstone.deletedAt) > IN_FLIGHT_WINDOW_MS) {
     await tombstoneRef.update({ isPurged: true });

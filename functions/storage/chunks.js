@@ -2,7 +2,7 @@ import { database } from '../platform/database.js';
 import { decryptBytes, encryptBytes } from './encryption.js';
 
 /** A Firestore field holds at most 1,048,487 bytes. Part of the stored format. */
-export const CHUNK_BYTES = 900_000;
+const CHUNK_BYTES = 900_000;
 
 const MAX_CONCURRENT_WRITES = 8;
 
@@ -77,4 +77,16 @@ export async function readChunks(fileRef, dataKey, { start, end }) {
     start - skippedBytes,
     end - skippedBytes,
   );
+}
+
+/**
+ * Deletes the chunks of `fileRef`, one to a request. Firestore counts deleted
+ * records towards a request's 10 MiB limit, and `recursiveDelete` sends 20 at once.
+ */
+export async function deleteChunks(fileRef) {
+  const { docs } = await fileRef.collection('chunks').select().get();
+  for (let start = 0; start < docs.length; start += MAX_CONCURRENT_WRITES) {
+    const group = docs.slice(start, start + MAX_CONCURRENT_WRITES);
+    await Promise.all(group.map(chunk => chunk.ref.delete()));
+  }
 }

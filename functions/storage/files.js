@@ -1,12 +1,12 @@
 // A file is addressed by `{ applicantId, fileKey }`. It is temporary until the
 // commit that refers to it also retains it, and only a temporary file can be
-// deleted. A crash at any step therefore leaves neither an orphan that the sweep
-// misses nor a record without its file.
+// deleted on its own. A crash at any step therefore leaves neither an orphan that
+// the sweep misses nor a record without its file.
 import { randomBytes, randomUUID } from 'node:crypto';
 import { HttpsError } from 'firebase-functions/https';
 import { database, readRecord, readRecords } from '../platform/database.js';
 import { logFailure } from '../platform/log-failure.js';
-import { readChunks, writeChunks } from './chunks.js';
+import { deleteChunks, readChunks, writeChunks } from './chunks.js';
 import { KEY_BYTES } from './encryption.js';
 import { unwrapDataKey, wrapDataKey } from './master-keys.js';
 
@@ -15,8 +15,11 @@ const FORMAT_VERSION = 1;
 /** Longer than the timeout of any function that writes a file. */
 const TEMPORARY_LIFETIME_MS = 60 * 60_000;
 
+const getFilesCollection = applicantId =>
+  database.collection(`applicants/${applicantId}/files`);
+
 const getFileRef = ({ applicantId, fileKey }) =>
-  database.doc(`applicants/${applicantId}/files/${fileKey}`);
+  getFilesCollection(applicantId).doc(fileKey);
 
 /** Encrypts `content`, which is bytes or an async iterable of bytes, into a new temporary file. */
 export async function writeFile({ applicantId, mimeType, content }) {
@@ -77,6 +80,19 @@ export function releaseFile(batch, { applicantId, fileKey }) {
   batch.set(getFileRef(address), { ...address, expiresAt: new Date() });
 }
 
+// The record is deleted last, so that the sweep finds an interrupted deletion.
+async function deleteFile(fileRef) {
+  await deleteChunks(fileRef);
+  await fileRef.delete();
+}
+
+/** Deletes every file of a deleted applicant, retained or not. */
+export async function deleteAllFiles(applicantId) {
+  for (const fileRef of await getFilesCollection(applicantId).listDocuments()) {
+    await deleteFile(fileRef);
+  }
+}
+
 /**
  * Deletes a file unless it is retained, which makes the call safe after a commit
  * that reported an error but was applied. It never throws: the sweep retries.
@@ -88,9 +104,7 @@ export async function deleteTemporaryFile(address) {
     if (file?.expiresAt === null) {
       return;
     }
-    // The record is deleted last, so that the sweep finds an interrupted deletion.
-    await database.recursiveDelete(fileRef.collection('chunks'));
-    await fileRef.delete();
+    await deleteFile(fileRef);
   } catch (error) {
     logFailure('Deleting a file failed', error, { path: fileRef.path });
   }

@@ -80,6 +80,17 @@ describe('deleteApplicant', () => {
   });
 });
 
+test('deleting a document in mid-analysis removes the pages stored for its later periods', async () => {
+  const documentId = await fixture.upload();
+  await fixture.applicantRef
+    .collection('transactionPages')
+    .add({ documentId: 'later-period', pageNumber: 51, transactions: [] });
+
+  await fixture.callAction('deleteDocument', { documentId });
+
+  expect(await fixture.listRecords('transactionPages')).toEqual([]);
+});
+
 describe('the sweep', () => {
   test('finishes an interrupted deletion', async () => {
     await startApplicantDeletion(fixture);

@@ -1,5 +1,6 @@
 import { generateMasterKey } from '../../support/isolated-project.js';
 import { randomBytes, randomUUID } from 'node:crypto';
+import { WriteBatch } from 'firebase-admin/firestore';
 import { database } from '../../../functions/platform/database.js';
 import {
   deleteTemporaryFile,
@@ -74,6 +75,15 @@ describe('reading and writing', () => {
     );
 
     expect(await database.listCollections()).toEqual([]);
+  });
+
+  test('deletes each chunk and the record in a request of its own', async () => {
+    const file = await storeFile(TWO_CHUNKS);
+    const addDeletion = vi.spyOn(WriteBatch.prototype, 'delete');
+
+    await deleteTemporaryFile(file);
+
+    expect(new Set(addDeletion.mock.contexts).size).toBe(3);
   });
 
   test('does not delete a retained file', async () => {
