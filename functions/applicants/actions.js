@@ -20,6 +20,7 @@ import {
 import { commitChange } from './commit-change.js';
 import { purgeApplicant, startApplicantDeletion } from './deletion.js';
 import { applicantRequestSchema } from './request-schema.js';
+import { maskTaxFileNumbers } from './typed-text.js';
 
 const documentRequestSchema = applicantRequestSchema.extend({
   documentId: idSchema,
@@ -61,7 +62,7 @@ const ACTIONS = {
     schema: applicantRequestSchema.extend({
       flagId: z.string(),
       state: z.enum(['resolved', 'dismissed']),
-      note: flagNoteSchema,
+      note: flagNoteSchema.transform(maskTaxFileNumbers),
       fingerprint: z.string(),
     }),
     run: createChangeAction(decideFlag, requirePlan),

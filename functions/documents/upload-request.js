@@ -2,6 +2,7 @@ import { unescape } from 'node:querystring';
 import { HttpsError } from 'firebase-functions/https';
 import { z } from 'zod';
 import { applicantRequestSchema } from '../applicants/request-schema.js';
+import { maskTaxFileNumbers } from '../applicants/typed-text.js';
 import { MAX_CAMERA_PAGES, MAX_FILE_BYTES } from '../domain/limits.js';
 import { detectMimeType } from '../domain/mime-type.js';
 import { idSchema, parseInput } from '../platform/input.js';
@@ -31,7 +32,10 @@ function parseFileName(header = '') {
   const name = unescape(header)
     .replace(/[\p{Cc}\p{Bidi_C}]/gu, '')
     .trim();
-  return [...name].slice(0, MAX_FILE_NAME_LENGTH).join('') || 'Document';
+  return (
+    [...maskTaxFileNumbers(name)].slice(0, MAX_FILE_NAME_LENGTH).join('') ||
+    'Document'
+  );
 }
 
 function requireMimeType(bytes, partCount) {

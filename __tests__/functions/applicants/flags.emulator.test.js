@@ -58,6 +58,14 @@ test('audits a repeated decision once', async () => {
   expect(await fixture.listAuditEvents('flagResolved')).toHaveLength(1);
 });
 
+test('masks a tax file number in a note', async () => {
+  await resolveFlag({ note: 'ATO refund 123 456 782' });
+
+  expect(await fixture.listAuditEvents('flagResolved')).toMatchObject([
+    { detail: { note: 'ATO refund *** *** ***' } },
+  ]);
+});
+
 test('requires a note', async () => {
   await expect(resolveFlag({ note: '  ' })).rejects.toThrow('Add a note');
 });
