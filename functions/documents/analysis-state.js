@@ -21,7 +21,7 @@ const UNFINISHED_FAILURE = {
   hint: 'Your file is saved. Tap Retry to analyse it again.',
 };
 
-/** Returns the fields of a document that awaits a new analysis and holds no earlier result. */
+/** Returns the fields of a document that awaits a new analysis and holds no earlier figures. */
 export function buildPendingFields(status) {
   return {
     status,
@@ -39,7 +39,6 @@ export function buildPendingFields(status) {
     fields: {},
     lines: [],
     editSignals: [],
-    taxFileNumberBoxes: [],
   };
 }
 

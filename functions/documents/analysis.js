@@ -3,14 +3,13 @@ import { listTransactionPages } from '../applicants/applicant-records.js';
 import { commitChange } from '../applicants/commit-change.js';
 import { stageReassessment } from '../applicants/reassessment.js';
 import { getApplicantRef } from '../applicants/references.js';
-import { getDocumentPeriod } from '../domain/documents/index.js';
 import { extractDocuments } from '../extraction/index.js';
 import { UnreadableFileError } from '../extraction/readers/unreadable-file-error.js';
 import { readRecord } from '../platform/database.js';
 import { logFailure } from '../platform/log-failure.js';
 import { readFile } from '../storage/files.js';
+import { buildAnalysedDocuments } from './analysis-result.js';
 import {
-  IDLE_FIELDS,
   failAnalysis,
   readAnalysisDocument,
   recordHeartbeat,
@@ -52,28 +51,14 @@ function createProgressReporter(analysis) {
   };
 }
 
-/** Returns one document for each period in the file. The first keeps the id that the app knows. */
-async function extractPeriods(analysis, document) {
-  const { pageCount, detectedKind, documents } = await extractDocuments(
-    await readFile(document),
-    {
-      kind: document.kind,
-      firstPage: document.firstPage ?? undefined,
-      lastPage: document.lastPage ?? undefined,
-      onProgress: createProgressReporter(analysis),
-    },
-  );
-  return documents.map((extracted, index) => ({
-    ...document,
-    ...extracted,
-    ...getDocumentPeriod(extracted),
-    ...IDLE_FIELDS,
-    id: index === 0 ? document.id : `${analysis.analysisId}-${index}`,
-    status: 'needsReview',
-    pageCount,
-    detectedKind,
-    revision: document.revision + 1,
-  }));
+async function analyseFile(analysis, document) {
+  const result = await extractDocuments(await readFile(document), {
+    kind: document.kind,
+    firstPage: document.firstPage ?? undefined,
+    lastPage: document.lastPage ?? undefined,
+    onProgress: createProgressReporter(analysis),
+  });
+  return buildAnalysedDocuments(document, result);
 }
 
 // The precondition is checked again, since consent can be withdrawn while a file is being read.
@@ -125,7 +110,7 @@ async function runAnalysis(analysis, assessedOn) {
     return;
   }
   await requirePlanAndConsent(applicant);
-  const documents = await extractPeriods(analysis, document);
+  const documents = await analyseFile(analysis, document);
   await storeExcessPages(analysis, documents);
   await storeDocuments(analysis, documents, assessedOn);
 }

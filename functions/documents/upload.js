@@ -30,6 +30,8 @@ function buildDocument(upload, { fileKey }, user) {
     pageCount: null,
     firstPage: null,
     lastPage: null,
+    sharedPagePosition: null,
+    taxFileNumberBoxes: [],
     uploadedBy: user.id,
     uploadedAt: new Date().toISOString(),
     revision: 1,

@@ -1,5 +1,4 @@
 import { taskQueue } from '../../support/isolated-project.js';
-import { PDFDocument } from '@cantoo/pdf-lib';
 import * as logger from 'firebase-functions/logger';
 import { renderPayslip } from '../../../dev/samples/payslip.js';
 import { stageReassessment } from '../../../functions/applicants/reassessment.js';
@@ -15,6 +14,7 @@ import {
 } from '../../support/applicant-fixture.js';
 import { buildLine, buildTransaction } from '../../support/builders.js';
 import { runBeforeNextCall } from '../../support/interleaving.js';
+import { renderPayslipsAsOnePdf } from '../../support/merged-payslips.js';
 
 vi.mock('../../../functions/applicants/reassessment.js', { spy: true });
 vi.mock('../../../functions/extraction/index.js', { spy: true });
@@ -29,16 +29,6 @@ async function analyseFile(overrides) {
   return fixture.readDocument(
     await fixture.addDocument({ ...PAYSLIP, ...overrides }),
   );
-}
-
-async function renderPayslipsAsOnePdf(payCount) {
-  const merged = await PDFDocument.create();
-  for (const pay of buildOrdinaryPays(payCount)) {
-    const source = await PDFDocument.load((await renderPayslip(pay)).bytes);
-    const [page] = await merged.copyPages(source, [0]);
-    merged.addPage(page);
-  }
-  return merged.save();
 }
 
 /** Makes the next extraction return its real result with `overrides` on the document. */
@@ -130,42 +120,6 @@ describe('results', () => {
     await runEnqueuedTasks();
 
     expect(progress).toEqual({ completedPageCount: 3, totalPageCount: 12 });
-  });
-});
-
-describe('re-analysis', () => {
-  test('reads a document again as another kind', async () => {
-    const { id: documentId } = await analyseFile({ kind: 'bankStatement' });
-
-    await fixture.callAction('reanalyseDocument', {
-      documentId,
-      kind: 'payslip',
-    });
-    await runEnqueuedTasks();
-
-    expect((await fixture.readSummary()).annualIncomeCents).toBe(7_800_000);
-  });
-
-  test('does not duplicate the other periods of a shared file', async () => {
-    const { id: documentId } = await analyseFile({
-      bytes: await renderPayslipsAsOnePdf(2),
-    });
-
-    await fixture.callAction('reanalyseDocument', {
-      documentId,
-      kind: 'payslip',
-    });
-    await runEnqueuedTasks();
-
-    expect((await fixture.readSummary()).needsReviewCount).toBe(2);
-  });
-
-  test('refuses Retry on an analysed document, which would discard its corrections', async () => {
-    const documentId = await fixture.addDocument();
-
-    await expect(
-      fixture.callAction('retryDocument', { documentId }),
-    ).rejects.toThrow('already been analysed');
   });
 });
 
