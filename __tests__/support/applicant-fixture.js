@@ -17,10 +17,12 @@ import { getTeamRef, getUserRef } from '../../functions/platform/caller.js';
 import { readRecord, readRecords } from '../../functions/platform/database.js';
 import { handleReportAction } from '../../functions/reports/actions.js';
 import { readFile } from '../../functions/storage/files.js';
+import { handleTeamAction } from '../../functions/teams/actions.js';
 
 const ACTION_HANDLERS = {
   runApplicantAction: handleApplicantAction,
   runReportAction: handleReportAction,
+  runTeamAction: handleTeamAction,
 };
 
 /** Consecutive fortnightly pays of $3,000 gross and $2,400 net. */
@@ -48,7 +50,7 @@ export class ApplicantFixture {
   user = {
     id: randomUUID(),
     teamId: randomUUID(),
-    role: 'member',
+    role: 'admin',
     displayName: 'Hannah Whitlock',
     email: 'hannah@test.example',
   };
@@ -59,7 +61,11 @@ export class ApplicantFixture {
     const { user, teamRef, applicantRef } = fixture;
     await Promise.all([
       getUserRef(user.id).set(user),
-      teamRef.set({ name: 'Kestrel Lane Finance', planStatus: 'active' }),
+      teamRef.set({
+        name: 'Kestrel Lane Finance',
+        planStatus: 'active',
+        seatLimit: 5,
+      }),
       applicantRef.set({
         teamId: user.teamId,
         ownerId: user.id,

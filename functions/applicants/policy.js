@@ -8,9 +8,15 @@ import {
 import { getTeamRef } from '../platform/caller.js';
 import { readRecord } from '../platform/database.js';
 
+export function isTeamPolicyId(policyId) {
+  return (
+    Boolean(policyId) && BUILT_IN_POLICIES.every(({ id }) => id !== policyId)
+  );
+}
+
 /** Returns the built-in or team policy with `policyId`, or Standard when there is none. */
 export async function readPolicy({ teamId, policyId }) {
-  if (!policyId || BUILT_IN_POLICIES.some(({ id }) => id === policyId)) {
+  if (!isTeamPolicyId(policyId)) {
     return resolvePolicy(policyId);
   }
   const policyRef = getTeamRef(teamId).collection('policies').doc(policyId);

@@ -4,6 +4,10 @@ import {
 } from '../documents/analysis-state.js';
 import { logFailure } from '../platform/log-failure.js';
 import { deleteTemporaryFile, listExpiredFiles } from '../storage/files.js';
+import {
+  finishPolicyReassessment,
+  listPolicyReassessments,
+} from '../teams/policy-reassessment.js';
 import { listUnpurgedApplicantIds, purgeApplicant } from './deletion.js';
 
 // One item that keeps failing must not block the items after it.
@@ -22,4 +26,5 @@ export async function finishInterruptedWork(now = new Date()) {
     purgeApplicant(applicantId, now),
   );
   await runForEach(await listExpiredFiles(now), deleteTemporaryFile);
+  await runForEach(await listPolicyReassessments(), finishPolicyReassessment);
 }

@@ -2,11 +2,12 @@ import { getUserName, writeAuditEvent } from '../applicants/audit-events.js';
 import { getApplicantRef } from '../applicants/references.js';
 import { database, readRecords } from '../platform/database.js';
 
-/** Returns the `id` and `policyId` of each applicant that `user` owns. */
+/** Returns the `id` and `policyId` of each applicant that `user` owns in their current team. */
 export function readOwnedApplicants(user, transaction) {
   return readRecords(
     database
       .collection('applicants')
+      .where('teamId', '==', user.teamId)
       .where('ownerId', '==', user.id)
       .select('policyId'),
     transaction,

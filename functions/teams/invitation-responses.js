@@ -1,5 +1,7 @@
 import { HttpsError } from 'firebase-functions/https';
 import { writeAuditEvent } from '../applicants/audit-events.js';
+import { isTeamPolicyId } from '../applicants/policy.js';
+import { listUnique } from '../domain/collections.js';
 import { isInvitationPending } from '../domain/teams/seats.js';
 import { getTeamRef, getUserRef, requireUser } from '../platform/caller.js';
 import { database, readRecord } from '../platform/database.js';
@@ -7,7 +9,10 @@ import {
   moveApplicantsToTeam,
   readOwnedApplicants,
 } from './applicant-transfer.js';
-import { reassessApplicants, usesTeamPolicy } from './policies.js';
+import {
+  reassessPolicyApplicants,
+  requestPolicyReassessment,
+} from './policy-reassessment.js';
 import {
   deleteEmptyTeam,
   invitationsCollection,
@@ -83,6 +88,13 @@ async function joinTeam(
   transaction.update(getUserRef(user.id), { teamId: team.id, role: 'member' });
   transaction.delete(invitationsCollection.doc(invitationId));
   moveApplicantsToTeam(transaction, applicants, { owner: user, team });
+  // The previous team's policies do not apply in the new team.
+  const policyIds = listUnique(
+    applicants.map(({ policyId }) => policyId).filter(isTeamPolicyId),
+  );
+  for (const policyId of policyIds) {
+    requestPolicyReassessment(transaction, policyId);
+  }
   const detail = { applicantCount: applicants.length };
   writeAuditEvent(transaction, {
     teamId: user.teamId,
@@ -97,21 +109,22 @@ async function joinTeam(
     detail,
   });
   return {
-    applicants,
+    policyIds,
     emptyTeamId: remainingMembers.length === 0 ? user.teamId : null,
   };
 }
 
 /** Moves the user and their applicants into the inviting team, in one transaction. */
 export async function acceptInvitation(payload, { user }) {
-  const { applicants, emptyTeamId } = await database.runTransaction(
+  const { policyIds, emptyTeamId } = await database.runTransaction(
     transaction => joinTeam(transaction, user.id, payload),
   );
   if (emptyTeamId) {
     await deleteEmptyTeam(emptyTeamId);
   }
-  // The previous team's policies do not apply in the new team.
-  await reassessApplicants(applicants.filter(usesTeamPolicy));
+  for (const policyId of policyIds) {
+    await reassessPolicyApplicants(policyId);
+  }
 }
 
 export function declineInvitation({ invitationId }, { user }) {

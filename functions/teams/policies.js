@@ -1,48 +1,19 @@
 import { randomUUID } from 'node:crypto';
 import { HttpsError } from 'firebase-functions/https';
 import { writeAuditEvent } from '../applicants/audit-events.js';
-import { reassessApplicant } from '../applicants/reassessment.js';
-import { BUILT_IN_POLICIES } from '../domain/policies/index.js';
 import { getTeamRef, requireActivePlan } from '../platform/caller.js';
-import { database, readRecords } from '../platform/database.js';
+import { readRecords } from '../platform/database.js';
+import {
+  reassessPolicyApplicants,
+  requestPolicyReassessment,
+} from './policy-reassessment.js';
 import { runAdminTransaction } from './team-records.js';
 
 /** The Income tab assesses the applicant once for each policy. */
 const MAX_TEAM_POLICIES = 30;
-const REASSESSMENT_BATCH_SIZE = 10;
 
 const getPoliciesCollection = teamId =>
   getTeamRef(teamId).collection('policies');
-
-export function usesTeamPolicy({ policyId }) {
-  return (
-    Boolean(policyId) && BUILT_IN_POLICIES.every(({ id }) => id !== policyId)
-  );
-}
-
-export async function reassessApplicants(applicants) {
-  for (
-    let start = 0;
-    start < applicants.length;
-    start += REASSESSMENT_BATCH_SIZE
-  ) {
-    const batch = applicants.slice(start, start + REASSESSMENT_BATCH_SIZE);
-    await Promise.all(
-      batch.map(({ id }) => reassessApplicant({ applicantId: id })),
-    );
-  }
-}
-
-async function reassessPolicyApplicants(policyId) {
-  await reassessApplicants(
-    await readRecords(
-      database
-        .collection('applicants')
-        .where('policyId', '==', policyId)
-        .select(),
-    ),
-  );
-}
 
 function requirePolicy(policies, policyId) {
   const policy = policies.find(({ id }) => id === policyId);
@@ -89,6 +60,7 @@ export async function savePolicy({ policyId: existingId, policy }, { user }) {
       policies.filter(({ id }) => id !== policyId),
     );
     transaction.set(getPoliciesCollection(admin.teamId).doc(policyId), policy);
+    requestPolicyReassessment(transaction, policyId);
     writeAuditEvent(transaction, {
       teamId: admin.teamId,
       actor: admin,
@@ -108,6 +80,7 @@ export async function deletePolicy({ policyId }, { user }) {
       policyId,
     );
     transaction.delete(getPoliciesCollection(admin.teamId).doc(policyId));
+    requestPolicyReassessment(transaction, policyId);
     writeAuditEvent(transaction, {
       teamId: admin.teamId,
       actor: admin,

@@ -163,6 +163,15 @@ describe('responding', () => {
     });
   });
 
+  test('an applicant that stayed in an earlier team does not move', async () => {
+    const applicantPath = `applicants/${await invitee.createApplicant()}`;
+    await writeRecord(applicantPath, { teamId: 'earlier-team' });
+
+    await acceptInvitation({ sharesApplicants: true });
+
+    expect((await readRecord(applicantPath)).teamId).toBe('earlier-team');
+  });
+
   test('an admin with members must hand over the role first', async () => {
     await createMember(invitee);
 

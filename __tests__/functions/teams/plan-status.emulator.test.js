@@ -6,13 +6,14 @@ import {
   createAdmin,
   createMember,
   generateEmail,
-  signUp,
 } from '../../../dev/client/accounts.js';
 import { readRecord } from '../../../dev/client/emulator-admin.js';
 import { getFunctionUrl } from '../../../dev/client/function-url.js';
 import { getInstance } from '../../../dev/environment/instance.js';
 import { readLocalSecrets } from '../../../dev/environment/local-settings.js';
 import { sendPlanEvent } from '../../../scripts/send-plan-event.mjs';
+
+const NO_PLAN = { planStatus: 'none', planTier: 'individual', seatLimit: 1 };
 
 const readTeam = client => readRecord(`teams/${client.teamId}`);
 
@@ -37,7 +38,7 @@ async function sendEvent(event, options) {
 }
 
 test('the operator command activates a plan by the admin’s email', async () => {
-  const admin = await signUp();
+  const admin = await createAdmin(NO_PLAN);
   const settingsFile = path.join(getInstance().directory, 'portal.env');
 
   await promisify(execFile)('node', [
@@ -57,7 +58,7 @@ test('the operator command activates a plan by the admin’s email', async () =>
 });
 
 test('a redelivered event does not undo a later one', async () => {
-  const { teamId } = await signUp();
+  const { teamId } = await createAdmin(NO_PLAN);
   const activation = buildEvent({ teamId });
   await sendEvent(activation);
   await sendEvent(buildEvent({ teamId, planStatus: 'expired' }));
@@ -69,7 +70,7 @@ test('a redelivered event does not undo a later one', async () => {
 });
 
 test('ignores an event that arrives after a newer one', async () => {
-  const { teamId } = await signUp();
+  const { teamId } = await createAdmin(NO_PLAN);
   await sendEvent(buildEvent({ teamId, occurredAt: '2026-03-02T00:00:00Z' }));
 
   const reply = await sendEvent(

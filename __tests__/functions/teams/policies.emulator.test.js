@@ -1,80 +1,95 @@
-import { createAdmin } from '../../../dev/client/accounts.js';
-import { buildPays, renderPayslip } from '../../../dev/samples/payslip.js';
+import '../../support/isolated-project.js';
+import { reassessApplicant } from '../../../functions/applicants/reassessment.js';
+import { finishInterruptedWork } from '../../../functions/applicants/sweep.js';
 import { STANDARD_POLICY } from '../../../functions/domain/policies/index.js';
+import { invitationsCollection } from '../../../functions/teams/team-records.js';
+import {
+  ApplicantFixture,
+  getTimeInMinutes,
+} from '../../support/applicant-fixture.js';
 
-function buildPolicy({ name = 'Harbour Bank', basePct = 100 } = {}) {
-  return {
-    ...STANDARD_POLICY,
-    name,
-    defaultPcts: { ...STANDARD_POLICY.defaultPcts, base: basePct },
-  };
-}
+vi.mock('../../../functions/applicants/reassessment.js', { spy: true });
 
-/** Creates an applicant with a base of $78,000 under a team policy that includes half of it. */
-async function createApplicantWithPolicy() {
-  const admin = await createAdmin();
-  const applicantId = await admin.createApplicant();
-  await admin.uploadAndAnalyse(applicantId, [
-    await renderPayslip(buildPays()[0]),
-  ]);
-  const { policyId } = await admin.callAction('savePolicy', {
-    policy: buildPolicy({ basePct: 50 }),
-  });
-  await admin.callAction('choosePolicy', { applicantId, policyId });
-  return {
-    admin,
-    policyId,
-    readApplicant: () => admin.readRecord(`applicants/${applicantId}`),
-  };
-}
+let fixture;
 
-test('editing a policy reassesses the applicants that use it', async () => {
-  const { admin, policyId, readApplicant } = await createApplicantWithPolicy();
-
-  await admin.callAction('savePolicy', {
-    policyId,
-    policy: buildPolicy({ basePct: 90 }),
-  });
-
-  expect(await readApplicant()).toMatchObject({
-    summary: { annualIncomeCents: 7_020_000 },
-  });
+beforeEach(async () => {
+  fixture = await ApplicantFixture.create();
 });
 
-test('deleting a policy returns its applicants to Standard', async () => {
-  const { admin, policyId, readApplicant } = await createApplicantWithPolicy();
+function savePolicy({ policyId, name = 'Harbour Bank', basePct = 100 } = {}) {
+  const defaultPcts = { ...STANDARD_POLICY.defaultPcts, base: basePct };
+  return fixture.callAction('savePolicy', {
+    policyId,
+    policy: { ...STANDARD_POLICY, name, defaultPcts },
+  });
+}
 
-  await admin.callAction('deletePolicy', { policyId });
+describe('a base of $78,000 under a policy that includes half', () => {
+  let policyId;
 
-  expect(await readApplicant()).toMatchObject({
-    policyId: 'standard',
-    summary: { annualIncomeCents: 7_800_000 },
+  beforeEach(async () => {
+    await fixture.addDocument();
+    ({ policyId } = await savePolicy({ basePct: 50 }));
+    await fixture.callAction('choosePolicy', { policyId });
+  });
+
+  test('is reassessed when the policy is edited', async () => {
+    await savePolicy({ policyId, basePct: 90 });
+
+    expect((await fixture.readSummary()).annualIncomeCents).toBe(7_020_000);
+  });
+
+  test('is reassessed by the sweep when that fails during the edit', async () => {
+    reassessApplicant.mockRejectedValueOnce(new Error('Deadline exceeded'));
+    await savePolicy({ policyId, basePct: 90 });
+
+    await finishInterruptedWork();
+
+    expect((await fixture.readSummary()).annualIncomeCents).toBe(7_020_000);
+  });
+
+  test('returns to Standard when the policy is deleted', async () => {
+    await fixture.callAction('deletePolicy', { policyId });
+
+    expect(await fixture.readApplicant()).toMatchObject({
+      policyId: 'standard',
+      summary: { annualIncomeCents: 7_800_000 },
+    });
+  });
+
+  test('returns to Standard when its owner joins another team', async () => {
+    const { user: otherAdmin } = await ApplicantFixture.create();
+    const { id: invitationId } = await invitationsCollection.add({
+      teamId: otherAdmin.teamId,
+      email: fixture.user.email,
+      expiresAt: getTimeInMinutes(60),
+    });
+
+    await fixture.callAction('acceptInvitation', {
+      invitationId,
+      sharesApplicants: true,
+    });
+
+    expect((await fixture.readSummary()).annualIncomeCents).toBe(7_800_000);
   });
 });
 
 test('refuses a second policy with the same name in another case', async () => {
-  const admin = await createAdmin();
-  await admin.callAction('savePolicy', { policy: buildPolicy() });
+  await savePolicy();
 
-  const request = admin.callAction('savePolicy', {
-    policy: buildPolicy({ name: 'HARBOUR BANK' }),
-  });
-
-  await expect(request).rejects.toThrow('already has a policy with this name');
+  await expect(savePolicy({ name: 'HARBOUR BANK' })).rejects.toThrow(
+    'already has a policy with this name',
+  );
 });
 
 test('refuses a percentage over 100', async () => {
-  const admin = await createAdmin();
-
-  await expect(
-    admin.callAction('savePolicy', { policy: buildPolicy({ basePct: 101 }) }),
-  ).rejects.toThrow('from 0 to 100');
+  await expect(savePolicy({ basePct: 101 })).rejects.toThrow('from 0 to 100');
 });
 
 test('saving a policy needs an active plan', async () => {
-  const admin = await createAdmin({ planStatus: 'expired' });
+  await fixture.expirePlan();
 
-  await expect(
-    admin.callAction('savePolicy', { policy: buildPolicy() }),
-  ).rejects.toMatchObject({ details: { reason: 'planInactive' } });
+  await expect(savePolicy()).rejects.toMatchObject({
+    details: { reason: 'planInactive' },
+  });
 });
