@@ -47,6 +47,17 @@ function listRedactionBoxes(document, evidence, extraBoxes) {
   return [...document.taxFileNumberBoxes, ...userBoxes];
 }
 
+/** Returns a `readFile` that keeps its latest result, since consecutive documents are often periods of one file. */
+function createCachingReader() {
+  let cached = null;
+  return document => {
+    if (cached?.fileKey !== document.fileKey) {
+      cached = { fileKey: document.fileKey, bytesPromise: readFile(document) };
+    }
+    return cached.bytesPromise;
+  };
+}
+
 /** Builds one PDF of a report version and its evidence, with tax file numbers and `extraBoxes` removed. */
 export async function createLenderPack(payload, { user }) {
   const { applicantId, reportId, extraBoxes } = payload;
@@ -55,11 +66,12 @@ export async function createLenderPack(payload, { user }) {
     readPackRecords(change.applicant, reportId),
   );
   const { buildLenderPack } = await import('../redaction/index.js');
+  const readOriginal = createCachingReader();
   const content = await buildLenderPack({
     reportPdf: await readFile({ applicantId, fileKey: report.pdfKey }),
     evidence: evidence.map(({ title, document }) => ({
       title,
-      loadBytes: () => readFile(document),
+      loadBytes: () => readOriginal(document),
       pages: document.pages,
       boxes: listRedactionBoxes(document, evidence, extraBoxes),
     })),
