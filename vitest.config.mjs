@@ -1,6 +1,8 @@
 import { defineConfig } from 'vitest/config';
 
 const EMULATOR_TESTS = '__tests__/**/*.emulator.test.js';
+const FIREBASE_FREE_MODULES =
+  /(?<!__tests__)\/functions\/(domain|extraction|redaction|reports\/pdf)\//;
 
 // Server code runs under Vitest as native ES modules, as it does when deployed.
 // App code needs the React Native presets: see jest.config.js.
@@ -24,6 +26,9 @@ export default defineConfig({
         test: {
           name: 'emulator',
           include: [EMULATOR_TESTS, '__tests__/rules/**/*.test.js'],
+          // One process runs the files in turn, and loads these modules once.
+          poolOptions: { forks: { singleFork: true } },
+          server: { deps: { external: [FIREBASE_FREE_MODULES] } },
         },
       },
       {

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { deleteRecord, writeRecord } from './emulator-admin.js';
+import { writeRecord } from './emulator-admin.js';
 import { UserClient } from './user-client.js';
 
 export function generateEmail() {
@@ -17,33 +17,50 @@ export async function signUp({
   return Object.assign(client, { teamId });
 }
 
+/** Writes the records of a first sign-in directly, which is several times faster than `signUp`. */
+async function createUser({ email = generateEmail(), ...fields }) {
+  const userId = randomUUID();
+  const [client] = await Promise.all([
+    // The Auth emulator accepts plain JSON as a custom token.
+    UserClient.signInWithToken(JSON.stringify({ uid: userId }), email),
+    writeRecord(`emailIndex/${encodeURIComponent(email)}`, { userId }),
+    writeRecord(`users/${userId}`, {
+      ...fields,
+      authSubject: userId,
+      email,
+      createdAt: new Date(),
+    }),
+  ]);
+  return Object.assign(client, { teamId: fields.teamId });
+}
+
 /** Creates the admin of a new team, whose plan is active unless `teamFields` says otherwise. */
 export async function createAdmin({
   email,
   displayName = 'Hannah Whitlock',
   ...teamFields
 } = {}) {
-  const admin = await signUp({ email, displayName });
-  await writeRecord(`teams/${admin.teamId}`, {
+  const teamId = randomUUID();
+  await writeRecord(`teams/${teamId}`, {
     name: 'Kestrel Lane Finance',
     planStatus: 'active',
     planTier: 'team',
     seatLimit: 5,
+    createdAt: new Date(),
     ...teamFields,
   });
-  return admin;
+  return createUser({ email, displayName, teamId, role: 'admin' });
 }
 
 /** Creates a member of the team of `admin`, without an invitation. */
-export async function createMember(
+export function createMember(
   admin,
   { email, displayName = 'Daniel Nguyen' } = {},
 ) {
-  const member = await signUp({ email, displayName });
-  await writeRecord(`users/${member.userId}`, {
+  return createUser({
+    email,
+    displayName,
     teamId: admin.teamId,
     role: 'member',
   });
-  await deleteRecord(`teams/${member.teamId}`);
-  return Object.assign(member, { teamId: admin.teamId });
 }

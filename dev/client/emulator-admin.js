@@ -48,7 +48,7 @@ export function writeRecord(path, fields) {
 }
 
 /** Deletes the record at `path`, bypassing the rules. */
-export function deleteRecord(path) {
+function deleteRecord(path) {
   return deleteDoc(doc(getAdminFirestore(), path));
 }
 

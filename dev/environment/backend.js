@@ -27,6 +27,9 @@ const OFFLINE_ENV = {
   FUNCTIONS_DISCOVERY_TIMEOUT: '120',
 };
 
+// In a short run, Java's optimising compiler costs the Firestore emulator more CPU time than it saves.
+const JAVA_TOOL_OPTIONS = `-XX:TieredStopAtLevel=1 -XX:+UseSerialGC ${process.env.JAVA_TOOL_OPTIONS ?? ''}`;
+
 /** Writes firebase.json with the instance's emulator addresses added, and returns the file name. */
 function writeFirebaseConfig({ projectId, ports }, host) {
   const emulators = Object.fromEntries(
@@ -80,7 +83,7 @@ export async function startBackend({
       `--config=${writeFirebaseConfig(instance, host)}`,
       ...listPersistenceArgs(dataDirectory),
     ],
-    env: OFFLINE_ENV,
+    env: { ...OFFLINE_ENV, JAVA_TOOL_OPTIONS },
     logFile: instance.emulatorLogFile,
     readyPattern: /All emulators ready/,
   });

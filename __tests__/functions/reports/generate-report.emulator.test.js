@@ -1,7 +1,7 @@
 import '../../support/isolated-project.js';
 import { WriteBatch } from 'firebase-admin/firestore';
 import { renderReportPdf } from '../../../functions/reports/pdf/index.js';
-import { ApplicantFixture } from '../../support/applicant-fixture.js';
+import { ApplicantFixture, PAYSLIP } from '../../support/applicant-fixture.js';
 import { runBeforeNextCall } from '../../support/interleaving.js';
 
 vi.mock('../../../functions/reports/pdf/index.js', { spy: true });
@@ -10,6 +10,8 @@ let fixture;
 let documentId;
 
 beforeEach(async () => {
+  // Any PDF serves as the report, except in the tests that read it.
+  renderReportPdf.mockResolvedValue(PAYSLIP.bytes);
   fixture = await ApplicantFixture.create();
   documentId = await fixture.addVerifiedDocument();
 });
@@ -20,6 +22,8 @@ async function halveIncome() {
 }
 
 test('stores the assessment with a PDF whose audit trail includes the report', async () => {
+  renderReportPdf.mockReset();
+
   await fixture.generateReport();
 
   const [report] = await fixture.listRecords('reports');
@@ -76,6 +80,7 @@ test('leaves a report unchanged by later edits', async () => {
 });
 
 test('keeps the PDF when its commit is applied but reports an error', async () => {
+  renderReportPdf.mockReset();
   const { commit } = WriteBatch.prototype;
   const commitSpy = vi.spyOn(WriteBatch.prototype, 'commit');
   commitSpy.mockImplementation(async function commitAndLoseResponse() {
