@@ -32,6 +32,18 @@ export function ComparisonTable({ comparison }) {
   const hasTitles = items.some(item => item.title !== items[0].title);
   const formatAmount = isAnnual ? formatDollars : formatCents;
 
+  function describeRow({ label, values, changes }) {
+    const cells = items.map((item, index) => {
+      const value =
+        values[index] === null ? 'not shown' : formatAmount(values[index]);
+      const change = changes[index]
+        ? `, ${describeChange(changes[index])}`
+        : '';
+      return `${item.title} ${item.columnLabel}: ${value}${change}`;
+    });
+    return `${label}. ${cells.join('. ')}`;
+  }
+
   const characterCount = Math.max(
     ...rows.flatMap(row =>
       row.values.map(cents => formatAmount(cents ?? 0).length),
@@ -48,6 +60,7 @@ export function ComparisonTable({ comparison }) {
       <StackedComparison
         comparison={comparison}
         hasTitles={hasTitles}
+        describeRow={describeRow}
         formatAmount={formatAmount}
       />
     );
@@ -60,18 +73,6 @@ export function ComparisonTable({ comparison }) {
   const rowStyle = [styles.row, styles.bodyRow, { height: ROW_HEIGHT * scale }];
   const valueStyle = [styles.cell, { width: columns.valueWidth }];
   const changeStyle = [styles.cell, { width: columns.differenceWidth }];
-
-  function describeRow({ label, values, changes }) {
-    const cells = items.map((item, index) => {
-      const value =
-        values[index] === null ? 'not shown' : formatAmount(values[index]);
-      const change = changes[index]
-        ? `, ${describeChange(changes[index])}`
-        : '';
-      return `${item.title} ${item.columnLabel}: ${value}${change}`;
-    });
-    return `${label}. ${cells.join('. ')}`;
-  }
 
   return (
     <>

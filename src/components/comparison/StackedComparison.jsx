@@ -8,13 +8,19 @@ import { PercentChange } from './Difference';
 export function StackedComparison({
   comparison: { items, rows },
   hasTitles,
+  describeRow,
   formatAmount,
 }) {
   const styles = useStyles();
   return (
     <ListCard>
       {rows.map(row => (
-        <View key={row.key} accessible style={styles.figure}>
+        <View
+          key={row.key}
+          accessible
+          aria-label={describeRow(row)}
+          style={styles.figure}
+        >
           <Text weight="semibold" style={styles.label}>
             {row.label}
           </Text>
