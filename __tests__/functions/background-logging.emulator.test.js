@@ -2,8 +2,8 @@ import '../support/isolated-project.js';
 import { inspect } from 'node:util';
 import { DocumentReference, Query } from 'firebase-admin/firestore';
 import * as logger from 'firebase-functions/logger';
-import * as functions from '../../functions/index.js';
 
+const functions = await import('../../functions/index.js');
 const analysis = { applicantId: 'a1', documentId: 'd1', analysisId: 'n1' };
 const formEvent = {
   params: { applicantId: 'a1' },

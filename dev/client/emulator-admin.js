@@ -47,12 +47,11 @@ export function writeRecord(path, fields) {
   return setDoc(doc(getAdminFirestore(), path), fields, { merge: true });
 }
 
-/** Deletes the record at `path`, bypassing the rules. */
-function deleteRecord(path) {
-  return deleteDoc(doc(getAdminFirestore(), path));
-}
-
 export async function clearRateLimits() {
   const counters = await listRecords('rateLimits');
-  await Promise.all(counters.map(({ id }) => deleteRecord(`rateLimits/${id}`)));
+  await Promise.all(
+    counters.map(({ id }) =>
+      deleteDoc(doc(getAdminFirestore(), 'rateLimits', id)),
+    ),
+  );
 }

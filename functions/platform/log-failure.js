@@ -28,7 +28,7 @@ export async function runBackgroundHandler(functionName, handler, context) {
     await handler();
   } catch (error) {
     logFailure(`${functionName} failed`, error, context);
-    // eslint-disable-next-line preserve-caught-error -- A `cause` would be logged too.
+    // A `cause` would be logged too.
     throw new Error(`${functionName} failed`);
   }
 }
