@@ -1,6 +1,6 @@
+import { useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import { useSharedValue } from 'react-native-reanimated';
 
 // In fractions of the page. A tap places a box large enough for a printed tax file number.
 const TAP_BOX = { width: 0.2, height: 0.024 };
@@ -28,16 +28,20 @@ function createBoxBetween(start, end) {
 
 /** Covers a PageViewport and turns a drag or a tap into a box. `onDraftChange` follows the drag, then gets null. */
 export function BoxDrawingLayer({ viewport, onDraftChange, onDraw }) {
-  const startPoint = useSharedValue(null);
+  const startPoint = useRef(null);
   const getDraggedBox = event =>
-    createBoxBetween(startPoint.get(), viewport.toPagePoint(event));
+    createBoxBetween(startPoint.current, viewport.toPagePoint(event));
 
+  /* eslint-disable react-hooks/refs -- The builder stores these callbacks; they run on touch, not during render. */
   const drag = Gesture.Pan()
     .runOnJS(true)
-    .onBegin(event => startPoint.set(viewport.toPagePoint(event)))
+    .onBegin(event => {
+      startPoint.current = viewport.toPagePoint(event);
+    })
     .onUpdate(event => onDraftChange(getDraggedBox(event)))
     .onEnd((event, isCompleted) => isCompleted && onDraw(getDraggedBox(event)))
     .onFinalize(() => onDraftChange(null));
+  /* eslint-enable react-hooks/refs */
   const tap = Gesture.Tap()
     .runOnJS(true)
     .withTestId('place-box')
