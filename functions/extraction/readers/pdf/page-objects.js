@@ -1,9 +1,12 @@
+import { getArea, intersectRectangles } from '../geometry.js';
 import {
-  intersectRectangles,
-  multiplyMatrices,
-  transformRectangle,
-  uniteRectangles,
-} from '../geometry.js';
+  createParent,
+  isConditionalObject,
+  readBounds,
+  readClip,
+  readFill,
+  readMatrix,
+} from './graphics-state.js';
 import {
   OUTPUT,
   pdfium,
@@ -16,9 +19,10 @@ const FPDF_FILLMODE_NONE = 0;
 const FPDF_SEGMENT_MOVETO = 2;
 const RECTANGLE_SEGMENT_COUNT = 5;
 const FPDF_TEXTRENDERMODE_INVISIBLE = 3;
-const OPTIONAL_CONTENT_MARK = Buffer.from('OC\0', 'utf16le');
 // A thinner stroke is a rule or a border, which cannot cover a character.
 const MIN_COVERING_STROKE_POINTS = 4;
+// In square points. A smaller loss to clipping is rounding, and cannot hide a number.
+const MAX_TRIMMED_AREA = 100;
 
 /**
  * Lists what a page draws, including the content of nested form XObjects.
@@ -34,7 +38,11 @@ export function listPageObjects(pageHandle, viewport) {
     right: viewport.width,
     bottom: viewport.height,
   };
-  const parent = { matrix: viewport.matrix, clip, isConditional: false };
+  const parent = createParent({
+    matrix: viewport.matrix,
+    clip,
+    isConditional: false,
+  });
   const objectCount = pdfium.FPDFPage_CountObjects(pageHandle);
   for (let index = 0; index < objectCount; index += 1) {
     collectObject(
@@ -62,12 +70,12 @@ function collectObject(handle, parent, objects) {
   if (type === 'text') {
     objects.texts.set(handle, describeText(handle, parent, zIndex));
   } else if (type === 'form') {
-    const form = {
+    const form = createParent({
       matrix: readMatrix(handle, parent),
       clip: readClip(handle, parent),
       isConditional:
-        isConditional(handle, parent) || readFill(handle).alpha < 255,
-    };
+        isConditionalObject(handle, parent) || readFill(handle).alpha < 255,
+    });
     const childCount = pdfium.FPDFFormObj_CountObjects(handle);
     for (let index = 0; index < childCount; index += 1) {
       collectObject(pdfium.FPDFFormObj_GetObject(handle, index), form, objects);
@@ -96,21 +104,21 @@ function describeText(handle, parent, zIndex) {
       pdfium.FPDFTextObj_GetTextRenderMode(handle) !==
       FPDF_TEXTRENDERMODE_INVISIBLE,
     fill: readFill(handle),
-    isConditional: isConditional(handle, parent),
+    isConditional: isConditionalObject(handle, parent),
     bounds: readBounds(handle, parent),
     clip: readClip(handle, parent),
   };
 }
 
 function describeGraphic(handle, type, parent, zIndex) {
+  const unclippedBounds = readBounds(handle, parent);
+  const bounds = intersectRectangles(unclippedBounds, readClip(handle, parent));
   return {
     handle,
     type,
     zIndex,
-    bounds: intersectRectangles(
-      readBounds(handle, parent),
-      readClip(handle, parent),
-    ),
+    bounds,
+    isCropped: getArea(unclippedBounds) - getArea(bounds) > MAX_TRIMMED_AREA,
     fill:
       type === 'path' && isFilled(handle) && hasOneSubpath(handle)
         ? readFill(handle)
@@ -118,25 +126,6 @@ function describeGraphic(handle, type, parent, zIndex) {
     segmentCount: type === 'path' ? pdfium.FPDFPath_CountSegments(handle) : 0,
     pixelCount: type === 'image' ? readPixelCount(handle) : 0,
   };
-}
-
-/** Whether an optional layer or a translucent parent decides if the object shows. */
-function isConditional(handle, parent) {
-  const markCount = pdfium.FPDFPageObj_CountMarks(handle);
-  for (let index = 0; index < markCount; index += 1) {
-    const mark = pdfium.FPDFPageObj_GetMark(handle, index);
-    pdfium.FPDFPageObjMark_GetName(
-      mark,
-      OUTPUT,
-      OPTIONAL_CONTENT_MARK.length,
-      OUTPUT + 8,
-    );
-    const isOptionalContent =
-      readOutputInteger(2) === OPTIONAL_CONTENT_MARK.length &&
-      readOutputInteger(0) === OPTIONAL_CONTENT_MARK.readInt32LE();
-    if (isOptionalContent) return true;
-  }
-  return parent.isConditional;
 }
 
 /** A path with several subpaths may be a frame, whose colour does not fill its bounds. */
@@ -162,48 +151,6 @@ function hasWideStroke(pathHandle, parent) {
   return readOutputFloat(0) * Math.hypot(a, b) >= MIN_COVERING_STROKE_POINTS;
 }
 
-function readMatrix(handle, parent) {
-  pdfium.FPDFPageObj_GetMatrix(handle, OUTPUT);
-  return multiplyMatrices(
-    [0, 1, 2, 3, 4, 5].map(readOutputFloat),
-    parent.matrix,
-  );
-}
-
-function readBounds(handle, parent) {
-  pdfium.FPDFPageObj_GetBounds(
-    handle,
-    OUTPUT,
-    OUTPUT + 4,
-    OUTPUT + 8,
-    OUTPUT + 12,
-  );
-  return transformRectangle(
-    parent.matrix,
-    readOutputFloat(0),
-    readOutputFloat(1),
-    readOutputFloat(2),
-    readOutputFloat(3),
-  );
-}
-
-/** Returns luminance and alpha from 0 to 255. An unset colour is opaque black. */
-function readFill(handle) {
-  const isSet = pdfium.FPDFPageObj_GetFillColor(
-    handle,
-    OUTPUT,
-    OUTPUT + 4,
-    OUTPUT + 8,
-    OUTPUT + 12,
-  );
-  if (!isSet) return { luminance: 0, alpha: 255 };
-  const luminance =
-    0.3 * readOutputInteger(0) +
-    0.59 * readOutputInteger(1) +
-    0.11 * readOutputInteger(2);
-  return { luminance, alpha: readOutputInteger(3) };
-}
-
 function readPixelCount(imageHandle) {
   const isSet = pdfium.FPDFImageObj_GetImagePixelSize(
     imageHandle,
@@ -211,32 +158,4 @@ function readPixelCount(imageHandle) {
     OUTPUT + 4,
   );
   return isSet ? readOutputInteger(0) * readOutputInteger(1) : 0;
-}
-
-/** Returns the rectangle that encloses the object's clipping region. */
-function readClip(handle, parent) {
-  const clipPath = pdfium.FPDFPageObj_GetClipPath(handle);
-  const pathCount = pdfium.FPDFClipPath_CountPaths(clipPath);
-  let { clip } = parent;
-  for (let pathIndex = 0; pathIndex < pathCount; pathIndex += 1) {
-    const points = [];
-    const segmentCount = pdfium.FPDFClipPath_CountPathSegments(
-      clipPath,
-      pathIndex,
-    );
-    for (let index = 0; index < segmentCount; index += 1) {
-      const segment = pdfium.FPDFClipPath_GetPathSegment(
-        clipPath,
-        pathIndex,
-        index,
-      );
-      pdfium.FPDFPathSegment_GetPoint(segment, OUTPUT, OUTPUT + 4);
-      const x = readOutputFloat(0);
-      const y = readOutputFloat(1);
-      points.push(transformRectangle(parent.matrix, x, y, x, y));
-    }
-    if (points.length > 0)
-      clip = intersectRectangles(clip, uniteRectangles(points));
-  }
-  return clip;
 }

@@ -17,18 +17,35 @@ library.PDFiumExt_Init();
 export const pdfium = library.pdfium.wasmExports;
 
 /** Shared destination of C output parameters, valid until the next call that uses it. */
-export const OUTPUT = pdfium.malloc(OUTPUT_BYTE_COUNT);
+export const OUTPUT = allocateMemory(OUTPUT_BYTE_COUNT);
+
+let outputView = createOutputView();
 
 export function readOutputFloat(index) {
-  return library.pdfium.HEAPF32[OUTPUT / 4 + index];
+  return getOutputView().floats[index];
 }
 
 export function readOutputDouble(index) {
-  return library.pdfium.HEAPF64[OUTPUT / 8 + index];
+  return getOutputView().doubles[index];
 }
 
 export function readOutputInteger(index) {
-  return library.pdfium.HEAP32[OUTPUT / 4 + index];
+  return getOutputView().integers[index];
+}
+
+function getOutputView() {
+  // Growing the WebAssembly memory detaches its buffer, which empties every view.
+  if (outputView.floats.length === 0) outputView = createOutputView();
+  return outputView;
+}
+
+function createOutputView() {
+  const { buffer } = library.pdfium.HEAPU8;
+  return {
+    floats: new Float32Array(buffer, OUTPUT),
+    doubles: new Float64Array(buffer, OUTPUT),
+    integers: new Int32Array(buffer, OUTPUT),
+  };
 }
 
 /** Returns a view of PDFium's memory, valid until PDFium next allocates. */
@@ -38,7 +55,7 @@ export function viewMemory(pointer, byteCount) {
 
 /** Copies `bytes` into PDFium's memory. The caller frees the returned pointer. */
 export function copyToMemory(bytes) {
-  const pointer = pdfium.malloc(bytes.length);
+  const pointer = allocateMemory(bytes.length);
   viewMemory(pointer, bytes.length).set(bytes);
   return pointer;
 }
@@ -49,11 +66,18 @@ export function copyToMemory(bytes) {
  */
 export function readOutputBuffer(fillBuffer) {
   const byteCount = fillBuffer(0, 0);
-  const pointer = pdfium.malloc(byteCount);
+  const pointer = allocateMemory(byteCount);
   try {
     fillBuffer(pointer, byteCount);
     return Buffer.from(viewMemory(pointer, byteCount));
   } finally {
     pdfium.free(pointer);
   }
+}
+
+/** Address 0 is writable in WebAssembly, so an unchecked null pointer would corrupt PDFium. */
+function allocateMemory(byteCount) {
+  const pointer = pdfium.malloc(byteCount);
+  if (!pointer) throw new RangeError(`malloc(${byteCount}) failed in PDFium.`);
+  return pointer;
 }

@@ -13,6 +13,8 @@ export function renderBitmap(pageHandle, viewport, sidePixels) {
   const width = Math.max(1, Math.round(viewport.width * scale));
   const height = Math.max(1, Math.round(viewport.height * scale));
   const bitmap = pdfium.FPDFBitmap_Create(width, height, 0);
+  if (!bitmap)
+    throw new RangeError(`FPDFBitmap_Create(${width}, ${height}) failed.`);
   try {
     pdfium.FPDFBitmap_FillRect(bitmap, 0, 0, width, height, OPAQUE_WHITE);
     pdfium.FPDF_RenderPageBitmap(

@@ -39,10 +39,15 @@ export function findHiddenCharacters(
   );
   const hiddenCharacters = new Set();
   const candidatesByObject = new Map();
+  let band = null;
   let context = null;
   for (const character of characters) {
     const { object } = character;
-    if (context?.object !== object) context = describeContext(object, areas);
+    if (context?.object !== object) {
+      if (!band || !isWithinBand(object, band))
+        band = createBand(object, areas);
+      context = describeContext(object, band.areas);
+    }
     if (!object.isPainted) {
       hiddenCharacters.add(character);
     } else if (mayBeHidden(character, context)) {
@@ -66,6 +71,23 @@ export function findHiddenCharacters(
     }
   }
   return hiddenCharacters;
+}
+
+/** Selects the `areas` at an object's height, which the rest of its line can reuse. */
+function createBand({ bounds, fontSize }, areas) {
+  const top = bounds.top - fontSize;
+  const bottom = bounds.bottom + fontSize;
+  return {
+    top,
+    bottom,
+    areas: areas.filter(
+      area => area.bounds.top < bottom && area.bounds.bottom > top,
+    ),
+  };
+}
+
+function isWithinBand({ bounds }, band) {
+  return bounds.top >= band.top && bounds.bottom <= band.bottom;
 }
 
 /** Finds the graphics painted over a text object, and its contrast with the one beneath. */
