@@ -1,2 +1,1 @@
 export { buildLenderPack, redactFile } from './lender-pack.js';
-export { findTaxFileNumbers, scanTaxFileNumbers } from './tax-file-numbers.js';

@@ -1,30 +1,17 @@
+import { isDeepStrictEqual } from 'node:util';
 import { PDFDocument } from '@cantoo/pdf-lib';
 import { readPages } from '../extraction/readers/index.js';
 import { withPageRenderer } from '../extraction/readers/page-image.js';
-import {
-  exportPages,
-  inspectTextPages,
-} from '../extraction/readers/pdf/export-pages.js';
+import { inspectTextPages } from '../extraction/readers/pdf/inspect-text-pages.js';
 import { addBookmarks } from './bookmarks.js';
 import { addRasterPage } from './raster-page.js';
 import { findTaxFileNumbers } from './tax-file-numbers.js';
+import { loadVectorPages } from './vector-pages.js';
 
 const PACK_TITLE = 'Lender pack';
 const REPORT_BOOKMARK_TITLE = 'Income assessment report';
 // About 190 dpi on A4.
 const RASTER_SIDE_PIXELS = 2200;
-// Other entries, such as annotations, thumbnails and metadata, can hold unseen text.
-const COPIED_PAGE_ENTRIES = new Set([
-  'Type',
-  'Parent',
-  'MediaBox',
-  'CropBox',
-  'Rotate',
-  'UserUnit',
-  'Resources',
-  'Contents',
-  'Group',
-]);
 
 /**
  * Builds one bookmarked PDF: the report, then each piece of evidence with its
@@ -55,51 +42,62 @@ export async function buildLenderPack({ reportPdf, evidence }) {
  */
 export async function redactFile(bytes) {
   const { pages } = await readPages(bytes);
-  const boxes = findTaxFileNumbers(pages);
   const pdf = await PDFDocument.create({ updateMetadata: false });
-  await addRedactedPages(pdf, bytes, pages, boxes);
+  const boxes = await addRedactedPages(
+    pdf,
+    bytes,
+    pages,
+    findTaxFileNumbers(pages),
+  );
   return { pdfBytes: Buffer.from(await pdf.save()), boxes };
 }
 
 /**
  * The pages of a PDF share resources, so a copied page could carry the content of a
  * redacted or omitted one. A file is therefore copied whole, or rasterised whole.
+ * @returns {Promise<object[]>} `knownBoxes`, and those found in pictures on digital pages.
  */
-async function addRedactedPages(pdf, bytes, pages, boxes) {
-  const textPageNumbers = pages
-    .filter(page => page.textSource === 'text')
-    .map(page => page.pageNumber);
-  const { wordsByPageNumber, isFullyVisible } = await inspectTextPages(
+async function addRedactedPages(pdf, bytes, pages, knownBoxes) {
+  const inspections = await inspectTextPages(
     bytes,
-    textPageNumbers,
+    pages
+      .filter(page => page.textSource === 'text')
+      .map(page => page.pageNumber),
   );
-  if (isFullyVisible && boxes.length === 0) {
-    await copyPages(pdf, bytes);
-    return;
-  }
-  await withPageRenderer(bytes, async renderPage => {
-    for (const page of pages) {
-      const boundingBoxes = boxes
-        .filter(box => box.pageNumber === page.pageNumber)
-        .map(box => box.boundingBox);
-      const rendering = await renderPage(page, RASTER_SIDE_PIXELS);
+  const foundBoxes = findTaxFileNumbers(inspections.map(({ page }) => page));
+  const boxes = [
+    ...knownBoxes,
+    ...foundBoxes.filter(
+      box => !knownBoxes.some(known => isDeepStrictEqual(known, box)),
+    ),
+  ];
+  const isFullyVisible =
+    inspections.length > 0 &&
+    inspections.every(inspection => inspection.isFullyVisible);
+  const source =
+    isFullyVisible && boxes.length === 0 ? await loadVectorPages(bytes) : null;
+  if (source) await addVectorPages(pdf, source);
+  else await addRasterPages(pdf, bytes, { pages, boxes, inspections });
+  return boxes;
+}
+
+async function addVectorPages(pdf, source) {
+  for (const page of await pdf.copyPages(source, source.getPageIndices()))
+    pdf.addPage(page);
+}
+
+function addRasterPages(pdf, bytes, { pages, boxes, inspections }) {
+  return withPageRenderer(bytes, async renderPage => {
+    for (const { pageNumber, rotation } of pages) {
       await addRasterPage(
         pdf,
-        rendering,
-        boundingBoxes,
-        wordsByPageNumber.get(page.pageNumber),
+        await renderPage({ pageNumber, rotation }, RASTER_SIDE_PIXELS),
+        boxes
+          .filter(box => box.pageNumber === pageNumber)
+          .map(box => box.boundingBox),
+        inspections.find(({ page }) => page.pageNumber === pageNumber)
+          ?.textLayerWords,
       );
     }
   });
-}
-
-async function copyPages(pdf, bytes) {
-  const source = await PDFDocument.load(await exportPages(bytes));
-  for (const { node } of source.getPages()) {
-    for (const key of node.keys()) {
-      if (!COPIED_PAGE_ENTRIES.has(key.decodeText())) node.delete(key);
-    }
-  }
-  for (const page of await pdf.copyPages(source, source.getPageIndices()))
-    pdf.addPage(page);
 }

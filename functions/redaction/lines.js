@@ -5,6 +5,8 @@ const MAX_DIGIT_BOX_GAP = 3.5;
 const MAX_HEADING_DISTANCE = 3.5;
 const MAX_HEADING_INDENT = 2;
 
+const NUMBER_CELL = /^[\d -]{7,}$/;
+
 /** Separates the cells of a line's text; a space separates the words of a cell. */
 export const CELL_SEPARATOR = '\t';
 
@@ -38,23 +40,25 @@ export function getWordsInRange(line, { start, end }) {
   );
 }
 
-/** Returns the text of the cells just above `words`, which are on `lines[lineIndex]`. */
+/**
+ * Returns the text of the cells just above `words`, which are on `lines[lineIndex]`.
+ * In a column of numbers, that is the column's heading.
+ */
 export function getTextAbove(lines, lineIndex, words) {
   const height = getHeight(words[0]);
   const left = words[0].left - height * MAX_HEADING_INDENT;
   const { right } = words.at(-1);
-  const minCentreY = lines[lineIndex].centreY - height * MAX_HEADING_DISTANCE;
-  const texts = [];
-  for (
-    let index = lineIndex - 1;
-    index >= 0 && lines[index].centreY >= minCentreY;
-    index -= 1
-  ) {
-    texts.unshift(
-      getCellText(lines[index], word => word.left < right && word.right > left),
-    );
+  const isInColumn = word => word.left < right && word.right > left;
+  let topNumberY = lines[lineIndex].centreY;
+  let text = '';
+  for (let index = lineIndex - 1; index >= 0; index -= 1) {
+    const line = lines[index];
+    if (topNumberY - line.centreY > height * MAX_HEADING_DISTANCE) break;
+    const cellText = getCellText(line, isInColumn);
+    if (text === '' && NUMBER_CELL.test(cellText)) topNumberY = line.centreY;
+    else text = `${cellText} ${text}`.trim();
   }
-  return texts.join(' ');
+  return text;
 }
 
 function getCellText({ text, words, offsets }, isSelected) {

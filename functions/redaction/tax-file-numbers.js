@@ -1,24 +1,15 @@
-import {
-  toBoundingBox,
-  toRectangle,
-  uniteRectangles,
-} from '../extraction/readers/geometry.js';
+import { listCandidates, listWrappedCandidates } from './candidates.js';
+import { hasTaxDocumentTitle, hasTaxLabel } from './labels.js';
 import { buildLines, getTextAbove, getWordsInRange } from './lines.js';
-import {
-  hasTaxDocumentTitle,
-  holdsTaxFileNumber,
-  listCandidates,
-  MIN_PAYMENT_REFERENCE_LENGTH,
-  repeatsNumber,
-} from './rules.js';
+import { getRedactionBox } from './redaction-box.js';
+import { holdsTaxFileNumber, repeatsNumber } from './rules.js';
 
 const MASK_CHARACTER = '*';
 const MIN_NUMBER_LENGTH = 8;
-// In text heights. The vertical padding is small so that the next row stays legible.
-const HORIZONTAL_PADDING = 0.3;
-const VERTICAL_PADDING = 0.1;
-const MIN_BARCODE_HEIGHT = 2;
-const MAX_BARCODE_HEIGHT = 7;
+
+/**
+ * @typedef {{ candidate: Candidate, context: Context, page: Page, words: Word[] }} Occurrence
+ */
 
 /**
  * Locates the tax file numbers of one file.
@@ -28,14 +19,12 @@ const MAX_BARCODE_HEIGHT = 7;
  *   The numbers themselves are never returned.
  */
 export function scanTaxFileNumbers(pages) {
-  const findings = selectFindings(
-    pages.map(page => ({ page, lines: buildLines(page.words) })),
-  );
-  const knownNumbers = listKnownNumbers(findings);
+  const matches = selectMatches(listOccurrences(pages));
+  const knownNumbers = listNumbers(matches);
   return {
-    boxes: findings.map(finding => ({
-      pageNumber: finding.page.pageNumber,
-      boundingBox: getRedactionBox(finding),
+    boxes: matches.map(match => ({
+      pageNumber: match.page.pageNumber,
+      boundingBox: getRedactionBox(match),
     })),
     maskText: text => maskNumbers(text, knownNumbers),
   };
@@ -47,69 +36,99 @@ export function findTaxFileNumbers(pages) {
 }
 
 /** A number found once is then found everywhere in the file, labelled or not. */
-function selectFindings(linedPages) {
-  const isTaxDocument = linedPages.some(({ lines }) =>
-    hasTaxDocumentTitle(lines),
+function selectMatches(occurrences) {
+  const matches = new Set(
+    occurrences.filter(({ candidate, context }) =>
+      holdsTaxFileNumber(candidate, context),
+    ),
   );
-  const candidates = linedPages
-    .flatMap(({ page, lines }) => [
-      ...listLineCandidates(page, lines),
-      ...listAngledCandidates(page),
-    ])
-    .map(candidate => ({
-      ...candidate,
-      isMatch: holdsTaxFileNumber(candidate, {
-        ...candidate.context,
-        isTaxDocument,
-      }),
-    }));
-  const knownNumbers = listKnownNumbers(
-    candidates.filter(candidate => candidate.isMatch),
-  );
-  return candidates.filter(
-    ({ isMatch, digits }) =>
-      isMatch || knownNumbers.some(known => repeatsNumber(digits, known)),
+  const knownNumbers = listNumbers([...matches]);
+  return occurrences.filter(
+    occurrence =>
+      matches.has(occurrence) || isKnown(occurrence.candidate, knownNumbers),
   );
 }
 
-function listLineCandidates(page, lines) {
-  return lines.flatMap((line, lineIndex) =>
-    listCandidates(line.text).map(candidate => {
-      const words = getWordsInRange(line, candidate);
-      const textAbove = getTextAbove(lines, lineIndex, words);
-      return {
-        ...candidate,
-        page,
-        words,
-        context: { lineText: line.text, textAbove },
-      };
-    }),
+/** @returns {Occurrence[]} */
+function listOccurrences(pages) {
+  const linesByPage = pages.map(page => buildLines(page.words));
+  const isTaxDocument = linesByPage.some(hasTaxDocumentTitle);
+  return pages.flatMap((page, index) => [
+    ...listLineOccurrences(page, linesByPage[index], isTaxDocument),
+    ...listHiddenOccurrences(page, isTaxDocument),
+    ...listAngledOccurrences(page, isTaxDocument),
+  ]);
+}
+
+function listLineOccurrences(page, lines, isTaxDocument) {
+  const hasLabelByLine = lines.map(line => hasTaxLabel(line.text));
+  const pageHasTaxLabel = hasLabelByLine.includes(true);
+  const createOccurrence = (candidate, lineIndex) => {
+    const words = getWordsInRange(lines[lineIndex], candidate);
+    const context = {
+      lineText: lines[lineIndex].text,
+      textAbove: getTextAbove(lines, lineIndex, words),
+      pageHasTaxLabel,
+      isTaxDocument,
+    };
+    return { candidate, context, page, words };
+  };
+  const occurrences = [];
+  lines.forEach((line, lineIndex) => {
+    for (const candidate of listCandidates(line.text))
+      occurrences.push(createOccurrence(candidate, lineIndex));
+    const nextLine = lines[lineIndex + 1];
+    const followsTaxLabel =
+      hasLabelByLine[lineIndex] || hasLabelByLine[lineIndex - 1];
+    if (!followsTaxLabel || !nextLine) return;
+    listWrappedCandidates(line.text, nextLine.text).forEach((part, offset) =>
+      occurrences.push(createOccurrence(part, lineIndex + offset)),
+    );
+  });
+  return occurrences;
+}
+
+/** Text too faint to see, as under a nearly opaque box, shows when the contrast is raised. */
+function listHiddenOccurrences(page, isTaxDocument) {
+  const hiddenWords = new Set(page.hiddenWords);
+  if (hiddenWords.size === 0) return [];
+  const lines = buildLines([...page.words, ...hiddenWords]);
+  return listLineOccurrences(page, lines, isTaxDocument).filter(({ words }) =>
+    words.some(word => hiddenWords.has(word)),
   );
 }
 
-function listAngledCandidates(page) {
+function listAngledOccurrences(page, isTaxDocument) {
   return (page.angledTexts ?? []).flatMap(angledText =>
     listCandidates(angledText.text).map(candidate => ({
-      ...candidate,
+      candidate,
+      context: createLoneTextContext(angledText.text, isTaxDocument),
       page,
       words: [angledText],
-      context: { lineText: angledText.text, textAbove: '' },
     })),
   );
 }
 
-function listKnownNumbers(findings) {
-  const numbers = new Set(findings.map(finding => finding.digits));
+function createLoneTextContext(lineText, isTaxDocument) {
+  return { lineText, textAbove: '', pageHasTaxLabel: false, isTaxDocument };
+}
+
+function listNumbers(occurrences) {
+  const numbers = new Set(occurrences.map(({ candidate }) => candidate.digits));
   return [...numbers].filter(digits => digits.length >= MIN_NUMBER_LENGTH);
 }
 
+function isKnown({ digits }, knownNumbers) {
+  return knownNumbers.some(knownDigits => repeatsNumber(digits, knownDigits));
+}
+
 function maskNumbers(text, knownNumbers) {
-  const context = { lineText: text, textAbove: '', isTaxDocument: false };
+  const context = createLoneTextContext(text, false);
   let maskedText = text;
   for (const candidate of listCandidates(text)) {
     if (
       holdsTaxFileNumber(candidate, context) ||
-      knownNumbers.some(known => repeatsNumber(candidate.digits, known))
+      isKnown(candidate, knownNumbers)
     ) {
       const mask = candidate.text.replace(/\w/g, MASK_CHARACTER);
       maskedText =
@@ -119,38 +138,4 @@ function maskNumbers(text, knownNumbers) {
     }
   }
   return maskedText;
-}
-
-function getRedactionBox({ page, words, digits }) {
-  const { left, top, right, bottom } = uniteRectangles(
-    words.map(word => toRectangle(word.boundingBox, page)),
-  );
-  const textHeight = Math.min(right - left, bottom - top);
-  const rectangle = {
-    left: left - textHeight * HORIZONTAL_PADDING,
-    top: top - textHeight * VERTICAL_PADDING,
-    right: right + textHeight * HORIZONTAL_PADDING,
-    bottom: bottom + textHeight * VERTICAL_PADDING,
-  };
-  if (digits.length >= MIN_PAYMENT_REFERENCE_LENGTH)
-    rectangle.top = findBarcodeTop(page, rectangle, textHeight);
-  return toBoundingBox(rectangle, page);
-}
-
-/** A tall wordless space above a payment reference may hold a barcode that encodes it. */
-function findBarcodeTop(page, rectangle, textHeight) {
-  const bottomsAbove = page.words
-    .map(word => toRectangle(word.boundingBox, page))
-    .filter(
-      ({ left, top, right }) =>
-        top < rectangle.top && left < rectangle.right && right > rectangle.left,
-    )
-    .map(({ bottom }) => bottom);
-  const barcodeTop = Math.max(
-    rectangle.top - textHeight * MAX_BARCODE_HEIGHT,
-    ...bottomsAbove,
-  );
-  return rectangle.top - barcodeTop >= textHeight * MIN_BARCODE_HEIGHT
-    ? barcodeTop
-    : rectangle.top;
 }

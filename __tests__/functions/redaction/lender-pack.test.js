@@ -4,6 +4,7 @@ import {
   PDFName,
   PDFRawStream,
 } from '@cantoo/pdf-lib';
+import sharp from 'sharp';
 import {
   readPages,
   renderPageImage,
@@ -24,6 +25,7 @@ import {
 const INCOME = drawText('Income', 60, 700) + drawText('84,210.00', 200, 700);
 const LABEL = drawText('TFN', 60, 684);
 const TAX_RETURN = INCOME + LABEL + drawText('123456782', 200, 684);
+const DRAW_PICTURE = 'q 120 0 0 20 60 600 cm /Picture Do Q';
 // As a literal string and as a hexadecimal one.
 const TAX_FILE_NUMBER_BYTES = /123456782|313233343536373832/;
 
@@ -59,6 +61,18 @@ async function buildPack(...items) {
 async function readPageTexts(bytes) {
   const { pages } = await readPages(bytes);
   return pages.map(page => page.words.map(word => word.text).join(' '));
+}
+
+/** Builds a digital page that draws, with `drawOperators`, a picture of "TFN 123456782". */
+async function buildPdfWithPicture(drawOperators) {
+  const jpeg = await sharp(await buildPhoto(drawText('TFN 123456782', 6, 786)))
+    .extract({ left: 0, top: 0, width: 300, height: 50 })
+    .toBuffer();
+  const bytes = await buildPdf(INCOME + drawOperators, async pdf => {
+    const { ref } = await pdf.embedJpg(jpeg);
+    pdf.getPage(0).node.setXObject(PDFName.of('Picture'), ref);
+  });
+  return { bytes, jpeg };
 }
 
 describe('redactFile', () => {
@@ -164,6 +178,39 @@ describe('buildLenderPack', () => {
 
     expect((await PDFDocument.load(pack)).getPageCount()).toBe(2);
     expect(await dumpObjects(pack)).not.toMatch(TAX_FILE_NUMBER_BYTES);
+  });
+
+  test('removes a number from a small picture on a digital page', async () => {
+    const { bytes } = await buildPdfWithPicture(DRAW_PICTURE);
+
+    const pack = await buildPack({ bytes });
+
+    const wordTexts = await readWordTexts(
+      await renderPageImage(pack, { pageNumber: 2 }),
+    );
+    expect(wordTexts.sort()).toEqual(['84,210.00', 'Income', 'TFN']);
+  });
+
+  test.each([
+    ['is cropped to hide its number', `60 600 20 20 re W n ${DRAW_PICTURE}`],
+    ['no page draws', ''],
+  ])('leaves out the data of a picture that %s', async (_, drawOperators) => {
+    const { bytes, jpeg } = await buildPdfWithPicture(drawOperators);
+    expect(bytes.includes(jpeg)).toBe(true);
+
+    const pack = await buildPack({ bytes });
+
+    expect(pack.includes(jpeg)).toBe(false);
+  });
+
+  test('keeps the value of a form field in a copied file', async () => {
+    const bytes = await buildPdf(drawText('Salary', 60, 700), pdf =>
+      addTextField(pdf, '62,400.00', 200, 600),
+    );
+
+    const pack = await buildPack({ bytes });
+
+    expect(await readPageTexts(pack)).toEqual(['Report', 'Salary 62,400.00']);
   });
 
   test('removes the text of a word that a box only partly covers', async () => {

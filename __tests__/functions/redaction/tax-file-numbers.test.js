@@ -1,3 +1,4 @@
+import { grayscale } from '@cantoo/pdf-lib';
 import { extractDocuments } from '../../../functions/extraction/index.js';
 import {
   containsCentre,
@@ -84,6 +85,67 @@ test.each([
     ['BPAY TAX OFFICE 551001234567829121\t\t450.00'],
     ['551001234567829121'],
   ],
+  ['after the label "Tax ID"', ['Tax ID\t123456782'], ['123456782']],
+  ['after the label "File number"', ['File number\t123456782'], ['123456782']],
+  [
+    'after a label that also names an ABN',
+    ['TFN or ABN\t123456782'],
+    ['123456782'],
+  ],
+  [
+    'after a label that also names an account',
+    ['TFN of account holder 123456782'],
+    ['123456782'],
+  ],
+  [
+    'after a long dot leader',
+    [`TFN ${'.'.repeat(90)} 123456789`],
+    ['123456789'],
+  ],
+  ['with en dashes', ['TFN 123\\226456\\226782'], ['123–456–782']],
+  ['with full stops, under its label', ['TFN', '123.456.782'], ['123.456.782']],
+  [
+    'that wraps onto the next line',
+    ['Her tax file number is 123 456', '782 and her returns are lodged.'],
+    ['123 456', '782'],
+  ],
+  [
+    'far down its column',
+    [
+      'Name\tTFN',
+      'Ann\t111111111',
+      'Bo\t222222222',
+      'Cy\t333333333',
+      'Di\t444444444',
+    ],
+    ['111111111', '222222222', '333333333', '444444444'],
+  ],
+  [
+    'several lines below its label',
+    [
+      'Your tax file number',
+      'See the note',
+      'on privacy',
+      'overleaf',
+      '123456782',
+    ],
+    ['123456782'],
+  ],
+  [
+    'beside a page number, on a tax document',
+    ['Tax return', 'Raman 123456782 1 of 3'],
+    ['123456782 1'],
+  ],
+  [
+    'beside the name of an accounting firm',
+    ['Lee Accounting 123 456 782'],
+    ['123 456 782'],
+  ],
+  [
+    'in a reference under the biller code of the tax office',
+    ['Biller code 75556', 'Ref: 12345678265521'],
+    ['12345678265521'],
+  ],
 ])('finds a number %s', async (_, lines, expected) => {
   expect(await findRedactedTexts(lines)).toEqual(expected);
 });
@@ -118,8 +180,74 @@ test.each([
     ['TFN amounts withheld\t1,234,567'],
   ],
   ['a date after a TFN label', ['TFN declaration signed\t01/07/2026']],
+  [
+    'a member number under "TFN: Provided"',
+    ['TFN: Provided', 'Member no 123456782'],
+  ],
+  [
+    'an account number far down its column',
+    [
+      'Tax return',
+      'Account',
+      '111111111',
+      '222222222',
+      '333333333',
+      '123456782',
+    ],
+  ],
+  ['a financial year under a TFN label', ['TFN', '2025-2026']],
+  [
+    'the 13-digit reference of a notice of assessment',
+    ['Notice of assessment', 'Our reference\t123 456 782 4461'],
+  ],
+  [
+    'figures that end one row and begin the next',
+    ['TFN amounts withheld\t123 456', '782\tInterest'],
+  ],
 ])('spares %s', async (_, lines) => {
   expect(await findRedactedTexts(lines)).toEqual([]);
+});
+
+test('spares the transaction after a payment to the tax office', async () => {
+  expect(
+    await findRedactedTexts([
+      '01 Dec\tRefund ATO 876543210',
+      '02 Dec\tTransfer to 123456782',
+    ]),
+  ).toEqual(['876543210']);
+});
+
+test('finds a number under a nearly opaque box', async () => {
+  const bytes = await buildPdf(drawLines(['TFN\t123 456 782']), pdf =>
+    pdf.getPage(0).drawRectangle({
+      x: 225,
+      y: 736,
+      width: 90,
+      height: 16,
+      color: grayscale(0),
+      opacity: 0.96,
+    }),
+  );
+  const { pages } = await readPages(bytes);
+
+  expect(pages[0].words.map(word => word.text)).toEqual(['TFN']);
+  expect(findTaxFileNumbers(pages)).toHaveLength(1);
+});
+
+test('covers a barcode that is wider than the reference beneath it', async () => {
+  const content =
+    drawText('Notice of assessment', 40, 740) +
+    drawText('*171 001234567824821', 200, 100);
+  const { pages } = await readPages(await buildPdf(content));
+
+  const [{ boundingBox }] = findTaxFileNumbers(pages);
+
+  expect(toRectangle(boundingBox, pages[0])).toEqual({
+    left: expect.closeTo(88, -1),
+    top: expect.closeTo(605, -1),
+    right: expect.closeTo(440, -1),
+    bottom: expect.closeTo(704, -1),
+  });
 });
 
 test('finds a number printed sideways in the margin', async () => {

@@ -20,6 +20,7 @@ export { UnreadableFileError } from './unreadable-file-error.js';
  * @property {number} rotation Clockwise degrees that turn the displayed page upright.
  * @property {'text'|'ocr'} textSource
  * @property {Word[]} words Only those that a reader of the page can see.
+ * @property {Word[]} [hiddenWords] The rest of a digital page's words, for redaction.
  * @property {{ text: string, boundingBox: object }[]} [angledTexts] Sideways and
  *   diagonal text, which is searched for tax file numbers but holds no figures.
  */

@@ -91,6 +91,20 @@ describe('covered figures', () => {
     expect(await readEditSignals(bytes)).toEqual([]);
   });
 
+  test.each([
+    ['$______.00', '62,400.00'],
+    ['__/__/20__', '14/12/2026'],
+  ])(
+    'ignores a form field filled over the printed blank %s',
+    async (blank, value) => {
+      const bytes = await buildPdf(LABEL + drawValue(blank), pdf =>
+        addTextField(pdf, value, 198, 696),
+      );
+
+      expect(await readEditSignals(bytes)).toEqual([]);
+    },
+  );
+
   test('ignores a tax file number overtyped with zeros', async () => {
     const bytes = await buildPdf(
       drawValue('123 456 782') + WHITE_BOX + drawValue('000 000 000'),

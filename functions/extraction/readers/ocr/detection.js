@@ -13,6 +13,8 @@ const MAX_ENLARGEMENT = 2;
 const MIN_INPUT_SEGMENT_HEIGHT = 16;
 const MIN_USEFUL_ZOOM = 1.2;
 const ZOOM_MARGIN_HEIGHTS = 4;
+// The detector misses text that touches the edge of its input.
+const BOUNDS_MARGIN_PIXELS = 24;
 
 const detectionService = new DetectionService(
   onnx,
@@ -42,11 +44,22 @@ const detectionService = new DetectionService(
 export async function detectSegments(bitmap) {
   const segments = await runDetector(bitmap);
   const region = findZoomRegion(bitmap, segments);
-  if (!region) return segments;
-  const regionSegments = await runDetector(
+  return region ? runDetectorOnRegion(bitmap, region) : segments;
+}
+
+/** Like `detectSegments`, for the part of `bitmap` within `bounds`, in pixels. */
+export function detectSegmentsWithin(bitmap, bounds) {
+  return runDetectorOnRegion(
+    bitmap,
+    toRegion(bitmap, bounds, BOUNDS_MARGIN_PIXELS),
+  );
+}
+
+async function runDetectorOnRegion(bitmap, region) {
+  const segments = await runDetector(
     await toBitmap(openBitmap(bitmap).extract(region)),
   );
-  return regionSegments.map(segment => ({
+  return segments.map(segment => ({
     ...segment,
     x: segment.x + region.left,
     y: segment.y + region.top,
@@ -69,18 +82,22 @@ function findZoomRegion(bitmap, segments) {
       bottom: y + height / 2,
     })),
   );
-  const margin = textHeight * ZOOM_MARGIN_HEIGHTS;
+  const region = toRegion(bitmap, bounds, textHeight * ZOOM_MARGIN_HEIGHTS);
+  return getInputScale(region) >= getInputScale(bitmap) * MIN_USEFUL_ZOOM
+    ? region
+    : null;
+}
+
+/** Returns the whole pixels of `bitmap` within `margin` of `bounds`, as sharp extracts them. */
+function toRegion(bitmap, bounds, margin) {
   const left = Math.max(0, Math.floor(bounds.left - margin));
   const top = Math.max(0, Math.floor(bounds.top - margin));
-  const region = {
+  return {
     left,
     top,
     width: Math.min(bitmap.width, Math.ceil(bounds.right + margin)) - left,
     height: Math.min(bitmap.height, Math.ceil(bounds.bottom + margin)) - top,
   };
-  return getInputScale(region) >= getInputScale(bitmap) * MIN_USEFUL_ZOOM
-    ? region
-    : null;
 }
 
 function getInputScale({ width, height }) {

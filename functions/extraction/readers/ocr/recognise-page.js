@@ -6,7 +6,7 @@ import {
 } from '../geometry.js';
 import { openBitmap, rotateBitmap, toBitmap } from '../image.js';
 import { estimateSkew } from './deskew.js';
-import { detectSegments } from './detection.js';
+import { detectSegments, detectSegmentsWithin } from './detection.js';
 import { findRotation, invertSegment, toUpwardSegment } from './orientation.js';
 import { recogniseOnce, recogniseSegment } from './recognition.js';
 import { alignSegments, listVerticalSegments } from './segments.js';
@@ -32,16 +32,11 @@ export async function recognisePage(
     await detectUprightSegments(pageBitmap);
   const skew = estimateSkew(segments, bitmap);
   const pageSize = getPageSize(bitmap);
-  const verticalSegments = listVerticalSegments(segments);
-  const levelSegments = segments.filter(
-    segment => !verticalSegments.includes(segment),
-  );
-  const words = [];
-  for (const segment of alignSegments(levelSegments, skew)) {
-    for (const word of await recogniseSegment(bitmap, segment)) {
-      words.push(createWord(word, { bitmap, pageSize, skew }));
-    }
-  }
+  const { words, angledTexts } = await recogniseSegments(segments, {
+    bitmap,
+    pageSize,
+    skew,
+  });
   // On a page that had to be turned, the text layer is no longer upright.
   const exactWords = (rotation === 0 ? textLayerWords : []).map(word =>
     createWord(
@@ -53,8 +48,23 @@ export async function recognisePage(
     ...pageSize,
     rotation,
     words: replaceWords(words, exactWords),
-    angledTexts: await recogniseVerticalSegments(bitmap, verticalSegments),
+    angledTexts,
   };
+}
+
+/**
+ * Reads the part of an upright digital page that lies within `bounds`, in points.
+ * Nothing is deskewed, so the words line up with those of the text layer.
+ * @returns {Promise<{ words, angledTexts }>}
+ */
+export async function recognisePicture(pageBitmap, pageSize, bounds) {
+  const bitmap = await toGreyBitmap(pageBitmap);
+  const segments = await detectSegmentsWithin(
+    bitmap,
+    toRectangle(toBoundingBox(bounds, pageSize), bitmap),
+  );
+  const skew = estimateSkew([], bitmap);
+  return recogniseSegments(segments, { bitmap, pageSize, skew });
 }
 
 /**
@@ -70,6 +80,21 @@ export async function recogniseRegions(pageBitmap, boundingBoxes) {
     );
   }
   return readings;
+}
+
+async function recogniseSegments(segments, { bitmap, pageSize, skew }) {
+  const verticalSegments = listVerticalSegments(segments);
+  const levelSegments = segments.filter(
+    segment => !verticalSegments.includes(segment),
+  );
+  const words = [];
+  for (const segment of alignSegments(levelSegments, skew)) {
+    for (const word of await recogniseSegment(bitmap, segment)) {
+      words.push(createWord(word, { bitmap, pageSize, skew }));
+    }
+  }
+  const angledTexts = await recogniseVerticalSegments(bitmap, verticalSegments);
+  return { words, angledTexts };
 }
 
 /** Vertical text may run either way, so both readings are kept for redaction to search. */

@@ -5,6 +5,7 @@ import {
   findWordAt,
   hasDigit,
   isAmount,
+  isBlankField,
   isRedactionMask,
   MAX_SIGNALS_PER_PAGE,
 } from './edit-signal.js';
@@ -25,7 +26,7 @@ export function findCoveredFigures(pageNumber, { words, hiddenWords }) {
     word => hasDigit(word) && !isRedactionMask(word),
   );
   const pairs = hiddenWords
-    .filter(hasDigit)
+    .filter(word => hasDigit(word) && !isBlankField(word))
     .map(hiddenWord => [hiddenWord, findWordAt(figures, hiddenWord)]);
   return reportDifferentFigures(pageNumber, pairs);
 }

@@ -7,6 +7,8 @@ const DATE = /^\d{1,2}[/.-]\w{1,3}[/.-]\d{2,4}$/;
 // What an honest client types over a tax file number or an account number.
 const REDACTION_MASK =
   /^[0\W]*0{3}[0\W]*$|^[x\W]+$|[x*]{3}|redacted|removed|withheld/i;
+// What a form prints where a value is to be written: "$____.00", "__/__/20__" or ".00".
+const BLANK_FIELD = /^(?=.*(?:__|\.\.))[\W_]*(?:00|20)?[\W_]*$|^\$?\.00$/;
 
 /**
  * Describes one changed word. A plain number is not quoted, since it may be part
@@ -41,6 +43,10 @@ export function hasDigit({ text }) {
 
 export function isAmount({ text }) {
   return AMOUNT.test(text);
+}
+
+export function isBlankField({ text }) {
+  return BLANK_FIELD.test(text);
 }
 
 export function isRedactionMask({ text }) {

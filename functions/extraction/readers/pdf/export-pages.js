@@ -1,33 +1,6 @@
-import { hasOverlap } from '../geometry.js';
 import { UnreadableFileError } from '../unreadable-file-error.js';
-import { flattenPage, withDocument, withPage } from './document.js';
+import { flattenPage, withDocument } from './document.js';
 import { pdfium, readOutputBuffer } from './pdfium.js';
-import { readTextLayer } from './text-layer.js';
-
-/**
- * Reads the visible words of a PDF's digital pages, for a file about to be shared.
- * @returns {Promise<{ wordsByPageNumber: Map<number, Word[]>, isFullyVisible: boolean }>}
- *   `isFullyVisible` is true when these are all of the file's pages, and none has
- *   hidden text or a partly covered image.
- */
-export async function inspectTextPages(bytes, pageNumbers) {
-  const wordsByPageNumber = new Map();
-  if (pageNumbers.length === 0)
-    return { wordsByPageNumber, isFullyVisible: false };
-  return withDocument(bytes, document => {
-    let isFullyVisible = pageNumbers.length === document.pageCount;
-    for (const pageNumber of pageNumbers) {
-      const { words, hiddenWords, graphics } = withPage(
-        document,
-        pageNumber,
-        readTextLayer,
-      );
-      wordsByPageNumber.set(pageNumber, words);
-      isFullyVisible &&= hiddenWords.length === 0 && !hasCoveredImage(graphics);
-    }
-    return { wordsByPageNumber, isFullyVisible };
-  });
-}
 
 /**
  * Writes a PDF's pages to a new, unencrypted file, with form values flattened and
@@ -60,15 +33,4 @@ export function exportPages(bytes) {
       pdfium.FPDF_CloseDocument(copyHandle);
     }
   });
-}
-
-function hasCoveredImage(graphics) {
-  return graphics
-    .filter(({ type }) => type === 'image')
-    .some(image =>
-      graphics.some(
-        other =>
-          other.zIndex > image.zIndex && hasOverlap(other.bounds, image.bounds),
-      ),
-    );
 }

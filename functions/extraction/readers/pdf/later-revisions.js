@@ -1,4 +1,3 @@
-import { createHash } from 'node:crypto';
 import { containsCentre } from '../geometry.js';
 import { UnreadableFileError } from '../unreadable-file-error.js';
 import { withDocument, withUnflattenedPage } from './document.js';
@@ -6,10 +5,12 @@ import {
   createEditSignal,
   findWordAt,
   isAmount,
+  isBlankField,
   isRedactionMask,
   MAX_SIGNALS_PER_PAGE,
 } from './edit-signal.js';
-import { pdfium, readOutputBuffer } from './pdfium.js';
+import { pdfium } from './pdfium.js';
+import { hashImage } from './pictures.js';
 import { readTextLayer } from './text-layer.js';
 
 const END_OF_FILE_MARKER = '%%EOF';
@@ -78,13 +79,6 @@ function readPageContents(bytes) {
   );
 }
 
-function hashImage({ handle }) {
-  const data = readOutputBuffer((pointer, length) =>
-    pdfium.FPDFImageObj_GetImageDataRaw(handle, pointer, length),
-  );
-  return createHash('sha256').update(data).digest('hex');
-}
-
 function excludePages(pages, excludedPages) {
   const excludedKeys = new Set(excludedPages.map(page => page.key));
   return pages.filter(page => !excludedKeys.has(page.key));
@@ -109,6 +103,7 @@ function describeChanges(originalPage, currentPage) {
   const changes = excludeWords(currentPage.words, originalPage.words)
     .filter(addedWord => !isRedactionMask(addedWord))
     .map(addedWord => [findWordAt(removedWords, addedWord), addedWord])
+    .filter(([removedWord]) => !removedWord || !isBlankField(removedWord))
     .filter(
       ([removedWord, addedWord]) =>
         removedWord || (isAmount(addedWord) && !originalPage.hasForm),

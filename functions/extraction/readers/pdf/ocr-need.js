@@ -1,5 +1,6 @@
 import { containsCentre, getArea } from '../geometry.js';
 import { UNMAPPED_CHARACTER } from './characters.js';
+import { isPicture } from './pictures.js';
 
 const MAX_GARBLED_WORD_SHARE = 0.4;
 // One or two unmapped words are usually a barcode font.
@@ -13,8 +14,6 @@ const PICTURE_THRESHOLDS = [
 ];
 // An image beneath this many words is stationery, and the words are the content.
 const STATIONERY_WORD_COUNT = 80;
-// A coarser image is a stretched fill or gradient: 0.3 is about 40 dpi.
-const MIN_PIXELS_PER_SQUARE_POINT = 0.3;
 // A rectangle has 5 segments, and a typical glyph outline about 25.
 const MIN_OUTLINE_SEGMENT_COUNT = 10;
 const OUTLINE_SEGMENTS_PER_WORD = 125;
@@ -34,7 +33,7 @@ export function needsOcr({ viewport, words, graphics }) {
   return (
     words.filter(isUnmappedWord).length > MAX_UNMAPPED_WORD_COUNT ||
     isGarbled(words) ||
-    hasPicture(viewport, words, graphics) ||
+    hasLargePicture(viewport, words, graphics) ||
     hasOutlinedText(words, graphics)
   );
 }
@@ -51,14 +50,9 @@ function isGarbledWord({ text }) {
 }
 
 /** Scanners may store a page as many strips, so the areas of all images are summed. */
-function hasPicture(viewport, words, graphics) {
+function hasLargePicture(viewport, words, graphics) {
   let pictureArea = 0;
-  for (const { type, bounds, pixelCount } of graphics) {
-    if (
-      type !== 'image' ||
-      pixelCount < getArea(bounds) * MIN_PIXELS_PER_SQUARE_POINT
-    )
-      continue;
+  for (const { bounds } of graphics.filter(isPicture)) {
     const overlaidWordCount = words.filter(word =>
       containsCentre(bounds, word),
     ).length;

@@ -78,7 +78,7 @@ function inspectPages(document, pageNumbers) {
 
 function inspectPage(document, pageNumber) {
   const textLayer = withPage(document, pageNumber, readTextLayer);
-  const { viewport, angledTexts } = textLayer;
+  const { viewport, hiddenWords, angledTexts } = textLayer;
   const { width, height, rotation } = viewport;
   const words = isGarbled(textLayer.words)
     ? []
@@ -94,6 +94,7 @@ function inspectPage(document, pageNumber) {
       rotation,
       textSource: 'text',
       words,
+      hiddenWords,
       angledTexts,
     },
     viewport,
@@ -128,7 +129,7 @@ async function recognisePdfPage(document, page, viewport) {
     page.words.filter(word => word.confidence === 1),
   );
   return {
-    ...page,
+    pageNumber: page.pageNumber,
     ...result,
     rotation: (page.rotation + result.rotation) % 360,
     textSource: 'ocr',

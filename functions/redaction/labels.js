@@ -1,0 +1,73 @@
+import { CELL_SEPARATOR } from './lines.js';
+
+// The patterns allow for OCR, which loses spaces and confuses i, l and 1.
+export const TAX_FILE_NUMBER_LABEL =
+  /\bT\.? ?F\.? ?N(?![a-z]{3})|tax[\s-]*f[il1]{1,2}e(?![a-mo-z])/i;
+// These also name other identifiers, so they count only with a valid checksum.
+const TAX_IDENTIFIER_LABEL =
+  /\bTIN\b|tax(payer|ation)?\s*(id|no\b|num|ref|#)|\bfile\s*(no\b|num|#)/i;
+const ANY_TAX_LABEL = new RegExp(
+  `${TAX_FILE_NUMBER_LABEL.source}|${TAX_IDENTIFIER_LABEL.source}`,
+  'i',
+);
+// 75556 is the tax office's BPAY biller code.
+export const TAX_OFFICE_NAME = /\bATO(?![a-z])|tax(ation)?\s*office|\b75556\b/i;
+export const PAYMENT_REFERENCE_LABEL =
+  /\bPRN|payment\s*reference\s*number|EFT\s*code/i;
+export const OTHER_NUMBER_LABEL =
+  /\b(ABN|ACN|ARBN|BSB|USI|AFSL|A\/C|acct?|id|ph|tel|fax|card)(?![a-z])|account(?!an|ing)|member|(business|company|employee|payroll|customer|client|agent)\s*(no|num|#)|licen[cs]e|policy|receipt|invoice|phone|mobile|\b\d{3}-\d{3}\s*$/i;
+
+const TAX_DOCUMENT_TITLE =
+  /tax\s*(return|estimate)|notice\s*of\s*(amended\s*)?assessment|(income|activity)\s*statement|payment\s*summary|statement\s*of\s*distribution/i;
+const TITLE_LINE_COUNT = 20;
+const MAX_TITLE_CHARACTERS = 70;
+
+const DIGIT_GROUP = /\d{3}/;
+// What a payslip prints instead of the number.
+const WITHHELD_VALUE =
+  /provided|supplied|quoted|exempt|\b(yes|held|on\s*file)\b|[*x]{3}/i;
+
+/** Whether a page's lines open with the title of a document that carries a tax file number. */
+export function hasTaxDocumentTitle(lines) {
+  return lines
+    .slice(0, TITLE_LINE_COUNT)
+    .filter(line => TAX_DOCUMENT_TITLE.test(line.text))
+    .flatMap(line => line.text.split(CELL_SEPARATOR))
+    .some(
+      cell =>
+        cell.length <= MAX_TITLE_CHARACTERS && TAX_DOCUMENT_TITLE.test(cell),
+    );
+}
+
+/** Whether `text` has any wording that can label a tax file number. */
+export function hasTaxLabel(text) {
+  return ANY_TAX_LABEL.test(text);
+}
+
+/** Whether `text` has "TFN" or "tax file", with no number or other label after it. */
+export function isCertainLabel(text) {
+  const remainder = getTextAfterLast(TAX_FILE_NUMBER_LABEL, text);
+  return (
+    remainder !== null &&
+    !DIGIT_GROUP.test(remainder) &&
+    !OTHER_NUMBER_LABEL.test(remainder)
+  );
+}
+
+/** Whether `text` has a tax label with no value yet, as in "Tax ID" or "TFN of member". */
+export function isPossibleLabel(text) {
+  const remainder = getTextAfterLast(ANY_TAX_LABEL, text);
+  return (
+    remainder !== null &&
+    !DIGIT_GROUP.test(remainder) &&
+    !WITHHELD_VALUE.test(remainder)
+  );
+}
+
+/** Returns null when `pattern` does not match. */
+function getTextAfterLast(pattern, text) {
+  const match = pattern.exec(text);
+  if (!match) return null;
+  const remainder = text.slice(match.index + match[0].length);
+  return getTextAfterLast(pattern, remainder) ?? remainder;
+}
