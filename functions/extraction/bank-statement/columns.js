@@ -14,6 +14,8 @@ const MAX_HEADING_WORD_COUNT = 5;
 const MAX_RIGHT_OFFSET_POINTS = 70;
 const MAX_LEFT_OFFSET_POINTS = 20;
 const MIN_COLUMN_SHARE = 0.06;
+// The last word of an unknown heading, such as "Cleared balance", is its key.
+const HEAD_NOUN = /^(?!open|start|statement|end )\S+ (date|amount|balance)$/i;
 
 /**
  * Finds the header rows of transaction tables.
@@ -86,7 +88,9 @@ function readWrappedHeading(cell, nearCells) {
 function splitHeadings(span) {
   const match = COLUMN_HEADINGS.matchStart(span.text);
   if (!match) {
-    return [{ ...span, key: null }];
+    return [
+      { ...span, key: HEAD_NOUN.exec(span.text)?.[1].toLowerCase() ?? null },
+    ];
   }
   const unit = /^(?:[^a-z]|AUD|A\$)*/i.exec(span.text.slice(match.end))[0];
   const end = match.end + unit.length;

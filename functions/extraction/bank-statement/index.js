@@ -56,7 +56,7 @@ function extractStatement(statement) {
       fields: indexFields([
         accountName,
         ...buildPeriodFields(period ?? derivePeriod(dates), isIncomplete),
-        ...buildBalanceFields(account, { isIncomplete }),
+        ...buildBalanceFields(account, { isIncomplete, accounts }),
       ]),
       lines: [],
       transactions: buildTransactions(account, dates, period),

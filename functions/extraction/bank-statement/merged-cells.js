@@ -3,7 +3,8 @@ import { findDates } from '../text/index.js';
 import { MONEY_KEYS } from './columns.js';
 import { splitRowParts } from './row-parts.js';
 
-const MAX_EDGE_OFFSET_POINTS = 4;
+const BOUNDARY_KEYS = ['date', ...MONEY_KEYS];
+const WEEKDAY = /^(?:mon|tue|wed|thu|fri|sat|sun)\S*$/i;
 const AMOUNT_END = /\d\.\d\d[-)]?(?: ?(?:CR|DR|OD))?$/i;
 const SIGN_MARKER = /^(?:CR|DR|OD|AUD|[-+CD])$/i;
 
@@ -17,7 +18,11 @@ export function splitMergedCells(rowParts, headers) {
   return rowParts.map(parts => {
     columns = headers.get(parts) ?? columns;
     const { row } = parts;
-    const cells = row.cells.flatMap(cell => splitCell(cell, columns));
+    const isDateOrFigure = cell =>
+      [...parts.dates, ...parts.figures].some(({ span }) => span === cell);
+    const cells = row.cells.flatMap(cell =>
+      isDateOrFigure(cell) ? cell : splitCell(cell, columns),
+    );
     return cells.length === row.cells.length || headers.has(parts)
       ? parts
       : { ...splitRowParts({ cells }), row };
@@ -26,9 +31,11 @@ export function splitMergedCells(rowParts, headers) {
 
 function splitCell(cell, columns) {
   const spanned = columns.filter(
-    column => getHorizontalOverlap(column, cell) > 0,
+    column =>
+      BOUNDARY_KEYS.includes(column.key) &&
+      getHorizontalOverlap(column, cell) > 0,
   );
-  if (spanned.length < 2) {
+  if (spanned.length === 0) {
     return [cell];
   }
   for (let index = 1; index < cell.words.length; index++) {
@@ -36,7 +43,8 @@ function splitCell(cell, columns) {
     const tail = createSpan(cell.words.slice(index), cell);
     if (
       spanned.some(
-        column => endsAmount(head, tail, column) || startsDate(tail, column),
+        column =>
+          endsAmount(head, tail, column) || startsDate(head, tail, column),
       )
     ) {
       return [head, ...splitCell(tail, spanned)];
@@ -55,10 +63,14 @@ function endsAmount(head, tail, column) {
   );
 }
 
-function startsDate(tail, column) {
+function startsDate(head, tail, column) {
+  const isUnderHeading =
+    column.key === 'date' && getHorizontalOverlap(column, tail.words[0]) > 0;
   return (
-    column.key === 'date' &&
-    Math.abs(tail.left - column.left) <= MAX_EDGE_OFFSET_POINTS &&
-    findDates(tail.text)[0]?.start === 0
+    isUnderHeading &&
+    findDates(`${head.text} ${tail.text}`).some(
+      ({ start }) => start === head.text.length + 1,
+    ) &&
+    !WEEKDAY.test(head.text)
   );
 }

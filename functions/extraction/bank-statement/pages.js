@@ -4,7 +4,11 @@ import { addAmbiguousDates } from './ambiguous-dates.js';
 import { findTableHeaders } from './columns.js';
 import { completeDayNumbers } from './day-numbers.js';
 import { splitMergedCells } from './merged-cells.js';
-import { splitSidebar, splitTwinTables } from './panels.js';
+import {
+  splitSidebar,
+  splitSummarySidebar,
+  splitTwinTables,
+} from './panels.js';
 import { findPeriods } from './period.js';
 import { splitRowParts } from './row-parts.js';
 
@@ -63,7 +67,9 @@ function readPanels(page) {
   if (twinPages) {
     return { tables: twinPages.map(readRows), sidebarPages: [] };
   }
-  const split = columns && splitSidebar(page, whole.rowParts, columns);
+  const split = columns
+    ? splitSidebar(page, whole.rowParts, columns)
+    : splitSummarySidebar(page, whole.rowParts);
   return split
     ? { tables: [readRows(split.tablePage)], sidebarPages: [split.sidebarPage] }
     : { tables: [whole], sidebarPages: [] };

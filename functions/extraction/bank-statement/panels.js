@@ -1,10 +1,9 @@
 import { partitionPage } from '../forms/panels.js';
-import { getHeight } from '../layout/index.js';
 import { MONEY_KEYS } from './columns.js';
+import { SUMMARY_LABELS } from './vocabulary.js';
 
 const MIN_GUTTER_POINTS = 8;
 const MIN_TABLE_COLUMN_COUNT = 3;
-const MAX_TITLE_DISTANCE_LINES = 3;
 const MIN_LABEL_COUNT = 3;
 const MAX_SHARED_ROW_SHARE = 0.8;
 
@@ -23,11 +22,12 @@ export function splitTwinTables(page, columns) {
     return null;
   }
   const { left, top } = columns[half];
-  const titleTop = top - MAX_TITLE_DISTANCE_LINES * getHeight(columns[half]);
-  return partitionPage(
-    page,
-    cell => cell.left > left - MIN_GUTTER_POINTS && cell.top > titleTop,
-  );
+  const isOnRight = cell => cell.left > left - MIN_GUTTER_POINTS;
+  // One cell over the right table is its title; several belong to the page's summary.
+  const rowAbove = page.rows.findLast(row => row.bottom < top);
+  const hasTitle = rowAbove?.cells.filter(isOnRight).length === 1;
+  const tableTop = hasTitle ? rowAbove.top : top;
+  return partitionPage(page, cell => isOnRight(cell) && cell.bottom > tableTop);
 }
 
 /**
@@ -54,6 +54,35 @@ export function splitSidebar(page, rowParts, columns) {
       !isTableColumn(rowParts, isOutside),
   );
   if (!isInSidebar) {
+    return null;
+  }
+  const [tablePage, sidebarPage] = partitionPage(page, isInSidebar);
+  return { tablePage, sidebarPage };
+}
+
+/**
+ * Separates a summary that stands left of a table with no known header, whose
+ * left edge is where most of its rows start.
+ * @returns {{ tablePage, sidebarPage }|null}
+ */
+export function splitSummarySidebar(page, rowParts) {
+  const getMedianLeft = isSelected => {
+    const lefts = rowParts
+      .filter(isSelected)
+      .map(({ row }) => row.left)
+      .sort((first, second) => first - second);
+    return lefts[Math.floor(lefts.length / 2)];
+  };
+  const tableLeft = Math.min(
+    getMedianLeft(({ dates }) => dates.length > 0),
+    getMedianLeft(({ figures }) => figures.length > 0),
+  );
+  const isInSidebar = cell => cell.right < tableLeft - MIN_GUTTER_POINTS;
+  const hasSummary = page.rows.some(
+    ({ cells }) =>
+      isInSidebar(cells[0]) && SUMMARY_LABELS.matchWhole(cells[0].text),
+  );
+  if (!hasSummary) {
     return null;
   }
   const [tablePage, sidebarPage] = partitionPage(page, isInSidebar);

@@ -69,8 +69,13 @@ function listDateDoubts(transactions, dates, period) {
     const isUnread = isDateExpected && !entry.hasOwnDate;
     const isEstimated = entry.dates[0].month === null;
     const { isOcr } = entry.lines[0].row;
+    const mayBeOtherDate =
+      isOutOfOrder && findDates(entry.description).length > 0;
     return (
-      isEstimated || isOutsidePeriod || (isOcr && (isOutOfOrder || isUnread))
+      isEstimated ||
+      isOutsidePeriod ||
+      mayBeOtherDate ||
+      (isOcr && (isOutOfOrder || isUnread))
     );
   });
 }
@@ -120,36 +125,45 @@ export function buildTransactions(account, dates, period) {
  * may have been misread or missed, the closing balance is uncertain, so an
  * incomplete reading is never presented as complete.
  */
-export function buildBalanceFields(account, { isIncomplete }) {
-  const { opening, closing, transactions, breakCount } = account;
+export function buildBalanceFields(account, { isIncomplete, accounts }) {
+  const { opening, closing, transactions } = account;
   const { openingCents, closingCents } = deriveBalances(transactions);
-  const isDoubtful =
-    isIncomplete || (breakCount > 0 && !isReadingSound(account));
+  const isDoubtful = isIncomplete || mayBeMisread(account);
+  // A misreading anywhere may have put the ends of this account in the wrong rows.
+  const derivedConfidence =
+    isIncomplete || accounts.some(mayBeMisread)
+      ? CONFIDENCE.uncertain
+      : CONFIDENCE.likely;
   const balanceSpans = transactions.map(entry => entry.balance?.span);
   return [
     buildBalanceField('openingBalance', opening, {
       derivedCents: openingCents,
+      derivedConfidence,
       derivedSpan: balanceSpans.find(Boolean),
       maxConfidence: CONFIDENCE.verified,
     }),
     buildBalanceField('closingBalance', closing, {
       derivedCents: closingCents,
+      derivedConfidence,
       derivedSpan: balanceSpans.findLast(Boolean),
       maxConfidence: isDoubtful ? CONFIDENCE.uncertain : CONFIDENCE.verified,
     }),
   ];
 }
 
+function mayBeMisread(account) {
+  return account.breakCount > 0 && !isReadingSound(account);
+}
+
 function buildBalanceField(
   name,
   printed,
-  { derivedCents, derivedSpan, maxConfidence },
+  { derivedCents, derivedConfidence, derivedSpan, maxConfidence },
 ) {
   if (!printed) {
-    const confidence = Math.min(CONFIDENCE.likely, maxConfidence);
     return derivedCents === null
       ? null
-      : buildMoneyField(name, derivedCents, confidence, derivedSpan);
+      : buildMoneyField(name, derivedCents, derivedConfidence, derivedSpan);
   }
   // A balance that the rows contradict is either altered or another figure, wrongly taken.
   const unconfirmed =

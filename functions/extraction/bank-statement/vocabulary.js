@@ -12,7 +12,8 @@ export const COLUMN_HEADINGS = compilePhrases({
     activity, item, what, remarks`,
   reference: `reference, ref, ref no, type, transaction type, code, cheque no,
     chq no, serial, receipt, card, time, status, currency, foreign amount,
-    original amount, foreign currency, rate`,
+    original amount, foreign currency, rate, method, channel, account,
+    notes, no, seq, id, local amount`,
   category: 'category, categories, tags',
   debit: `debit, debits, debit amount, amount debited, debited, dr, withdrawal,
     withdrawals, withdrawal amount, withdrawn, money out, paid out, out,
@@ -27,7 +28,7 @@ export const COLUMN_HEADINGS = compilePhrases({
     in out, money in out, withdrawals deposits, deposits withdrawals`,
   balance: `balance, bal, running balance, running bal, running total,
     account balance, ledger balance, closing balance, daily balance,
-    new balance, balance after, available balance, end of day balance`,
+    new balance, balance after, available balance, end of day balance, end of day`,
 });
 
 const OPENING_PHRASES = `opening balance, opening bal, open balance,
@@ -35,11 +36,13 @@ const OPENING_PHRASES = `opening balance, opening bal, open balance,
   previous statement balance, last statement balance, starting balance,
   start balance, beginning balance, balance at start, balance at the start,
   balance at beginning, balance from last statement, prior balance,
-  balance from previous statement, you started with, started with`;
+  balance from previous statement, you started with, started with,
+    balance last statement`;
 const CLOSING_PHRASES = `closing balance, closing bal, close balance,
   statement closing balance, ending balance, end balance, final balance,
   balance at end, balance at the end, balance at close, statement balance,
-  you ended with, ended with, you finished with, finished with`;
+  you ended with, ended with, you finished with, finished with,
+    balance this statement`;
 const BROUGHT_FORWARD_PHRASES = `brought forward, balance brought forward,
   balance forward, balance bf, balance bfwd, bal bf, bal bfwd, brought fwd,
   balance brought fwd, carried forward from previous page`;

@@ -33,21 +33,31 @@ export function selectItems(items, ...keys) {
 }
 
 /**
- * Adds to each item the `key` of the longest phrase of `vocabulary` in its
- * label, and `isWholeLabel` when the phrase is all of it but a note in brackets.
+ * Adds to each item the `key` of the phrase of `vocabulary` in its label, and
+ * `isWholeLabel` when the phrase is all of it but a note in brackets.
  */
 export function keyItems(items, vocabulary) {
   return items.map(item => {
+    const { label } = item;
     const wholeMatch =
-      vocabulary.matchWhole(item.label) ??
-      vocabulary.matchWhole(item.label.replace(TRAILING_NOTE, ''));
-    const match = wholeMatch ?? vocabulary.matchWithin(item.label);
+      vocabulary.matchWhole(label) ??
+      vocabulary.matchWhole(label.replace(TRAILING_NOTE, ''));
+    const match = wholeMatch ?? matchPart(label, vocabulary);
     return {
       ...item,
       key: match?.key ?? null,
       isWholeLabel: Boolean(wholeMatch),
     };
   });
+}
+
+// The longest phrase decides, except in a list: "Salary, wages or other income" is salary.
+function matchPart(label, vocabulary) {
+  const longest = vocabulary.matchWithin(label);
+  const leading = vocabulary.matchStart(label);
+  const isList =
+    leading && /^(?:,| or| and) /.test(label.slice(leading.end, longest.start));
+  return isList ? leading : longest;
 }
 
 /**

@@ -1,5 +1,6 @@
 import { groupBy } from '../../domain/collections.js';
 
+import { findCellAbove } from '../layout/index.js';
 import { labelItem } from './item-labels.js';
 import { findItemCode, splitRowItems } from './row-amounts.js';
 import {
@@ -20,6 +21,7 @@ const LABEL_PREFIX =
  * @property {object} row
  * @property {number} left The left edge of its label; 0 when the label is in another row.
  * @property {string} label Without item and box codes; '' when there is none.
+ * @property {string} caption The text over its last amount; '' when there is none.
  * @property {string|null} code The number of the form's item, such as '1' or 'D5'.
  * @property {{ cents, isSigned, span }|null} amount This year's value.
  * @property {object[]} amounts Every amount.
@@ -73,6 +75,7 @@ export function readItems(pages, sections) {
           row,
           left,
           label: cleanLabel(label),
+          caption: findCaptionText(page, amounts),
           code: findItemCode(row),
           amounts,
           isHeading: Boolean(headingKey),
@@ -103,6 +106,12 @@ function scaleThousands(amounts, page) {
   for (const amount of isInThousands ? amounts : []) {
     amount.cents *= amount.span.text.includes('$') ? 1 : 1000;
   }
+}
+
+function findCaptionText(page, amounts) {
+  const cell =
+    amounts.length > 0 ? findCellAbove(page, amounts.at(-1).span) : null;
+  return cell?.text ?? '';
 }
 
 function cleanLabel(label) {

@@ -1,5 +1,13 @@
 import { groupBy, listUnique } from '../../domain/collections.js';
-import { findColumn } from '../layout/index.js';
+import {
+  findColumn,
+  getAlignmentError,
+  getLineGap,
+  joinSpans,
+} from '../layout/index.js';
+
+const MAX_WRAP_GAP_LINES = 0.6;
+const MAX_ALIGNMENT_ERROR_POINTS = 3;
 
 /**
  * In a table with one row for each employer or business, the headings are the
@@ -14,12 +22,14 @@ export function splitTableRows(items, findKey) {
         .filter(key => key && key !== 'unrelated'),
     ).length;
   let headings = [];
-  return groupBy(items, item => item.row)
-    .flatMap(rowItems => {
+  const rowGroups = groupBy(items, item => item.row);
+  return rowGroups
+    .flatMap((rowItems, rowIndex) => {
       const [{ row }] = rowItems;
       const amounts = rowItems.flatMap(item => item.amounts);
       if (amounts.length === 0) {
-        headings = countKeys(row.cells) >= 2 ? row.cells : headings;
+        const cells = joinWrappedHeadings(rowGroups[rowIndex - 1], row);
+        headings = countKeys(cells) >= 2 ? cells : headings;
         return rowItems;
       }
       const columns = amounts.map(({ span }) => findColumn(headings, span));
@@ -30,11 +40,27 @@ export function splitTableRows(items, findKey) {
       return amounts.map((amount, index) => ({
         ...rowItems[0],
         label: columns[index] ? buildLabel(row, columns[index]) : '',
+        caption: '',
         amount,
         amounts: [amount],
       }));
     })
     .map((item, index) => ({ ...item, index }));
+}
+
+// Returns the cells of `row`, each joined to any line of its heading in the row of `upperItems`.
+function joinWrappedHeadings(upperItems, row) {
+  const upperRow = upperItems?.[0].row;
+  const isWrapped =
+    upperItems?.every(item => item.amounts.length === 0) &&
+    upperRow.index === row.index - 1 &&
+    getLineGap(upperRow, row) < MAX_WRAP_GAP_LINES;
+  const areStacked = (upper, lower) =>
+    getAlignmentError(upper, lower) <= MAX_ALIGNMENT_ERROR_POINTS;
+  const upperCells = isWrapped ? upperRow.cells : [];
+  return row.cells.map(cell =>
+    joinSpans([...upperCells.filter(upper => areStacked(upper, cell)), cell]),
+  );
 }
 
 function buildLabel(row, heading) {

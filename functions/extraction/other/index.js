@@ -4,6 +4,7 @@ import { buildDocument, splitDocuments } from '../forms/documents.js';
 import { listYearMentions } from '../forms/financial-year.js';
 import { removeSpecks } from '../forms/specks.js';
 import { findTitleKey } from '../forms/titles.js';
+import { CONFIDENCE } from '../layout/index.js';
 import { readEmploymentLetter } from './employment-letter.js';
 import { readIncomeStatements } from './income-statement.js';
 import { readProfitAndLoss } from './profit-and-loss.js';
@@ -11,6 +12,7 @@ import { listCueKeys } from './sentences.js';
 import { SUBTYPE_CUES, TITLES } from './vocabulary.js';
 
 const MIN_CUE_COUNT = 3;
+const MIN_SUPPORTING_CUE_COUNT = 2;
 // `keyFields` are those that together show a document to be of the subtype, given its `wording`.
 const SUBTYPES = {
   profitAndLoss: {
@@ -60,9 +62,27 @@ function extractDocuments({ identity, pages }) {
       SUBTYPES[subtype].keyFields.every(name => fields[name]),
     );
   return (
-    evidenced ??
+    evidenced?.map(document => markMainFigure(document, pages)) ??
     titled ?? [buildDocument(pages, { subtype: 'otherEvidence', fields: [] })]
   );
+}
+
+// With no title, arithmetic or typical wording must show that the main figure means what its label suggests.
+function markMainFigure(document, pages) {
+  const cueCount = pages
+    .flatMap(listSubtypeCues)
+    .filter(key => key === document.subtype).length;
+  const [name] = SUBTYPES[document.subtype].keyFields;
+  const field = document.fields[name];
+  if (
+    !field ||
+    field.confidence === CONFIDENCE.verified ||
+    cueCount >= MIN_SUPPORTING_CUE_COUNT
+  ) {
+    return document;
+  }
+  const markedField = { ...field, confidence: CONFIDENCE.uncertain };
+  return { ...document, fields: { ...document.fields, [name]: markedField } };
 }
 
 function readAsSubtype(pages, subtype) {
@@ -71,9 +91,12 @@ function readAsSubtype(pages, subtype) {
     .map(reading => buildDocument(reading.pages, { subtype, ...reading }));
 }
 
+function listSubtypeCues(page) {
+  return page.rows.flatMap(row => listCueKeys(row.text, SUBTYPE_CUES));
+}
+
 function findSubtype(page) {
-  const cueKeys = page.rows.flatMap(row => listCueKeys(row.text, SUBTYPE_CUES));
-  const [commonest = []] = groupBy(cueKeys, key => key).sort(
+  const [commonest = []] = groupBy(listSubtypeCues(page), key => key).sort(
     (first, second) => second.length - first.length,
   );
   const cuedSubtype = commonest.length >= MIN_CUE_COUNT ? commonest[0] : null;

@@ -37,7 +37,9 @@ function scoreReportName(text) {
   const isOtherText =
     findParty(text) === 'adviser' ||
     TITLES.matchWithin(text) ||
-    /\d{4}|\b(?:accrual|cash|draft|unaudited)\b/i.test(text);
+    /\d{4}|\b(?:accrual|cash|draft|unaudited|report|accounts|statements?|summary)\b/i.test(
+      text,
+    );
   return isOtherText ? 0 : scoreBusinessName(text);
 }
 
@@ -67,9 +69,13 @@ function findBusinessName(pages) {
     );
   return chooseNameField('businessName', [
     ...labelled.map(name => ({ ...name, score: LABEL_SCORE })),
-    ...titles.map((name, index) => ({
-      ...name,
-      score: name.score + (index === 0 ? FIRST_NAME_SCORE : 0),
-    })),
+    ...titles.map((name, index) => {
+      const isLeading =
+        index === 0 && titles.every(({ score }) => score <= name.score);
+      return {
+        ...name,
+        score: name.score + (isLeading ? FIRST_NAME_SCORE : 0),
+      };
+    }),
   ]);
 }

@@ -55,6 +55,12 @@ export function findNameFields(pages, { isEntity }) {
       party !== 'relative' &&
       !(OTHER_PARTIES.includes(party) && /^(?:full )?name$/i.test(label)),
   );
+  // The title of a later page names a schedule more often than the taxpayer.
+  const titleNames = listTitleNames(pages, scoreName).map(name =>
+    name.span.pageNumber === pages[0].pageNumber
+      ? name
+      : { ...name, score: name.score / 2 },
+  );
   return {
     taxpayerName: chooseNameField('taxpayerName', [
       ...(isEntity
@@ -64,7 +70,7 @@ export function findNameFields(pages, { isEntity }) {
         ({ text }) => scoreName(text) > 0,
       ),
       ...listRecipients(pages[0], text => scoreName(text) > 0),
-      ...listTitleNames(pages, scoreName),
+      ...titleNames,
     ]),
     businessName: chooseNameField(
       'businessName',

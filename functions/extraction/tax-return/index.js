@@ -12,6 +12,7 @@ import { removeSpecks } from '../forms/specks.js';
 import { splitTableRows } from '../forms/table-rows.js';
 import { findTitleKey } from '../forms/titles.js';
 import { CONFIDENCE } from '../layout/index.js';
+import { findFinancialYears } from '../text/index.js';
 import { findBusinessTotals } from './businesses.js';
 import { findAbnField, findNameFields } from './identity.js';
 import { findSalary } from './salary.js';
@@ -25,6 +26,7 @@ import {
 } from './vocabulary.js';
 
 const ENTITY_SUBTYPES = ['companyReturn', 'trustReturn', 'partnershipReturn'];
+const PERSONAL_ITEM = /medicare|salary or wages|work-related|date of birth/i;
 const BUSINESS_LABEL =
   /business|sole trader|(?:interest|depreciation) ?expense/i;
 
@@ -60,7 +62,10 @@ function inferSubtype(pages) {
     isEntity => findNameFields(pages, { isEntity }).taxpayerName,
   );
   const isClear = field => field?.confidence > CONFIDENCE.uncertain;
-  if (isClear(person) || !isClear(entity)) {
+  const isPersonal = pages.some(page =>
+    page.rows.some(row => PERSONAL_ITEM.test(row.text)),
+  );
+  if (isPersonal || isClear(person) || !isClear(entity)) {
     return 'individualReturn';
   }
   if (/\btrust\b/i.test(entity.valueText)) {
@@ -73,11 +78,12 @@ function inferSubtype(pages) {
 
 function findFields(pages, subtype) {
   const isEntity = ENTITY_SUBTYPES.includes(subtype);
+  const financialYear = findFinancialYearField(pages);
   const items = keyItems(
     splitTableRows(readItems(pages, SECTION_HEADINGS), findBusinessKey),
     RETURN_LABELS,
   )
-    .filter(item => !FOREIGN_FIGURE_WORDS.matchWithin(item.label))
+    .filter(item => !isForeignItem(item, Number(financialYear?.valueText)))
     .map(item =>
       item.key === 'entityNet' && !(isEntity && item.isWholeLabel)
         ? { ...item, key: 'otherIncome' }
@@ -94,7 +100,7 @@ function findFields(pages, subtype) {
   );
   const commonFields = [
     taxpayerName,
-    findFinancialYearField(pages),
+    financialYear,
     ...buildFigureFields({ taxableIncome }),
   ];
   if (subtype === 'noticeOfAssessment') {
@@ -124,6 +130,13 @@ function findFields(pages, subtype) {
     ...buildFigureFields({ salaryAndWages }),
     ...(hasBusiness ? businessFields : []),
   ];
+}
+
+// A table can have one row for each year.
+function isForeignItem({ label, row }, financialYear) {
+  const [rowYear] = findFinancialYears(row.cells[0].text);
+  const isOtherYear = rowYear?.start === 0 && rowYear.year < financialYear;
+  return isOtherYear || Boolean(FOREIGN_FIGURE_WORDS.matchWithin(label));
 }
 
 // A person's return has income, interest and depreciation that are not the business's.

@@ -1,4 +1,5 @@
 import { areCentsClose, buildFigure, selectItems } from '../forms/figures.js';
+import { RETURN_LABELS } from './vocabulary.js';
 
 /**
  * Finds taxable income. Total income less deductions and losses confirms it,
@@ -9,7 +10,14 @@ import { areCentsClose, buildFigure, selectItems } from '../forms/figures.js';
 export function findTaxableIncome(items, entityNet) {
   const labelled = selectItems(items, 'amendedTaxable', 'taxable', 'entityNet');
   const own = labelled.filter(item => item.sectionKey !== 'spouse');
-  const candidates = own.length > 0 ? own : labelled;
+  const captioned = items.filter(
+    ({ amount, caption }) =>
+      amount && RETURN_LABELS.matchWhole(caption)?.key === 'taxable',
+  );
+  const candidates =
+    [own, captioned.map(selectLastAmount), labelled].find(
+      tier => tier.length > 0,
+    ) ?? [];
   const results = listResults(items);
   const findResult = ({ amount }) =>
     results.find(cents =>
@@ -37,8 +45,14 @@ export function findTaxableIncome(items, entityNet) {
     return buildFigure([signed], true);
   }
   // The calculation statement prints a loss as zero.
-  const isDisputed = others.some(other => other !== 0) || own.length === 0;
+  const isDisputed =
+    others.some(other => other !== 0) || best.sectionKey === 'spouse';
   return buildFigure([signed], isDisputed || mayHaveLostSign ? false : null);
+}
+
+// A caption stands over the last amount of its item.
+function selectLastAmount(item) {
+  return { ...item, amount: item.amounts.at(-1) };
 }
 
 function listResults(items) {

@@ -2,7 +2,8 @@ import { compilePhrases } from '../forms/phrases.js';
 
 export const TITLES = compilePhrases({
   individualReturn: `individual tax return, tax return for individuals,
-    individual income tax return, individual return, personal tax return`,
+    individual income tax return, individual return, personal tax return,
+    tax return individual`,
   companyReturn: `company tax return, company income tax return, company return,
     tax return company, company tax summary, company income tax`,
   trustReturn: `trust tax return, trust income tax return, trust return,
@@ -77,7 +78,8 @@ export const FOREIGN_FIGURE_WORDS = compilePhrases({
 
 export const NAME_LABELS = compilePhrases({
   familyName: 'surname, family name, surname or family name, last name',
-  givenName: 'first given name, given name, given names, first name',
+  givenName: `first given name, given name, given names, first name,
+    first names, first and other names, first and middle names, forenames`,
   middleName: 'other given names, middle name, middle names, other names',
   taxpayer: `name, full name, your name, your full name, taxpayer, client,
     taxpayer name, taxpayers name, name of taxpayer, client name, prepared for,

@@ -11,6 +11,7 @@ const LEADING_DAY = new RegExp(
   String.raw`(?<![\d/.-])(\d\d?)(?:st|nd|rd|th)?\s*${CONNECTOR}\s*$`,
   'i',
 );
+const ISO_INTERVAL_SLASH = /(?<=\d{4}-\d\d-\d\d ?)\/(?= ?\d{4}-)/;
 const TRAILING_DAY = new RegExp(
   String.raw`^ ?${CONNECTOR} ?(?<day>\d\d?),? (?<year>20\d\d)`,
   'i',
@@ -55,7 +56,8 @@ function findRangeStart(text, previous, last) {
  * @returns {{ startDate: string, endDate: string, start: number, end: number,
  *   isRepaired: boolean }|null}
  */
-export function findDateRange(text) {
+export function findDateRange(printedText) {
+  const text = printedText.replace(ISO_INTERVAL_SLASH, '~');
   const dates = findDates(text);
   for (const [index, last] of dates.entries()) {
     const range = last.date && findRangeStart(text, dates[index - 1], last);

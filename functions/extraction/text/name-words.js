@@ -60,26 +60,27 @@ export const BUSINESS_WORDS = buildWordSet(`
 
 /** Words of labels, headings and job titles, which no person's name has. */
 export const DOCUMENT_WORDS = buildWordSet(`
-  abn access account accounts accrued acn activity address administrator adviser
-  advice allowance allowances amount analyst annual assessment assistant
-  available award balance balances base basis bonus branch bsb business by card
-  casual classic classification client closing code commission concern
-  confidential confirmation consultant contact contribution contributions
-  coordinator copy credit credits current customer date dear debit debits
-  deduction deductions deposit deposits description detail details director
-  document earnings email employee employer employment end ending engineer
-  enquiries entitlements everyday expenses faithfully for fortnightly frequency
-  from full fund grade gross hello hi history holder hourly hours human id important
-  income individual information interest is item job leave letter level
-  location loss manager message method monthly name net no note notes notice
-  number of office officer offset online opening operator ordinary other our
-  overtime page paid pay payable payee payer payg payment payments payroll
-  payslip period permanent personal phone position private profit rate re
-  reference regards remittance remuneration report return salary saver savings
-  senior sincerely slip start statement status summary super superannuation
-  supervisor tax taxable taxation taxpayer technician tfn this time title to
-  total totals transaction transactions type units value verification wages
-  weekly welcome withdrawals withheld year your yours ytd
+  abn access account accounts accrued acn activity address administrator advice
+  adviser allowance allowances amount analyst annual appendix assessment
+  assistant attachment available award balance balances base basis bonus branch
+  bsb business by card casual classic classification client closing code
+  commission concern confidential confirmation consultant contact contribution
+  contributions coordinator copy credit credits current customer date dear debit
+  debits deduction deductions deposit deposits description detail details
+  director document earnings email employee employer employment end ending
+  engineer enquiries entitlements estimate everyday expenses faithfully for form
+  fortnightly frequency from full fund grade gross hello hi history holder
+  hourly hours human id important income individual information interest is item
+  job leave letter level location lodgment loss manager message method monthly
+  name net no note notes notice number of office officer offset online opening
+  operator ordinary other our overtime page paid part pay payable payee payer
+  payg payment payments payroll payslip period permanent personal phone position
+  private profit rate re reference regards remittance remuneration report return
+  salary saver savings schedule section senior sincerely slip start statement
+  status summary super superannuation supervisor tax taxable taxation taxpayer
+  technician tfn this time title to total totals transaction transactions type
+  units value verification wages weekly welcome withdrawals withheld worksheet
+  year your yours ytd
 `);
 
 export const STREET_TYPES = buildWordSet(`
