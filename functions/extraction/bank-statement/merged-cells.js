@@ -16,38 +16,37 @@ const SIGN_MARKER = /^(?:CR|DR|OD|AUD|[-+CD])$/i;
 export function splitMergedCells(rowParts, headers) {
   let columns = [];
   return rowParts.map(parts => {
-    columns = headers.get(parts) ?? columns;
-    const { row } = parts;
-    const isDateOrFigure = cell =>
-      [...parts.dates, ...parts.figures].some(({ span }) => span === cell);
-    const cells = row.cells.flatMap(cell =>
-      isDateOrFigure(cell) ? cell : splitCell(cell, columns),
-    );
-    return cells.length === row.cells.length || headers.has(parts)
+    if (headers.has(parts)) {
+      columns = headers
+        .get(parts)
+        .filter(({ key }) => BOUNDARY_KEYS.includes(key));
+      return parts;
+    }
+    const { row, texts } = parts;
+    if (!texts.some(text => columns.some(column => isUnder(column, text)))) {
+      return parts;
+    }
+    const cells = row.cells.flatMap(cell => splitCell(cell, columns));
+    return cells.length === row.cells.length
       ? parts
       : { ...splitRowParts({ cells }), row };
   });
 }
 
+function isUnder(column, span) {
+  return getHorizontalOverlap(column, span) > 0;
+}
+
 function splitCell(cell, columns) {
-  const spanned = columns.filter(
-    column =>
-      BOUNDARY_KEYS.includes(column.key) &&
-      getHorizontalOverlap(column, cell) > 0,
-  );
-  if (spanned.length === 0) {
-    return [cell];
-  }
   for (let index = 1; index < cell.words.length; index++) {
     const head = createSpan(cell.words.slice(0, index), cell);
     const tail = createSpan(cell.words.slice(index), cell);
-    if (
-      spanned.some(
-        column =>
-          endsAmount(head, tail, column) || startsDate(head, tail, column),
-      )
-    ) {
-      return [head, ...splitCell(tail, spanned)];
+    const isBoundary = column =>
+      column.key === 'date'
+        ? startsDate(head, tail, column)
+        : endsAmount(head, tail, column);
+    if (columns.some(isBoundary)) {
+      return [head, ...splitCell(tail, columns)];
     }
   }
   return [cell];
@@ -55,8 +54,7 @@ function splitCell(cell, columns) {
 
 function endsAmount(head, tail, column) {
   return (
-    MONEY_KEYS.includes(column.key) &&
-    getHorizontalOverlap(column, head.words.at(-1)) > 0 &&
+    isUnder(column, head.words.at(-1)) &&
     tail.left > column.right &&
     AMOUNT_END.test(head.text) &&
     !SIGN_MARKER.test(tail.words[0].text)
@@ -64,13 +62,12 @@ function endsAmount(head, tail, column) {
 }
 
 function startsDate(head, tail, column) {
-  const isUnderHeading =
-    column.key === 'date' && getHorizontalOverlap(column, tail.words[0]) > 0;
+  const tailOffset = head.text.length + 1;
   return (
-    isUnderHeading &&
+    isUnder(column, tail.words[0]) &&
+    !WEEKDAY.test(head.text) &&
     findDates(`${head.text} ${tail.text}`).some(
-      ({ start }) => start === head.text.length + 1,
-    ) &&
-    !WEEKDAY.test(head.text)
+      ({ start }) => start === tailOffset,
+    )
   );
 }

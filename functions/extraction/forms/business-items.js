@@ -5,6 +5,8 @@ import {
 } from './business-vocabulary.js';
 import { areCentsClose, keyItems } from './figures.js';
 
+const MAX_SCHEDULE_LINE_COUNT = 60;
+
 // Each list is in order of preference.
 export const INCOME_KEYS = [
   'businessIncome',
@@ -42,11 +44,14 @@ export function keyBusinessItems(items) {
         );
   const inferredKeys = new Map();
   for (const net of nets) {
-    const income = figures.find(
-      item =>
-        Math.abs(subtractLines(item, net, figures)) ===
-        Math.abs(net.amount.cents),
-    );
+    const income = figures
+      .slice(0, figures.indexOf(net))
+      .slice(-MAX_SCHEDULE_LINE_COUNT)
+      .find(
+        item =>
+          Math.abs(subtractLines(item, net, figures)) ===
+          Math.abs(net.amount.cents),
+      );
     if (income) {
       inferredKeys.set(income, 'totalSales').set(net, 'net');
     }
@@ -86,26 +91,4 @@ export function subtractLines(first, last, items) {
     resultCents -= isSubtotal ? 0 : cents;
   }
   return resultCents === first.amount.cents ? null : resultCents;
-}
-
-/** Lists the items from a business's income to its total expenses or result. */
-export function listScheduleItems(items) {
-  const scheduleItems = [];
-  let startIndex = null;
-  keyBusinessItems(items).forEach(
-    ({ key, amount, isHeading, sectionKey }, index) => {
-      if (isHeading && sectionKey !== 'business') {
-        startIndex = null;
-      } else if (amount ? INCOME_KEYS.includes(key) : key === 'totalExpenses') {
-        startIndex = index;
-      } else if (
-        startIndex !== null &&
-        ['totalExpenses', ...NET_KEYS].includes(key)
-      ) {
-        scheduleItems.push(...items.slice(startIndex, index + 1));
-        startIndex = key === 'totalExpenses' ? index + 1 : null;
-      }
-    },
-  );
-  return scheduleItems;
 }

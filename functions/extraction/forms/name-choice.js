@@ -19,6 +19,8 @@ const TITLE_PART =
   /(?<=^| [-–—·•] |: |(?:summary|return|statement|report) for ).+?(?=$| [-–—·•] |: |(?<=summary|return|statement|report) for )/gi;
 const NAME_END =
   /,? (?:by|here|this|is|for|on|welcome|your)\b| [·•|–-] |!|,? of (?=\d|Unit )/;
+const NAME_CONNECTORS =
+  / (?:and|of|for|the|as|atf|trading|trustee|de[lnr]?|la|van|von)\b/g;
 const LIST_NUMBER = /^\d ?[:.)–-] /;
 const IGNORED_WORDS = /\b(?:mr|mrs|ms|miss|mx|dr|and|the|pty|ltd|limited)\b/g;
 
@@ -92,7 +94,11 @@ export function listTitleNames(pages, scoreName, rowCount = TITLE_ROW_COUNT) {
       const text = cleanName(span.text);
       return { text, span, score: MAX_TITLE_SCORE * scoreName(text) };
     })
-    .filter(({ score }) => score > 0);
+    .filter(({ text, score }) => score > 0 && !isProse(text));
+}
+
+function isProse(text) {
+  return text.replace(NAME_CONNECTORS, '').match(/ \p{Ll}{2}/gu)?.length > 1;
 }
 
 /** Reports whether `text` can be a given or family name on its own. */

@@ -34,8 +34,7 @@ function describeRows(page, items) {
   const abns = listEmployerAbns(page);
   const years = listYearMentions(page);
   return page.rows.map(row => {
-    const isInRow = ({ span }) =>
-      row.words.some(word => word.boundingBox === span.words[0].boundingBox);
+    const isInRow = ({ span }) => startsInRow(span, row);
 
     return {
       pages: [page],
@@ -45,6 +44,13 @@ function describeRows(page, items) {
       years: years.filter(isInRow),
     };
   });
+}
+
+function startsInRow({ words: [first] }, row) {
+  return row.words.some(
+    ({ top, left, right }) =>
+      top === first.top && left <= first.left && first.left < right,
+  );
 }
 
 function hasAmount({ items }, keys) {

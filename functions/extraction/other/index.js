@@ -13,7 +13,10 @@ import { SUBTYPE_CUES, TITLES } from './vocabulary.js';
 
 const MIN_CUE_COUNT = 3;
 const MIN_SUPPORTING_CUE_COUNT = 2;
-// `keyFields` are those that together show a document to be of the subtype, given its `wording`.
+// A longer document would hold every key field by chance.
+const MAX_UNTITLED_PAGE_COUNT = 8;
+// `keyFields` are those that together show a document to be of the subtype, given its
+// `wording`. The first is its main figure.
 const SUBTYPES = {
   profitAndLoss: {
     readPages: pages => [{ pages, ...readProfitAndLoss(pages) }],
@@ -49,11 +52,26 @@ function extractDocuments({ identity, pages }) {
   const titled = identity.subtype
     ? readAsSubtype(pages, identity.subtype)
     : null;
-  if (titled?.[0].fields[SUBTYPES[identity.subtype].keyFields[0]]) {
+  if (titled && getMainField(titled[0])) {
     return titled;
   }
+  return (
+    readByFigures(pages) ??
+    titled ?? [buildDocument(pages, { subtype: 'otherEvidence', fields: [] })]
+  );
+}
+
+function getMainField({ subtype, fields }) {
+  return fields[SUBTYPES[subtype].keyFields[0]];
+}
+
+// Returns the documents of the first subtype whose key fields are all found, or null.
+function readByFigures(pages) {
+  if (pages.length > MAX_UNTITLED_PAGE_COUNT) {
+    return null;
+  }
   const rows = pages.flatMap(page => page.rows);
-  const evidenced = Object.keys(SUBTYPES)
+  const documents = Object.keys(SUBTYPES)
     .filter(subtype =>
       rows.some(row => SUBTYPES[subtype].wording.test(row.text)),
     )
@@ -61,10 +79,7 @@ function extractDocuments({ identity, pages }) {
     .find(([{ subtype, fields }]) =>
       SUBTYPES[subtype].keyFields.every(name => fields[name]),
     );
-  return (
-    evidenced?.map(document => markMainFigure(document, pages)) ??
-    titled ?? [buildDocument(pages, { subtype: 'otherEvidence', fields: [] })]
-  );
+  return documents?.map(document => markMainFigure(document, pages)) ?? null;
 }
 
 // With no title, arithmetic or typical wording must show that the main figure means what its label suggests.
@@ -72,8 +87,7 @@ function markMainFigure(document, pages) {
   const cueCount = pages
     .flatMap(listSubtypeCues)
     .filter(key => key === document.subtype).length;
-  const [name] = SUBTYPES[document.subtype].keyFields;
-  const field = document.fields[name];
+  const field = getMainField(document);
   if (
     !field ||
     field.confidence === CONFIDENCE.verified ||
@@ -82,7 +96,10 @@ function markMainFigure(document, pages) {
     return document;
   }
   const markedField = { ...field, confidence: CONFIDENCE.uncertain };
-  return { ...document, fields: { ...document.fields, [name]: markedField } };
+  return {
+    ...document,
+    fields: { ...document.fields, [field.name]: markedField },
+  };
 }
 
 function readAsSubtype(pages, subtype) {

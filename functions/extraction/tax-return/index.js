@@ -1,4 +1,4 @@
-import { findBusinessKey, listScheduleItems } from '../forms/business-items.js';
+import { findBusinessKey } from '../forms/business-items.js';
 import { joinCharacterBoxes } from '../forms/character-boxes.js';
 import { buildDocument, splitDocuments } from '../forms/documents.js';
 import { buildFigureFields, keyItems } from '../forms/figures.js';
@@ -16,6 +16,7 @@ import { findFinancialYears } from '../text/index.js';
 import { findBusinessTotals } from './businesses.js';
 import { findAbnField, findNameFields } from './identity.js';
 import { findSalary } from './salary.js';
+import { isInBusinessSchedule, partitionItems } from './schedules.js';
 import { findTaxableIncome } from './taxable-income.js';
 import {
   FOREIGN_FIGURE_WORDS,
@@ -27,8 +28,6 @@ import {
 
 const ENTITY_SUBTYPES = ['companyReturn', 'trustReturn', 'partnershipReturn'];
 const PERSONAL_ITEM = /medicare|salary or wages|work-related|date of birth/i;
-const BUSINESS_LABEL =
-  /business|sole trader|(?:interest|depreciation) ?expense/i;
 
 /**
  * Extracts one document for each return or notice of assessment in `pages`.
@@ -90,10 +89,8 @@ function findFields(pages, subtype) {
         : item,
     );
   const { taxpayerName, businessName } = findNameFields(pages, { isEntity });
-  const scheduleItems = new Set(listScheduleItems(items));
-  const business = findBusinessTotals(
-    selectBusinessItems(items, scheduleItems, isEntity),
-  );
+  const { businessItems, personalItems } = partitionItems(items, { isEntity });
+  const business = findBusinessTotals(businessItems);
   const taxableIncome = findTaxableIncome(
     items,
     isEntity ? business.businessNet : null,
@@ -106,10 +103,6 @@ function findFields(pages, subtype) {
   if (subtype === 'noticeOfAssessment') {
     return commonFields;
   }
-  // Wages that the business paid are an expense.
-  const personalItems = items.filter(
-    item => !scheduleItems.has(item) && item.sectionKey !== 'spouse',
-  );
   const salaryAndWages = isEntity
     ? null
     : findSalary(personalItems, business.businessNet);
@@ -137,23 +130,4 @@ function isForeignItem({ label, row }, financialYear) {
   const [rowYear] = findFinancialYears(row.cells[0].text);
   const isOtherYear = rowYear?.start === 0 && rowYear.year < financialYear;
   return isOtherYear || Boolean(FOREIGN_FIGURE_WORDS.matchWithin(label));
-}
-
-// A person's return has income, interest and depreciation that are not the business's.
-function selectBusinessItems(items, scheduleItems, isEntity) {
-  return items.filter(item => {
-    if (item.sectionKey === 'rental') {
-      return /business/i.test(item.label);
-    }
-    return (
-      isEntity ||
-      isInBusinessSchedule(item) ||
-      scheduleItems.has(item) ||
-      BUSINESS_LABEL.test(item.sentence ?? item.label)
-    );
-  });
-}
-
-function isInBusinessSchedule({ sectionKey, code }) {
-  return sectionKey === 'business' || /^P\d/.test(code ?? '');
 }
