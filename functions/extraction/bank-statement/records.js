@@ -5,6 +5,7 @@ import {
   getBoundingBox,
   getReadingConfidence,
 } from '../layout/index.js';
+import { findDates } from '../text/index.js';
 import { deriveBalances } from './balances.js';
 import { isReadingSound } from './reconciliation.js';
 import { findHintedSign } from './signs.js';

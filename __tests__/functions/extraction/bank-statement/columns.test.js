@@ -82,3 +82,15 @@ test('reads a day that OCR returned as letters', () => {
   );
   expect(ledger).toEqual(['2026-11-11 -60000']);
 });
+
+test('marks an out-of-order date whose row prints another date', () => {
+  const [{ ledger }] = extractText(
+    'bankStatement',
+    `${PERIOD}
+    Date    Details                Amount
+    2 Nov   Salary               2,400.00
+    5 Nov   Cafe                   -45.50
+    4 Nov   Rent posted 06/11     -600.00`,
+  );
+  expect(ledger.at(-1)).toBe('2026-11-04 -60000?');
+});
