@@ -83,6 +83,7 @@ function splitHeadings(cell, getKey) {
 function joinWrappedHeading(heading, upperCells, getKey) {
   const upperCell = upperCells.findLast(
     cell =>
+      /\w/.test(cell.text) &&
       getHorizontalOverlap(cell, heading) > 0 &&
       getLineGap(cell, heading) < MAX_WRAP_GAP_LINES,
   );

@@ -1,7 +1,7 @@
 import { readColumns } from './columns.js';
 import { attachHeadings, findFigureColumn } from './figure-headings.js';
 import { dropForeignCells } from './panels.js';
-import { findNeighbour, findSection } from './sections.js';
+import { findNeighbour, findSection, isInGrid } from './sections.js';
 import { getHorizontalOverlap, getLineGap, joinSpans } from './spans.js';
 import { splitRow } from './tokens.js';
 
@@ -38,8 +38,10 @@ export function readEntries(page, { getColumnKey, getSectionKey }) {
     const entries = groupTokens(tokens, upperRows).map(group =>
       buildEntry(group, upperRows, tokenRows[rowIndex + 1] ?? []),
     );
-    for (const entry of entries) {
-      entry.section = findSection(entry, upperRows, getSectionKey);
+    for (const [index, entry] of entries.entries()) {
+      entry.section = isInGrid(entry, entries[index - 1], upperRows)
+        ? entries[index - 1].section
+        : findSection(entry, upperRows, getSectionKey);
     }
     const freeCells = tokens.filter(
       (token, index) =>

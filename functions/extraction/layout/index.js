@@ -1,6 +1,7 @@
 export { findColumn } from './columns.js';
 export { CONFIDENCE, getReadingConfidence } from './confidence.js';
 export { readEntries } from './entries.js';
+export { splitPaddedCells } from './padded-cells.js';
 export { findCellAbove, findCellBelow, findPairs } from './pairs.js';
 export {
   buildLines,

@@ -7,7 +7,7 @@ const MAX_WORD_GAP = 0.95;
 const MAX_WORD_GAP_CHARACTERS = 1.6;
 
 // Table rules and leaders that are drawn with characters. They end a cell and carry no text.
-const RULE_PATTERN = /[|│┃║¦]+|[.·…_=─═-]{3,}/g;
+const RULE_PATTERN = /[|│┃║¦]+|[.·…_=─═-]{3,}|^[*#~+]{20,}$/g;
 
 /** Adds `rows`, each with its `cells`, to the pages that a reader returned. */
 export function buildLayoutPages(pages) {

@@ -39,6 +39,25 @@ export function findSection(entry, upperRows, getSectionKey) {
   };
 }
 
+/**
+ * Reports whether `entry` and `leftEntry` are in one grid of label and value pairs: their row is
+ * directly under a top-level title that stands alone, and `entry` continues no table from above it.
+ */
+export function isInGrid(entry, leftEntry, [titleRow, ...higherRows]) {
+  return (
+    Boolean(leftEntry?.section.key?.isTopLevel) &&
+    titleRow.entries.length === 0 &&
+    titleRow.freeCells.length === 1 &&
+    titleRow.freeCells[0].top === leftEntry.section.top &&
+    !higherRows[0]?.entries.some(
+      other => Math.abs(other.left - entry.left) < MAX_INDENT_POINTS,
+    ) &&
+    !higherRows[0]?.freeCells.some(
+      other => Math.abs(other.left - entry.left) < MAX_INDENT_POINTS,
+    )
+  );
+}
+
 /** Returns the one of `spans` that shares the most width with `extent`, or null. */
 export function findNeighbour(spans, extent) {
   const getOverlap = span => getHorizontalOverlap(span, extent);

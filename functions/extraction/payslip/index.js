@@ -8,6 +8,7 @@ import {
   buildEmploymentBasisField,
 } from './details/employment.js';
 import { checkFrequencyField } from './details/frequency.js';
+import { correctAmountColumn } from './totals/amount-column.js';
 import { buildPayslipLines } from './totals/lines.js';
 import { reconcileItems } from './totals/reconcile.js';
 import { resolveRoles } from './items/roles.js';
@@ -40,7 +41,9 @@ function markUncertain(payslip) {
 function extractPayslip({ sheets, firstPage, lastPage }) {
   const pages = sheets.map(sheet => sheet.page);
   const pairs = sheets.flatMap(sheet => sheet.pairs);
-  const items = resolveRoles(sheets.flatMap(sheet => sheet.items));
+  const items = correctAmountColumn(
+    resolveRoles(sheets.flatMap(sheet => sheet.items)),
+  );
   const reading = reconcileItems(items);
   const lines = buildPayslipLines(items, reading);
   const abn = findEmployerAbn(pages);

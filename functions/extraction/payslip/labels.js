@@ -21,7 +21,7 @@ const LEAVE_LOADING_RATE = /loading\W+17\.50? ?%?|17\.50? ?% loading/i;
 const DATED_WEEKDAY =
   /\b(?:sat|sun)[a-z]*,? \d\d?(?:\/\d|\w* (?:jan|feb|ma|apr|ju|aug|sep|oct|nov|dec))/gi;
 // The vocabulary reads digits as the letters that OCR mistakes for them, so "551" would be "SSL".
-const NUMBER = /\b\d+\b/g;
+const NUMBER = /\b(?:member (?:no\W+|number )?(?=\d{4}))?\d+\b/gi;
 // Pay items and tax settings that are printed without an amount look like headings.
 const NOT_A_HEADING =
   /^\W*(?:tax (?:scale|code|file|free|table|status)|(?:annual|sick|personal|long service|carer).{0,12}leave(?: loading)?\W*$)/i;
@@ -44,7 +44,7 @@ export function classifyLabel(text) {
     .replace(DATED_WEEKDAY, ' ')
     .replace(NUMBER, ' ');
   const timing = TIMING_WORDS.matchWithin(subject);
-  const name = removeMatch(subject, timing);
+  const name = removeTiming(subject);
   const wholeRole = matchWholeLabel(subject) ?? matchWholeLabel(name);
   const {
     role = null,
@@ -142,6 +142,11 @@ function removeMatch(text, match) {
   return match
     ? `${text.slice(0, match.start)} ${text.slice(match.end)}`
     : text;
+}
+
+function removeTiming(text) {
+  const match = TIMING_WORDS.matchWithin(text);
+  return match ? removeTiming(removeMatch(text, match)) : text;
 }
 
 function matchWholeLabel(text) {

@@ -1,6 +1,7 @@
-import { buildLayoutPages } from '../layout/index.js';
+import { buildLayoutPages, splitPaddedCells } from '../layout/index.js';
 import { readDetailPairs } from './details/pairs.js';
 import { readItems } from './items/read-items.js';
+import { separateSidebar } from './items/sidebar.js';
 
 const MIN_PAYSLIP_ROW_COUNT = 6;
 const MAX_HEADING_ROW_COUNT = 6;
@@ -61,8 +62,13 @@ export function isComplete(sheets) {
   );
 }
 
-function readSheet(page) {
-  return { page, items: readItems(page), pairs: readDetailPairs(page) };
+function readSheet(layoutPage) {
+  const page = splitPaddedCells(layoutPage);
+  return {
+    page,
+    items: separateSidebar(page).flatMap(readItems),
+    pairs: readDetailPairs(page),
+  };
 }
 
 function hasItem(sheets, isMatch) {

@@ -1,23 +1,13 @@
-import {
-  getHeight,
-  getLineGap,
-  joinSpans,
-  sliceSpan,
-} from '../../layout/index.js';
+import { joinSpans, sliceSpan } from '../../layout/index.js';
 import {
   cleanName,
   findDates,
-  hasLegalSuffix,
   isAddressLine,
   scoreBusinessName,
-  scorePersonName,
 } from '../../text/index.js';
-import { listCellsAbove, listCellsBelow } from './pairs.js';
+import { listCellsBelow } from './pairs.js';
 import { repairName } from './name-repair.js';
 import { DETAIL_LABELS } from '../vocabulary/detail-labels.js';
-
-const MAX_HEIGHT_DIFFERENCE = 0.05;
-const MAX_WRAP_GAP_LINES = 0.6;
 
 const TITLE = String.raw`(?:(?:employee )?pay ?slip|(?:pay|payment|payroll|salary|remittance) (?:advice|statement))`;
 // What joins a legal name to its trading name or trust.
@@ -26,7 +16,7 @@ const LINK = String.raw`(?:t\/as?|trading as|atf|as trustee for)`;
 // Each pattern matches text that shares a cell with the name but is no part of it.
 const SURROUNDING_TEXT = [
   // "Your payslip from …", "Employer: …", "Pay advice - …", "© 2026 …"
-  String.raw`^(?:.*\b(?:(?:copy|a division|part|a member|name) of|(?:\w+ed|paid|sent) by|from)\b:?|[^:]*:|${TITLE}\W+|©[ \d]*)\s*`,
+  String.raw`^(?:.*\b(?:(?:copy|a division|part|a member|name) of|(?:\w+ed|paid|sent) by|from)\b:?|[^:]*:|.*\bemployer(?: name)? |${TITLE}\W+|©[ \d]*)\s*`,
   // "… Pty Ltd paid you", but not "… Pty Ltd ATF Wattle Trust"
   String.raw`(?<=\b(?:ltd|limited))\b(?!.*\b(?:${LINK}|partnership|ltd)).*$`,
   // "is …", "Tarni Okafor · … Pty Ltd"
@@ -88,25 +78,6 @@ export function readBusinessName(cell, start) {
     name,
     span: sliceSpan(whole, offset, offset + name.length),
   };
-}
-
-/**
- * Returns the cell over `cell` when it looks like the first line of the same name: as tall, directly
- * above, at least as wide, and neither a person nor a short form of the name.
- */
-export function findFirstLine(cell) {
-  const [upper] = listCellsAbove(cell, 1);
-  const isWrapped =
-    upper &&
-    Math.abs(getHeight(upper) / getHeight(cell) - 1) < MAX_HEIGHT_DIFFERENCE &&
-    getLineGap(upper, cell) < MAX_WRAP_GAP_LINES &&
-    upper.text.length >= cell.text.length &&
-    /^[\p{L}&'’() ]+$/u.test(upper.text) &&
-    scoreBusinessName(upper.text) > 0 &&
-    scorePersonName(upper.text) === 0 &&
-    !hasLegalSuffix(upper.text) &&
-    !cell.text.toLowerCase().includes(upper.words[0].text.toLowerCase());
-  return isWrapped ? upper : null;
 }
 
 /** Scores from 0 to 1 how much `name` reads as that of an employer. */

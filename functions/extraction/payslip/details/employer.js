@@ -11,11 +11,7 @@ import {
 } from '../../text/index.js';
 import { isOtherPartyText } from './abn.js';
 import { findBest } from '../amounts.js';
-import {
-  findFirstLine,
-  readBusinessName,
-  scoreEmployerWording,
-} from './business-names.js';
+import { readBusinessName, scoreEmployerWording } from './business-names.js';
 import {
   isSamePosition,
   listCells,
@@ -23,6 +19,7 @@ import {
   listFirstValues,
 } from './pairs.js';
 import { weighEvidence } from './evidence.js';
+import { findNextLine, findPreviousLine } from './wrapped-names.js';
 import { classifyLabel } from '../labels.js';
 
 const WEIGHTS = {
@@ -82,18 +79,34 @@ export function buildEmployerField(pages, pairs, abn) {
     [best, ...candidates].find(
       other => isSameName(other, best) && hasLegalSuffix(other.name),
     ) ?? best;
-  const firstLine =
-    name === cell.text && hasLegalSuffix(name) && findFirstLine(cell);
-  // Where a wrapped or dashed name begins is a guess.
-  const hasClearStart = !firstLine && !/\s[–—-]\s/.test(name);
+  const wholeName = joinWrappedLine(name, cell, context);
+  // The extent of a wrapped or dashed name is a guess.
+  const hasClearExtent = wholeName === name && !/\s[–—-]\s/.test(name);
   return buildTextField(
     'employerName',
-    addTradingName(firstLine ? `${firstLine.text} ${name}` : name, pairs),
-    isConfident && hasClearStart
+    addTradingName(wholeName, pairs),
+    isConfident && hasClearExtent
       ? getReadingConfidence(span)
       : CONFIDENCE.uncertain,
     span,
   );
+}
+
+// A legal suffix ends a name, so its other line can only be above.
+function joinWrappedLine(name, cell, { labelledValues }) {
+  if (!hasLegalSuffix(name)) {
+    const lower = cell.text.endsWith(name) && findNextLine(cell);
+    return lower && scorePersonName(lower.text) === 0
+      ? `${name} ${lower.text}`
+      : name;
+  }
+  const upper = cell.text.startsWith(name) && findPreviousLine(cell);
+  const isFirstLine =
+    upper &&
+    !hasLegalSuffix(upper.text) &&
+    (scorePersonName(upper.text) === 0 ||
+      labelledValues.some(value => isSamePosition(value, upper)));
+  return isFirstLine ? `${upper.text} ${name}` : name;
 }
 
 function addTradingName(name, pairs) {

@@ -6,6 +6,8 @@ import { DETAIL_LABELS, OCCUPATIONS } from '../vocabulary/detail-labels.js';
 const PARTICLE = '(?:van|von|de|der|den|da|di|del|dos|la|le|du|bin|al|el) ';
 const STARTS_WITH_PARTICLE = new RegExp(`^${PARTICLE}`, 'i');
 const NAME_WORD = String.raw`(?:${PARTICLE})*(?:d['’])?\p{Lu}[\p{L}'’.-]*(?![\p{L}\d])`;
+/** One word, with any particles before it. */
+export const SURNAME = new RegExp(`^(?:${PARTICLE})*\\S+$`, 'i');
 const NAME_RUN = new RegExp(
   String.raw`(?<![\p{L}\d])${NAME_WORD}(?:(?:, ?| )${NAME_WORD})+`,
   'gu',

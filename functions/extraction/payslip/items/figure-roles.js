@@ -1,9 +1,14 @@
+import { hasOverlap } from '../../../domain/collections.js';
+import { getHorizontalOverlap } from '../../layout/index.js';
+import { classifyLabel } from '../labels.js';
+
 /** The roles of a figure that is this pay's amount, the most explicit first. */
 export const AMOUNT_ROLES = ['period', 'amount', 'earning', 'deduction'];
 export const MAX_HOURS = 250;
 
+const QUANTITY_WORD = /\b(?:hours|hrs|units|qty|rate)\b/i;
 const QUANTITY_SUFFIX =
-  /^(?:(?:hours?|hrs?|h|days?|units?|weeks?|shifts?|kms?|x)\b|[@×])/i;
+  /^(?:(?:hours?|hrs?|h|days?|units?|weeks?|shifts?|kms?|x|at)\b|[@×])/i;
 const RATE_SUFFIX =
   /^(?:\/ ?[a-z]|(?:per|an) (?:hour|hr|day|km|shift|unit)|p\/?h\b|each\b)/i;
 const YTD_SUFFIX = /^\(?(?:ytd|year to date)\)?$/i;
@@ -17,12 +22,16 @@ const RATE_INTRODUCTION =
 export function listFigureRoles(entry) {
   const ownFigures = dropPercentageBase(entry);
   const figures = ownFigures.map((figure, index) => {
-    const isFactor = /[@×x]$/.test(ownFigures[index - 1]?.suffix?.text ?? '');
+    const isFactor = /(?:[@×x]|\bat)$/.test(
+      ownFigures[index - 1]?.suffix?.text ?? '',
+    );
     const column = isOwnColumn(figure.column, entry) ? figure.column : null;
     return {
       ...figure,
       column,
-      role: getUnitRole(figure) ?? (isFactor ? 'rate' : getColumnRole(column)),
+      role:
+        getUnitRole(figure) ??
+        (isFactor ? 'rate' : getColumnRole(column, figure)),
     };
   });
   const dropColumn = figure => ({
@@ -70,7 +79,7 @@ function isOwnColumn(column, { label }) {
   );
 }
 
-function getColumnRole(column) {
+function getColumnRole(column, figure) {
   const { key = null, groupKey, rowKeys } = column ?? {};
   // "Period to date" is this pay, unless another column is.
   if (key === 'periodToDate') {
@@ -81,7 +90,22 @@ function getColumnRole(column) {
   if (groupKey === 'ytd' && key !== 'period' && key !== 'ytd') {
     return AMOUNT_ROLES.includes(key) ? 'ytd' : 'ignored';
   }
+  if (column && !key && getHorizontalOverlap(column, figure) > 0) {
+    return guessColumnRole(column);
+  }
   return key === 'description' || key === 'type' ? null : key;
+}
+
+// One word of an unknown heading can decide: "Week total", "Total so far".
+function guessColumnRole({ text, rowKeys }) {
+  if (QUANTITY_WORD.test(text)) {
+    return null;
+  }
+  const role =
+    classifyLabel(text).scope ??
+    (/\b(?:total|amount)\b/i.test(text) ? 'amount' : null);
+  const takenKeys = role === 'ytd' ? ['ytd'] : ['period', 'amount'];
+  return hasOverlap(rowKeys, takenKeys) ? null : role;
 }
 
 // A header stays in force down the page, so it can reach entries that are no part of its table.

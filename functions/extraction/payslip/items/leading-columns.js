@@ -42,7 +42,7 @@ function isComplementedBy(entry, next) {
     .every(
       key =>
         FIGURE_COLUMN_KEYS.includes(key) &&
-        next.figures.every(({ column }) => column?.key && column.key !== key),
+        next.figures.every(({ column }) => column && column.key !== key),
     );
 }
 

@@ -43,8 +43,9 @@ export function dropRowSubtotals(items) {
           sumBy(earlier.slice(start), getMagnitude) + own?.cents ===
           subtotal?.cents,
       );
-    const isOwnAmount = item.isProduct && item.amount.cents === subtotal?.cents;
-    return isSubtotal && !item.isTotal && !isOwnAmount
+    const isOwnAmount =
+      item.isProduct && item.amount?.cents === subtotal?.cents;
+    return isSubtotal && own.cents !== 0 && !item.isTotal && !isOwnAmount
       ? { ...item, amount: own, ytd: undefined }
       : item;
   });

@@ -193,7 +193,9 @@ function applyScope(item, wordedScope) {
   }
   // Totals are often set apart from the table above them, under whichever column happens to be there.
   const isSetApart = !ytd && ![null, 'earning', 'ignored'].includes(role);
-  return item.scope === 'period' || isSetApart
+  const isUnderPeriodTitle =
+    block.key?.scope === 'period' && ytd?.column?.bottom < block.top;
+  return item.scope === 'period' || isUnderPeriodTitle || isSetApart
     ? { ...item, amount: amount ?? onlyMoney, ytd: undefined }
     : item;
 }

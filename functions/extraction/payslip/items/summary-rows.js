@@ -1,7 +1,6 @@
-import { findCellBelow } from '../../layout/index.js';
-import { isFreeText } from './entry-labels.js';
-import { hasYtdSuffix, MAX_HOURS } from './figure-roles.js';
-import { classifyLabel, getColumnKey, isSummaryRole } from '../labels.js';
+import { classifyFigures } from './figure-captions.js';
+import { hasYtdSuffix } from './figure-roles.js';
+import { classifyLabel, getColumnKey } from '../labels.js';
 
 // A row with a meaningful label of its own is a summary only under this many different headings.
 const MIN_LABELLED_ROW_WIDTH = 3;
@@ -14,7 +13,10 @@ const WEEKDAY = /\b(?:mon|tue|wed|thu|fri|sat|sun)/i;
  */
 export function readSummaryRow(entry, rowMeaning, page) {
   const isUnlabelled =
-    !entry.label || (rowMeaning.isEmpty && rowMeaning.scope !== null);
+    !entry.label ||
+    (rowMeaning.scope !== null &&
+      (rowMeaning.isEmpty ||
+        (!rowMeaning.role && getColumnKey(rowMeaning.label) !== null)));
   if (
     !isUnlabelled &&
     ![null, 'super'].includes(rowMeaning.role) &&
@@ -30,7 +32,7 @@ export function readSummaryRow(entry, rowMeaning, page) {
   ) {
     return null;
   }
-  const meanings = entry.figures.map(figure => classifyFigure(figure, page));
+  const meanings = classifyFigures(entry, page);
   if ([rowMeaning.role, entry.section.key?.role].includes('super')) {
     const contributions = meanings.map(classifyContribution);
     if (isContributionRow(contributions)) {
@@ -119,21 +121,4 @@ function isLabelledSummary({ role, label, isTotal }, meanings) {
     hasRole('gross') ||
     hasRole('net');
   return hasRole('annualSalary') || (countKinds(meanings) > 1 && isAmountRow);
-}
-
-function classifyFigure(figure, page) {
-  const [above, below] = [figure.heading, findCellBelow(page, figure)].map(
-    cell =>
-      classifyLabel(
-        figure.isMoney && cell && isFreeText(cell, page) ? cell.text : '',
-      ),
-  );
-  const isCaptioned =
-    !above.role &&
-    (isSummaryRole(below.role) || ['tax', 'super'].includes(below.role));
-  const meaning = isCaptioned ? below : above;
-  const isQuantity =
-    /\b(?:hours|hrs|rate|units)\W*$/i.test(meaning.label) &&
-    figure.value <= MAX_HOURS;
-  return isQuantity ? { ...meaning, role: 'ignored' } : meaning;
 }

@@ -26,7 +26,11 @@ function findGross(items) {
 // The year to date of a total is often a separate item with the same label.
 function updateByLabel(items, match, changes) {
   const hasSameLabel = item =>
-    match && !match.isEmpty && !item.amount && item.label === match.label;
+    match &&
+    !match.isEmpty &&
+    !match.isTotal &&
+    !item.amount &&
+    item.label === match.label;
   return items.map(item =>
     item === match || hasSameLabel(item) ? { ...item, ...changes } : item,
   );

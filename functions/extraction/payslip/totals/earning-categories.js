@@ -58,7 +58,9 @@ export function categoriseEarning(item, lines) {
         !item.isProduct && !item.labelRole && !isClassification(item.label),
     };
   }
-  if (/\b(?:hours|hrs|day|taken)\b/i.test(item.label) && !(rateRatio < 1)) {
+  const isTimeWorked =
+    /\b(?:hours|hrs|day|taken)\b/i.test(item.label) && !(rateRatio < 1);
+  if (isTimeWorked || item.amount.cents < 0) {
     return { category: 'base', isGuess: true };
   }
   const isSmall =

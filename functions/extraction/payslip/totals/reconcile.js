@@ -108,12 +108,13 @@ function isLabelledNet(net) {
   return net.items[0].labelRole === 'net';
 }
 
-// With no label for net pay, a second printing of gross balances when tax is missing, and any
-// deduction balances when it is exchanged with the true net pay.
-function isTrivialBalance({ tax, net }, deductions) {
+// A column of zeros always balances. With no label for net pay, so does a second printing of gross
+// when tax is missing, and any deduction that is exchanged with the true net pay.
+function isTrivialBalance({ gross, tax, net }, deductions) {
   return (
-    !isLabelledNet(net) &&
-    (!tax || deductions.some(item => getMagnitude(item) > net.cents))
+    gross.cents === 0 ||
+    (!isLabelledNet(net) &&
+      (!tax || deductions.some(item => getMagnitude(item) > net.cents)))
   );
 }
 

@@ -45,7 +45,7 @@ export function buildSuperannuationField(items, reading) {
     candidate.isGuarantee ||
     printed.every(other => other.cents === candidate.cents);
   const unverifiedConfidence =
-    isPlausible(candidate) && isUnambiguous
+    isPlausible(candidate) && isUnambiguous && reading.isNetBalanced
       ? getReadingConfidence(span)
       : CONFIDENCE.uncertain;
   const confidence = isAtRate(candidate)
@@ -83,7 +83,7 @@ function listFallbacks(items, printed, sacrifices) {
     .filter(
       item =>
         (item.role === 'super' || item.labelRole === null) &&
-        item.category !== 'voluntary',
+        (item.category !== 'voluntary' || printed.length === 0),
     )
     .flatMap(item => item.figures.filter(figure => figure.isMoney));
   return [

@@ -69,14 +69,19 @@ function findPrinted(ytdItems, { gross }) {
     item => item.role === 'earning' && item.isTotal && !item.category,
   );
   const grossTotals = [...labelled, ...totals].filter(isGrossTotal);
-  const stated = grossTotals.filter(isStatedYtd);
-  const item =
-    stated[0] ?? grossTotals[0] ?? labelled[0] ?? findSoleWages(ytdItems);
+  const contenders =
+    [other => other.scope === 'ytd', isStatedYtd]
+      .map(isMatch => grossTotals.filter(isMatch))
+      .find(matches => matches.length > 0) ?? grossTotals;
+  const item = contenders[0] ?? labelled[0] ?? findSoleWages(ytdItems);
   if (!item) {
     return null;
   }
-  const hasRival = (stated.length > 0 ? stated : grossTotals).some(
-    other => other.role === item.role && other.ytd.cents !== item.ytd.cents,
+  const hasRival = contenders.some(
+    other =>
+      other.role === item.role &&
+      (item.role === 'gross' || other.label === item.label) &&
+      other.ytd.cents !== item.ytd.cents,
   );
   const isRestated = item.amount && item.amount.cents !== gross?.cents;
   const { added = [], removed = [] } = (isRestated && gross) || {};

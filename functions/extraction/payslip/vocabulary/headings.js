@@ -96,7 +96,7 @@ export const LINE_TYPES = compilePhrases({
     before tax deduction, after tax deduction, superannuation deductions, super deduction,
     superannuation deductions before tax, superannuation deductions after tax`,
   super:
-    'super, superannuation, superannuation expenses, super expense, employer expenses, employer, benefit',
+    'super, superannuation, superannuation expenses, super expense, employer expenses, employer, benefit, employer charges',
   leave: 'entitlements, accrual, leave accrual',
   reimbursement: 'reimbursement',
 });

@@ -230,7 +230,8 @@ export const LABEL_RULES = [
     time off, training, workers comp, workers compensation, workcover, piece rate, piecework,
     n/t, std, part time, full time, day work, time worked, flat rate, fixed pay, monthly pay,
     fortnightly pay, weekly pay, cash component, lv, hols, vacation, pto, ppl, flex, phnw, picnic day,
-    inclement weather, stand down, meeting, induction, tafe, paid break, make up pay`,
+    inclement weather, stand down, meeting, induction, tafe, paid break, make up pay, absence, unpaid,
+    without pay`,
   ],
   ['net', null, 'amount paid, amount payable, amount received, amount due'],
   [
