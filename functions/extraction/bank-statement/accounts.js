@@ -126,8 +126,12 @@ function reconcileAccount(printedEntries, summaryValues, isNewestFirst) {
     openingCents: opening?.cents ?? null,
     closingCents: closing?.cents ?? null,
   });
+  // A first amount that was derived from the opening balance cannot confirm it.
+  const evidence = transactions.slice(
+    transactions[0]?.outcome === 'derived' ? 1 : 0,
+  );
   return {
-    ...chooseBalances(candidates, transactions),
+    ...chooseBalances(candidates, evidence),
     transactions: testAgainstTotals(transactions, summaryValues),
     isNewestFirst,
     breakCount,

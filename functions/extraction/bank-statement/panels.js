@@ -17,7 +17,7 @@ export function splitTwinTables(page, columns) {
     half >= MIN_TABLE_COLUMN_COUNT &&
     columns[0].key === 'date' &&
     columns[half]?.key === 'date' &&
-    MONEY_KEYS.includes(columns[half - 1].key);
+    columns.slice(0, half).some(({ key }) => MONEY_KEYS.includes(key));
   if (!isRepeated) {
     return null;
   }

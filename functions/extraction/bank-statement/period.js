@@ -124,9 +124,11 @@ function findLabelledDate(pairs, key) {
 function findLabelledEnds(page) {
   const pairs = findPairs(page, PERIOD_LABELS);
   const start = findLabelledDate(pairs, 'start');
-  const end =
-    findLabelledDate(pairs, 'end') ?? findLabelledDate(pairs, 'issued');
-  return buildPeriods(start, end);
+  const end = findLabelledDate(pairs, 'end');
+  // A statement can be issued days after its period ends.
+  return end
+    ? buildPeriods(start, end)
+    : buildPeriods(start, findLabelledDate(pairs, 'issued')).map(rateByLength);
 }
 
 /**
@@ -142,13 +144,14 @@ export function findUnlabelledPeriods(page) {
   );
   return dates
     .flatMap((start, index) => buildPeriods(start, dates[index + 1]))
-    .map(period => ({
-      ...period,
-      isLabelled: false,
-      confidence: hasUsualLength(period)
-        ? CONFIDENCE.likely
-        : CONFIDENCE.uncertain,
-    }));
+    .map(period => ({ ...rateByLength(period), isLabelled: false }));
+}
+
+function rateByLength(period) {
+  const confidence = hasUsualLength(period)
+    ? CONFIDENCE.likely
+    : CONFIDENCE.uncertain;
+  return { ...period, confidence };
 }
 
 /** Returns the period between two `{ date, span }` as a list of one, or of none. */

@@ -87,11 +87,14 @@ export function readTableLine(parts, columns, stackedLine) {
 }
 
 function selectDates({ row, dates, figures }, columns) {
-  const dateColumns = columns.filter(column => column.key === 'date');
+  // An unknown heading may head dates too.
+  const dateColumns = columns.filter(
+    ({ key }) => key === 'date' || key === null,
+  );
   if (dates.length === 0 || (figures.length === 0 && isPeriodRow(row))) {
     return [];
   }
-  if (dateColumns.length === 0) {
+  if (!columns.some(({ key }) => key === 'date')) {
     return dates;
   }
   return dates.filter(

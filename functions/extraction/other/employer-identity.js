@@ -11,7 +11,7 @@ import { INCOME_STATEMENT_LABELS } from './vocabulary.js';
 
 const MIN_UNLABELLED_NAME_SCORE = 0.7;
 const MIN_PERSON_NAME_SCORE = 0.9;
-const LEADING_NAME_SCORE = 1;
+const LEADING_POSITION_SCORE = 0.5;
 const OTHER_ORGANISATION =
   /taxation office|australian government|\bsuper(?:annuation)?\b|\bfund\b/i;
 const STATUS = /\btax ready\b/i;
@@ -67,7 +67,9 @@ function listLeadingName(row) {
     !isPeriodName(text) &&
     scorePersonName(text) < MIN_PERSON_NAME_SCORE &&
     !INCOME_STATEMENT_LABELS.matchStart(text);
-  return isName ? [{ text, span, score: LEADING_NAME_SCORE }] : [];
+  return isName
+    ? [{ text, span, score: LEADING_POSITION_SCORE + scoreBusinessName(text) }]
+    : [];
 }
 
 // An employer's own report has one row for each month, quarter or pay run.

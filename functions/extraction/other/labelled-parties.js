@@ -9,6 +9,7 @@ import { EMPLOYMENT_NAME_LABELS } from './vocabulary.js';
 
 const LABEL_SCORE = 1.6;
 const BARE_LABEL_SCORE = 1.2;
+const SHAPE_WEIGHT = 0.25;
 
 function isLabelledName(text, key) {
   if (key === 'givenName' || key === 'familyName') {
@@ -29,6 +30,15 @@ function findRole({ key, party, text }) {
   return scorePersonName(text) > 0 ? 'employee' : null;
 }
 
+// Between equal labels, the text that reads more like a name wins.
+function scoreLabelledName({ key, text }) {
+  const labelScore = key === 'name' ? BARE_LABEL_SCORE : LABEL_SCORE;
+  return (
+    labelScore +
+    SHAPE_WEIGHT * Math.max(scorePersonName(text), scoreBusinessName(text))
+  );
+}
+
 /** Lists the labelled candidates for the employer's and the employee's name. */
 export function listLabelledParties(pages) {
   const names = findLabelledNames(
@@ -37,7 +47,7 @@ export function listLabelledParties(pages) {
     isLabelledName,
   ).map(name => ({
     ...name,
-    score: name.key === 'name' ? BARE_LABEL_SCORE : LABEL_SCORE,
+    score: scoreLabelledName(name),
   }));
   return {
     employers: names.filter(name => findRole(name) === 'employer'),

@@ -123,19 +123,23 @@ function listMentions(sentence) {
   const mentions = [];
   for (const amount of addContexts(sentence, amounts)) {
     const [clauseAfter] = amount.textAfter.split(CLAUSE_END);
+    // The clause that follows the previous amount gives that amount's period.
+    const ownTextBefore =
+      mentions.length > 0
+        ? amount.textBefore.slice(mentions.at(-1).clauseAfter.length)
+        : amount.textBefore;
     const period =
       listCueKeys(clauseAfter, PAY_PERIOD_CUES)[0] ??
-      listCueKeys(
-        amount.textBefore.replace(WORKING_HOURS, ''),
-        PAY_PERIOD_CUES,
-      ).at(-1);
+      listCueKeys(ownTextBefore.replace(WORKING_HOURS, ''), PAY_PERIOD_CUES).at(
+        -1,
+      );
     // In "from $80,000 to $85,000" the second amount is of the first's kind.
     const key =
       classifyAmount(amount, clauseAfter) ??
       (/\bto $/.test(amount.textBefore) ? mentions.at(-1)?.key : null) ??
       findSubjectKey(amount) ??
       (period ? 'pay' : null);
-    mentions.push({ ...amount, key, period: period ?? 'year' });
+    mentions.push({ ...amount, clauseAfter, key, period: period ?? 'year' });
   }
   return mentions;
 }

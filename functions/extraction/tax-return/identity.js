@@ -36,6 +36,15 @@ function isLabelledName(text, key) {
   );
 }
 
+// Where only the given or the family name has a known label, the full name must add to it.
+function extendsNameParts(text, names) {
+  const part = names.find(({ key }) => NAME_PART_KEYS.includes(key));
+  return (
+    !part ||
+    (text !== part.text && text.toLowerCase().includes(part.text.toLowerCase()))
+  );
+}
+
 function scoreNames(names, key, score) {
   return names
     .filter(name => name.key === key)
@@ -70,7 +79,9 @@ export function findNameFields(pages, { isEntity }) {
         ({ text }) => scoreName(text) > 0,
       ),
       ...listRecipients(pages[0], text => scoreName(text) > 0),
-      ...titleNames,
+      ...titleNames.filter(
+        ({ text }) => isEntity || extendsNameParts(text, ownNames),
+      ),
     ]),
     businessName: chooseNameField(
       'businessName',

@@ -122,8 +122,11 @@ function testTotalIncome(items, payments, businessNet) {
   if (totals.some(total => sums.includes(total.amount.cents))) {
     return true;
   }
-  // Rows that neither a label nor a payer identifies need the arithmetic, and so does OCR.
+  // Rows that neither a label nor a payer identifies need the arithmetic. So do
+  // OCR and a sum of several rows, when a total is printed.
   const isIdentified = payments.every(item => item.key || isPayerRow(item));
-  const mayBeMisread = totals.some(total => total.row.isOcr);
-  return isIdentified && !mayBeMisread ? null : false;
+  const isDisputed = totals.some(
+    total => total.row.isOcr || payments.length > 1,
+  );
+  return isIdentified && !isDisputed ? null : false;
 }

@@ -13,6 +13,10 @@ const TABLES = {
        No. Posted     Value date   Details       Amount
     171173 3-Nov-26   1-Nov-26     Salary      2,400.00
     059369 9-Nov-26   7-Nov-26     Rent         -600.00`,
+  'a posting date under an unknown heading': `
+    Details    Lodged    Value date      Amount
+    Salary     3 Nov     1 Nov         2,400.00
+    Rent       9 Nov     7 Nov          -600.00`,
   'dates that look like amounts': `
     Date    Details     Debit     Credit
     03.11   Salary              2,400.00

@@ -104,3 +104,8 @@ test.each([
     'Thandiwe Okafor & Sam Okafor',
   );
 });
+
+test('marks a period that ends on the date of issue', () => {
+  const text = `From   01/11/2026      Issued   03/12/2026${TABLE}`;
+  expect(extractStatement(text).uncertainNames).toContain('periodEnd');
+});

@@ -65,3 +65,10 @@ test.each([
 ])('takes the salary from %s', (_, body) => {
   expect(extractLetter(body).values.annualSalary).toBe('90000.00');
 });
+
+test('does not give an amount the pay period of the one before', () => {
+  const letter = extractLetter(
+    'Bonus: $500 each fortnight, on top of a salary of $90,000.',
+  );
+  expect(letter.values.annualSalary).toBe('90000.00');
+});

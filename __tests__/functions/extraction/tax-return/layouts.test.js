@@ -90,3 +90,17 @@ test('recognises a title that starts with "Your"', () => {
   const [{ subtype }] = extractText('taxReturn', 'Your notice of assessment');
   expect(subtype).toBe('noticeOfAssessment');
 });
+
+test('does not present given names as the whole name', () => {
+  const { values } = extractReturn('Given names   Priya Yasmin');
+  expect(values.taxpayerName).toBeUndefined();
+});
+
+test('marks a sum of payers that total income contradicts', () => {
+  const { uncertainNames } = extractReturn(`
+    Salary or wages
+    Harbour Freight Pty Ltd    60,000
+    Coastal Bank Limited        1,000
+    Total income               65,000`);
+  expect(uncertainNames).toContain('salaryAndWages');
+});
