@@ -35,7 +35,11 @@ export const scenes = [
       await pressControl(page, 'Cancel');
       await pressControl(page, 'Rename team');
       await capture('rename');
+      await fillField(page, 'Team name', '');
+      await pressControl(page, 'Save');
       await pressControl(page, 'Close');
+      await capture('rename-unsaved');
+      await pressControl(page, 'Discard');
       await page.context().setOffline(true);
       await scrollDown(page, 2000);
       await capture('offline');

@@ -1,14 +1,20 @@
-import Animated, { css } from 'react-native-reanimated';
+import { useEffect } from 'react';
+import Animated, { ReduceMotion, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { durationsMs } from '../../theme';
 
-/** A view that fades in when it mounts. Change its `key` to replay the fade. */
-export function FadeInView({ style, ...viewProps }) {
-  return <Animated.View style={[animations.fadeIn, style]} {...viewProps} />;
-}
+const FADE_TIMING = { duration: durationsMs.message, reduceMotion: ReduceMotion.Never };
 
-const animations = css.create({
-  fadeIn: {
-    animationName: { from: { opacity: 0 }, to: { opacity: 1 } },
-    animationDuration: durationsMs.message,
-  },
-});
+/**
+ * A view that fades in when it mounts. It uses no CSS animation, whose end
+ * event would bubble into a closing sheet's exit animation in a browser.
+ */
+export function FadeInView({ style, ...viewProps }) {
+  const opacity = useSharedValue(0);
+  const fadeStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
+
+  useEffect(() => {
+    opacity.set(withTiming(1, FADE_TIMING));
+  }, [opacity]);
+
+  return <Animated.View style={[style, fadeStyle]} {...viewProps} />;
+}
