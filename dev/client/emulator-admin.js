@@ -8,6 +8,7 @@ import {
   getDocs,
   getFirestore,
   setDoc,
+  writeBatch,
 } from 'firebase/firestore/lite';
 import { getInstance } from '../environment/instance.js';
 
@@ -45,6 +46,16 @@ export async function listRecords(path) {
 /** Merges `fields` into the record at `path`, bypassing the rules. */
 export function writeRecord(path, fields) {
   return setDoc(doc(getAdminFirestore(), path), fields, { merge: true });
+}
+
+/** Adds `records` to the collection at `path` in one commit, bypassing the rules. */
+export function addRecords(path, records) {
+  const firestore = getAdminFirestore();
+  const batch = writeBatch(firestore);
+  for (const record of records) {
+    batch.set(doc(collection(firestore, path)), record);
+  }
+  return batch.commit();
 }
 
 export async function clearRateLimits() {

@@ -20,14 +20,13 @@ const LEADING_BUTTONS = {
 
 /**
  * The bar at the top of a screen. `leading` is 'back', 'close' or an element;
- * the two buttons go back unless `onLeadingPress` is given.
+ * both buttons go back.
  */
 export function ScreenHeader({
   title,
   titleVariant = 'heading',
   subtitle,
   leading = 'back',
-  onLeadingPress,
   trailing,
 }) {
   const styles = useStyles();
@@ -51,7 +50,7 @@ export function ScreenHeader({
         ) : (
           <IconButton
             {...LEADING_BUTTONS[leading]}
-            onPress={onLeadingPress ?? (() => navigation.goBack())}
+            onPress={() => navigation.goBack()}
             style={styles.leadingButton}
           />
         )}

@@ -5,10 +5,12 @@ import { ConfirmSheet } from '../ui/ConfirmSheet';
 
 /**
  * Asks before the screen is left by any means while it `hasUnsavedChanges`.
+ * `onDiscard` runs when the user chooses to leave anyway.
  * To leave after a save, see `useScreenExit`.
  */
 export function UnsavedChangesGuard({
   hasUnsavedChanges,
+  onDiscard,
   message = 'What you entered on this screen hasn’t been saved.',
 }) {
   const navigation = useNavigation();
@@ -20,6 +22,7 @@ export function UnsavedChangesGuard({
 
   function discardChanges() {
     setBlockedAction(null);
+    onDiscard?.();
     navigation.dispatch(blockedAction);
   }
 

@@ -1,8 +1,16 @@
 import { useEffect } from 'react';
-import Animated, { ReduceMotion, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import Animated, {
+  ReduceMotion,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
 import { durationsMs } from '../../theme';
 
-const FADE_TIMING = { duration: durationsMs.message, reduceMotion: ReduceMotion.Never };
+const FADE_TIMING = {
+  duration: durationsMs.message,
+  reduceMotion: ReduceMotion.Never,
+};
 
 /**
  * A view that fades in when it mounts. It uses no CSS animation, whose end

@@ -14,7 +14,7 @@ export function SkeletonBlock({
       style={[
         animations.pulse,
         { width, height, borderRadius: radius },
-        { backgroundColor: colors.surfaceMuted },
+        { backgroundColor: colors.border },
         style,
       ]}
     />
