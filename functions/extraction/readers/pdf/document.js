@@ -39,30 +39,25 @@ export async function withDocument(bytes, callback) {
  * form values and annotations included.
  */
 export function withPage(document, pageNumber, callback) {
-  flattenPage(document, pageNumber);
+  const pageHandle = loadPage(document, pageNumber);
+  if (!hasDrawnAnnotation(pageHandle))
+    return callAndClose(pageHandle, callback);
+  // Flattening takes effect only when the page is loaded again.
+  callAndClose(pageHandle, () => flattenAnnotations(document, pageHandle));
   return withUnflattenedPage(document, pageNumber, callback);
-}
-
-/** Moves a page's form values and annotations into its content, in memory only. */
-export function flattenPage(document, pageNumber) {
-  if (!hasDrawnAnnotation(document, pageNumber)) return;
-  withUnflattenedPage(document, pageNumber, pageHandle => {
-    // The form environment generates the appearance of fields that lack one.
-    pdfium.FORM_OnAfterLoadPage(pageHandle, document.formHandle);
-    pdfium.FORM_OnBeforeClosePage(pageHandle, document.formHandle);
-    pdfium.FPDFPage_Flatten(pageHandle, FLAT_NORMALDISPLAY);
-  });
 }
 
 /** Like `withPage`, but on the page's own content, without its annotations. */
 export function withUnflattenedPage(document, pageNumber, callback) {
-  const pageHandle = pdfium.FPDF_LoadPage(document.handle, pageNumber - 1);
-  if (!pageHandle) throw new UnreadableFileError('corrupt');
-  try {
-    return callback(pageHandle);
-  } finally {
-    pdfium.FPDF_ClosePage(pageHandle);
-  }
+  return callAndClose(loadPage(document, pageNumber), callback);
+}
+
+/** Moves a page's form values and annotations into its content, in memory only. */
+export function flattenPage(document, pageNumber) {
+  withUnflattenedPage(document, pageNumber, pageHandle => {
+    if (hasDrawnAnnotation(pageHandle))
+      flattenAnnotations(document, pageHandle);
+  });
 }
 
 /**
@@ -102,17 +97,32 @@ export function getViewport(pageHandle, rotation) {
   return { width, height, rotation, matrix: [a, b, c, d, e, f] };
 }
 
-function hasDrawnAnnotation({ handle }, pageNumber) {
-  const annotationCount = pdfium.EPDFPage_GetAnnotCountRaw(
-    handle,
-    pageNumber - 1,
-  );
+function loadPage({ handle }, pageNumber) {
+  const pageHandle = pdfium.FPDF_LoadPage(handle, pageNumber - 1);
+  if (!pageHandle) throw new UnreadableFileError('corrupt');
+  return pageHandle;
+}
+
+function callAndClose(pageHandle, callback) {
+  try {
+    return callback(pageHandle);
+  } finally {
+    pdfium.FPDF_ClosePage(pageHandle);
+  }
+}
+
+function flattenAnnotations({ formHandle }, pageHandle) {
+  // The form environment generates the appearance of fields that lack one.
+  pdfium.FORM_OnAfterLoadPage(pageHandle, formHandle);
+  pdfium.FORM_OnBeforeClosePage(pageHandle, formHandle);
+  pdfium.FPDFPage_Flatten(pageHandle, FLAT_NORMALDISPLAY);
+}
+
+/** EPDFPage_GetAnnotRaw needs no loaded page, but leaks memory on every call. */
+function hasDrawnAnnotation(pageHandle) {
+  const annotationCount = pdfium.FPDFPage_GetAnnotCount(pageHandle);
   for (let index = 0; index < annotationCount; index += 1) {
-    const annotation = pdfium.EPDFPage_GetAnnotRaw(
-      handle,
-      pageNumber - 1,
-      index,
-    );
+    const annotation = pdfium.FPDFPage_GetAnnot(pageHandle, index);
     const subtype = pdfium.FPDFAnnot_GetSubtype(annotation);
     pdfium.FPDFPage_CloseAnnot(annotation);
     if (subtype !== FPDF_ANNOT_LINK) return true;
