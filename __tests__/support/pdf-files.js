@@ -76,3 +76,21 @@ export async function readWordTexts(bytes) {
   const { pages } = await readPages(bytes);
   return pages[0].words.map(word => word.text);
 }
+
+/** Draws lines down a page; a tab starts a new column. */
+export function drawLines(lines) {
+  return lines
+    .flatMap((line, row) =>
+      line
+        .split('\t')
+        .map((cell, column) =>
+          drawText(cell, 40 + column * 190, 740 - row * 18),
+        ),
+    )
+    .join('');
+}
+
+/** Returns the pages that `readPages` gives for `drawLines(lines)`. */
+export async function readLines(lines) {
+  return (await readPages(await buildPdf(drawLines(lines)))).pages;
+}

@@ -8,8 +8,9 @@ const NUMBER =
 // What OCR may make of a tax file number: look-alike letters, specks and box borders.
 const MISREAD_NUMBER =
   /(?<![\w$])[\dOIlSB](?:[\s.,|/-]{0,3}[\dOoIlSB]){6,}(?!\w)/g;
+// Nine digits with commas are no plausible amount: OCR took specks for the commas.
 const AMOUNT_OR_DATE =
-  /\.\d\d$|^\d{1,3}(?:,\d{3})+$|^\d{1,2}([/.-])\d{1,2}\1\d{2,4}$|^20\d\d ?[–-] ?(?:20\d\d|\d\d-\d\d)$/;
+  /\.\d\d$|^(?:\d{1,2},)?\d{3},\d{3}$|^\d{1,2}([/.-])\d{1,2}\1\d{2,4}$|^20\d\d ?[–-] ?(?:20\d\d|\d\d-\d\d)$/;
 const LAST_DIGIT_GROUPS = /(?<=[a-z][:,)]? \(?)\d{2,3}(?:[ -]\d{3})?-?$/gi;
 const FIRST_DIGIT_GROUPS = /^\d{3}(?:[ -]\d{3})?(?!\d|[.,/:]\d)/g;
 
