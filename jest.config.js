@@ -1,4 +1,13 @@
-const { transform } = require('jest-expo/ios/jest-preset');
+const SUPPORT_DIRECTORY = '<rootDir>/__tests__/support/app';
+
+// These packages publish Flow source, which needs Babel.
+const FLOW_PACKAGES = [
+  'react-native/',
+  '@react-native/',
+  '@react-native-community/datetimepicker/',
+  'react-native-blob-util/',
+  'react-native-pdf/',
+].join('|');
 
 // These packages publish ES modules or uncompiled source.
 const TRANSFORMED_PACKAGES = [
@@ -8,12 +17,23 @@ const TRANSFORMED_PACKAGES = [
   '@expo',
   '@react-navigation',
   'standard-navigation',
-  '@sentry/',
+  '@sentry/react-native',
   '@shopify/flash-list',
   'lucide-react-native',
   'firebase/',
   '@firebase/',
-];
+].join('|');
+
+function getEsbuildOptions(platform) {
+  return {
+    format: 'cjs',
+    jsx: 'automatic',
+    supported: { 'dynamic-import': false },
+    define: { 'process.env.EXPO_OS': JSON.stringify(platform) },
+    // As under Babel, a field that only declares a type must not reset the inherited value.
+    tsconfigRaw: { compilerOptions: { useDefineForClassFields: false } },
+  };
+}
 
 function defineProject(platform, testPatterns) {
   return {
@@ -23,17 +43,26 @@ function defineProject(platform, testPatterns) {
     testMatch: testPatterns.map(
       pattern => `<rootDir>/__tests__/${pattern}/**/*.test.{js,jsx}`,
     ),
-    testEnvironment: '<rootDir>/__tests__/support/app/environment.js',
-    setupFiles: ['<rootDir>/__tests__/support/app/setup.js'],
-    transform: { '\\.mjs$': transform['\\.[jt]sx?$'] },
+    testEnvironment: `${SUPPORT_DIRECTORY}/environment.js`,
+    setupFiles: [`${SUPPORT_DIRECTORY}/setup.js`],
+    // esbuild is much faster than the preset's Babel transform, which takes every other file.
+    transform: {
+      [`/node_modules/(?!${FLOW_PACKAGES}).+\\.(mjs|[jt]sx?)$`]: [
+        `${SUPPORT_DIRECTORY}/esbuild-transformer.js`,
+        getEsbuildOptions(platform),
+      ],
+    },
     transformIgnorePatterns: [
-      `/node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')}))`,
+      `/node_modules/(?!${TRANSFORMED_PACKAGES})`,
       '/node_modules/@react-native/babel-preset/',
+      '/node_modules/react-native/Libraries/Renderer/implementations/',
     ],
   };
 }
 
 module.exports = {
+  // Jest would use one worker on two cores, and the acceptance tests often wait for the emulators.
+  maxWorkers: 2,
   testTimeout: 120_000,
   projects: [
     defineProject('ios', ['src', 'acceptance']),

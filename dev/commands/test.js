@@ -20,11 +20,7 @@ await runCommand(async () => {
     'run',
     ...filterArgs,
   ]);
-  const appExitCode = await runProgram('npx', [
-    'jest',
-    ...filterArgs,
-    '--forceExit',
-  ]);
+  const appExitCode = await runProgram('npx', ['jest', ...filterArgs]);
   requireNoExternalRequests();
   return serverExitCode || appExitCode;
 });

@@ -10,8 +10,29 @@ class XMLHttpRequest extends NodeXMLHttpRequest {
 
 /** The React Native environment, with Node's networking kept aside for setup.js. The preset replaces it with stubs. */
 module.exports = class NetworkedEnvironment extends ReactNativeEnvironment {
+  timers = [];
+
   constructor(...args) {
     super(...args);
-    this.global.nodeNetworking = { fetch, XMLHttpRequest };
+    Object.assign(this.global, {
+      nodeNetworking: { fetch, XMLHttpRequest },
+      setTimeout: this.trackTimers(setTimeout),
+      setInterval: this.trackTimers(setInterval),
+    });
+  }
+
+  trackTimers(createTimer) {
+    return (...args) => {
+      const timer = createTimer(...args);
+      this.timers.push(timer);
+      return timer;
+    };
+  }
+
+  // These would keep Jest running: Firestore's 45-second request timeout,
+  // React Query's 5-minute garbage collection and Sentry's cleanup interval.
+  teardown() {
+    this.timers.forEach(timer => clearTimeout(timer));
+    return super.teardown();
   }
 };

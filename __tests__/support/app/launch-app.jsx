@@ -4,6 +4,7 @@ import {
   getReactNativePersistence,
   signInWithCustomToken,
 } from 'firebase/auth';
+import { setLogLevel } from 'firebase/firestore';
 import { App } from '../../../App';
 import { getInstance } from '../../../dev/environment/instance';
 import {
@@ -16,6 +17,9 @@ import { TestDevice } from './test-device';
 
 // The first call of each emulated function takes several seconds.
 configure({ asyncUtilTimeout: 45_000 });
+
+// The SDK logs a slow connection as well as reporting it to the listeners.
+setLogLevel('silent');
 
 let runningApp = null;
 
