@@ -1,5 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { getAuth } from 'firebase/auth';
+import { BackHandler, Platform } from 'react-native';
 import { createAdmin, createMember } from '../../dev/client/accounts';
 import { writeRecord } from '../../dev/client/emulator-admin';
 import { createFakePlanService } from '../../dev/stand-ins/plan-service';
@@ -267,6 +268,19 @@ describe('the biometric lock', () => {
       expect(device.biometrics.authenticate).toHaveBeenCalledTimes(1),
     );
     expect(screen.getByText('Attesta is locked')).toBeOnTheScreen();
+  });
+
+  test('leaves the app on Android back instead of closing hidden screens', async () => {
+    const platformOverride = jest.replaceProperty(Platform, 'OS', 'android');
+    const addListener = jest.spyOn(BackHandler, 'addEventListener');
+    const exitApp = jest.spyOn(BackHandler, 'exitApp');
+    device.setAppState('background');
+    await waitFor(() => expect(addListener).toHaveBeenCalled());
+    platformOverride.restore();
+    const [, handleBackPress] = addListener.mock.lastCall;
+
+    expect(handleBackPress()).toBe(true);
+    expect(exitApp).toHaveBeenCalledTimes(1);
   });
 
   test('does not ask after a few seconds in the background', async () => {
