@@ -1,6 +1,7 @@
 import NetInfo from '@react-native-community/netinfo';
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { AESSealedData } from 'expo-crypto';
+import { notificationAsync, selectionAsync } from 'expo-haptics';
 import {
   authenticateAsync,
   getEnrolledLevelAsync,
@@ -9,14 +10,19 @@ import {
   enableAppSwitcherProtectionAsync,
   preventScreenCaptureAsync,
 } from 'expo-screen-capture';
-import { Platform } from 'react-native';
+import * as SecureStore from 'expo-secure-store';
+import { shareAsync } from 'expo-sharing';
+import { Platform, Share } from 'react-native';
 import Pdf from 'react-native-pdf';
 import { biometrics } from '../../../src/native/biometrics';
 import { cipher } from '../../../src/native/cipher';
 import { DatePicker } from '../../../src/native/DatePicker';
+import { haptics } from '../../../src/native/haptics';
 import { network } from '../../../src/native/network';
 import { PdfView } from '../../../src/native/PdfView';
 import { screenPrivacy } from '../../../src/native/screen-privacy';
+import { secureStore } from '../../../src/native/secure-store';
+import { sharing } from '../../../src/native/sharing';
 
 jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
 jest.mock('@react-native-community/netinfo', () => ({
@@ -28,6 +34,11 @@ jest.mock('expo-crypto', () => ({
   AESSealedData: { fromCombined: jest.fn() },
   aesDecryptAsync: async () => new TextEncoder().encode('Nguyễn'),
 }));
+jest.mock('expo-haptics', () => ({
+  ...jest.requireActual('expo-haptics'),
+  notificationAsync: jest.fn(),
+  selectionAsync: jest.fn(),
+}));
 jest.mock('expo-local-authentication', () => ({
   authenticateAsync: jest.fn(),
   getEnrolledLevelAsync: jest.fn(),
@@ -37,6 +48,13 @@ jest.mock('expo-screen-capture', () => ({
   enableAppSwitcherProtectionAsync: jest.fn(),
   preventScreenCaptureAsync: jest.fn(),
 }));
+jest.mock('expo-secure-store', () => ({
+  AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 'afterFirstUnlockThisDeviceOnly',
+  deleteItemAsync: jest.fn(),
+  getItemAsync: jest.fn(),
+  setItemAsync: jest.fn(),
+}));
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('react-native-pdf', () => jest.fn(() => null));
 
 test('cipher gives the native module bytes, as Android requires, and returns text', async () => {
@@ -122,3 +140,63 @@ test('DatePicker reports the local calendar date', () => {
 
   expect(onChange).toHaveBeenCalledWith('2026-12-01');
 });
+
+test('secureStore binds an item to this device', () => {
+  secureStore.setItem('key-name', 'secret');
+
+  expect(SecureStore.setItemAsync).toHaveBeenCalledWith('key-name', 'secret', {
+    keychainAccessible: 'afterFirstUnlockThisDeviceOnly',
+  });
+});
+
+test.each([
+  ['getItem', 'getItemAsync'],
+  ['removeItem', 'deleteItemAsync'],
+])(
+  'secureStore.%s passes on a native failure',
+  async (method, nativeMethod) => {
+    SecureStore[nativeMethod].mockRejectedValue(
+      new Error('Keychain is locked'),
+    );
+
+    await expect(secureStore[method]('key-name')).rejects.toThrow(
+      'Keychain is locked',
+    );
+  },
+);
+
+test('sharing gives the share sheet the file with its type and name', () => {
+  sharing.shareFile({
+    uri: 'file:///Report.pdf',
+    fileName: 'Report.pdf',
+    mimeType: 'application/pdf',
+  });
+
+  expect(shareAsync).toHaveBeenCalledWith('file:///Report.pdf', {
+    mimeType: 'application/pdf',
+    dialogTitle: 'Report.pdf',
+  });
+});
+
+test('sharing gives the share sheet text as a message', () => {
+  jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
+
+  sharing.shareText('Please send two payslips');
+
+  expect(Share.share).toHaveBeenCalledWith({
+    message: 'Please send two payslips',
+  });
+});
+
+test.each([
+  ['playSelection', selectionAsync, []],
+  ['playSuccess', notificationAsync, ['success']],
+  ['playError', notificationAsync, ['error']],
+])(
+  'haptics.%s plays its system feedback',
+  (method, nativeFunction, expectedArgs) => {
+    haptics[method]();
+
+    expect(nativeFunction).toHaveBeenLastCalledWith(...expectedArgs);
+  },
+);
