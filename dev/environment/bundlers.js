@@ -7,7 +7,7 @@ const EXPO_CLI = 'node_modules/.bin/expo';
 const ENTRY_FLAGS = { web: '--web', native: '--dev-client' };
 
 /** The environment in which Expo bundles a dev entry for this instance's backend. */
-export function getBundlerEnv() {
+function getBundlerEnv() {
   const { projectId, ports } = getInstance();
   const { auth, firestore, functions } = ports;
   return {

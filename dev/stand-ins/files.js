@@ -63,8 +63,10 @@ export const files = {
   },
   deleteDownloads: applicantId =>
     revokeUris(uri => applicantIdsByUri.get(uri) === applicantId),
+  hasTemporaryFile: uri => applicantIdsByUri.has(uri),
   deleteTemporaryFile: deletedUri => revokeUris(uri => uri === deletedUri),
-  deleteTemporaryFiles: () => revokeUris(() => true),
+  deleteTemporaryFiles: ({ retainedUris = [] } = {}) =>
+    revokeUris(uri => !retainedUris.includes(uri)),
 
   async saveQueueFile(path, sourceUri) {
     const cache = await caches.open(QUEUE_CACHE_NAME);

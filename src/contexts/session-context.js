@@ -73,6 +73,7 @@ function SignedInProvider({ session, children }) {
       isAdmin: user?.role === 'admin',
       error: isAccountDeleted ? null : error,
       refetch,
+      savedDrafts: session.savedDrafts,
       updateDisplayName: displayName =>
         updateDisplayName(firebase, session.userId, displayName),
       signOut,

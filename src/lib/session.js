@@ -7,19 +7,22 @@ import {
 } from './cache/query-client';
 import { callAction } from './firebase/call-action';
 import { createTaskChain } from './task-chain';
+import { createSavedDrafts, deleteSavedDrafts } from './uploads/saved-drafts';
 import { createUploadQueue } from './uploads/upload-queue';
 
 const USER_ID_STORAGE_NAME = 'user-id';
 
-/** Restores a user's cached lists and upload queue. Once `close` resolves, neither writes to the device. */
+/** Restores a user's cached lists, upload queue and upload drafts. Once `close` resolves, the cache and the queue write nothing to the device. */
 async function openSession(services, userId) {
   const { storage, diagnostics } = services;
   const queryClient = createQueryClient();
   const persistence = startCachePersistence({ queryClient, storage, userId });
   const uploadQueue = createUploadQueue(services, userId);
+  const savedDrafts = createSavedDrafts(services);
   const steps = [
     persistence.restored,
     uploadQueue.start(),
+    savedDrafts.load(),
     storage.setItem(USER_ID_STORAGE_NAME, userId),
   ];
   await Promise.all(steps.map(step => step.catch(diagnostics.reportError)));
@@ -27,6 +30,7 @@ async function openSession(services, userId) {
     userId,
     queryClient,
     uploadQueue,
+    savedDrafts,
     close() {
       persistence.stop();
       return uploadQueue.stop();
@@ -38,6 +42,7 @@ async function openSession(services, userId) {
 async function deleteCachedData({ storage, files }) {
   await storage.removeItem(USER_ID_STORAGE_NAME);
   await deleteStoredCache(storage);
+  await deleteSavedDrafts(storage);
   await files.deleteTemporaryFiles();
 }
 
@@ -47,7 +52,7 @@ async function deleteCachedData({ storage, files }) {
  * so the last user's session opens first and the cached lists show at once.
  */
 export function watchSession(services, onChange) {
-  const { firebase, storage, files, diagnostics } = services;
+  const { firebase, storage, diagnostics } = services;
   const runInOrder = createTaskChain();
   let session = null;
 
@@ -64,7 +69,6 @@ export function watchSession(services, onChange) {
   }
 
   async function restoreLastUser() {
-    await files.deleteTemporaryFiles();
     const lastUserId = await storage.getItem(USER_ID_STORAGE_NAME);
     if (lastUserId) {
       await switchUser(lastUserId);

@@ -65,8 +65,16 @@ export const files = {
   },
   deleteDownloads: applicantId =>
     deleteIfExists(new Directory(temporaryDirectory, applicantId)),
+  hasTemporaryFile: uri => new File(uri).exists,
   deleteTemporaryFile: uri => deleteIfExists(new File(uri)),
-  deleteTemporaryFiles: () => deleteIfExists(temporaryDirectory),
+  // Names are compared, because iOS can list /var paths as /private/var.
+  async deleteTemporaryFiles({ retainedUris = [] } = {}) {
+    const retainedNames = retainedUris.map(uri => new File(uri).name);
+    createDirectory(temporaryDirectory)
+      .list()
+      .filter(entry => !retainedNames.includes(entry.name))
+      .forEach(entry => entry.delete());
+  },
 
   async saveQueueFile(path, sourceUri) {
     const destination = new File(queueDirectory, path);

@@ -1,7 +1,7 @@
 import { File, Paths } from 'expo-file-system';
 import { Platform } from 'react-native';
 import ReactNativeBlobUtil from 'react-native-blob-util';
-import { files } from '../../../src/native/files';
+import { files, moveToTemporaryDirectory } from '../../../src/native/files';
 
 // expo-file-system's own JavaScript runs here, on the in-memory native module that it ships.
 jest.mock('expo-crypto', () => require('node:crypto'));
@@ -88,4 +88,18 @@ test('deletes the downloads of one applicant only', async () => {
   await files.deleteDownloads('priya');
 
   expect(downloads.map(file => file.exists)).toEqual([false, true]);
+});
+
+test('deletes every temporary file except the retained ones', async () => {
+  const retainedPage = await moveToTemporaryDirectory(writeSourceFile('A'));
+  const otherPage = await moveToTemporaryDirectory(writeSourceFile('B'));
+  const download = downloadText('priya', 'Report.pdf');
+
+  await files.deleteTemporaryFiles({ retainedUris: [retainedPage.uri] });
+
+  expect(
+    [retainedPage, otherPage, download].map(({ uri }) =>
+      files.hasTemporaryFile(uri),
+    ),
+  ).toEqual([true, false, false]);
 });

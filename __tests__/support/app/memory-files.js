@@ -35,8 +35,12 @@ export function createMemoryFiles() {
     },
     deleteDownloads: async applicantId =>
       deleteByPrefix(temporaryFiles, `file:///temporary/${applicantId}/`),
+    hasTemporaryFile: uri => temporaryFiles.has(uri),
     deleteTemporaryFile: async uri => temporaryFiles.delete(uri),
-    deleteTemporaryFiles: async () => temporaryFiles.clear(),
+    deleteTemporaryFiles: async ({ retainedUris = [] } = {}) =>
+      [...temporaryFiles.keys()]
+        .filter(uri => !retainedUris.includes(uri))
+        .forEach(uri => temporaryFiles.delete(uri)),
 
     saveQueueFile: async (path, sourceUri) =>
       queueFiles.set(path, temporaryFiles.get(sourceUri)),

@@ -125,6 +125,7 @@ export function UploadForm({ applicant, header }) {
       <UnsavedChangesGuard
         hasUnsavedChanges={drafts.length > 0 && !isExiting}
         message="The files and photos you added haven’t been uploaded."
+        onDiscard={draftList.clear}
       />
     </Screen>
   );

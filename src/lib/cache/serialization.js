@@ -4,7 +4,7 @@ import { parseQueryKey } from './query-keys';
  * AsyncStorage on Android cannot read a value over 2 MB, and base64 adds a third.
  * Of its 6 MB in all, this leaves two thirds for the upload queue and SQLite's overhead.
  */
-export const MAX_CACHE_BYTES = 1_450_000;
+const MAX_CACHE_BYTES = 1_450_000;
 const MAX_APPLICANT_LIST_BYTES = 1_150_000;
 
 const textEncoder = new TextEncoder();

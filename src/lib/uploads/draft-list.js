@@ -28,11 +28,12 @@ export function toUpload({ kind, title, fileName, mimeType, parts }) {
  * Returns an external store of the files chosen for one upload. Its state is
  * `{ drafts, refusedFiles }`. A draft becomes one document, and only a camera draft
  * has several `parts`. The store deletes each temporary file that it stops using.
+ * It starts from the applicant's drafts in `savedDrafts`, and saves each change there.
  */
-export function createDraftList(services, applicantType) {
+export function createDraftList(services, applicant, savedDrafts) {
   const { capture, files, haptics, createUuid } = services;
   const listeners = new Set();
-  let state = { drafts: [], refusedFiles: [] };
+  let state = { drafts: savedDrafts.getDrafts(applicant.id), refusedFiles: [] };
   let photoCount = 0;
 
   function updateState(changes) {
@@ -47,6 +48,7 @@ export function createDraftList(services, applicantType) {
       .filter(part => !retainedParts.includes(part))
       .forEach(part => files.deleteTemporaryFile(part.uri));
     updateState({ drafts: drafts.filter(draft => draft.parts.length > 0) });
+    savedDrafts.setDrafts(applicant.id, state.drafts);
   }
 
   function updateDraft(id, changes) {
@@ -73,7 +75,9 @@ export function createDraftList(services, applicantType) {
 
   function createPhotoTitle() {
     photoCount += 1;
-    return `Photo ${photoCount}`;
+    const title = `Photo ${photoCount}`;
+    const isRestoredTitle = state.drafts.some(draft => draft.title === title);
+    return isRestoredTitle ? createPhotoTitle() : title;
   }
 
   async function addFile(file, isFromCamera) {
@@ -87,7 +91,7 @@ export function createDraftList(services, applicantType) {
       addRefusedFile({ title, sizeBytes, refusal });
       return;
     }
-    const kind = getDefaultKind(title, applicantType);
+    const kind = getDefaultKind(title, applicant.type);
     setDrafts([
       ...state.drafts,
       {

@@ -1,9 +1,11 @@
+import { setImmediate } from 'node:timers/promises';
 import { getDefaultKind } from '../../../../src/lib/uploads/default-kind';
 import {
   createDraftList,
   toUpload,
 } from '../../../../src/lib/uploads/draft-list';
 import { getCompressedSize } from '../../../../src/lib/uploads/photo-size';
+import { createSavedDrafts } from '../../../../src/lib/uploads/saved-drafts';
 import { TestDevice } from '../../../support/app/test-device';
 
 const MEBIBYTE = 1024 * 1024;
@@ -11,9 +13,20 @@ const MEBIBYTE = 1024 * 1024;
 let device;
 let draftList;
 
-beforeEach(() => {
+async function openDraftList(applicantId = 'priya') {
+  const services = device.createServices();
+  const savedDrafts = createSavedDrafts(services);
+  await savedDrafts.load();
+  draftList = createDraftList(
+    services,
+    { id: applicantId, type: 'payg' },
+    savedDrafts,
+  );
+}
+
+beforeEach(async () => {
   device = new TestDevice();
-  draftList = createDraftList(device.createServices(), 'payg');
+  await openDraftList();
 });
 
 const buildPdf = (fileName, sizeBytes = 100) => ({
@@ -161,6 +174,52 @@ describe('camera pages', () => {
     expect(draftList.getState().refusedFiles).toMatchObject([
       { title: 'Page 2', refusal: 'documentFull' },
     ]);
+  });
+});
+
+describe('after the app is killed', () => {
+  beforeEach(async () => {
+    await photographPages(['A', 'B']);
+    await setImmediate();
+  });
+
+  afterEach(() => jest.restoreAllMocks());
+
+  test('camera pages are restored in order', async () => {
+    await openDraftList();
+
+    expect(readPageTexts()).toEqual(['A', 'B']);
+  });
+
+  test('another applicant starts with no drafts', async () => {
+    await openDraftList('tom');
+
+    expect(draftList.getState().drafts).toEqual([]);
+  });
+
+  test('a new photo gets an unused title', async () => {
+    await openDraftList();
+
+    const { drafts } = await pickFiles([buildJpeg('C')]);
+
+    expect(drafts).toMatchObject([{ title: 'Photo 1' }, { title: 'Photo 2' }]);
+  });
+
+  test('drafts whose files the system purged are dropped', async () => {
+    device.files.temporaryFiles.clear();
+
+    await openDraftList();
+
+    expect(draftList.getState().drafts).toEqual([]);
+  });
+
+  test('pages older than 24 hours are deleted', async () => {
+    const laterTimeMs = Date.now() + 25 * 3_600_000;
+    jest.spyOn(Date, 'now').mockReturnValue(laterTimeMs);
+
+    await openDraftList();
+
+    expect(device.files.temporaryFiles.size).toBe(0);
   });
 });
 
