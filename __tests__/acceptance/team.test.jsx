@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import {
   createAdmin,
   createMember,
@@ -85,9 +85,12 @@ describe('the Team screen', () => {
 
     await pressControl('Remove Daniel Nguyen');
     await pressControl('Remove member');
+    await screen.findByText('Member removed');
 
     expect(await screen.findByText('You · 1 applicant')).toBeOnTheScreen();
-    expect(screen.queryByText('Daniel Nguyen')).not.toBeOnTheScreen();
+    await waitFor(() =>
+      expect(screen.queryByText('Daniel Nguyen')).not.toBeOnTheScreen(),
+    );
   });
 
   test('closes for an admin who hands over the role', async () => {
