@@ -29,6 +29,15 @@ export function formatDollars(cents, { isSigned = false } = {}) {
   return formatCurrency(roundToDollars(cents), 0, isSigned);
 }
 
+/** The difference in cents between two amounts as `formatDollars` displays them, so that the three agree on screen. */
+export function subtractDisplayedDollars(leftCents, rightCents) {
+  return roundToCents(
+    roundToDollars(leftCents)
+      .minus(roundToDollars(rightCents))
+      .times(CENTS_PER_DOLLAR),
+  );
+}
+
 /** The canonical `valueText` of a money field: "3450.00". */
 export function formatAmountText(cents) {
   return Big(cents).div(CENTS_PER_DOLLAR).toFixed(2);

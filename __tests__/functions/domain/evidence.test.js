@@ -224,3 +224,33 @@ test('lists a commitment once after a change of job', () => {
     { sourceName: 'Wattlebrook Health Pty Ltd', annualCents: 260_000 },
   ]);
 });
+
+test('asks once for a tax return that both overtime and a business need', () => {
+  const { missing } = buildChecklist(
+    [buildPayslip({ overtimeCents: 40_000 })],
+    { applicant: SOLE_TRADER },
+  );
+
+  expect(missing.filter(text => /2025–26.*tax return/.test(text))).toEqual([
+    '2025–26 tax return',
+  ]);
+});
+
+test('matching deposits say so when only some pays could be checked', () => {
+  const documents = [
+    ...TWO_PAYSLIPS,
+    buildBankStatement({
+      periodEnd: '2026-11-20',
+      transactions: [{ date: '2026-11-18' }],
+    }),
+  ];
+  const { depositMatches } = assessFile(documents);
+
+  const [{ rows }] = compareSources({
+    applicant: buildApplicant(),
+    documents,
+    depositMatches,
+  });
+
+  expect(rows.at(-1).detail).toBe('1 of 2 pays checked');
+});

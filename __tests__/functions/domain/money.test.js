@@ -6,6 +6,7 @@ import {
   parseTypedAmount,
   parseTypedPercent,
   roundToCents,
+  subtractDisplayedDollars,
 } from '../../../functions/domain/money.js';
 
 test.each([
@@ -70,4 +71,8 @@ test.each([
   ['half', null],
 ])('parses the typed percentage %j', (text, value) => {
   expect(parseTypedPercent(text).value).toBe(value);
+});
+
+test('$87,289.28 less $91,327.60 is the difference of the displayed dollars', () => {
+  expect(subtractDisplayedDollars(8_728_928, 9_132_760)).toBe(-403_900);
 });

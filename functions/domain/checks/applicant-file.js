@@ -1,10 +1,10 @@
 import { sortBy } from '../collections.js';
-import { isAnalysed } from '../documents/index.js';
+import { isAssessable } from '../documents/index.js';
 import { listDistinctDocuments } from '../income/distinct-documents.js';
 import { listEmployers } from '../income/employers.js';
 import { matchDeposits } from './deposit-matching.js';
 
-/** The views of an applicant's analysed documents that checks share. Only `suppliedDocuments` holds repeated uploads. */
+/** The views of an applicant's assessable documents that checks share. Only `suppliedDocuments` holds repeated uploads. */
 export function buildApplicantFile(applicant, allDocuments) {
   const documents = listDistinctDocuments(allDocuments);
   const employers = listEmployers(applicant, documents);
@@ -14,7 +14,7 @@ export function buildApplicantFile(applicant, allDocuments) {
   return {
     applicant,
     suppliedDocuments: sortBy(
-      allDocuments.filter(isAnalysed),
+      allDocuments.filter(isAssessable),
       document => document.id,
     ),
     documents,

@@ -18,7 +18,7 @@ import { checkSuper, checkWithholding } from './tax-and-super.js';
 import { checkUnexplainedCredits } from './unexplained-credits.js';
 import { checkYtdAgreement, checkYtdContinuity } from './year-to-date.js';
 
-/** Each takes the applicant file and returns `{ code, title, status, summary, findings }`. Reports list them in this order. */
+/** Each takes the applicant file and returns `{ code, title, status, summary, findings }`. Reports keep this order within each status. */
 const CHECKS = [
   checkDeposits,
   checkDepositCoverage,

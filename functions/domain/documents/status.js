@@ -15,11 +15,28 @@ export function getEffectiveStatus(document, now) {
   return isOverdue ? 'failed' : document.status;
 }
 
-/** True when a document has values that the assessment can count. */
+/** True when a document has extracted values. */
 export function isAnalysed(document) {
   return document.status === 'needsReview' || isVerified(document);
 }
 
 export function isVerified(document) {
   return document.status === 'verified';
+}
+
+/**
+ * True for an unverified upload that was read as a payslip but is plainly another kind.
+ * Its yearly or statement totals would be multiplied as one period's pay.
+ */
+export function isMisclassifiedPayslip(document) {
+  return (
+    document.kind === 'payslip' &&
+    document.status === 'needsReview' &&
+    Boolean(document.detectedKind)
+  );
+}
+
+/** True when the assessment and the checks read the document. */
+export function isAssessable(document) {
+  return isAnalysed(document) && !isMisclassifiedPayslip(document);
 }

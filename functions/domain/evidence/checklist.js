@@ -83,7 +83,7 @@ function needsYearlyEvidence(employer) {
 }
 
 function listEmploymentItems(file, assessedOn) {
-  const items = [
+  return [
     createItem(
       'payslips',
       'Two recent payslips',
@@ -91,9 +91,9 @@ function listEmploymentItems(file, assessedOn) {
     ),
     createItem('bankStatement', 'Bank statement', listMissingStatements(file)),
   ];
-  if (!file.employers.some(needsYearlyEvidence)) return items;
+}
 
-  const lastYear = getFinancialYear(assessedOn) - 1;
+function createYearlyIncomeItem(file, lastYear) {
   const yearlyDocuments = file.documents.filter(
     document =>
       document.subtype === 'incomeStatement' || isIndividualReturn(document),
@@ -101,7 +101,7 @@ function listEmploymentItems(file, assessedOn) {
   const missing = hasYear(yearlyDocuments, lastYear)
     ? []
     : [`${formatFinancialYear(lastYear)} income statement or tax return`];
-  return [...items, createItem('yearlyIncome', 'Last year’s income', missing)];
+  return createItem('yearlyIncome', 'Last year’s income', missing);
 }
 
 /** The two latest years with a return due. One is due on 31 October; an earlier lodgement on file counts too. */
@@ -114,8 +114,7 @@ function listRequiredYears(businesses, assessedOn) {
   return [latestYear, latestYear - 1];
 }
 
-function listBusinessItems({ documents }, businesses, assessedOn) {
-  const years = listRequiredYears(businesses, assessedOn);
+function listBusinessItems({ documents }, businesses, years) {
   const listMissingYears = (suppliedDocuments, description) =>
     years
       .filter(year => !hasYear(suppliedDocuments, year))
@@ -156,6 +155,13 @@ export function buildEvidenceChecklist({ applicant, documents, assessedOn }) {
   );
   const isEmployed = applicant.type === 'payg' || file.payslips.length > 0;
   const hasBusiness = applicant.type !== 'payg' || businesses.length > 0;
+  const returnYears = hasBusiness
+    ? listRequiredYears(businesses, assessedOn)
+    : [];
+  const lastYear = getFinancialYear(assessedOn) - 1;
+  // The tax return that a business needs shows the year's wages too.
+  const needsYearlyIncome =
+    file.employers.some(needsYearlyEvidence) && !returnYears.includes(lastYear);
   const items = [
     {
       key: 'consent',
@@ -164,7 +170,8 @@ export function buildEvidenceChecklist({ applicant, documents, assessedOn }) {
       missing: [],
     },
     ...(isEmployed ? listEmploymentItems(file, assessedOn) : []),
-    ...(hasBusiness ? listBusinessItems(file, businesses, assessedOn) : []),
+    ...(needsYearlyIncome ? [createYearlyIncomeItem(file, lastYear)] : []),
+    ...(hasBusiness ? listBusinessItems(file, businesses, returnYears) : []),
   ];
   return {
     items,

@@ -64,7 +64,10 @@ function compareDeposits(matches) {
   const difference = formatDollars(depositCents - netCents, { isSigned: true });
   const mismatchText = difference === '$0' ? 'No match' : difference;
   return {
-    detail: `Of ${formatDollars(netCents)} net pay`,
+    detail:
+      traceable.length < matches.length
+        ? `${traceable.length} of ${matches.length} pays checked`
+        : `Of ${formatDollars(netCents)} net pay`,
     valueCents: depositCents,
     status: isMatched ? 'agrees' : 'differs',
     differenceText: isMatched ? 'Match' : mismatchText,

@@ -1,5 +1,9 @@
 import { listUnique, sortBy } from '../collections.js';
-import { isAnalysed, isVerified } from '../documents/index.js';
+import {
+  isAnalysed,
+  isMisclassifiedPayslip,
+  isVerified,
+} from '../documents/index.js';
 import { roundToCents, sumExact } from '../money.js';
 import { STANDARD_POLICY } from '../policies/index.js';
 import { assessBusiness } from './business.js';
@@ -8,7 +12,10 @@ import { buildComponent } from './components.js';
 import { listDistinctDocuments } from './distinct-documents.js';
 import { listEmployers } from './employers.js';
 import { assessEmployer } from './employment.js';
-import { listMissingValueFindings } from './missing-values.js';
+import {
+  createKindMismatchFinding,
+  listMissingValueFindings,
+} from './missing-values.js';
 import { assessOtherIncome } from './other-income.js';
 import { assessSalaryWithoutPayslips } from './salary-without-payslips.js';
 import { VARIABLE_CATEGORIES } from './variable-pay.js';
@@ -77,6 +84,10 @@ export function assessIncome({
 }) {
   const context = { applicant, policy };
   const documents = listDistinctDocuments(allDocuments);
+  const misclassifiedPayslips = sortBy(
+    allDocuments.filter(isMisclassifiedPayslip),
+    document => document.id,
+  );
   const employment = assessEmployment(context, documents);
   const businessResults = sortBy(
     listBusinesses(documents),
@@ -102,6 +113,7 @@ export function assessIncome({
       ...employment.findings,
       ...results.flatMap(result => result.findings),
       ...documents.flatMap(listMissingValueFindings),
+      ...misclassifiedPayslips.map(createKindMismatchFinding),
     ],
   };
 }

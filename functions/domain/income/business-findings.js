@@ -60,7 +60,9 @@ function findTrend(business, years) {
       ? {
           code: 'incomeDeclined',
           severity: 'warning',
-          title: `Latest year is ${size} lower`,
+          title: latest.total.lt(0)
+            ? 'Latest year is a loss'
+            : `Latest year is ${size} lower`,
           message: `Business income fell ${comparison}. The fall is over ${MAX_AVERAGED_CHANGE_PCT}%, so only the latest year is used. A one-off cost or time away from work often explains this.`,
         }
       : {
@@ -143,11 +145,12 @@ function createConflictFinding(business, year) {
 
 function createOwnershipFinding(business, document) {
   const netCents = getCents(document, 'businessNet');
+  const result = `${formatDollars(Math.abs(netCents))} ${netCents < 0 ? 'loss' : 'profit'}`;
   return createFinding({
     code: 'ownershipUnconfirmed',
     severity: 'warning',
     title: 'Ownership share not entered',
-    message: `All of the ${formatDollars(netCents)} that ${business.name} made is shown as the applicant’s, but it may have other owners. Enter the applicant’s share to confirm this return.`,
+    message: `All of the ${result} of ${business.name} in ${formatFinancialYear(getBusinessYear(document))} is counted until you enter the applicant’s share.`,
     document,
     fieldNames: ['ownershipPct'],
     values: [netCents],

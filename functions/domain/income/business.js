@@ -1,12 +1,11 @@
 import { formatFinancialYear, getFinancialYearRange } from '../dates.js';
-import { describeDocument } from '../documents/index.js';
 import {
   applyPercent,
   formatDollars,
   roundToCents,
   sumExact,
 } from '../money.js';
-import { formatCount, lowerFirst } from '../text.js';
+import { formatCount } from '../text.js';
 import { appendStep, createAnnualCalculation } from './annualise.js';
 import { listBusinessFindings } from './business-findings.js';
 import {
@@ -16,6 +15,7 @@ import {
   listBusinessYears,
   selectYears,
 } from './business-years.js';
+import { isProfitAndLoss } from './businesses.js';
 import { resolveInclusion } from './components.js';
 
 const STRUCTURE_LABELS = {
@@ -46,7 +46,7 @@ function averageYears(usedYears, key) {
   const [{ document, financialYear, sharePct }] = usedYears;
   return createAnnualCalculation(
     annual,
-    `${formatFinancialYear(financialYear)} ${lowerFirst(describeDocument(document).title)}`,
+    `${formatFinancialYear(financialYear)} ${isProfitAndLoss(document) ? 'profit and loss' : 'tax return'}`,
     [sharePct === 100 ? terms : `${terms} = ${formatDollars(annual)}`],
   );
 }
@@ -68,6 +68,18 @@ function calculateNet(years, { usedYears, reason }, policy) {
       `${formatDollars(calculation.annual)} − ${formatDollars(growth.excess)} above the cap = ${formatDollars(annual)}`,
     ],
   );
+}
+
+/** "Company · 2 tax years · 60% share". */
+function describeBusiness(business, years) {
+  const { sharePct } = years.at(-1);
+  return [
+    STRUCTURE_LABELS[business.documents[0].subtype] ?? 'Sole trader',
+    formatCount(years.length, 'tax year'),
+    sharePct !== 100 && `${sharePct}% share`,
+  ]
+    .filter(Boolean)
+    .join(' · ');
 }
 
 /** Assesses one business. Returns `{ source, drafts, findings }`. */
@@ -94,8 +106,6 @@ export function assessBusiness(context, business, documents) {
       years.slice(-2).some(year => getBusinessCents(year.document, key) !== 0),
     ).map(key => ({ key, calculation: averageYears(usedYears, key) })),
   ];
-  const structure =
-    STRUCTURE_LABELS[business.documents[0].subtype] ?? 'Sole trader';
 
   return {
     source: {
@@ -103,7 +113,7 @@ export function assessBusiness(context, business, documents) {
       sourceKeys,
       name: business.name,
       abn: business.abn,
-      summary: `${structure} · ${formatCount(years.length, 'tax year')}`,
+      summary: describeBusiness(business, years),
       years: years.map(year => ({
         financialYear: year.financialYear,
         netCents: roundToCents(year.net),

@@ -1,5 +1,5 @@
 import { groupBy, sortBy } from '../collections.js';
-import { isAnalysed, isVerified } from '../documents/index.js';
+import { isAssessable, isVerified } from '../documents/index.js';
 
 function countCorrections(document) {
   return [
@@ -10,13 +10,13 @@ function countCorrections(document) {
 }
 
 /**
- * The analysed documents, with one copy of any file that was uploaded twice:
+ * The assessable documents, with one copy of any file that was uploaded twice:
  * the copy that the user has worked on. The result is sorted, so nothing
  * derived from it depends on the order of `documents`.
  */
 export function listDistinctDocuments(documents) {
   const copyGroups = groupBy(
-    documents.filter(isAnalysed),
+    documents.filter(isAssessable),
     ({ id, kind, sha256, firstPage }) => `${kind}/${sha256 ?? id}/${firstPage}`,
   );
   const distinctDocuments = copyGroups.flatMap(copies => {

@@ -14,6 +14,7 @@ import {
   createSinglePeriodFinding,
   findFrequencyMismatch,
 } from './employment-findings.js';
+import { describePayItems } from './pay-items.js';
 import { listPayslipIds } from './pay-periods.js';
 import { VARIABLE_CATEGORIES, calculateVariablePay } from './variable-pay.js';
 
@@ -73,6 +74,7 @@ function assessCategory(employer, category, policy) {
   if (nonZeroPeriods.length === 0) return null;
 
   const calculation = calculateVariablePay(employer, category, policy);
+  const itemsStep = describePayItems(employer.countedPeriods, category);
   // A negative amount corrects an earlier pay, so it is no second period.
   const paidPeriods = nonZeroPeriods.filter(
     period => period.amounts[category] > 0,
@@ -82,7 +84,7 @@ function assessCategory(employer, category, policy) {
     seenPeriods.length === 1 && VARIABLE_CATEGORIES.includes(category);
   return {
     key: category,
-    calculation,
+    calculation: itemsStep ? appendStep(calculation, itemsStep) : calculation,
     // An average also rests on the periods that paid nothing.
     documentIds: listPayslipIds(
       calculation.frequency === 'annual'

@@ -100,3 +100,15 @@ export function listMissingValueFindings(document) {
       ]
     : [];
 }
+
+/** The finding that explains why a misclassified payslip is not counted. */
+export function createKindMismatchFinding(document) {
+  return createFinding({
+    code: 'kindMismatch',
+    severity: 'info',
+    title: 'Not counted yet',
+    message:
+      'This file was uploaded as a payslip but looks like another type of document. Re-analyse it as the right type, or confirm it if it is a payslip.',
+    document,
+  });
+}

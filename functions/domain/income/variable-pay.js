@@ -1,6 +1,4 @@
 import { Big } from 'big.js';
-import { sumBy } from '../collections.js';
-import { getFinancialYear } from '../dates.js';
 import { PERIODS_PER_YEAR } from '../documents/index.js';
 import { formatCents, formatDollars } from '../money.js';
 import {
@@ -8,8 +6,8 @@ import {
   appendStep,
   sumWithoutAnnualising,
 } from './annualise.js';
+import { sumPayItemYtd } from './pay-items.js';
 import { hasGaps } from './pay-periods.js';
-import { getEarningLines, getPaidOn } from './payslip.js';
 import { countPaysElapsed } from './year-to-date.js';
 
 export const VARIABLE_CATEGORIES = [
@@ -20,24 +18,10 @@ export const VARIABLE_CATEGORIES = [
 ];
 const MIN_YTD_MONTHS = 3;
 
-/** The category's latest printed year-to-date amount in the current financial year, or null. */
-function findYtdCents(periods, category) {
-  const financialYear = getFinancialYear(periods.at(-1).payDate);
-  const lines = periods
-    .flatMap(period => period.payslips)
-    .filter(payslip => getFinancialYear(getPaidOn(payslip)) === financialYear)
-    .map(payslip => getEarningLines(payslip, category))
-    .filter(categoryLines => categoryLines.length > 0)
-    .at(-1);
-  return lines?.every(line => line.ytdCents !== null)
-    ? sumBy(lines, line => line.ytdCents)
-    : null;
-}
-
 function annualiseYtd(employer, category) {
   const latest = employer.countedPeriods.at(-1);
   const multiplier = PERIODS_PER_YEAR[latest.frequency];
-  const ytdCents = findYtdCents(employer.countedPeriods, category);
+  const ytdCents = sumPayItemYtd(employer.countedPeriods, category);
   const { payCount } = countPaysElapsed(employer, latest);
   const hasEnoughMonths =
     payCount * PERIODS_PER_YEAR.monthly >= MIN_YTD_MONTHS * multiplier;
@@ -90,7 +74,7 @@ export function calculateVariablePay(employer, category, policy) {
     annualiseYtd(employer, category) ??
     appendStep(
       fromPayslips,
-      `Taken from the payslips, as they show less than ${MIN_YTD_MONTHS} months of year to date`,
+      `Taken from the payslips, as they do not show ${MIN_YTD_MONTHS} months of year to date for it`,
     )
   );
 }

@@ -218,3 +218,19 @@ test('adds two trusts that share a trustee and have their own ABNs', () => {
 
   expect(assessBusiness(returns).annualIncomeCents).toBe(19_000_000);
 });
+
+test('a fall into loss is titled as a loss, not as over 100% lower', () => {
+  const { findings } = assessBusiness(
+    buildBusinessYears([6_000_000, -1_000_000]),
+  );
+
+  expect(findings[0].title).toBe('Latest year is a loss');
+});
+
+test('the summary of a part-owned company gives the share', () => {
+  const { sources } = assessBusiness([
+    buildCompanyReturn({ fields: { ownershipPct: 60 } }),
+  ]);
+
+  expect(sources[0].summary).toBe('Company · 1 tax year · 60% share');
+});

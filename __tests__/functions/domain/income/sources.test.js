@@ -254,3 +254,31 @@ test.each([
     });
   },
 );
+
+describe('a tax return uploaded as a payslip', () => {
+  const misclassified = buildPayslip({
+    baseCents: 9_000_000,
+    status: 'needsReview',
+    detectedKind: 'taxReturn',
+  });
+
+  test('adds no income, and one flag says why', () => {
+    expect(assessFile([misclassified])).toMatchObject({
+      annualIncomeCents: 0,
+      codes: ['kindMismatch'],
+    });
+  });
+
+  test('does not displace the salary in a letter', () => {
+    expect(
+      assessFile([misclassified, buildEmploymentLetter()]).annualIncomeCents,
+    ).toBe(7_800_000);
+  });
+
+  test('counts once the user confirms that it is a payslip', () => {
+    expect(
+      assessFile([buildPayslip({ detectedKind: 'taxReturn' })])
+        .annualIncomeCents,
+    ).toBe(7_800_000);
+  });
+});
