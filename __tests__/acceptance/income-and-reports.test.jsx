@@ -99,6 +99,29 @@ describe('Income tab', () => {
     ).toBeOnTheScreen();
   });
 
+  test('a wage in a tax return that is not counted can be included from its notice', async () => {
+    await writeRecord(`applicants/${applicantId}`, { type: 'selfEmployed' });
+    const [taxReturn] = await account.uploadAndAnalyse(applicantId, [
+      await renderTaxReturn(TAX_RETURN),
+    ]);
+    await account.callAction('saveDocument', {
+      applicantId,
+      documentId: taxReturn.id,
+      expectedRevision: taxReturn.revision,
+      changes: { fields: { salaryAndWages: '90000.00' } },
+      confirm: true,
+    });
+    await launchAtTab('Income');
+
+    await pressControl(/^Salary and wages: \$90,000 not counted/);
+    await pressControl('100%', 'radio');
+    await screen.findByText('$85,000 → $175,000');
+    await pressControl('Save');
+
+    await screen.findByLabelText('Base included at 100%');
+    expect(screen.queryByText(/not counted/)).toBeNull();
+  });
+
   test('an offline restart shows the stored total as provisional', async () => {
     await analysePays();
     const device = await launchAtTab('Income');

@@ -57,6 +57,10 @@ describe('with an unverified second job that carries a risk', () => {
     expect(buildModel(documents).annualIncomeCents).toBe(7_800_000);
   });
 
+  test('gives the total with every document for comparison', () => {
+    expect(buildModel(documents).provisionalIncomeCents).toBe(15_600_000);
+  });
+
   test('names the document left out', () => {
     expect(buildModel(documents).excludedDocuments).toMatchObject([
       { name: 'Payslip for 16–29 Nov 2026', reason: 'Not verified' },
@@ -139,6 +143,27 @@ test('lists corrected fields and added lines in the register', () => {
     { label: 'Gross pay', from: '$3,000.00', to: '$3,600.00' },
     { label: 'Sunday', from: null, to: '$600.00, Overtime' },
   ]);
+});
+
+test('lists flagged checks first and those not run last', () => {
+  const { checks } = buildModel([buildPayslip({ periodEnd: '2026-08-30' })]);
+
+  expect([...new Set(checks.map(check => check.status))]).toEqual([
+    'flagged',
+    'passed',
+    'notRun',
+  ]);
+});
+
+test.each([
+  ['My brokerage', null],
+  ['Finch Loans', 'Finch Loans'],
+])('a team named %s appears as %s', (teamName, expectedName) => {
+  const { preparer } = buildModel([buildPayslip()], {
+    preparer: { name: 'Ruth Adler', teamName },
+  });
+
+  expect(preparer.teamName).toBe(expectedName);
 });
 
 describe('comparing versions', () => {

@@ -1,5 +1,9 @@
 import { hasOverlap, listUnique } from '../collections.js';
-import { applyPercent, roundToCents } from '../money.js';
+import {
+  applyPercent,
+  roundToCents,
+  subtractDisplayedDollars,
+} from '../money.js';
 import { describePolicy } from '../policies/index.js';
 import { formatCount } from '../text.js';
 
@@ -83,7 +87,10 @@ function listOtherChanges(previous, current) {
 /** What changed between two stored reports. A change with no amount of its own has `differenceCents` null. */
 export function compareReports(previous, current) {
   return {
-    differenceCents: current.annualIncomeCents - previous.annualIncomeCents,
+    differenceCents: subtractDisplayedDollars(
+      current.annualIncomeCents,
+      previous.annualIncomeCents,
+    ),
     changes: [
       ...compareComponents(previous.components, current.components),
       ...listOtherChanges(previous, current),

@@ -13,6 +13,7 @@ import { describeDocument, isVerified } from '../documents/index.js';
 import { listCommitments } from '../evidence/index.js';
 import { assessIncome } from '../income/index.js';
 import { STANDARD_POLICY } from '../policies/index.js';
+import { DEFAULT_TEAM_NAME } from '../teams/default-name.js';
 import {
   buildEvidenceRegister,
   formatReferences,
@@ -22,6 +23,8 @@ import {
 
 export const DISCLAIMER =
   'Figures in this report were extracted by an automated AI engine and reviewed by the preparer. AI output is for reference only and may be wrong; every result must be checked against the source documents. This report is not financial, legal or credit advice, and Attesta makes no lending decisions. Annual amounts are rounded to whole Australian dollars.';
+
+const CHECK_STATUS_ORDER = ['flagged', 'passed', 'notRun'];
 
 /** Why a report cannot be generated, fit to show beside the button, or null. */
 export function getReportBlocker({ applicant, documents }) {
@@ -118,6 +121,12 @@ function buildAuditTrail(auditEvents, register) {
   }));
 }
 
+function omitDefaultTeamName(preparer) {
+  return preparer?.teamName === DEFAULT_TEAM_NAME
+    ? { ...preparer, teamName: null }
+    : preparer;
+}
+
 /** Only the settings: a stored team policy also carries bookkeeping fields. */
 function freezePolicy(policy) {
   return Object.fromEntries(
@@ -165,21 +174,23 @@ export function buildReportModel({
   const notes = sortFlags(
     sortBy(flags, flag => documentIds.indexOf(flag.documentId)),
   ).map((flag, index) => buildNote(flag, index, { documents, register }));
-  const checks = verified.checks.map(check =>
-    attachNotes(check, notes, register),
+  const checks = sortBy(
+    verified.checks.map(check => attachNotes(check, notes, register)),
+    check => CHECK_STATUS_ORDER.indexOf(check.status),
   );
 
   return {
     version,
     assessedOn,
     timeZone,
-    preparer,
+    preparer: omitDefaultTeamName(preparer),
     applicant: {
       name: getFullName(applicant),
       typeLabel: APPLICANT_TYPE_LABELS[applicant.type],
       consentDate: applicant.consentDate,
     },
     annualIncomeCents: assessment.annualIncomeCents,
+    provisionalIncomeCents: all.assessment.annualIncomeCents,
     assessment,
     components: assessment.components.map(addReferences),
     policy: freezePolicy(policy),

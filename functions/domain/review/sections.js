@@ -1,5 +1,11 @@
-import { listFieldDefinitions } from '../documents/index.js';
+import { sortBy } from '../collections.js';
+import {
+  isIndividualReturn,
+  listFieldDefinitions,
+} from '../documents/index.js';
 import { listLineTypes } from './line-types.js';
+
+const WAGE_FIELD_NAMES = ['salaryAndWages', 'taxableIncome'];
 
 // The figures that decide the income come first. A document shows the parts that its type has.
 const SECTIONS = [
@@ -94,6 +100,16 @@ export function createRowItem(target, row) {
   return { key: getItemKey(target, row.id), target, value: row };
 }
 
+/**
+ * A return with no business puts its wage before the empty business fields. The
+ * order follows what the engine read, so that typing a value moves no row.
+ */
+function sortFieldNames(document, fieldNames) {
+  if (!isIndividualReturn(document) || document.fields.businessNet?.pageNumber)
+    return fieldNames;
+  return sortBy(fieldNames, name => !WAGE_FIELD_NAMES.includes(name));
+}
+
 /** The fields and lines of `document` as sections of items, in review order. */
 export function listReviewSections(document) {
   const definitions = listFieldDefinitions(document);
@@ -103,7 +119,7 @@ export function listReviewSections(document) {
     const addableLineTypes = lineTypes.filter(type =>
       documentLineTypes.includes(type),
     );
-    const fieldItems = fieldNames
+    const fieldItems = sortFieldNames(document, fieldNames)
       .flatMap(name =>
         definitions.filter(definition => definition.name === name),
       )

@@ -9,7 +9,7 @@ export function CommitmentList({ commitments }) {
   if (commitments.length === 0) return null;
   return (
     <>
-      <SectionHeader title="Commitments" detail="A year, not deducted" />
+      <SectionHeader title="Commitments" detail="Per year · not deducted" />
       <ListCard>
         {commitments.map(commitment => (
           <ListRow

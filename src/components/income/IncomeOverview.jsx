@@ -21,16 +21,20 @@ import { EmptyState } from '../ui/EmptyState';
 import { SectionHeader } from '../ui/SectionHeader';
 import { CommitmentList } from './CommitmentList';
 import { DepositTable } from './DepositTable';
+import { ExcludedIncomeNotices } from './ExcludedIncomeNotices';
 import { InclusionSettings } from './InclusionSettings';
 import { IncomeHero } from './IncomeHero';
 import { PolicyComparison } from './PolicyComparison';
 import { ReconciliationCard } from './ReconciliationCard';
 import { SourceChart } from './SourceChart';
 
+const UNCOUNTED_DOCUMENT_CODES = ['valueMissing', 'kindMismatch'];
+
 /** Findings that explain the total, or say that a document is missing from it. */
 function listNotices(findings) {
   return findings.filter(
-    ({ severity, code }) => severity === 'warning' || code === 'valueMissing',
+    ({ severity, code }) =>
+      severity === 'warning' || UNCOUNTED_DOCUMENT_CODES.includes(code),
   );
 }
 
@@ -105,6 +109,7 @@ export function IncomeOverview({ file }) {
           onPress={() => openDocument(unverifiedDocuments[0].id)}
         />
       )}
+      <ExcludedIncomeNotices file={file} assessment={assessment} />
       {notices}
       {assessment.sources.map(source => (
         <SourceChart

@@ -2,7 +2,10 @@ import Check from 'lucide-react-native/icons/check';
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { assessIncome } from '../../../functions/domain/income';
-import { formatDollars } from '../../../functions/domain/money';
+import {
+  formatDollars,
+  subtractDisplayedDollars,
+} from '../../../functions/domain/money';
 import { describePolicy } from '../../../functions/domain/policies';
 import { useEditAccess } from '../../hooks/use-edit-access';
 import { useIsLargeText } from '../../hooks/use-is-large-text';
@@ -41,7 +44,10 @@ export function PolicyComparison({ file, annualIncomeCents }) {
       <View style={styles.cards}>
         {results.map(({ policy, totalCents }) => {
           const isChosen = policy.id === file.policy.id;
-          const differenceCents = totalCents - annualIncomeCents;
+          const differenceCents = subtractDisplayedDollars(
+            totalCents,
+            annualIncomeCents,
+          );
           return (
             <Card
               key={policy.id}

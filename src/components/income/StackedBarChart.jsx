@@ -86,7 +86,12 @@ export function StackedBarChart({ title, detail, bars }) {
               <ChartText align="right" style={styles.tickLabel}>
                 {formatTick(cents)}
               </ChartText>
-              <View style={styles.gridLine} />
+              <View
+                style={[
+                  styles.gridLine,
+                  cents === 0 && minCents < 0 && styles.zeroLine,
+                ]}
+              />
             </View>
           ))}
           {bars.map((bar, index) => (
@@ -99,7 +104,7 @@ export function StackedBarChart({ title, detail, bars }) {
             >
               <ChartText
                 weight="semibold"
-                color="textPrimary"
+                color={bar.totalCents < 0 ? 'danger' : 'textPrimary'}
                 style={styles.valueLabel}
               >
                 {formatDollars(bar.totalCents)}
@@ -177,6 +182,7 @@ const useStyles = createThemedStyles(({ colors }) =>
     },
     tickLabel: { width: AXIS_WIDTH + 6, marginLeft: -6, paddingRight: 6 },
     gridLine: { flex: 1, height: 1, backgroundColor: colors.border },
+    zeroLine: { backgroundColor: colors.borderStrong },
     column: { flex: 1, alignItems: 'center', justifyContent: 'flex-end' },
     valueLabel: { marginBottom: 3, backgroundColor: colors.surface },
     bar: {

@@ -8,7 +8,9 @@ import { isVerified } from '../../../functions/domain/documents';
 import { formatDollars } from '../../../functions/domain/money';
 import { formatCount } from '../../../functions/domain/text';
 import { CommitmentList } from '../income/CommitmentList';
+import { ExcludedIncomeNotices } from '../income/ExcludedIncomeNotices';
 import { InclusionSettings } from '../income/InclusionSettings';
+import { TeamNameNotice } from '../team/TeamNameNotice';
 import { Banner } from '../ui/Banner';
 import { Card } from '../ui/Card';
 import { HeroCard } from '../ui/HeroCard';
@@ -20,6 +22,17 @@ import { CheckSummary } from './CheckSummary';
 import { NoteRow } from './NoteRow';
 
 const RECENT_EVENT_COUNT = 5;
+
+/** An unverified loss year or lower payslip would otherwise raise the reported income unnoticed. */
+function describeExcludedDocuments(model) {
+  const lines = model.excludedDocuments.map(document => document.name);
+  if (model.provisionalIncomeCents !== model.annualIncomeCents) {
+    lines.push(
+      `With every document, the income is ${formatDollars(model.provisionalIncomeCents)}.`,
+    );
+  }
+  return lines.join('\n');
+}
 
 /** The sections of a report `model`, which is the one that the server renders to PDF. */
 export function ReportContents({ model, file, auditEvents }) {
@@ -71,10 +84,15 @@ export function ReportContents({ model, file, auditEvents }) {
           tone="warning"
           icon={Eye}
           title={`${formatCount(excludedDocuments.length, 'unverified document')} left out`}
-          message={excludedDocuments.map(document => document.name).join('\n')}
+          message={describeExcludedDocuments(model)}
           onPress={() => openDocument(excludedDocuments[0].documentId)}
         />
       )}
+      <ExcludedIncomeNotices
+        file={verifiedFile}
+        assessment={model.assessment}
+      />
+      <TeamNameNotice />
 
       <SectionHeader
         title="Inclusion settings"

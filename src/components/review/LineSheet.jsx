@@ -25,6 +25,9 @@ const NOUNS = {
   otherIncome: 'other income',
 };
 
+const ADD_BACK_HINT =
+  'For the whole business, before the applicant’s share. It adds to any depreciation and interest already listed.';
+
 function formatOptionalCents(cents) {
   return cents == null ? '' : formatCents(cents);
 }
@@ -59,6 +62,7 @@ export function LineSheet({ document, line, lineTypes, onChange, onClose }) {
       control={control}
       name="amountCents"
       label={type === 'addBack' ? 'Amount for the year' : 'Amount'}
+      hint={type === 'addBack' ? ADD_BACK_HINT : undefined}
       keyboardType={
         type === 'earning' ? KEYBOARD_TYPES.signedMoney : KEYBOARD_TYPES.money
       }

@@ -7,7 +7,7 @@ import { Button } from '../ui/Button';
 import { PagePreview } from './PagePreview';
 
 /**
- * The frame of the line and transaction editors: the row's place on the page,
+ * The frame of the line and transaction editors: the row's position on the page,
  * the fields of `form`, and buttons to apply or remove it. `row` is null when adding.
  */
 export function RowSheet({
@@ -29,7 +29,7 @@ export function RowSheet({
   return (
     <BottomSheet
       visible
-      title={`${row ? 'Edit' : 'Add'} ${noun}`}
+      title={`${row ? 'Edit' : 'New'} ${noun}`}
       hasUnsavedChanges={form.formState.isDirty}
       onClose={onClose}
       footer={

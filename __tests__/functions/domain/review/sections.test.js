@@ -6,7 +6,11 @@ import {
   filterTransactions,
   listReviewSections,
 } from '../../../../functions/domain/review/index.js';
-import { buildDocument, buildTransaction } from '../../../support/builders.js';
+import {
+  buildDocument,
+  buildTaxReturn,
+  buildTransaction,
+} from '../../../support/builders.js';
 
 const DOCUMENT_TYPES = [
   { kind: 'payslip', subtype: null },
@@ -28,6 +32,23 @@ test.each(DOCUMENT_TYPES)(
         .map(({ name }) => name)
         .sort(),
     );
+  },
+);
+
+test.each([
+  ['salaryAndWages', null],
+  ['businessNet', 8_000_000],
+])(
+  'review of a tax return starts at %s when its business net is %s',
+  (fieldName, businessNetCents) => {
+    const [totals] = listReviewSections(
+      buildTaxReturn({
+        businessNetCents,
+        fields: { salaryAndWages: 9_000_000 },
+      }),
+    );
+
+    expect(totals.items[0].definition.name).toBe(fieldName);
   },
 );
 
