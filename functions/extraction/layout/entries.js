@@ -1,6 +1,6 @@
 import { readColumns } from './columns.js';
 import { attachHeadings, findFigureColumn } from './figure-headings.js';
-import { dropForeignCells } from './panels.js';
+import { dropForeignCells, startsUnlabelledPanel } from './panels.js';
 import { findNeighbour, findSection, isInGrid } from './sections.js';
 import { getHorizontalOverlap, getLineGap, joinSpans } from './spans.js';
 import { splitRow } from './tokens.js';
@@ -20,6 +20,7 @@ const MAX_FACTOR = 250;
  * @typedef {object} Entry
  * @property {Span|null} label All of `labelCells`.
  * @property {Span[]} labelCells
+ * @property {Span|null} leftCell The text before `labelCells`, which seems to be another panel's.
  * @property {Span|null} caption Free text directly above: a tile's title or a wrapped label.
  * @property {(Span & { value, cents, isMoney, isRepaired, isInline, column, heading, suffix })[]} figures
  *   `suffix` is the span of text that follows the figure in its row.
@@ -63,6 +64,12 @@ export function readEntries(page, { getColumnKey, getSectionKey }) {
 function groupTokens(tokens, upperRows) {
   const groups = [{ cells: [], figures: [] }];
   tokens.forEach((token, index) => {
+    if (
+      token.figure &&
+      startsUnlabelledPanel(token, groups.at(-1).figures.at(-1), upperRows[0])
+    ) {
+      groups.push({ cells: [], figures: [] });
+    }
     const group = groups.at(-1);
     const next = tokens[index + 1];
     const suffix =
@@ -135,6 +142,7 @@ function buildEntry({ cells, figures }, upperRows, lowerTokens) {
     rowIndex: figures[0].rowIndex,
     label: labelCells.length > 0 ? joinSpans(labelCells) : null,
     labelCells,
+    leftCell: cells.at(-labelCells.length - 1) ?? null,
     caption: findCaption(
       labelCells.length > 0 ? span : { ...span, left: 0 },
       nearRows,

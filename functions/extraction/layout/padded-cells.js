@@ -1,8 +1,8 @@
 import { createSpan, getHeight } from './spans.js';
 
 const MIN_PADDING_TO_SPACE_RATIO = 1.9;
-const MAX_SPACE_DIFFERENCE = 0.15;
-const MIN_REGULAR_SPACE_SHARE = 0.4;
+const MAX_SPACE_DIFFERENCE = 0.08;
+const MIN_REGULAR_SPACE_SHARE = 0.3;
 const MIN_SENTENCE_WORD_COUNT = 6;
 
 /**

@@ -20,7 +20,39 @@ export function dropForeignCells(cells, figures, nearRows, lowerTokens) {
     listEdgesAbove(extent, nearRows),
     listEdgesBelow(lowerTokens),
   ].map(findStartIndex);
-  return cells.slice(Math.max(0, ...startIndexes));
+  return cells.slice(
+    Math.max(countHeadings(cells, lowerTokens), ...startIndexes),
+  );
+}
+
+/**
+ * Reports whether `figure` begins a table with no labels on the right of `previousFigure`: the row
+ * above has an entry over the one, and a run of headings over the other.
+ */
+export function startsUnlabelledPanel(figure, previousFigure, upperRow) {
+  if (
+    !previousFigure ||
+    !upperRow ||
+    figure.isInline ||
+    !findNeighbour(upperRow.entries, previousFigure)
+  ) {
+    return false;
+  }
+  const headings = upperRow.freeCells.filter(
+    cell => cell.left > previousFigure.right && /[a-z]{3}/i.test(cell.text),
+  );
+  return headings.length > 1 && findNeighbour(headings, figure) !== null;
+}
+
+// Two or more leading cells with an amount under each are the headings of a table on the left.
+function countHeadings(cells, lowerTokens) {
+  const count = cells.findIndex(
+    cell =>
+      !lowerTokens.some(
+        token => token.figure?.isMoney && getHorizontalOverlap(token, cell) > 0,
+      ),
+  );
+  return count > 1 ? count : 0;
 }
 
 function listEdgesAbove(extent, nearRows) {

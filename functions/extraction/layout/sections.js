@@ -43,17 +43,21 @@ export function findSection(entry, upperRows, getSectionKey) {
  * Reports whether `entry` and `leftEntry` are in one grid of label and value pairs: their row is
  * directly under a top-level title that stands alone, and `entry` continues no table from above it.
  */
-export function isInGrid(entry, leftEntry, [titleRow, ...higherRows]) {
+export function isInGrid(entry, leftEntry, [titleRow, higherRow]) {
+  if (!leftEntry?.section.key?.isTopLevel) {
+    return false;
+  }
+  const [title, otherCell] = titleRow.freeCells;
+  const isContinued = span =>
+    Math.abs(span.left - entry.left) < MAX_INDENT_POINTS &&
+    getLineGap(span, title) < 1;
   return (
-    Boolean(leftEntry?.section.key?.isTopLevel) &&
     titleRow.entries.length === 0 &&
-    titleRow.freeCells.length === 1 &&
-    titleRow.freeCells[0].top === leftEntry.section.top &&
-    !higherRows[0]?.entries.some(
-      other => Math.abs(other.left - entry.left) < MAX_INDENT_POINTS,
-    ) &&
-    !higherRows[0]?.freeCells.some(
-      other => Math.abs(other.left - entry.left) < MAX_INDENT_POINTS,
+    !otherCell &&
+    title?.top === leftEntry.section.top &&
+    !(
+      higherRow &&
+      [...higherRow.entries, ...higherRow.freeCells].some(isContinued)
     )
   );
 }

@@ -6,6 +6,7 @@ const AMOUNT_SUFFIX = /^(?:CR|DR|AUD)$/i;
 // "6 360.00" may be hours and an amount, unless it fills its cell or follows a currency symbol.
 const BARE_SPACED_AMOUNT = /^-?[1-9]\d? \d{3}\.\d\d-?$/;
 const SPACED_AMOUNT = /(?:\$|AUD) ?-?[1-9]\d{0,2} \d{3}\.\d\d\W?$/;
+const MASKED_NUMBER = /^\*{2,}\d+$/;
 const SIGN = /^[-−–+]$/;
 // OCR and some PDF writers drop the spaces around amounts. Each pattern matches a missing space.
 const MISSING_SPACE = new RegExp(
@@ -110,7 +111,7 @@ function isAmountContinued(previous, next) {
 
 function parseFigure(words) {
   const joinedText = words.map(word => word.text).join('');
-  if (!/\d/.test(joinedText)) {
+  if (!/\d/.test(joinedText) || MASKED_NUMBER.test(joinedText)) {
     return null;
   }
   const text = removeUnpairedBracket(

@@ -1,4 +1,4 @@
-import { groupBy } from '../../domain/collections.js';
+import { groupBy, sumBy } from '../../domain/collections.js';
 
 /** From the second pay of a year, its total is about twice one pay or more. */
 export const MIN_YTD_RATIO = 1.6;
@@ -6,6 +6,11 @@ export const MIN_YTD_RATIO = 1.6;
 /** Returns the size of an item's amount. Payslips print tax and deductions with either sign. */
 export function getMagnitude(item) {
   return Math.abs(item.amount.cents);
+}
+
+/** Sums the sizes of the year-to-date figures of `items`. */
+export function sumYtd(items) {
+  return sumBy(items, item => Math.abs(item.ytd?.cents ?? 0));
 }
 
 /** Reports whether an item's amount has no cents, as tax and study loan repayments have none. */

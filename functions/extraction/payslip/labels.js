@@ -1,4 +1,5 @@
 import { hasLegalSuffix } from '../text/index.js';
+import { memoiseByText } from '../text/memoise.js';
 import {
   AMBIGUOUS_PHRASE,
   SCOPE_WORDS,
@@ -36,7 +37,9 @@ const QUALIFIER =
  *   scope: 'period'|'ytd'|null, timing: 'preTax'|'postTax'|null, isEmpty: boolean }}
  *   `isEmpty` is true when the label has no words besides its scope.
  */
-export function classifyLabel(text) {
+export const classifyLabel = memoiseByText(readLabel);
+
+function readLabel(text) {
   const scope = findScope(text);
   const subject = removeMatch(text, scope)
     .replace(QUALIFIER, '')
@@ -102,8 +105,11 @@ export function getSectionKey(text) {
   const subject = removeMatch(text, scope).replace(/\(.*/, '');
   const wordCount = subject.match(/[a-z]{2,}/gi)?.length ?? 0;
   const isLabelledValue = !scope && /:\s*\w/.test(subject);
+  // "YTD gross" names one figure.
+  const isCaption = scope !== null && isSummaryRole(classifyLabel(text).role);
   if (
     wordCount > MAX_HEADING_WORD_COUNT ||
+    isCaption ||
     isLabelledValue ||
     NOT_A_HEADING.test(text) ||
     hasLegalSuffix(text)

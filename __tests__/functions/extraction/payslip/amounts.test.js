@@ -25,6 +25,11 @@ describe('earnings categories', () => {
     ['Annual Leave Loading', 'other'],
     ['Overtime Back Pay', 'other'],
     ['Annual Leave Cashed Out', 'other'],
+    ['Loading on Annual Leave', 'other'],
+    ['Loading - Casual', 'base'],
+    ['Sat Casual Loading', 'overtime'],
+    ['In Charge of Shift Allowance', 'allowance'],
+    ['FY26 Bonus', 'bonus'],
   ])('counts "%s" as %s', (label, expected) => {
     expect(extractSecondLine(`${label.padEnd(58)}120.00`).category).toBe(
       expected,
@@ -56,6 +61,33 @@ describe('earnings categories', () => {
   });
 });
 
+describe('earnings amounts', () => {
+  test('keeps hours × rate when its rate plus the line above equals it by chance', () => {
+    const payslip = extractPayslip(`
+      Normal time     6.00    45.00    270.00
+      Normal time     7.00    45.00    315.00`);
+
+    expect(listLineAmounts(payslip, 'earning')).toEqual([
+      ['base', 27_000],
+      ['base', 31_500],
+    ]);
+  });
+
+  test('come from the column that adds up to gross, whatever its heading', () => {
+    const payslip = extractPayslip(`
+      Item          Accrued     Balance
+      Salary       3,000.00    9,000.00
+      Overtime       400.00      900.00
+
+      Gross pay: $3,400.00`);
+
+    expect(listLineAmounts(payslip, 'earning')).toEqual([
+      ['base', 300_000],
+      ['overtime', 40_000],
+    ]);
+  });
+});
+
 describe('gross pay', () => {
   const SACRIFICE_IN_EARNINGS = `
     Earnings               Amount
@@ -78,6 +110,19 @@ describe('gross pay', () => {
       amountCents: 20_000,
       isPreTax: true,
     });
+  });
+
+  test('includes a sacrifice that only the super table prints', () => {
+    const { fields } = extractPayslip(`
+      Salary        3,000.00
+      Gross pay     2,800.00
+      Tax             500.00
+      Net pay       2,300.00
+
+      Superannuation      Amount
+      Salary sacrifice    200.00`);
+
+    expect(fields.grossPay.valueCents).toBe(300_000);
   });
 
   test('leaves out a reimbursement that the printed total includes', () => {
@@ -121,6 +166,32 @@ describe('tax, deductions and payments', () => {
     expect(extractWithStudyLoan('2,400.00').fields.taxWithheld.valueCents).toBe(
       60_000,
     );
+  });
+
+  test('counts "Tax on bonus" as tax', () => {
+    const { fields } = extractPayslip(`
+      Gross          4,000.00
+      PAYG             600.00
+      Tax on bonus     320.00
+      Net            3,080.00`);
+
+    expect(fields.taxWithheld.valueCents).toBe(92_000);
+  });
+
+  test('does not read a member number as a member contribution', () => {
+    const { fields } = extractPayslip(
+      'Coastal Super, member 840825   Contribution   $255.67',
+    );
+
+    expect(fields.superannuation.valueCents).toBe(25_567);
+  });
+
+  test('does not take net pay from unlabelled figures of the panel beside it', () => {
+    const { fields } = extractPayslip(`
+      Gross   3,000.00      Gross YTD      Tax YTD
+      Net     2,400.00      30,000.00     6,000.00`);
+
+    expect(fields.netPay.valueCents).toBe(240_000);
   });
 
   test('categorises the deductions that are commitments', () => {

@@ -53,6 +53,30 @@ describe('period and frequency', () => {
     ).toBe('2026-11-02');
   });
 
+  test('derives the last day from the first and the frequency', () => {
+    expect(readField('periodEnd', 'Fortnight starting 2 November 2026')).toBe(
+      '2026-11-15',
+    );
+  });
+
+  test('ends a fortnight with the later of its two weeks', () => {
+    expect(
+      readField(
+        'periodEnd',
+        'Week 1 ending 08/11/2026\nWeek 2 ending 15/11/2026',
+      ),
+    ).toBe('2026-11-15');
+  });
+
+  test('does not take the date of the super payment for the pay date', () => {
+    expect(
+      readField(
+        'payDate',
+        'Period: 02/11/2026 - 15/11/2026\nSuper will be paid to your fund on 25/11/2026',
+      ),
+    ).toBeUndefined();
+  });
+
   test('does not take the print date for the pay date', () => {
     expect(
       readField(

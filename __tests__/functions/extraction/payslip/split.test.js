@@ -84,6 +84,40 @@ test('separates two payslips that share a page', () => {
   ]);
 });
 
+test('separates two payslips that stand side by side', () => {
+  const [leftLines, rightLines] = ['01/11/2026', '15/11/2026'].map(periodEnd =>
+    printPayslip(periodEnd).split('\n'),
+  );
+  const text = leftLines
+    .map((line, index) => line.padEnd(50) + rightLines[index])
+    .join('\n');
+
+  expect(listPeriods([text])).toEqual([
+    ['2026-11-01', 1, 1],
+    ['2026-11-15', 1, 1],
+  ]);
+});
+
+describe('a payslip with more pages than are read', () => {
+  const LONG_PAYSLIP = [printPayslip('01/11/2026'), ...Array(8).fill('Notes')];
+
+  test('does not hide the period after it', () => {
+    expect(listPeriods([...LONG_PAYSLIP, printPayslip('15/11/2026')])).toEqual([
+      ['2026-11-01', 1, 9],
+      ['2026-11-15', 10, 10],
+    ]);
+  });
+
+  test('is marked for checking when an unread page has amounts', () => {
+    const [{ fields }] = extractPayslipPages([
+      ...LONG_PAYSLIP,
+      'Bonus   500.00',
+    ]);
+
+    expect(fields.grossPay.confidence).toBe(0.6);
+  });
+});
+
 test('keeps a cover page with the payslip after it', () => {
   expect(
     listPeriods(['Private and confidential', printPayslip('01/11/2026')]),

@@ -1,13 +1,16 @@
 import {
+  createSpan,
   findCellAbove,
   findCellBelow,
   findPairs,
   getAlignmentError,
+  getHeight,
   sliceSpan,
 } from '../../layout/index.js';
 import { DETAIL_LABELS, PARTY_HEADINGS } from '../vocabulary/detail-labels.js';
 
 const MAX_STACK_OFFSET_POINTS = 6;
+const MAX_COLUMN_OFFSET_POINTS = 1.5;
 const MAX_ROWS_BELOW_HEADING = 2;
 
 /** Finds the labels of names, dates and terms on a page. Each pair also holds its `page`. */
@@ -17,7 +20,9 @@ export function readDetailPairs(page) {
     label,
     page,
     values: values.map(value =>
-      completeValue({ rowIndex: label.rowIndex, ...value, page }),
+      completeValue(
+        trimToColumn({ rowIndex: label.rowIndex, ...value, page }, label),
+      ),
     ),
   }));
 }
@@ -156,4 +161,21 @@ function completeValue(value) {
     cell.text.slice(start + value.text.length),
   );
   return isEnded ? value : { ...value, ...sliceSpan(cell, start) };
+}
+
+// Values under a tight row of labels run together. The next begins where its label does.
+function trimToColumn(value, label) {
+  const nextWord = value.page.rows[label.rowIndex].words.find(
+    word => word.left >= label.right,
+  );
+  const index = value.words.findIndex(
+    word => Math.abs(word.left - nextWord?.left) <= MAX_COLUMN_OFFSET_POINTS,
+  );
+  const isOtherColumn =
+    value.relation === 'below' &&
+    index > 1 &&
+    nextWord.left - label.right > getHeight(label);
+  return isOtherColumn
+    ? { ...value, ...createSpan(value.words.slice(0, index), value) }
+    : value;
 }

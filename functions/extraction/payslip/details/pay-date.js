@@ -7,7 +7,7 @@ import {
 import { isNearPeriodEnd } from './period.js';
 
 const PAYMENT_WORDS =
-  /paid|payment|credit|deposit|bank|account|transfer|\beft\b|funds|money|remitted|lodged|\bpd\b|net pay|take.home/i;
+  /paid|payable|payment|credit|deposit|bank|account|transfer|\beft\b|funds|money|remitted|lodged|\bpd\b|net pay|take.home/i;
 const OTHER_PAYEE_WORDS = /super|contribution/i;
 const CONTEXT_WORD_COUNT = 5;
 const CONTEXT_ROW_COUNT = 3;
@@ -15,7 +15,9 @@ const CONTEXT_ROW_COUNT = 3;
 /** Finds the pay date as `{ date, span, confidence }`, given the period's `start` and `end`. */
 export function findPayDate(pages, pairs, { start, end }) {
   const isPlausible = ({ date }) => !end || isNearPeriodEnd(date, end.date);
-  const labelledDates = listLabelledDates(pairs, 'payDate', end?.date);
+  const labelledDates = listLabelledDates(pairs, 'payDate', end?.date).filter(
+    value => !(start && isSameDateText(value, start)),
+  );
   if (labelledDates.length > 0) {
     const value = labelledDates.find(isPlausible) ?? labelledDates[0];
     return rateDate(value, isPlausible(value));

@@ -5,6 +5,7 @@ import {
   getSectionKey,
   isSummaryRole,
 } from '../labels.js';
+import { LINE_TYPES } from '../vocabulary/headings.js';
 
 const MAX_WRAP_GAP_LINES = 0.6;
 const QUANTITY_WORDS =
@@ -18,7 +19,7 @@ const LABEL_FRAGMENT = /^(?:[a-z(][^/@]*|Loading|Allowance|Penalty)$/;
 export function classifyEntry(entry, page) {
   const { label, labelCells, figures } = entry;
   const { suffix } = figures.at(-1);
-  const own = classifyLabel(label?.text ?? '');
+  const own = classifyOwnLabel(entry);
   const lastCell = classifyLabel(labelCells.at(-1)?.text ?? '');
   if (isSummaryRole(lastCell.role)) {
     return { ...lastCell, scope: own.scope };
@@ -38,6 +39,18 @@ export function isFreeText(cell, page) {
     !/\d\.\d\d(?![\d.%])/.test(cell.text) &&
     !/^[-($S ]*\d[\d,.$ ]*(?:hours|hrs)?[-)]?$/.test(nextCell?.text ?? '')
   );
+}
+
+// The pay items' column can lack a heading, so that the table seems to begin at its "Type" column.
+function classifyOwnLabel({ label, labelCells, leftCell }) {
+  const isTypeOnly =
+    labelCells.length > 0 &&
+    labelCells.every(
+      ({ text }) => LINE_TYPES.matchWhole(text) || !/[a-z]/i.test(text),
+    );
+  const isCutOff =
+    isTypeOnly && leftCell && classifyLabel(leftCell.text).role === 'earning';
+  return classifyLabel(isCutOff ? leftCell.text : (label?.text ?? ''));
 }
 
 function joinCaption(meaning, { caption, figures }) {

@@ -25,7 +25,11 @@ export function listFigureRoles(entry) {
     const isFactor = /(?:[@×x]|\bat)$/.test(
       ownFigures[index - 1]?.suffix?.text ?? '',
     );
-    const column = isOwnColumn(figure.column, entry) ? figure.column : null;
+    const column =
+      isOwnColumn(figure.column, entry) &&
+      !isUnderMergedHeading(figure, ownFigures[index + 1])
+        ? figure.column
+        : null;
     return {
       ...figure,
       column,
@@ -77,6 +81,11 @@ function isOwnColumn(column, { label }) {
   return !(
     ['earning', 'deduction'].includes(column?.key) && column.left < label?.right
   );
+}
+
+// "Amount" and "YTD" close together read as the one heading "Amount YTD", over two figures.
+function isUnderMergedHeading({ column }, nextFigure) {
+  return column?.key === 'ytd' && nextFigure?.column === column;
 }
 
 function getColumnRole(column, figure) {

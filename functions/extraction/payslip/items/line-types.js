@@ -3,7 +3,8 @@ import { CATEGORY_HEADINGS, LINE_TYPES } from '../vocabulary/headings.js';
 /**
  * Reads what stands in for section headings in a single table: a "Type" cell before or after the
  * figures, or separate columns for payments and deductions.
- * @returns {{ sectionRole: string, sectionCategory: string|null }|null}
+ * @returns {{ sectionRole: string, sectionCategory: string|null, label?: string }|null}
+ *   `label` is given when the type was part of it.
  */
 export function readLineType(entry, amount, siblings) {
   const cell =
@@ -12,6 +13,7 @@ export function readLineType(entry, amount, siblings) {
     findGroupType(entry, siblings);
   if (cell) {
     return {
+      ...removeTypeCell(entry, cell),
       sectionRole: getType(cell),
       sectionCategory: CATEGORY_HEADINGS.matchWhole(cell.text)?.key ?? null,
     };
@@ -20,6 +22,14 @@ export function readLineType(entry, amount, siblings) {
   const isTypedColumn =
     (key === 'earning' || key === 'deduction') && bottom > entry.section.top;
   return isTypedColumn ? { sectionRole: key, sectionCategory: null } : null;
+}
+
+function removeTypeCell({ labelCells }, typeCell) {
+  const cells = labelCells.filter(cell => cell !== typeCell);
+  const hasName =
+    cells.length < labelCells.length &&
+    cells.some(({ text }) => /[a-z]/i.test(text));
+  return hasName ? { label: cells.map(({ text }) => text).join(' ') } : null;
 }
 
 function getType(cell) {

@@ -85,8 +85,10 @@ function readTableItems(entries, page) {
       items.push(
         ...summary.map(amount => ({
           ...buildSingleItem(amount, entry.section),
-          ...findColumnFactors(amount.figure, table),
+          ...(amount.meaning.role === 'earning' &&
+            findColumnFactors(amount.figure, table)),
 
+          timing: amount.meaning.timing,
           sectionRole: 'summary',
         })),
       );

@@ -41,7 +41,7 @@ function resolveBlock(items) {
     ? 'earning'
     : null;
   // A heading such as "Earnings" no longer applies after the line that closes its table.
-  let isPastSection = false;
+  let isPastSection = hasStrayHeading(items);
   for (const item of items) {
     const isFromHeading = item.sectionRole === item.block.key?.role;
     const sectionRole =
@@ -67,6 +67,15 @@ function resolveBlock(items) {
     });
   }
   return resolvedItems;
+}
+
+// "Coastal Super" among the employee's details is no heading for the wages under it.
+function hasStrayHeading([first, ...others]) {
+  return (
+    ['super', 'payment', 'tax'].includes(first.block.key?.role) &&
+    first.category === 'base' &&
+    (first.isProduct || others.some(item => item.role === 'gross'))
+  );
 }
 
 function getNextImpliedRole(role, impliedRole) {

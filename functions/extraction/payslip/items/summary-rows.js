@@ -19,7 +19,7 @@ export function readSummaryRow(entry, rowMeaning, page) {
         (!rowMeaning.role && getColumnKey(rowMeaning.label) !== null)));
   if (
     !isUnlabelled &&
-    ![null, 'super'].includes(rowMeaning.role) &&
+    ![null, 'super', 'payment'].includes(rowMeaning.role) &&
     entry.figures.length < MIN_LABELLED_ROW_WIDTH
   ) {
     return null;
@@ -112,7 +112,7 @@ function isContributionRow(meanings) {
 function isLabelledSummary({ role, label, isTotal }, meanings) {
   const hasRole = expected =>
     meanings.some(meaning => meaning.role === expected);
-  if (role) {
+  if (role && role !== 'payment') {
     return hasRole('net') && countKinds(meanings) >= MIN_LABELLED_ROW_WIDTH;
   }
   const isAmountRow =

@@ -3,7 +3,6 @@ import { buildLines, CONFIDENCE } from '../../layout/index.js';
 import { getMagnitude } from '../amounts.js';
 import { categoriseDeduction, isPreTax } from './deductions.js';
 import { categoriseEarning } from './earning-categories.js';
-
 import { listSplitPayments } from './net.js';
 import { listTaxParts } from './tax.js';
 import { getTotalConfidence } from './total-fields.js';

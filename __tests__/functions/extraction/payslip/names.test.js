@@ -1,0 +1,76 @@
+import { extractPayslip } from '../../../support/extract-payslip.js';
+
+describe('employer', () => {
+  test.each([
+    [
+      'Thank you for working with Wattle Freight Pty Ltd',
+      'Wattle Freight Pty Ltd',
+    ],
+    ['Your employer is Wattle Freight Pty Ltd', 'Wattle Freight Pty Ltd'],
+    ['Primary Employer Wattle Freight Pty Ltd', 'Wattle Freight Pty Ltd'],
+    ['Wattle Freight - North Pty Ltd', 'Wattle Freight - North Pty Ltd'],
+    ['Super Fresh Grocers Pty Ltd', 'Super Fresh Grocers Pty Ltd'],
+    ['J & M Kowalski\nABN 51 824 753 556\nPaid by EFT', 'J & M Kowalski'],
+    [
+      'Employer\nName: Peter Harlow\nEmployee\nName: Tarni Okafor',
+      'Peter Harlow',
+    ],
+  ])('is read from %j', (text, expected) => {
+    expect(extractPayslip(text).fields.employerName.valueText).toBe(expected);
+  });
+
+  test('joins a wrapped name, marked', () => {
+    const { fields } = extractPayslip('Company\nWattle Mutual\nInsurance Ltd');
+
+    expect(fields.employerName).toMatchObject({
+      valueText: 'Wattle Mutual Insurance Ltd',
+      confidence: 0.6,
+    });
+  });
+
+  test('does not join the brand over the legal name', () => {
+    const { fields } = extractPayslip(
+      'Wattle Freight Group\nWattle Freight Pty Ltd',
+    );
+
+    expect(fields.employerName.valueText).toBe('Wattle Freight Pty Ltd');
+  });
+});
+
+describe('employee', () => {
+  test.each([
+    'Tarni Okafor, Senior Associate',
+    "Tarni Okafor's payslip",
+    'T Okafor\n8 Hill Rd\n\nTarni Okafor',
+    'Name  Tarni Okafor\n\nEmployee Share Plan     13.40',
+    'Employee\nTarni\nOkafor',
+    'Open daily at 12 King St Newtown\nPayslip - Tarni Okafor',
+  ])('is read from %j', text => {
+    expect(extractPayslip(text).fields.employeeName.valueText).toBe(
+      'Tarni Okafor',
+    );
+  });
+
+  test('has a surname that is also a payroll word', () => {
+    expect(extractPayslip('Tarni Banks').fields.employeeName.valueText).toBe(
+      'Tarni Banks',
+    );
+  });
+
+  test('joins a wrapped surname, marked', () => {
+    const { fields } = extractPayslip('Employee\nTarni Frances\nOkafor');
+
+    expect(fields.employeeName).toMatchObject({
+      valueText: 'Tarni Frances Okafor',
+      confidence: 0.6,
+    });
+  });
+
+  test('ends where the column of the next label begins', () => {
+    const { fields } = extractPayslip(
+      'Employee     Position\nTarni Okafor Stylist',
+    );
+
+    expect(fields.employeeName.valueText).toBe('Tarni Okafor');
+  });
+});
