@@ -12,7 +12,7 @@ import { correctAmountColumn } from './totals/amount-column.js';
 import { buildPayslipLines } from './totals/lines.js';
 import { reconcileItems } from './totals/reconcile.js';
 import { resolveRoles } from './items/roles.js';
-import { splitPayslips } from './split.js';
+import { hasSeveralPays, splitPayslips } from './split.js';
 import { buildSuperannuationField } from './totals/superannuation.js';
 import { buildTotalFields } from './totals/total-fields.js';
 import { buildYtdGrossField } from './totals/year-to-date.js';
@@ -20,7 +20,7 @@ import { buildYtdGrossField } from './totals/year-to-date.js';
 /** Extracts every payslip in `layoutPages`: one result for each pay, however many pages it has. */
 export function extractPayslips(layoutPages) {
   return splitPayslips(layoutPages).map(group =>
-    group.isTruncated
+    group.isTruncated || hasSeveralPays(group.sheets)
       ? markUncertain(extractPayslip(group))
       : extractPayslip(group),
   );

@@ -1,3 +1,5 @@
+import { groupBy } from '../../domain/collections.js';
+import { listLabelledDates } from './details/date-candidates.js';
 import { buildDateFields } from './details/dates.js';
 import { hasPay, isComplete, readSheets } from './sheets.js';
 
@@ -26,6 +28,23 @@ export function splitPayslips(pages) {
     }
   }
   return payslips;
+}
+
+/** Reports whether `sheets` repeat net pay and a date label with another date, as two pays do. */
+export function hasSeveralPays(sheets) {
+  const pairs = sheets.flatMap(sheet => sheet.pairs);
+  const nets = sheets
+    .flatMap(sheet => sheet.items)
+    .filter(item => item.role === 'net' && item.amount);
+  const dates = ['payDate', 'periodEnd', 'period'].flatMap(key =>
+    listLabelledDates(pairs, key),
+  );
+  return (
+    groupBy(nets, item => item.label).some(group => group.length > 1) &&
+    groupBy(dates, ({ label }) => label.text).some(group =>
+      group.some(({ date }) => date !== group[0].date),
+    )
+  );
 }
 
 function startsPayslip(sheet, current) {

@@ -77,6 +77,20 @@ describe('period and frequency', () => {
     ).toBeUndefined();
   });
 
+  test.each([
+    ['From', 'periodStart'],
+    ['Cut-off', 'periodEnd'],
+  ])('reads a lone date after "%s" as %s, marked', (label, name) => {
+    const { fields } = extractPayslip(
+      `${label}: 09/11/2026\nPay date: 18/11/2026`,
+    );
+
+    expect(fields[name]).toMatchObject({
+      valueText: '2026-11-09',
+      confidence: 0.6,
+    });
+  });
+
   test('does not take the print date for the pay date', () => {
     expect(
       readField(

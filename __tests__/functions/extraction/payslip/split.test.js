@@ -98,6 +98,14 @@ test('separates two payslips that stand side by side', () => {
   ]);
 });
 
+test('marks a page with two pays that it cannot separate', () => {
+  const [{ fields }] = extractPayslipPages([
+    `${printPayslip('15/11/2026')}\n\nFortnight ending 01/11/2026\nNet pay   2,400.00`,
+  ]);
+
+  expect(fields.periodEnd.confidence).toBe(0.6);
+});
+
 describe('a payslip with more pages than are read', () => {
   const LONG_PAYSLIP = [printPayslip('01/11/2026'), ...Array(8).fill('Notes')];
 

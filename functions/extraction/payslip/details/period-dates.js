@@ -63,12 +63,10 @@ export function findPeriodDates(pages, pairs, nearDate) {
     return ratePeriod(period, isWidest(period, unlabelled));
   }
   if (starts.length + ends.length === 0) {
-    return {
-      end: rateDate(
-        findLoneEnd(looseDates, listDates('payDate', 'possiblePayDate')[0]),
-        false,
-      ),
-    };
+    const [payDate] = listDates('payDate', 'possiblePayDate');
+    return payDate
+      ? guessLoneDate(looseDates, listDates('from'), payDate.date)
+      : {};
   }
   return {
     start: rateDate(starts[0], ends.length === 0),
@@ -106,15 +104,16 @@ function listLoosePeriods(dates) {
     : [];
 }
 
-// The only date besides the pay date, under an unknown label, is probably the period's last day.
-function findLoneEnd(dates, payDate) {
-  const nearDates = dates.filter(
-    ({ date }) =>
-      payDate && date < payDate.date && isNearPeriodEnd(payDate.date, date),
+// The only date shortly before the pay date is the period's first day after "From", else its last.
+function guessLoneDate(dates, fromDates, payDate) {
+  const [value, ...others] = dates.filter(
+    ({ date }) => date < payDate && isNearPeriodEnd(payDate, date),
   );
-  return new Set(nearDates.map(({ date }) => date)).size === 1
-    ? nearDates[0]
-    : undefined;
+  if (!value || others.some(({ date }) => date !== value.date)) {
+    return {};
+  }
+  const isStart = fromDates.some(({ date }) => date === value.date);
+  return { [isStart ? 'start' : 'end']: rateDate(value, false) };
 }
 
 function combineDates(starts, ends) {

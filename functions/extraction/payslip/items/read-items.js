@@ -10,7 +10,8 @@ import { mergeLeadingColumns } from './leading-columns.js';
 import { readLineType } from './line-types.js';
 import { isProduct } from './products.js';
 import { findParagraphs, readParagraphAmounts } from './prose.js';
-import { getQuantityRowKey, readSummaryRow } from './summary-rows.js';
+import { findColumnFactors, getQuantityRowKey } from './quantity-rows.js';
+import { readSummaryRow } from './summary-rows.js';
 
 const EARLIER_PAY =
   /^(?:(?:last|previous|prev|prior|earlier|opening)\.? (?:pays?|(?:pay )?periods?|week|fortnight|month|(?:financial )?year(?: to date)?|ytd|totals?)|(?:ytd )?(?:brought forward|b\/f(?:wd)?))\W*$/i;
@@ -82,16 +83,7 @@ function readTableItems(entries, page) {
       return;
     }
     if (summary) {
-      items.push(
-        ...summary.map(amount => ({
-          ...buildSingleItem(amount, entry.section),
-          ...(amount.meaning.role === 'earning' &&
-            findColumnFactors(amount.figure, table)),
-
-          timing: amount.meaning.timing,
-          sectionRole: 'summary',
-        })),
-      );
+      items.push(...summary.map(amount => buildSummaryItem(amount, table)));
     } else if (isYtdOfPrevious(entry, meaning, items.at(-1))) {
       items.at(-1).ytd = entry.figures[0];
       rowScope = null;
@@ -109,16 +101,14 @@ function readTableItems(entries, page) {
   return items;
 }
 
-// The hours and rate of a pay item that has a column stand in the rows over its `amount`.
-function findColumnFactors(amount, table) {
-  const [hours, rate] = ['hours', 'rate'].map(key =>
-    table
-      .findLast(entry => getQuantityRowKey(entry) === key)
-      ?.figures.find(figure => getHorizontalOverlap(figure, amount) > 0),
-  );
-  return hours && rate && isProduct({ hours, rate, amount })
-    ? { hours, rate, isProduct: true }
-    : null;
+function buildSummaryItem({ figure, meaning }, table) {
+  return {
+    ...buildSingleItem({ figure, meaning }, table[0].section),
+    ...(meaning.role === 'earning' && findColumnFactors(figure, table)),
+    // The section's timing may come from the heading of a neighbouring figure.
+    timing: meaning.timing,
+    sectionRole: 'summary',
+  };
 }
 
 // "Gross $3,000.00 (YTD $30,000.00)"

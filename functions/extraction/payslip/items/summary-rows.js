@@ -4,19 +4,13 @@ import { classifyLabel, getColumnKey } from '../labels.js';
 
 // A row with a meaningful label of its own is a summary only under this many different headings.
 const MIN_LABELLED_ROW_WIDTH = 3;
-const HOURS_PER_DAY = 24;
-const WEEKDAY = /\b(?:mon|tue|wed|thu|fri|sat|sun)/i;
 
 /**
  * Reads a row whose figures are named by the text over or under each: "Gross | Tax | Net", or tiles.
  * @returns {{ figure: object, meaning: object }[]|null} Null when the row's own label names it.
  */
 export function readSummaryRow(entry, rowMeaning, page) {
-  const isUnlabelled =
-    !entry.label ||
-    (rowMeaning.scope !== null &&
-      (rowMeaning.isEmpty ||
-        (!rowMeaning.role && getColumnKey(rowMeaning.label) !== null)));
+  const isUnlabelled = !entry.label || isScopeOnly(rowMeaning);
   if (
     !isUnlabelled &&
     ![null, 'super', 'payment'].includes(rowMeaning.role) &&
@@ -45,27 +39,9 @@ export function readSummaryRow(entry, rowMeaning, page) {
   return isSummary ? pairWithFigures(meanings, entry, rowMeaning) : null;
 }
 
-/**
- * Returns 'hours' or 'rate' for such a row of a table that has a column for each pay item, else null.
- */
-export function getQuantityRowKey({ label, figures }) {
-  const key = getColumnKey(label?.text ?? '');
-  const categories = figures.map(({ heading }) => {
-    const { role, category } = classifyLabel(heading?.text ?? '');
-    return role === 'earning' && !getColumnKey(heading.text) && category;
-  });
-  if (categories.filter(Boolean).length <= figures.length / 2) {
-    return null;
-  }
-  if (key === 'hours' || key === 'rate') {
-    return key;
-  }
-  const isTimesheetDay =
-    WEEKDAY.test(label?.text) &&
-    figures.every(
-      ({ value, text }) => value <= HOURS_PER_DAY && !text.includes('$'),
-    );
-  return isTimesheetDay ? 'hours' : null;
+// "This pay" or "YTD amount" says when, and leaves the headings to say what.
+function isScopeOnly({ scope, isEmpty, role, label }) {
+  return scope !== null && (isEmpty || (!role && getColumnKey(label) !== null));
 }
 
 function pairWithFigures(meanings, entry, rowMeaning) {
