@@ -56,7 +56,7 @@ export async function openApp(
   if (isProduction) {
     await page.route(/dev=true/, route =>
       route.continue({
-        url: route.request().url().replace('dev=true', 'dev=false'),
+        url: route.request().url().replace('dev=true', 'dev=false&minify=true'),
       }),
     );
   }
