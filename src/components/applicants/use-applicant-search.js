@@ -5,10 +5,16 @@ import { buildSearchIndex, searchApplicants } from './applicant-list';
 export function useApplicantSearch(applicants) {
   const [searchText, setSearchText] = useState('');
   const deferredText = useDeferredValue(searchText);
-  const searchIndex = useMemo(() => buildSearchIndex(applicants), [applicants]);
+  const hasText = deferredText !== '';
+  // Building the index only for a search keeps it out of the app's launch.
+  const searchIndex = useMemo(
+    () => (hasText ? buildSearchIndex(applicants) : null),
+    [applicants, hasText],
+  );
   const results = useMemo(
-    () => searchApplicants(searchIndex, deferredText),
-    [searchIndex, deferredText],
+    () =>
+      searchIndex ? searchApplicants(searchIndex, deferredText) : applicants,
+    [applicants, searchIndex, deferredText],
   );
   return { searchText, setSearchText, results };
 }

@@ -1,6 +1,9 @@
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import { QueryClient } from '@tanstack/react-query';
-import { persistQueryClient } from '@tanstack/react-query-persist-client';
+import {
+  persistQueryClientRestore,
+  persistQueryClientSave,
+} from '@tanstack/react-query-persist-client';
 import { parseQueryKey } from './query-keys';
 import { serializeCache } from './serialization';
 
@@ -29,6 +32,14 @@ function isStoredQuery(queryKey) {
   return STORED_QUERY_NAMES.includes(parseQueryKey(queryKey).name);
 }
 
+// A 'success' action holds new data, and a 'setState' action is an eviction.
+function changesStoredData({ action, query }) {
+  return (
+    ['success', 'setState'].includes(action?.type) &&
+    isStoredQuery(query.queryKey)
+  );
+}
+
 /** A stored query is never collected, since that would also remove it from the device. */
 export function getGcTime(queryKey) {
   return isStoredQuery(queryKey) ? Infinity : UNSTORED_GC_TIME_MS;
@@ -46,7 +57,7 @@ export function createQueryClient() {
 }
 
 /**
- * Restores the lists of `userId` from `storage`, then mirrors every change.
+ * Restores the lists of `userId` from `storage`, then mirrors every change to them.
  * Returns the `restored` promise, and `stop`, after which nothing is written.
  */
 export function startCachePersistence({ queryClient, storage, userId }) {
@@ -61,7 +72,7 @@ export function startCachePersistence({ queryClient, storage, userId }) {
         isStopped ? undefined : storage.setItem(name, value),
     },
   });
-  const [unsubscribe, restored] = persistQueryClient({
+  const options = {
     queryClient,
     persister,
     maxAge: CACHE_MAX_AGE_MS,
@@ -70,9 +81,15 @@ export function startCachePersistence({ queryClient, storage, userId }) {
       shouldDehydrateQuery: query =>
         query.state.data !== undefined && isStoredQuery(query.queryKey),
     },
+  };
+  // `persistQueryClient` would encrypt and write the whole cache on every query or mutation event.
+  const unsubscribe = queryClient.getQueryCache().subscribe(event => {
+    if (changesStoredData(event)) {
+      persistQueryClientSave(options);
+    }
   });
   return {
-    restored,
+    restored: persistQueryClientRestore(options),
     stop() {
       isStopped = true;
       unsubscribe();

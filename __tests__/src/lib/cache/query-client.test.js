@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { evictQueries } from '../../../../src/lib/cache/eviction';
 import {
   createQueryClient,
   startCachePersistence,
@@ -127,6 +128,23 @@ describe('a stored list', () => {
     jest.setSystemTime(Date.now() + 7 * 24 * 60 * 60_000);
 
     expect(await restoreQuery(APPLICANTS_KEY)).toHaveLength(1);
+  });
+
+  test('is not rewritten by a launch or by data that is not stored', async () => {
+    const setItem = jest.spyOn(device.asyncStorage, 'setItem');
+
+    await storeQueries([[queryKeys.applicant('priya', 'pageImage'), 'uri']]);
+
+    expect(setItem).not.toHaveBeenCalled();
+  });
+
+  test('loses an evicted list', async () => {
+    const { queryClient } = await openCache();
+
+    evictQueries(queryClient, APPLICANTS_KEY);
+    await jest.advanceTimersByTimeAsync(5_000);
+
+    expect(await restoreQuery(APPLICANTS_KEY)).toBeUndefined();
   });
 
   test('is not restored for another user', async () => {
