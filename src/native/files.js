@@ -8,6 +8,10 @@ import ReactNativeBlobUtil from 'react-native-blob-util';
 const queueDirectory = new Directory(Paths.document, 'upload-queue');
 const temporaryDirectory = new Directory(Paths.cache, 'client-files');
 
+// On Android the camera writes to the cache directory under this prefix, and
+// the photo stays there if the app is killed before the camera returns.
+const CAMERA_FILE_PREFIX = 'rn_image_picker_lib_temp_';
+
 function createDirectory(directory) {
   directory.create({ intermediates: true, idempotent: true });
   return directory;
@@ -73,6 +77,10 @@ export const files = {
     createDirectory(temporaryDirectory)
       .list()
       .filter(entry => !retainedNames.includes(entry.name))
+      .forEach(entry => entry.delete());
+    Paths.cache
+      .list()
+      .filter(entry => entry.name.startsWith(CAMERA_FILE_PREFIX))
       .forEach(entry => entry.delete());
   },
 

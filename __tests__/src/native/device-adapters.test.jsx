@@ -10,7 +10,7 @@ import {
   enableAppSwitcherProtectionAsync,
   preventScreenCaptureAsync,
 } from 'expo-screen-capture';
-import * as SecureStore from 'expo-secure-store';
+import { deleteItemAsync, getItemAsync, setItemAsync } from 'expo-secure-store';
 import { shareAsync } from 'expo-sharing';
 import { Platform, Share } from 'react-native';
 import Pdf from 'react-native-pdf';
@@ -144,20 +144,18 @@ test('DatePicker reports the local calendar date', () => {
 test('secureStore binds an item to this device', () => {
   secureStore.setItem('key-name', 'secret');
 
-  expect(SecureStore.setItemAsync).toHaveBeenCalledWith('key-name', 'secret', {
+  expect(setItemAsync).toHaveBeenCalledWith('key-name', 'secret', {
     keychainAccessible: 'afterFirstUnlockThisDeviceOnly',
   });
 });
 
 test.each([
-  ['getItem', 'getItemAsync'],
-  ['removeItem', 'deleteItemAsync'],
+  ['getItem', getItemAsync],
+  ['removeItem', deleteItemAsync],
 ])(
   'secureStore.%s passes on a native failure',
-  async (method, nativeMethod) => {
-    SecureStore[nativeMethod].mockRejectedValue(
-      new Error('Keychain is locked'),
-    );
+  async (method, nativeFunction) => {
+    nativeFunction.mockRejectedValue(new Error('Keychain is locked'));
 
     await expect(secureStore[method]('key-name')).rejects.toThrow(
       'Keychain is locked',

@@ -103,3 +103,12 @@ test('deletes every temporary file except the retained ones', async () => {
     ),
   ).toEqual([true, false, false]);
 });
+
+test('deletes a photo that the camera saved after the app was killed', async () => {
+  const photo = new File(Paths.cache, 'rn_image_picker_lib_temp_1.jpg');
+  photo.write('payslip');
+
+  await files.deleteTemporaryFiles();
+
+  expect(photo.exists).toBe(false);
+});
