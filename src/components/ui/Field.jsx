@@ -1,5 +1,6 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import { StyleSheet, View } from 'react-native';
+import { useEffect } from 'react';
+import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
 import { spacing } from '../../theme';
 import { FadeInView } from './FadeInView';
 import { Icon } from './Icon';
@@ -42,6 +43,13 @@ export function Field({
 }
 
 export function FieldError({ message }) {
+  // iOS ignores `aria-live`.
+  useEffect(() => {
+    if (Platform.OS === 'ios') {
+      AccessibilityInfo.announceForAccessibility(message);
+    }
+  }, [message]);
+
   return (
     <FadeInView accessible role="alert" aria-live="polite" style={styles.error}>
       <Icon icon={CircleAlert} size={15} color="danger" style={styles.icon} />

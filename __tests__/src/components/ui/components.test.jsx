@@ -1,5 +1,5 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { BackHandler, Platform } from 'react-native';
+import { AccessibilityInfo, BackHandler, Platform } from 'react-native';
 import { BottomSheet } from '../../../../src/components/ui/BottomSheet';
 import { Button } from '../../../../src/components/ui/Button';
 import { CodeInput } from '../../../../src/components/ui/CodeInput';
@@ -27,6 +27,14 @@ function pressButton(name) {
 }
 
 afterEach(() => jest.restoreAllMocks());
+
+test('a field’s error is announced to VoiceOver', () => {
+  renderComponent(<TextField label="ABN" error="Enter 11 digits" />);
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+    'Enter 11 digits',
+  );
+});
 
 describe('Button', () => {
   test.each([
