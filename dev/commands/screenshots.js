@@ -5,7 +5,7 @@ import { readdirSync } from 'node:fs';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 import { DEVICES, launchBrowser } from '../browser/driver.js';
-import { ensurePreview } from '../browser/preview.js';
+import { ensurePreview } from '../environment/ensure-running.js';
 import { listRecords } from '../client/emulator-admin.js';
 import { SetupError } from '../environment/prerequisites.js';
 import { runCommand } from '../environment/processes.js';

@@ -39,7 +39,7 @@ export function findChromium() {
   return executablePath;
 }
 
-function isPortFree(port) {
+export function isPortFree(port) {
   return new Promise(resolve => {
     const server = net.createServer();
     server.once('error', () => resolve(false));

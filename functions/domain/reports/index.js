@@ -1,7 +1,3 @@
 export { compareReports } from './compare-reports.js';
 export { formatReferences } from './evidence-register.js';
-export {
-  DISCLAIMER,
-  buildReportModel,
-  getReportBlocker,
-} from './report-model.js';
+export { buildReportModel, getReportBlocker } from './report-model.js';

@@ -21,7 +21,7 @@ import {
   summariseEvidence,
 } from './evidence-register.js';
 
-export const DISCLAIMER =
+const DISCLAIMER =
   'Figures in this report were extracted by an automated AI engine and reviewed by the preparer. AI output is for reference only and may be wrong; every result must be checked against the source documents. This report is not financial, legal or credit advice, and Attesta makes no lending decisions. Annual amounts are rounded to whole Australian dollars.';
 
 const CHECK_STATUS_ORDER = ['flagged', 'passed', 'notRun'];
