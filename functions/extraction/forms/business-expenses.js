@@ -6,6 +6,7 @@ import {
   replaceCents,
   selectItems,
   sumItems,
+  testLabel,
 } from './figures.js';
 
 const SUBTOTAL_KEYS = [...INCOME_KEYS, 'grossProfit', 'otherIncome'];
@@ -16,7 +17,12 @@ const SUBTOTAL_KEYS = [...INCOME_KEYS, 'grossProfit', 'otherIncome'];
  */
 export function findAddBackExpenses(items, income) {
   const expenses = items
-    .filter(item => item.amount && !isIncomeLine(item, income))
+    .filter(
+      item =>
+        item.amount &&
+        !isIncomeLine(item, income) &&
+        !isOtherIncomeLine(item, items),
+    )
     .map(removeSign);
   return {
     depreciation: findExpense(expenses, 'totalDepreciation', 'depreciation'),
@@ -29,6 +35,19 @@ function isIncomeLine(item, income) {
   return item.index <= income?.index && item.amount.span.right > income.left;
 }
 
+// Under the heading "Other income", a bare "Interest" was received.
+function isOtherIncomeLine(item, items) {
+  if (item.key !== 'interest' || /expense|paid|loan/i.test(item.label)) {
+    return false;
+  }
+  const heading = items.findLast(
+    other =>
+      other.index < item.index &&
+      (!other.amount || /^total/i.test(other.label)),
+  );
+  return heading?.key === 'otherIncome' && !heading.amount;
+}
+
 // Reports print expenses with a sign or without.
 function removeSign(item) {
   return replaceCents(item, Math.abs(item.amount.cents));
@@ -39,16 +58,20 @@ function findExpense(expenses, totalKey, lineKey) {
   const [total] = selectItems(expenses, totalKey);
   const lines = expenses.filter(item => item.key === lineKey);
   if (total || lines.length === 0) {
-    return buildFigure(total ? [total] : [], null);
+    return total ? buildFigure([total], testLabel(total, expenses)) : null;
   }
   const listEnd = expenses.find(
     item => item.index > lines[0].index && NET_KEYS.includes(item.key),
   );
   const distinctLines = groupBy(
     lines.filter(item => !(item.index > listEnd?.index)),
-    item => item.amount.cents,
+    item => `${item.label} ${item.amount.cents}`,
   ).map(([item]) => item);
-  return buildFigure(distinctLines, testExpenseTotal(expenses, lines[0]));
+  // Only their total shows that several lines are expenses of one list.
+  const isAgreed =
+    testExpenseTotal(expenses, lines[0]) ??
+    (distinctLines.length > 1 ? false : null);
+  return buildFigure(distinctLines, isAgreed);
 }
 
 // Looks for a run of lines that includes `line` and sums to the total under it.

@@ -10,6 +10,8 @@ import {
   buildFigure,
   replaceCents,
   selectItems,
+  sumItems,
+  testLabel,
 } from './figures.js';
 
 const LOSS_LABEL = /^(?!.*(?:profit|income|surplus)).*\b(?:loss|deficit)/i;
@@ -41,17 +43,23 @@ export function findBusinessFigures(businessItems) {
     found => found.length > 0,
   );
   const isAgreed = agreedResult || isTestable ? Boolean(agreedResult) : null;
-  // With no result printed, a bare "Business income" may be the net figure.
-  const mayBeNet = income?.key === 'sales' && nets.length === 0;
-
   return {
-    businessIncome: buildFigure(
-      income ? [income] : [],
-      mayBeNet ? false : isAgreed,
-    ),
-    businessNet: buildNetFigure(nets, findResult, isAgreed),
+    businessIncome: income
+      ? buildFigure(
+          [income],
+          isAgreed ?? testIncomeLabel(income, incomes, nets),
+        )
+      : null,
+    businessNet: buildNetFigure(nets, { findResult, isAgreed, items }),
     ...findAddBackExpenses(items, income),
   };
+}
+
+// With no result printed, a bare "Business income" may be the net figure.
+function testIncomeLabel(income, incomes, nets) {
+  const mayBeNet = income.key === 'sales' && nets.length === 0;
+  const isUnderNet = nets.some(net => net.amount.cents > income.amount.cents);
+  return mayBeNet || isUnderNet ? false : testLabel(income, incomes);
 }
 
 /** Returns `item` with a negative amount when its label calls it a loss. */
@@ -95,25 +103,41 @@ function chooseIncome(incomes, agreedResult, items) {
     : income;
 }
 
-function buildNetFigure(nets, findResult, isAgreed) {
+// Arithmetic also confirms a result after income tax, or one that later lines still change.
+function isOtherResult(net, items) {
+  const figures = items.filter(item => item.amount?.cents);
+  const isAfterTax =
+    ['net', 'interimNet'].includes(net.key) &&
+    figures.some(item => item.key === 'incomeTax' && item.index < net.index);
+  return (
+    isAfterTax ||
+    (net.key === 'interimNet' && figures.some(item => item.index > net.index))
+  );
+}
+
+function buildNetFigure(nets, { findResult, isAgreed, items }) {
   const net = nets.find(item => item.amount.cents !== 0) ?? nets[0];
   if (!net) {
     return null;
+  }
+  if (isOtherResult(net, items)) {
+    return buildFigure([net], false);
   }
   const parts = nets.filter(
     item => item.key === 'netPart' && item.amount.cents !== 0,
   );
   if (net.key === 'netPart' && parts[1] && parts[1].label !== net.label) {
-    return buildFigure(parts.slice(0, 2), null);
+    const sum = replaceCents(net, sumItems(parts.slice(0, 2)));
+    return buildFigure(parts.slice(0, 2), Boolean(findResult(sum)));
   }
-  const { cents, isSigned, span } = net.amount;
+  const { cents, isSigned } = net.amount;
   const result = findResult(net);
   if (!result) {
     // Tax adjustments can separate the final result from the one that agrees.
-    const isLossElsewhere = nets.some(item => item.amount.cents < 0);
-    const mayHaveLostSign = span.isOcr && cents > 0 && isLossElsewhere;
+    const mayHaveLostSign =
+      cents > 0 && nets.some(item => item.amount.cents < 0);
     const isDoubtful = isAgreed === false || mayHaveLostSign;
-    return buildFigure([net], isDoubtful ? false : null);
+    return buildFigure([net], isDoubtful ? false : testLabel(net, nets));
   }
   // A loss box is easily missed, so the arithmetic signs an unmarked result.
   const signedCents = isSigned

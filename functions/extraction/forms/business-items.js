@@ -3,7 +3,7 @@ import {
   PROSE_BUSINESS_LABELS,
   WHOLE_BUSINESS_LABELS,
 } from './business-vocabulary.js';
-import { areCentsClose, keyItems } from './figures.js';
+import { areCentsClose, isFullMatch, keyItems } from './figures.js';
 
 const MAX_SCHEDULE_LINE_COUNT = 60;
 
@@ -28,10 +28,17 @@ export const NET_KEYS = [
  */
 export function keyBusinessItems(items) {
   const labelled = keyItems(items, BUSINESS_LABELS).map(item => {
-    const proseKey = item.sentence
-      ? PROSE_BUSINESS_LABELS.matchWithin(item.label)?.key
+    const proseMatch = item.sentence
+      ? PROSE_BUSINESS_LABELS.matchWithin(item.label)
       : null;
-    return { ...item, key: findBusinessKey(item.label) ?? proseKey ?? null };
+    return {
+      ...item,
+      key: findBusinessKey(item.label) ?? proseMatch?.key ?? null,
+      isWholeLabel:
+        item.isWholeLabel ||
+        isFullMatch(item, proseMatch) ||
+        Boolean(WHOLE_BUSINESS_LABELS.matchWhole(item.label)),
+    };
   });
   const figures = labelled.filter(item => item.amount?.cents);
   const labelledNets = figures.filter(item => NET_KEYS.includes(item.key));
@@ -56,10 +63,27 @@ export function keyBusinessItems(items) {
       inferredKeys.set(income, 'totalSales').set(net, 'net');
     }
   }
+  for (const item of listPreTaxResults(figures)) {
+    inferredKeys.set(item, 'preTaxNet');
+  }
   return labelled.map(item => ({
     ...item,
     key: item.key ?? inferredKeys.get(item) ?? null,
   }));
+}
+
+// The result before tax is the line that, less the income tax under it, gives the next.
+function listPreTaxResults(figures) {
+  return figures.filter((item, index) => {
+    const [tax, net] = figures.slice(index + 1, index + 3);
+    return (
+      tax?.key === 'incomeTax' &&
+      areCentsClose(
+        item.amount.cents - Math.abs(tax.amount.cents),
+        net?.amount.cents,
+      )
+    );
+  });
 }
 
 /** Returns the key of the business figure that `label` names, if any. */

@@ -70,6 +70,8 @@ export const WHOLE_BUSINESS_LABELS = compilePhrases({
     turnover, gross income, gross receipts, gross revenue, trading income,
     fee income, income, takings, sales revenue, operating revenue, gross fees,
     professional fees received, revenue from contracts with customers, receipts`,
+  incomeTax: `income tax, income tax expense, tax expense, taxation, company tax,
+    provision for income tax`,
   totalExpenses: 'expenses, business expenses, operating expenses',
   businessNet: 'business income net, business net, business result',
   net: 'profit, loss, profit loss, profit or loss, surplus, net',

@@ -8,6 +8,9 @@ import {
 
 // Returns round each line to whole dollars, so a total can be out by a few.
 const MAX_ROUNDING_CENTS = 200;
+const NEUTRAL_WORDS =
+  /\b(?:what|your|the|this|for|year|of|is|was|were|gross|amount|total(?:led|ling)?)\b/gi;
+const ALTERNATIVES = /^ or .*/;
 const TRAILING_NOTE = /\([^)]*\)$/;
 
 /**
@@ -34,7 +37,7 @@ export function selectItems(items, ...keys) {
 
 /**
  * Adds to each item the `key` of the phrase of `vocabulary` in its label, and
- * `isWholeLabel` when the phrase is all of it but a note in brackets.
+ * `isWholeLabel` when the phrase is all that matters in it.
  */
 export function keyItems(items, vocabulary) {
   return items.map(item => {
@@ -46,9 +49,25 @@ export function keyItems(items, vocabulary) {
     return {
       ...item,
       key: match?.key ?? null,
-      isWholeLabel: Boolean(wholeMatch),
+      isWholeLabel: Boolean(wholeMatch) || isFullMatch(item, match),
     };
   });
+}
+
+/**
+ * Reports whether nothing in an item's label can change the meaning of `match`.
+ * In a sentence, only the words between the phrase and its amount count.
+ */
+export function isFullMatch({ sentence, label }, match) {
+  if (!match) {
+    return false;
+  }
+  const textBefore = sentence ? '' : label.slice(0, match.start);
+  const textAfter = label.slice(match.end).replace(ALTERNATIVES, '');
+  const otherText = `${textBefore} ${textAfter}`
+    .replace(TRAILING_NOTE, '')
+    .replace(NEUTRAL_WORDS, '');
+  return !/\p{L}/u.test(otherText);
 }
 
 // The longest phrase decides, except in a list: "Salary, wages or other income" is salary.
@@ -58,6 +77,22 @@ function matchPart(label, vocabulary) {
   const isList =
     leading && /^(?:,| or| and) /.test(label.slice(leading.end, longest.start));
   return isList ? leading : longest;
+}
+
+/**
+ * The evidence for an `item` that no arithmetic tests, as `isAgreed` of `buildFigure`.
+ * Returns false when another of `items` with its key has a different amount, or
+ * when only part of its label is known and nothing repeats it. Otherwise null.
+ */
+export function testLabel(item, items) {
+  const others = selectItems(items, item.key).filter(
+    other => other.index !== item.index && other.amount.cents !== 0,
+  );
+  const isRepeat = other =>
+    Math.abs(other.amount.cents) === Math.abs(item.amount.cents);
+  return others.every(isRepeat) && (item.isWholeLabel || others.length > 0)
+    ? null
+    : false;
 }
 
 /**

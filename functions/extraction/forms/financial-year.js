@@ -9,6 +9,7 @@ import { findFinancialYears } from '../text/index.js';
 
 const TITLE_ROW_COUNT = 10;
 const TITLE_WEIGHT = 3;
+const MIN_LEAD_RATIO = 2;
 const YEAR_WORDS =
   '(?:return|(?:income|financial|tax|assessment|payroll) ?year|year:|year of income|summary|statement|assessment|estimate)';
 const YEAR_AFTER_LABEL = new RegExp(
@@ -23,7 +24,7 @@ const TITLE_WORDS = new RegExp(YEAR_WORDS, 'i');
 const YEAR_AT_END =
   /(?<!\d(?:st|nd|rd|th)?,? ?[a-z]*,? ?[-–—/.]? ?)\b20\d\d$/gi;
 const OTHER_YEAR_CONTEXT =
-  /\b(?:prior|previous|earlier|last year|next|compar|carried|birth|due)/i;
+  /\b(?:prior|previous|earlier|last year|next|compar(?!ison)|carried|birth|due)[^,;]*$/i;
 
 /** Lists each mention of a financial year on `page` as `{ year, span, isInTitle }`. */
 export function listYearMentions(page) {
@@ -72,7 +73,7 @@ export function buildFinancialYearField(yearMentions) {
   const [{ year, span }] = best;
   const clearConfidence =
     best.length > 1 ? CONFIDENCE.verified : getReadingConfidence(span);
-  const isClear = getWeight(best) > getWeight(runnerUp);
+  const isClear = getWeight(best) >= MIN_LEAD_RATIO * getWeight(runnerUp);
   return buildTextField(
     'financialYear',
     String(year),

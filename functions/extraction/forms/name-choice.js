@@ -1,3 +1,4 @@
+import { hasOverlap } from '../../domain/collections.js';
 import {
   buildTextField,
   CONFIDENCE,
@@ -10,6 +11,7 @@ import { cleanName, scorePersonName } from '../text/index.js';
 const MAX_CANDIDATE_COUNT = 20;
 const MIN_CLEAR_SCORE = 1;
 const MIN_UNRIVALLED_SCORE = 0.5;
+const MIN_LEAD_SCORE = 0.2;
 const AGREEMENT_SCORE = 0.5;
 const NAME_PARTS_SCORE = 2;
 const MAX_TITLE_SCORE = 0.9;
@@ -46,10 +48,11 @@ function isRepeated(candidate, candidates) {
 /**
  * Builds the field `name` from the best of `candidates`, or returns null.
  * A candidate is `{ text, span, score }`, where a score of 1 or more is clear
- * evidence. A name that is printed twice gains on the others.
+ * evidence. A name that is printed twice gains on the others, and one that
+ * barely leads a different name is uncertain.
  */
 export function chooseNameField(name, candidates) {
-  const [best] = candidates
+  const [best, ...others] = candidates
     .toSorted((first, second) => second.score - first.score)
     .slice(0, MAX_CANDIDATE_COUNT)
     .map(candidate => ({
@@ -72,7 +75,13 @@ export function chooseNameField(name, candidates) {
   const isClear =
     best.totalScore >= MIN_CLEAR_SCORE ||
     (!hasRival && best.score >= MIN_UNRIVALLED_SCORE);
-  const confidence = isClear ? clearConfidence : CONFIDENCE.uncertain;
+  const isTied = others.some(
+    other =>
+      other.totalScore > best.totalScore - MIN_LEAD_SCORE &&
+      !hasOverlap(listNameWords(other.text), listNameWords(best.text)),
+  );
+  const confidence =
+    isClear && !isTied ? clearConfidence : CONFIDENCE.uncertain;
   return buildTextField(name, best.text, confidence, best.span);
 }
 

@@ -94,11 +94,7 @@ export function findLabelledNames(pages, vocabulary, isName) {
       const offset = cell.text.indexOf(label.text);
       const hasColon = cell.text[offset + label.text.length] === ':';
       const isLabel = hasColon || offset <= MAX_LABEL_OFFSET_CHARACTERS;
-      // Words after a phrase make it another label: "Name of bank".
-      const inline = values.find(({ relation }) => relation === 'inline');
-      const spans = (
-        /^[^(]/.test(inline?.text ?? '') ? [inline] : values
-      ).filter(
+      const spans = listValueSpans(page, label, values).filter(
         ({ text }) =>
           !vocabulary.matchWhole(text) &&
           !isCaption(text) &&
@@ -120,6 +116,17 @@ export function findLabelledNames(pages, vocabulary, isName) {
       };
     }),
   );
+}
+
+// Words after a phrase make it another label ("Name of bank"), unless they are a note in brackets.
+function listValueSpans(page, label, values) {
+  const inline = values.find(({ relation }) => relation === 'inline');
+  if (!inline) {
+    return values;
+  }
+  return inline.text.startsWith('(')
+    ? [...values, findCellBelow(page, label)].filter(Boolean)
+    : [inline];
 }
 
 // A name wraps when the line close under it completes it and has no label of its own.

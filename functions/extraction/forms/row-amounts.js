@@ -13,12 +13,15 @@ const NUMBER = new RegExp(
 const LOSS_MARKER =
   /^(?:\s?[.,]?00)?\s?(?:[/1I]\s?L\b|\((?:L|loss|LOSS|Loss)\)|(?:L|loss|LOSS|Loss)(?=$| (?:\d\d? )?[A-Z]))/;
 const BRACKETED_NOTE = /\([^()]*(?:\p{L}{3}|:)[^()]*\)/gu;
+const NIL = /\bnil(?=\.?$)/i;
+// As long as "nil", so that character offsets remain valid.
+const ZERO_AMOUNT = '$ 0';
 const WRITTEN_AMOUNT = /\$|\d[,.] ?\d\d/;
 const LEADING_ITEM_CODE = /^(?:item )?[A-Z]{0,2}\d{1,2}[a-z]?[.)]?\s/i;
 
 /**
  * Splits a row into items: each is a label and the amounts that follow it.
- * Whole dollars count as amounts, and a loss marker makes one negative.
+ * Whole dollars and "Nil" count as amounts, and a loss marker makes one negative.
  * @returns {{ labelSpan: Span|null, amounts: { cents, isSigned, span }[] }[]}
  */
 export function splitRowItems(row) {
@@ -76,7 +79,10 @@ function isFurniture(text) {
 function listAmountMatches(cell, row) {
   const abns = findAbns(cell.text);
   const isItemCode = cell === row.cells[0] && findItemCode(row) !== null;
-  const text = maskNotes(cell.isOcr ? repairDigits(cell.text) : cell.text, row);
+  const text = maskNotes(
+    cell.isOcr ? repairDigits(cell.text) : cell.text,
+    row,
+  ).replace(NIL, ZERO_AMOUNT);
   // OCR reads the letter of a box as a digit.
   const isBoxCode = cell.isOcr && /^[1-9]$/.test(text);
   const isBare = isFurniture(text) && !isItemCode && !isBoxCode;

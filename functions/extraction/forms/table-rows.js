@@ -2,6 +2,7 @@ import { groupBy, listUnique } from '../../domain/collections.js';
 import {
   findColumn,
   getAlignmentError,
+  getHorizontalOverlap,
   getLineGap,
   joinSpans,
 } from '../layout/index.js';
@@ -48,7 +49,7 @@ export function splitTableRows(items, findKey) {
     .map((item, index) => ({ ...item, index }));
 }
 
-// Returns the cells of `row`, each joined to any line of its heading in the row of `upperItems`.
+// Returns the headings that `row` forms, with the row of `upperItems` when they wrap from it.
 function joinWrappedHeadings(upperItems, row) {
   const upperRow = upperItems?.[0].row;
   const isWrapped =
@@ -58,9 +59,15 @@ function joinWrappedHeadings(upperItems, row) {
   const areStacked = (upper, lower) =>
     getAlignmentError(upper, lower) <= MAX_ALIGNMENT_ERROR_POINTS;
   const upperCells = isWrapped ? upperRow.cells : [];
-  return row.cells.map(cell =>
-    joinSpans([...upperCells.filter(upper => areStacked(upper, cell)), cell]),
+  const singleLineCells = upperCells.filter(
+    upper => !row.cells.some(cell => getHorizontalOverlap(upper, cell) > 0),
   );
+  return [
+    ...singleLineCells,
+    ...row.cells.map(cell =>
+      joinSpans([...upperCells.filter(upper => areStacked(upper, cell)), cell]),
+    ),
+  ];
 }
 
 function buildLabel(row, heading) {

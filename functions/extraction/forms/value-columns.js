@@ -27,15 +27,23 @@ const HEADING_WORDS = compilePhrases({
   ignored: 'withheld, withholding, payg, paygw, budget, variance',
 });
 
-function readHeading(cell) {
-  if (cell.words.length > MAX_HEADING_WORD_COUNT) {
-    return { ...cell, key: null, year: null };
-  }
+/** Returns the year that the column heading `text` names, or null. */
+export function findHeadingYear(text) {
   const year =
-    findFinancialYears(cell.text).at(-1)?.year ??
-    findDates(cell.text).at(-1)?.year ??
-    Number(BARE_YEAR.exec(cell.text)?.[1]);
-  return { ...cell, key: findHeadingKey(cell.text), year: year || null };
+    findFinancialYears(text).at(-1)?.year ??
+    findDates(text).at(-1)?.year ??
+    Number(BARE_YEAR.exec(text)?.[1]);
+  return year || null;
+}
+
+function readHeading(cell) {
+  return cell.words.length > MAX_HEADING_WORD_COUNT
+    ? { ...cell, key: null, year: null }
+    : {
+        ...cell,
+        key: findHeadingKey(cell.text),
+        year: findHeadingYear(cell.text),
+      };
 }
 
 function findHeadingKey(text) {
@@ -94,19 +102,28 @@ export function applyGroupHeadings(columns, upperColumns) {
  */
 export function selectAmount(amounts, columns) {
   const getColumn = amount => findColumn(columns, amount.span);
-  const [value, ...otherValues] = amounts.filter(
-    amount => getColumn(amount)?.key === 'value',
-  );
-  const isGuessed = otherValues.some(
-    other => getColumn(other).text === getColumn(value).text,
-  );
-  return (
-    amounts.findLast(amount => getColumn(amount)?.key === 'current') ??
-    (value && { ...value, isGuessed }) ??
-    selectUnheaded(
+  const listAmounts = key =>
+    amounts.filter(amount => getColumn(amount)?.key === key);
+  // Two columns of one year, such as its halves, are told apart no better than two of one heading.
+  const getMeaning = amount =>
+    findHeadingKey(getColumn(amount).text)
+      ? getColumn(amount).text
+      : getColumn(amount).year;
+  const headed = listAmounts('current').at(-1) ?? listAmounts('value')[0];
+  if (!headed) {
+    return selectUnheaded(
       amounts.filter(amount => getColumn(amount)?.key !== 'ignored'),
-    )
-  );
+    );
+  }
+  const isTotal = sumBy(amounts, ({ cents }) => cents) === 2 * headed.cents;
+  const isGuessed =
+    !isTotal &&
+    listAmounts(getColumn(headed).key).some(
+      other =>
+        other.cents !== headed.cents &&
+        getMeaning(other) === getMeaning(headed),
+    );
+  return { ...headed, isGuessed };
 }
 
 // The last amount is the total when the others add up to it. Otherwise reports put this year first.

@@ -32,7 +32,7 @@ export function splitEmployerBlocks(pages, items) {
 function describeRows(page, items) {
   const names = listEmployerNames(page, items);
   const abns = listEmployerAbns(page);
-  const years = listYearMentions(page);
+  const years = page.yearMention ? [page.yearMention] : listYearMentions(page);
   return page.rows.map(row => {
     const isInRow = ({ span }) => startsInRow(span, row);
 
@@ -41,7 +41,7 @@ function describeRows(page, items) {
       items: items.filter(item => item.row === row),
       names: names.filter(isInRow),
       abns: abns.filter(isInRow),
-      years: years.filter(isInRow),
+      years: page.yearMention ? years : years.filter(isInRow),
     };
   });
 }

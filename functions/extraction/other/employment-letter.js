@@ -17,6 +17,7 @@ import {
 } from './sentences.js';
 import { EMPLOYMENT_BASES, START_DATE_CUES } from './vocabulary.js';
 
+const EMPTY_CHECKBOX = /(?:[☐□]|\[ ?\]) ?$/;
 const CURRENT_ROLE =
   /\b(?:current|present|this|new|in) (?:role|position)|promot|\b(?:has|have) held\b|\b(?:moved|transferred|converted)\b/i;
 
@@ -71,18 +72,25 @@ function findStartDate(sentences) {
       !keys.includes('unrelated') &&
       /employ|position|role|appoint|served|worked/i.test(sentence.text),
   );
-  const candidates = [
-    stated.filter(({ textBefore }) => !CURRENT_ROLE.test(textBefore)),
-    stated,
-    implied,
-  ].find(tier => tier.length > 0);
-  return buildUnanimousField('startDate', candidates ?? []);
+  const hireDates = stated.filter(
+    ({ textBefore }) => !CURRENT_ROLE.test(textBefore),
+  );
+  if (hireDates.length > 0) {
+    return buildUnanimousField('startDate', hireDates);
+  }
+  // Any other date may be that of a later role or pay rate.
+  const field = buildUnanimousField('startDate', [...stated, ...implied]);
+  return field && { ...field, confidence: CONFIDENCE.uncertain };
 }
 
 function findEmploymentBasis(sentences) {
   const candidates = sentences.flatMap(sentence =>
     listCues(sentence.text, EMPLOYMENT_BASES)
-      .filter(({ key }) => key !== 'unrelated')
+      .filter(
+        ({ key, start }) =>
+          key !== 'unrelated' &&
+          !EMPTY_CHECKBOX.test(sentence.text.slice(0, start)),
+      )
       .map(({ key, start, end }) => ({
         value: key,
         span: sliceSpan(sentence, start, end),

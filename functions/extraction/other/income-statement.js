@@ -7,19 +7,21 @@ import {
   replaceCents,
   selectItems,
   sumItems,
+  testLabel,
 } from '../forms/figures.js';
 import { buildFinancialYearField } from '../forms/financial-year.js';
 import { readItems } from '../forms/items.js';
 import { chooseNameField, listTitleNames } from '../forms/name-choice.js';
 import { buildAbnField } from '../forms/parties.js';
 import { splitTableRows } from '../forms/table-rows.js';
-import { buildLines } from '../layout/index.js';
+import { buildLines, CONFIDENCE } from '../layout/index.js';
 import { scorePersonName } from '../text/index.js';
 import { splitEmployerBlocks } from './employer-blocks.js';
 import { splitEmployerColumns } from './employer-columns.js';
 import { listLabelledParties } from './labelled-parties.js';
 import { INCOME_STATEMENT_LABELS, REPORT_SECTIONS } from './vocabulary.js';
 
+const MAX_TAX_SHARE = 0.6;
 const COMPONENT_KEYS = [
   'gross',
   'base',
@@ -50,7 +52,7 @@ export function readIncomeStatements(printedPages) {
       findEmployeeName(block.pages) ?? findEmployeeName(pages),
       findEmployerAbn(block.abns),
       buildFinancialYearField(block.years),
-      ...buildFigureFields({ grossPay, taxWithheld: findTax(block.items) }),
+      ...buildAmountFields(grossPay, findTax(block.items)),
     ];
     return { pages: block.pages, fields, lines };
   });
@@ -62,29 +64,34 @@ function findEmployerAbn(abns) {
 }
 
 function findTax(items) {
-  const [best, ...others] = selectItems(items, 'totalTax', 'tax').map(item =>
+  const [best] = selectItems(items, 'totalTax', 'tax').map(item =>
     replaceCents(item, Math.abs(item.amount.cents)),
   );
-  const hasRival = others.some(
-    ({ label, amount }) =>
-      label === best.label && amount.cents !== best.amount.cents,
-  );
+  if (!best) {
+    return null;
+  }
   // A study loan repayment is tax too, but the tax line may already include it.
   const studyLoans =
-    best?.key === 'tax'
+    best.key === 'tax'
       ? selectItems(items, 'studyLoan').filter(({ amount }) => amount.cents > 0)
       : [];
-  const isDoubtful = hasRival || studyLoans.length > 0;
   return buildFigure(
-    best ? [best, ...studyLoans] : [],
-    isDoubtful ? false : null,
+    [best, ...studyLoans],
+    studyLoans.length > 0 ? false : testLabel(best, items),
   );
+}
+
+// Tax over MAX_TAX_SHARE of the gross shows that one of the two is another figure.
+function buildAmountFields(grossPay, taxWithheld) {
+  const fields = buildFigureFields({ grossPay, taxWithheld });
+  return taxWithheld?.cents > MAX_TAX_SHARE * grossPay?.cents
+    ? fields.map(field => ({ ...field, confidence: CONFIDENCE.uncertain }))
+    : fields;
 }
 
 // Components become lines only under a total: a payment summary's gross excludes its allowances.
 function findGrossPay(items) {
-  const candidates = selectItems(items, 'totalGross', 'gross');
-  const [gross] = candidates;
+  const [gross] = selectItems(items, 'totalGross', 'gross');
   if (!gross) {
     return { grossPay: null, lines: [] };
   }
@@ -101,15 +108,12 @@ function findGrossPay(items) {
   const isItemised = Boolean(itemised);
   const components = itemised ?? listed;
   const isTotal = gross.key === 'totalGross';
-  const isDoubtful =
-    components.some(({ key }) => isTotal || key !== 'allowance') ||
-    candidates.some(
-      item =>
-        item.key === gross.key && item.amount.cents !== gross.amount.cents,
-    );
+  const isContradicted =
+    hasUnknownTotal(gross, items) ||
+    components.some(({ key }) => isTotal || key !== 'allowance');
   const grossPay = buildFigure(
     [gross],
-    isItemised || (isDoubtful ? false : null),
+    isItemised || (isContradicted ? false : testLabel(gross, items)),
   );
   const lines = (isItemised || isTotal ? components : []).map(item => ({
     type: 'earning',
@@ -120,6 +124,19 @@ function findGrossPay(items) {
     span: item.amount.span,
   }));
   return { grossPay, lines: buildLines(lines) };
+}
+
+// A larger amount under an unknown label may be the total that `gross` is part of.
+function hasUnknownTotal(gross, items) {
+  return (
+    gross.key !== 'totalGross' &&
+    items.some(
+      ({ key, amount }) =>
+        !key &&
+        amount?.cents > gross.amount.cents &&
+        /[$,.]/.test(amount.span.text),
+    )
+  );
 }
 
 function findEmployeeName(pages) {

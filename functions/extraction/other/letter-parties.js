@@ -32,6 +32,9 @@ const BEFORE_EMPLOYEE =
   /(?:\b(?:that|employment (?:of|for)|regarding|employee|employs|confirm|certify),?|^(?:re|subject)\b.*[:–—-]|^(?:re|subject)\b.*\b(?:for|of)|(?:employment|income|verification|confirmation) ?[:–—-]) ?$/i;
 const AFTER_EMPLOYEE =
   /^,? ?(?:\(.*?\) )?(?:\(\W?(?:the \W?)?(?:employee|you)\W?\)|has been|has worked|is (?:currently |presently )?(?:employed|engaged|an? )|was employed|commenced|joined|started|began|works)/i;
+// A contract gives a party's address before its role: 'of 1 High St ("Employee")'.
+const EMPLOYEE_DEFINITION =
+  /^,? of [^()]+\(\W?(?:the \W?)?(?:employee|you)\W?\)/i;
 const BEFORE_EMPLOYER =
   /\b(?:(?:employed|engaged|employment|work(?:s|ed|ing)?|position|role|been|commenced|started)\b.{0,60}\b(?:by|with|at|for)|employee of|behalf of|join(?:ed|ing)?)(?: the)? ?$/i;
 const SALUTATION = /^(?:Dear|Hi|Hello) (?:(?:Mr|Mrs|Ms|Miss|Mx|Dr)\.? )?$/;
@@ -51,7 +54,7 @@ function listRuns(sentences, pattern) {
       return {
         text: cleanName(
           match[0].replace(
-            /^(?:Dear|Hi|Hello|Congratulations|Between|For|At|With|Re) |['’]s$/g,
+            /^(?:Dear|Hi|Hello|Congratulations|Between|BETWEEN|And|AND|For|FOR|At|With|Re|RE) |['’]s$/g,
             '',
           ),
         ),
@@ -94,6 +97,7 @@ function listEmployees(pages, sentences) {
       const isCued =
         BEFORE_EMPLOYEE.test(run.textBefore) ||
         AFTER_EMPLOYEE.test(run.textAfter) ||
+        EMPLOYEE_DEFINITION.test(run.textAfter) ||
         listNameWords(run.text).some(word => shortNames.includes(word));
       const salutationScore = run.isSalutation ? addresseeScore / 2 : 0;
       const cueScore = isCued ? SCORES.cued : salutationScore;

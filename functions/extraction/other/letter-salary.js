@@ -4,23 +4,23 @@ import {
   getReadingConfidence,
 } from '../layout/index.js';
 import { parseAmount, parseDate, repairDigits } from '../text/index.js';
+import {
+  EXCLUDES_SUPER,
+  INCLUDES_SUPER,
+  isQualified,
+} from './salary-qualifiers.js';
 import { addContexts, listCueKeys, listCues } from './sentences.js';
 import { PAY_PERIOD_CUES, SALARY_CUES } from './vocabulary.js';
 
 const PERIODS_PER_YEAR = { year: 1, month: 12, fortnight: 26, week: 52 };
 const MIN_ANNUAL_CENTS = 1_000_000;
+const MIN_EVIDENT_ANNUAL_CENTS = 3_000_000;
 const MAX_ANNUAL_CENTS = 500_000_000;
 const MAX_ROUNDING_SHARE = 0.005;
 const SCORE_BY_KEY = { base: 4, pay: 3, package: 1, fullTimeEquivalent: 0 };
 
 const MONEY =
   /(?:AUD ?\$?|A?\$|\bS(?=\d)) ?\d+(?:[,. ] ?\d{3}(?!\d))*(?:\.\d\d)?k?|(?<![\d,.])\d{1,3}(?:,\d{3})+(?:\.\d\d)?|(?<=(?:[Ss]alary|[Ii]ncome|[Bb]ase)(?: \(.{1,20}\))?\W+)\d{5,6}(?:\.\d\d)?\b/g;
-const SUPER = String.raw`[^$]{0,40}?\bsuper(?:annuation)?\b`;
-const INCLUDES_SUPER = new RegExp(String.raw`\binc(?:l|\b)${SUPER}`, 'i');
-const EXCLUDES_SUPER = new RegExp(
-  String.raw`(?:\bex(?:cl|\b)|\bplus\b|\+|\bbefore\b|\bnot incl)${SUPER}`,
-  'i',
-);
 // The words after an amount describe it only as far as the next clause.
 const CLAUSE_END =
   /[,;(+]|\b(?:plus|and|with|incl|excl|inc\b|ex\b|before|paid|payable|which|made|compris|for|based|working)/i;
@@ -64,10 +64,12 @@ export function findAnnualSalary(sentences, { isCasual }) {
   );
   const isClear =
     !hasRival &&
+    !best.isAssumed &&
+    !FUTURE_PAY.test(best.textBefore) &&
     !PAST_PAY.test(best.textBefore) &&
     best.period !== 'hour' &&
     ['base', 'pay'].includes(best.key) &&
-    !/pro[ -]?rat/i.test(best.textAfter);
+    !isQualified(best, others, letterText);
   return {
     cents:
       best.key === 'package'
@@ -137,9 +139,15 @@ function listMentions(sentence) {
     const key =
       classifyAmount(amount, clauseAfter) ??
       (/\bto $/.test(amount.textBefore) ? mentions.at(-1)?.key : null) ??
-      findSubjectKey(amount) ??
-      (period ? 'pay' : null);
-    mentions.push({ ...amount, clauseAfter, key, period: period ?? 'year' });
+      findSubjectKey(amount);
+    mentions.push({
+      ...amount,
+      clauseAfter,
+      key: key ?? (period ? 'pay' : null),
+      period: period ?? 'year',
+      // With no period stated, a small amount may be for a month or a quarter.
+      isAssumed: !key || (!period && amount.cents < MIN_EVIDENT_ANNUAL_CENTS),
+    });
   }
   return mentions;
 }
@@ -175,11 +183,11 @@ function classifyAmount({ textBefore, textAfter, start }, clauseAfter) {
 // The last cue decides, unless it is a general word that the cue before qualifies: "overtime pay".
 function findLabelKey(label) {
   const [last, previous] = listCues(label, SALARY_CUES).reverse();
-  const isQualified =
+  const isModified =
     last?.key === 'pay' &&
     previous &&
     /^\W*(?!and\b)\w*\W*$/.test(label.slice(previous.end, last.start));
-  return isQualified ? previous.key : last?.key;
+  return isModified ? previous.key : last?.key;
 }
 
 function scoreMention({ key, period, textBefore }) {

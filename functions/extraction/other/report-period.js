@@ -45,7 +45,9 @@ export function findPeriodFields(pages) {
     return [yearField];
   }
   const { startDate, endDate, span, isStartAssumed } = period;
-  const confidence = getReadingConfidence(span);
+  const confidence = isInNamedYear(period)
+    ? getReadingConfidence(span)
+    : CONFIDENCE.uncertain;
   return [
     buildTextField(
       'financialYear',

@@ -9,6 +9,8 @@ const MAX_LINE_GAP_LINES = 1.1;
 const MIN_WRAPPED_LINE_SHARE = 0.7;
 const MIN_TEXT_WIDTH_SHARE = 0.5;
 const MAX_LABEL_WORD_COUNT = 6;
+// A label can hold a small number: "Bonus in last 12 months".
+const FIGURE = /^\d|\d$|\d{3}|\d[./-]\d|\$\d/;
 const UNFINISHED_LINE = / (?:that|from|since|of|on|by|with|is)$/;
 const SENTENCE_END =
   /(?<!\b(?:Mr|Mrs|Ms|Dr|Pty|St|No|incl|excl|[A-Z]))[.!?](?= ?\p{Lu}\p{Ll}| [AI] )/gu;
@@ -71,7 +73,9 @@ function isWrapped(previous, row, textWidth) {
 function listCaptionedValues(page, row) {
   const captions = row.cells.map(cell => findCaption(page, cell));
   const isCaption = cell =>
-    cell && !/\d/.test(cell.text) && cell.words.length <= MAX_LABEL_WORD_COUNT;
+    cell &&
+    !FIGURE.test(cell.text) &&
+    cell.words.length <= MAX_LABEL_WORD_COUNT;
   // Amounts under "Previous" and "New" are also labelled by the start of their row.
   const [first, ...others] = row.cells;
   const hasRowLabel =
@@ -95,7 +99,7 @@ function findCaption(page, cell) {
   const upperRow = page.rows[above?.rowIndex];
   const isTableRow =
     upperRow?.cells.length === page.rows[cell.rowIndex].cells.length &&
-    /\d/.test(upperRow.text);
+    FIGURE.test(upperRow.text);
   if (isTableRow) {
     return findCaption(page, above);
   }

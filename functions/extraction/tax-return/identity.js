@@ -19,8 +19,11 @@ const NAME_PART_KEYS = ['givenName', 'middleName', 'familyName'];
 const OTHER_PARTIES = ['employer', 'adviser', 'relative'];
 const SCORES = { entityLabel: 2, label: 1.3 };
 
+// A single word, such as "Partnership", is a label.
 function scoreEntityName(text) {
-  return findParty(text) === 'adviser' ? 0 : scoreBusinessName(text);
+  return !text.includes(' ') || findParty(text) === 'adviser'
+    ? 0
+    : scoreBusinessName(text);
 }
 
 function isLabelledName(text, key) {

@@ -4,6 +4,7 @@ import {
   buildFigure,
   selectItems,
   sumItems,
+  testLabel,
 } from '../forms/figures.js';
 import { getHorizontalOverlap } from '../layout/index.js';
 import { findAbns, scoreBusinessName } from '../text/index.js';
@@ -29,7 +30,25 @@ export function findSalary(items, businessNet) {
   if (!payments || sumItems(payments) === 0) {
     return null;
   }
-  return buildFigure(payments, testTotalIncome(items, payments, businessNet));
+  // Total income agrees with a sum that takes in another kind of income, so it cannot prove one.
+  const mayIncludeOtherIncome =
+    payments.length > 1 && !payments.every(isEvidentSalary);
+  return buildFigure(
+    payments,
+    mayIncludeOtherIncome
+      ? false
+      : testTotalIncome(items, payments, businessNet),
+  );
+}
+
+// A bank can be named like an employer, but it is listed with no ABN and withholds no tax.
+function isEvidentSalary({ key, isSubtotalled, row, amounts }) {
+  return (
+    SALARY_KEYS.includes(key) ||
+    isSubtotalled ||
+    findAbns(row.text).length > 0 ||
+    amounts.filter(({ cents }) => cents !== 0).length > 1
+  );
 }
 
 function endsSalaryBlock(item, start) {
@@ -93,16 +112,18 @@ function removeSubtotal(payments) {
   if (rest.length === 0) {
     return payments;
   }
-  const isHeadedByTotal =
-    areCentsClose(first.amount.cents, sumItems(rest)) ||
-    (first.key === 'salary' && rest[0].key === 'grossPayment');
-  if (isHeadedByTotal) {
+  const isSubtotal = (total, parts) =>
+    areCentsClose(total.amount.cents, sumItems(parts));
+  const markParts = parts =>
+    parts.map(item => ({ ...item, isSubtotalled: true }));
+  if (isSubtotal(first, rest)) {
+    return markParts(rest);
+  }
+  if (first.key === 'salary' && rest[0].key === 'grossPayment') {
     return rest;
   }
   const leading = payments.slice(0, -1);
-  return areCentsClose(payments.at(-1).amount.cents, sumItems(leading))
-    ? leading
-    : payments;
+  return isSubtotal(payments.at(-1), leading) ? markParts(leading) : payments;
 }
 
 // Total income is salary plus some of the other income lines: the rest repeat or detail those.
@@ -122,11 +143,13 @@ function testTotalIncome(items, payments, businessNet) {
   if (totals.some(total => sums.includes(total.amount.cents))) {
     return true;
   }
-  // Rows that neither a label nor a payer identifies need the arithmetic. So do
-  // OCR and a sum of several rows, when a total is printed.
+  // Income that the known lines do not explain may be more salary.
   const isIdentified = payments.every(item => item.key || isPayerRow(item));
-  const isDisputed = totals.some(
-    total => total.row.isOcr || payments.length > 1,
-  );
-  return isIdentified && !isDisputed ? null : false;
+  if (!isIdentified || totals.length > 0) {
+    return false;
+  }
+  const [first] = payments;
+  const restsOnLabel =
+    payments.length === 1 && !first.isSubtotalled && !isPayerRow(first);
+  return restsOnLabel ? testLabel(first, items) : null;
 }

@@ -1,4 +1,9 @@
-import { areCentsClose, buildFigure, selectItems } from '../forms/figures.js';
+import {
+  areCentsClose,
+  buildFigure,
+  selectItems,
+  testLabel,
+} from '../forms/figures.js';
 import { RETURN_LABELS } from './vocabulary.js';
 
 /**
@@ -44,15 +49,25 @@ export function findTaxableIncome(items, entityNet) {
   if (confirmations.length > 0 && !mayHaveLostSign) {
     return buildFigure([signed], true);
   }
-  // The calculation statement prints a loss as zero.
-  const isDisputed =
-    others.some(other => other !== 0) || best.sectionKey === 'spouse';
-  return buildFigure([signed], isDisputed || mayHaveLostSign ? false : null);
+  const isContradicted = ['totalIncome', 'totalDeductions'].every(
+    key => selectItems(items, key).length > 0,
+  );
+  const isDoubtful =
+    isContradicted || mayHaveLostSign || best.sectionKey === 'spouse';
+  return buildFigure(
+    [signed],
+    isDoubtful ? false : testLabel(best, candidates),
+  );
 }
 
 // A caption stands over the last amount of its item.
 function selectLastAmount(item) {
-  return { ...item, amount: item.amounts.at(-1) };
+  return {
+    ...item,
+    key: 'taxable',
+    isWholeLabel: true,
+    amount: item.amounts.at(-1),
+  };
 }
 
 function listResults(items) {

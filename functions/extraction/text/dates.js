@@ -1,5 +1,10 @@
 import { memoiseByText } from './memoise.js';
 import { MONTH_SOURCE, parseMonth } from './months.js';
+import {
+  CARDINAL_SOURCE,
+  ORDINAL_SOURCE,
+  parseNumberWords,
+} from './number-words.js';
 import { repairDayNumbers, repairDigits } from './ocr-digits.js';
 
 const MIN_YEAR = 1900;
@@ -13,6 +18,8 @@ const END = String.raw`(?!\d|[.,:]\d)`;
 const DAY = String.raw`(?<day>\d{1,2})(?: ?(?:st|nd|rd|th))?`;
 const MONTH_NAME = `(?<monthName>${MONTH_SOURCE})(?![a-z])`;
 const LONG_YEAR = String.raw`(?:19|20)\d\d`;
+const CENTURY_WORDS = '(?:two thousand(?: and)?|twenty)[- ]';
+const YEAR_OR_DIGIT = new RegExp(String.raw`\d|${CENTURY_WORDS}`, 'i');
 
 // In order of precedence: a later pattern cannot overlap an earlier match.
 const DATE_PATTERNS = [
@@ -24,6 +31,8 @@ const DATE_PATTERNS = [
   String.raw`${START}(?<!\d )(?<day>\d\d) (?<month>\d\d) (?<year>20\d\d)(?! ?\d)`,
   // 17 November 2026, 17th day of Nov, 2026, 17-Nov-2026
   String.raw`${START}${DAY}(?: day)?(?: of)?[-/., ]{0,3}${MONTH_NAME}[-/., ]{0,3}(?<year>${LONG_YEAR})${END}`,
+  // first day of March 2026, 1 March two thousand and twenty-six
+  String.raw`(?:${START}${DAY}|\b(?<dayWords>${ORDINAL_SOURCE}))(?: day)?(?: of)? ${MONTH_NAME},? (?:(?<year>${LONG_YEAR})${END}|${CENTURY_WORDS}(?<yearWords>${CARDINAL_SOURCE}))`,
   // 17-Nov-26, 17NOV26, 17 Nov '26, but not the "3 Nov 17" of "3 Nov 17 Nov"
   String.raw`${START}${DAY}(?<separator>[-/.]?) ?${MONTH_NAME}\k<separator> ?['’]?(?<year>\d\d)${END}(?! ?(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)\b)`,
   // November 17, 2026
@@ -63,15 +72,19 @@ function expandYear(digits) {
 }
 
 function readDateGroups(groups) {
-  const day = Number(groups.day);
+  const day = groups.dayWords
+    ? parseNumberWords(groups.dayWords)
+    : Number(groups.day);
   const month = groups.monthName
     ? parseMonth(groups.monthName)
     : Number(groups.month);
-  if (!groups.year) {
+  if (!groups.year && !groups.yearWords) {
     const isValid = buildDate(LEAP_YEAR, month, day) !== null;
     return isValid ? { date: null, day, month, year: null } : null;
   }
-  const year = expandYear(groups.year);
+  const year = groups.yearWords
+    ? 2000 + parseNumberWords(groups.yearWords)
+    : expandYear(groups.year);
   const date = buildDate(year, month, day);
   return date && { date, day, month, year };
 }
@@ -85,7 +98,7 @@ function readDateGroups(groups) {
  *   start: number, end: number, isRepaired: boolean }[]}
  */
 export function findDates(text) {
-  return /\d/.test(repairDayNumbers(text)) ? matchDatesOnce(text) : [];
+  return YEAR_OR_DIGIT.test(repairDayNumbers(text)) ? matchDatesOnce(text) : [];
 }
 
 const matchDatesOnce = memoiseByText(matchDates);

@@ -20,7 +20,7 @@ test('sums two businesses whose total result is printed', () => {
   expect(
     extractReturn(`Net income or loss from business   45,000${TWO_SCHEDULES}`),
   ).toMatchObject({
-    uncertainNames: [],
+    uncertainNames: ['businessName'],
     values: {
       businessIncome: '120000.00',
       businessNet: '45000.00',
@@ -31,6 +31,7 @@ test('sums two businesses whose total result is printed', () => {
 
 test('marks the sums of two businesses when no total is printed', () => {
   expect(extractReturn(TWO_SCHEDULES).uncertainNames).toEqual([
+    'businessName',
     'businessIncome',
     'businessNet',
     'depreciation',
