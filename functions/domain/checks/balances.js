@@ -11,7 +11,7 @@ import {
   skipSubject,
   summariseCheck,
 } from './check-result.js';
-import { hasReadTransactions } from './credits.js';
+import { hasReadTransactions, isPartlyRead } from './credits.js';
 
 function isUserAdded(transaction) {
   return transaction.corrected && transaction.original === null;
@@ -104,6 +104,7 @@ function compareBalances(statement) {
   );
   if (steps.length === 0) return skipSubject('No balances are printed');
   if (!steps.some(isBroken)) return PASSED;
+  if (isPartlyRead(statement)) return AWAITING_CONFIRMATION;
 
   const brokenSteps = steps.filter(
     step =>

@@ -1,5 +1,10 @@
 import { groupBy, sortBy } from '../collections.js';
-import { getCents, getText, getTransactions } from '../documents/index.js';
+import {
+  getCents,
+  getText,
+  getTransactions,
+  isLowConfidence,
+} from '../documents/index.js';
 import {
   isSamePerson,
   isTitle,
@@ -119,6 +124,18 @@ export function hasReadTransactions(statement) {
     getTransactions(statement).length > 0 ||
     (openingCents !== null &&
       openingCents === getCents(statement, 'closingBalance'))
+  );
+}
+
+/**
+ * True until the user confirms a statement whose rows the engine may have missed.
+ * It marks both the period's end and any closing balance for that; an altered
+ * balance leaves the period unmarked.
+ */
+export function isPartlyRead({ fields: { periodEnd, closingBalance } }) {
+  return (
+    isLowConfidence(periodEnd) &&
+    (!closingBalance || isLowConfidence(closingBalance))
   );
 }
 

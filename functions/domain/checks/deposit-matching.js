@@ -15,6 +15,7 @@ import {
   hasEmployerName,
   hasReadTransactions,
   isDateCovered,
+  isPartlyRead,
   isSelfFunded,
   listCredits,
   listEmployerNameKeys,
@@ -116,9 +117,12 @@ function getUnmatchedStatus(pay, matchedCredits, statements) {
   if (statements.length === 0) return 'noStatement';
   if (readStatements.length === 0 || isUncertain(pay, statements))
     return 'uncertain';
+  if (statements.filter(isCoveredBy).some(isPartlyRead)) return 'uncertain';
   if (matchedCredits.length > 0) return 'partial';
   if (readStatements.some(isCoveredBy)) return 'missing';
-  return statements.some(isCoveredBy) ? 'uncertain' : 'notCovered';
+  return statements.some(isCoveredBy) || statements.some(isPartlyRead)
+    ? 'uncertain'
+    : 'notCovered';
 }
 
 /**

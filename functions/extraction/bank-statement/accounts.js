@@ -6,6 +6,7 @@ import { groupEntries, isPosted } from './entries.js';
 import { orientLiability } from './liabilities.js';
 import { maskRows } from './pages.js';
 import {
+  countConfirmed,
   isReadingSound,
   reconcileEntries,
   solveMovement,
@@ -24,15 +25,15 @@ const MIN_DATED_ROW_COUNT = 5;
  * @property {boolean} isNewestFirst The printed order.
  * @property {SummaryValue|null} opening
  * @property {SummaryValue|null} closing
- * @property {number} breakCount Printed balances that do not follow from the rows before them.
+ * @property {Break[]} breaks
  */
 
 /**
  * Reads the accounts of one statement. The printed headings are tried first,
  * then columns inferred from alignment, and the reading that the balances
  * confirm best is kept.
- * @returns {{ accounts: Account[], summaryPages: object[] }} `summaryPages` are
- *   the outer pages without their transactions.
+ * @returns {{ accounts: Account[], entries, summaryValues, summaryPages }}
+ *   `summaryPages` are the outer pages without their transactions.
  */
 export function readAccounts({ pages, rowParts, headers }) {
   let best = readLayout(pages, rowParts, { headers });
@@ -64,10 +65,6 @@ function isBetterReading(accounts, bestAccounts) {
   );
 }
 
-function countConfirmed({ transactions }) {
-  return transactions.filter(entry => entry.outcome === 'confirmed').length;
-}
-
 function readLayout(pages, rowParts, layout) {
   // With no header to mark where the table starts, the first date does.
   const entries = groupEntries(readTable(rowParts, layout)).filter(
@@ -87,7 +84,7 @@ function readLayout(pages, rowParts, layout) {
   const accounts = splitAccounts(entries, summaryValues).map(accountEntries =>
     orientLiability(readAccount(accountEntries, summaryValues), summaryPages),
   );
-  return { accounts, summaryPages };
+  return { accounts, entries, summaryValues, summaryPages };
 }
 
 // Where every other row has its own date, undated rows at the end are probably a summary.
@@ -106,7 +103,7 @@ function detachUndatedTail(entries) {
 function readAccount(entries, summaryValues) {
   const isNewestFirst = areDatesDescending(entries.filter(isPosted));
   const account = reconcileAccount(entries, summaryValues, isNewestFirst);
-  if (account.breakCount === 0) {
+  if (account.breaks.length === 0) {
     return account;
   }
   const reversed = reconcileAccount(entries, summaryValues, !isNewestFirst);
@@ -122,7 +119,7 @@ function reconcileAccount(printedEntries, summaryValues, isNewestFirst) {
     candidates,
     entries.filter(isPosted),
   );
-  const { transactions, breakCount } = reconcileEntries(entries, {
+  const { transactions, breaks } = reconcileEntries(entries, {
     openingCents: opening?.cents ?? null,
     closingCents: closing?.cents ?? null,
   });
@@ -134,7 +131,7 @@ function reconcileAccount(printedEntries, summaryValues, isNewestFirst) {
     ...chooseBalances(candidates, evidence),
     transactions: testAgainstTotals(transactions, summaryValues),
     isNewestFirst,
-    breakCount,
+    breaks,
   };
 }
 

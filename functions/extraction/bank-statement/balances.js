@@ -71,13 +71,14 @@ export function deriveBalances(transactions) {
   };
 }
 
-function sumAmounts(transactions) {
+export function sumAmounts(transactions) {
   return sumBy(transactions, entry => entry.amountCents ?? 0);
 }
 
 /**
  * Chooses the opening and closing candidates that `transactions` agree with,
- * else the best ranked. Each is null, or has `isConfirmed`.
+ * else the best ranked. Each is null, or has `isConfirmed` and, when another
+ * candidate differs, `hasRival`.
  */
 export function chooseBalances({ openings, closings, amounts }, transactions) {
   const { openingCents, closingCents } = deriveBalances(transactions);
@@ -148,5 +149,8 @@ function chooseCandidate(candidates, expectedCents) {
     expectedCents.includes(cents),
   );
   const candidate = confirmed ?? candidates[0];
-  return candidate ? { ...candidate, isConfirmed: Boolean(confirmed) } : null;
+  const hasRival = candidates.some(({ cents }) => cents !== candidate.cents);
+  return candidate
+    ? { ...candidate, isConfirmed: Boolean(confirmed), hasRival }
+    : null;
 }

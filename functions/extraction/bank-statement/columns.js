@@ -14,6 +14,7 @@ const MAX_HEADING_WORD_COUNT = 5;
 const MAX_RIGHT_OFFSET_POINTS = 70;
 const MAX_LEFT_OFFSET_POINTS = 20;
 const MIN_COLUMN_SHARE = 0.06;
+const CHARGES_HEADING = /^charges?\b/i;
 // The last word of an unknown heading, such as "Cleared balance", is its key.
 const HEAD_NOUN = /^(?!open|start|statement|end )\S+ (date|amount|balance)$/i;
 
@@ -67,7 +68,17 @@ function readHeader(rowParts, index) {
     columns.filter(column => column.key).length >=
       Math.max(minTextCount, columns.length / 2) &&
     (isTextOnly(rowParts[index]) || hasKey(columns, 'date'));
-  return isHeader ? columns : null;
+  return isHeader ? keyFeeColumn(columns) : null;
+}
+
+// "Charges" heads the debits of a card, but fees when another column holds the debits.
+function keyFeeColumn(columns) {
+  const others = columns.filter(({ text }) => !CHARGES_HEADING.test(text));
+  return hasKey(others, 'debit', 'amount') && hasKey(others, 'description')
+    ? columns.map(column =>
+        others.includes(column) ? column : { ...column, key: 'fee' },
+      )
+    : columns;
 }
 
 function getVerticalGap(first, second) {

@@ -16,6 +16,7 @@ const MIN_STYLE_SHARE = 0.8;
  * @property {string} description
  * @property {Figure|null} amount Null on a balance row, or when it was not legible.
  * @property {number|null} amountCents Set, with `signBasis`, by `applySigns`.
+ * @property {number} feeCents A second amount of the row, which the balances may prove to be a fee.
  * @property {Figure|null} balance
  * @property {number|null} balanceCents
  * @property {string|null} balanceKey Which balance a balance row states.
@@ -200,6 +201,7 @@ function buildEntry(anchor, lines, inheritedDates) {
     amount: balanceKey ? null : anchor.amount,
     amountCents: null,
     signBasis: null,
+    feeCents: anchor.feeCents,
     balance,
     balanceCents: balance && getPrintedCents(balance),
     balanceKey,

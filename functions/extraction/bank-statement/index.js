@@ -3,14 +3,15 @@ import { buildTextField, CONFIDENCE, indexFields } from '../layout/index.js';
 import { findDates } from '../text/index.js';
 import { findAccountName } from './account-name.js';
 import { readAccounts } from './accounts.js';
+import { isPartlyRead } from './completeness.js';
 import { splitStatements } from './pages.js';
 import {
   buildPeriods,
-  choosePeriod,
   findLatestDate,
   findPeriods,
   findUnlabelledPeriods,
 } from './period.js';
+import { choosePeriod } from './period-choice.js';
 import { buildBalanceFields, buildTransactions } from './records.js';
 import { resolveDates } from './transaction-dates.js';
 
@@ -25,7 +26,8 @@ export function extractBankStatements(pages) {
 }
 
 function extractStatement(statement) {
-  const { accounts, summaryPages } = readAccounts(statement);
+  const reading = readAccounts(statement);
+  const { accounts, summaryPages } = reading;
   const accountName = findAccountName(summaryPages.slice(0, 2));
   const printedPeriods = summaryPages.flatMap(findPeriods);
   const isMostlyUnread =
@@ -48,6 +50,7 @@ function extractStatement(statement) {
     const isIncomplete =
       isMostlyUnread ||
       dates.includes(null) ||
+      isPartlyRead(account, reading, statement) ||
       (statement.isPageMissing && !account.closing?.isConfirmed);
     return {
       subtype: null,
@@ -59,7 +62,7 @@ function extractStatement(statement) {
         ...buildBalanceFields(account, { isIncomplete, accounts }),
       ]),
       lines: [],
-      transactions: buildTransactions(account, dates, period),
+      transactions: buildTransactions(account, { dates, period, isIncomplete }),
     };
   });
 }

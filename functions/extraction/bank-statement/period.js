@@ -18,7 +18,6 @@ import { PERIOD_LABELS } from './vocabulary.js';
 
 const MAX_DATE_OFFSET_CHARACTERS = 12;
 const MAX_TITLE_WORD_COUNT = 12;
-const MIN_INSIDE_SHARE = 0.85;
 const USUAL_MONTH_COUNTS = [1, 3, 6];
 
 /**
@@ -100,7 +99,9 @@ function getPeriodConfidence(period, spans) {
 }
 
 function readWrappedRange(cell, page) {
-  const below = findDates(cell.text).length > 0 && findCellBelow(page, cell);
+  const mayStartRange =
+    /\d$/.test(cell.text) || findDates(cell.text).length > 0;
+  const below = mayStartRange && findCellBelow(page, cell);
   if (!below) {
     return null;
   }
@@ -172,26 +173,6 @@ export function buildPeriods(start, end) {
       ),
     },
   ];
-}
-
-/**
- * Chooses the first of `periods` that holds most of the transactions, whose
- * dates in a given period `listDates` returns. When none does, the first is
- * returned as uncertain; when there is none, null.
- */
-export function choosePeriod(periods, listDates) {
-  const period = periods.find(candidate => {
-    const dates = listDates(candidate);
-    const insideCount = dates.filter(
-      date => date >= candidate.startDate && date <= candidate.endDate,
-    ).length;
-    return insideCount >= MIN_INSIDE_SHARE * dates.length;
-  });
-  const fallback = periods.find(candidate => candidate.isLabelled);
-  return (
-    period ??
-    (fallback ? { ...fallback, confidence: CONFIDENCE.uncertain } : null)
-  );
 }
 
 /** Returns the latest date or month end on `pages`: a reference for year-less dates. */

@@ -1,4 +1,5 @@
 import { sumBy } from '../../domain/collections.js';
+import { sumAmounts } from './balances.js';
 
 // Bounds the search for signs, and with it the chance of a coincidental total.
 const MAX_SIGN_COMBINATIONS = 1024;
@@ -11,12 +12,21 @@ const STANDING_TIERS = [
 ];
 
 /**
+ * A printed balance that does not follow from the one before it.
+ * @typedef {object} Break
+ * @property {Entry|null} first The entry of the earlier balance; null for the opening balance.
+ * @property {Entry} last The entry of the later balance.
+ * @property {number} differenceCents The movement that the rows between them lack.
+ */
+
+/**
  * Tests signed entries, oldest first, against each printed balance. The
- * balances settle what the print leaves open: unclear signs, and whether a
- * row outside the table is a transaction. No printed figure is changed.
+ * balances settle what the print leaves open: unclear signs, whether a fee is
+ * charged on top of its row's amount, and whether a row outside the table is a
+ * transaction. No printed figure is changed.
  *
  * @param {{ openingCents: number|null, closingCents: number|null }} balances
- * @returns {{ transactions: object[], breakCount: number }} Each transaction
+ * @returns {{ transactions: object[], breaks: Break[] }} Each transaction
  *   has an `outcome`: 'confirmed', 'contradicted', 'untested', or 'derived'
  *   when its amount was not legible and follows from the balances.
  */
@@ -27,9 +37,10 @@ export function reconcileEntries(entries, { openingCents, closingCents }) {
     standing: 'regular',
   };
   const segments = [];
+  const breaks = [];
   let previousCents = openingCents;
+  let previousEntry = null;
   let pending = [];
-  let breakCount = 0;
   for (const entry of [
     ...excludeAfterEnd(entries, closingCents),
     closingEntry,
@@ -45,12 +56,16 @@ export function reconcileEntries(entries, { openingCents, closingCents }) {
         ? null
         : solveBalance(pending, previousCents, entry);
     if (solution || entry.standing === 'regular') {
-      const isBreak = !solution && previousCents !== null;
-      segments.push(
+      const transactions =
         solution?.transactions ??
-          settleUnsolved(pending, previousCents, entry.balanceCents),
-      );
-      breakCount += isBreak ? 1 : 0;
+        settleUnsolved(pending, previousCents, entry.balanceCents);
+      segments.push(transactions);
+      if (!solution && previousCents !== null) {
+        const differenceCents =
+          entry.balanceCents - previousCents - sumAmounts(transactions);
+        breaks.push({ first: previousEntry, last: entry, differenceCents });
+      }
+      previousEntry = entry;
       previousCents = solution?.balanceCents ?? entry.balanceCents;
       pending = [];
     } else if (!entry.balanceKey) {
@@ -64,7 +79,7 @@ export function reconcileEntries(entries, { openingCents, closingCents }) {
       (entry.standing === 'detached' && !hasBalances),
   );
   segments.push(setOutcome(unsettled, 'untested'));
-  return { transactions: segments.flat(), breakCount };
+  return { transactions: segments.flat(), breaks };
 }
 
 // Figures after the running balance has reached the closing balance belong to something else.
@@ -111,24 +126,46 @@ function solveBalance(entries, previousCents, balanceEntry) {
 /** Returns those of `entries` that sum to `movementCents`, confirmed, or null. */
 export function solveMovement(entries, movementCents) {
   for (const standings of STANDING_TIERS) {
-    const transactions = setOutcome(
-      entries.filter(entry => standings.includes(entry.standing)),
-      'confirmed',
-    );
-    const excessCents =
-      sumBy(transactions, entry => entry.amountCents) - movementCents;
-    const reversed = findSubset(
-      transactions.filter(entry => entry.signBasis !== 'printed'),
-      excessCents / 2,
-    );
-    if (reversed) {
-      for (const transaction of reversed) {
-        transaction.amountCents *= -1;
-      }
+    const listed = entries.filter(entry => standings.includes(entry.standing));
+    const transactions =
+      solveSigns(listed, movementCents) ?? solveFees(listed, movementCents);
+    if (transactions) {
       return transactions;
     }
   }
   return null;
+}
+
+function solveSigns(entries, movementCents) {
+  const transactions = setOutcome(entries, 'confirmed');
+  const reversed = findSubset(
+    transactions.filter(entry => entry.signBasis !== 'printed'),
+    (sumAmounts(transactions) - movementCents) / 2,
+  );
+  for (const transaction of reversed ?? []) {
+    transaction.amountCents *= -1;
+  }
+  return reversed && transactions;
+}
+
+// Solves with each row's fee debited as well as its amount. A row can have only a fee.
+function solveFees(entries, movementCents) {
+  const feeCents = sumBy(entries, entry => entry.feeCents);
+  if (feeCents === 0) {
+    return null;
+  }
+  const transactions = solveSigns(
+    entries.map(entry =>
+      entry.feeCents > 0
+        ? { ...entry, amountCents: entry.amountCents ?? 0 }
+        : entry,
+    ),
+    movementCents + feeCents,
+  );
+  return transactions?.map(entry => ({
+    ...entry,
+    amountCents: entry.amountCents - entry.feeCents,
+  }));
 }
 
 // Searches breadth first, so the subset that sums to `targetCents` is the smallest.
@@ -164,10 +201,7 @@ function settleUnsolved(entries, previousCents, balanceCents) {
   if (last?.amountCents !== null) {
     return transactions;
   }
-  const amountCents =
-    balanceCents -
-    previousCents -
-    sumBy(transactions, entry => entry.amountCents);
+  const amountCents = balanceCents - previousCents - sumAmounts(transactions);
   return [...transactions, { ...last, amountCents, outcome: 'derived' }];
 }
 
@@ -176,22 +210,30 @@ function settleUnsolved(entries, previousCents, balanceCents) {
  * a few in a text layer that otherwise reconciles. Those are in the document,
  * and the checks must see them as printed. Any other break may be a misreading.
  */
-export function isReadingSound({ transactions, breakCount }) {
-  const confirmedCount = transactions.filter(
-    entry => entry.outcome === 'confirmed',
-  ).length;
+export function isReadingSound(account) {
   const isClearlyPrinted = entry =>
     entry.outcome === 'confirmed' ||
     (entry.signBasis === 'printed' &&
       entry.standing === 'regular' &&
       !entry.amount.span.isOcr);
   return (
-    confirmedCount > 0 &&
-    transactions.every(isClearlyPrinted) &&
-    breakCount <=
-      Math.max(
-        MAX_ISOLATED_BREAK_COUNT,
-        MAX_ISOLATED_BREAK_SHARE * confirmedCount,
-      )
+    countConfirmed(account) > 0 &&
+    account.transactions.every(isClearlyPrinted) &&
+    hasIsolatedBreaks(account)
   );
+}
+
+/** Reports whether the breaks of `account` are too few to come from a misread layout. */
+export function hasIsolatedBreaks(account) {
+  return (
+    account.breaks.length <=
+    Math.max(
+      MAX_ISOLATED_BREAK_COUNT,
+      MAX_ISOLATED_BREAK_SHARE * countConfirmed(account),
+    )
+  );
+}
+
+export function countConfirmed({ transactions }) {
+  return transactions.filter(entry => entry.outcome === 'confirmed').length;
 }

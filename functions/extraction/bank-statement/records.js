@@ -31,6 +31,7 @@ function getAmountConfidence(entry, isBreakPrinted) {
     entry.outcome === 'untested' &&
     entry.standing === 'regular' &&
     entry.signBasis !== 'guessed' &&
+    entry.feeCents === 0 &&
     !(entry.amount.isPlain && entry.amount.span.isOcr) &&
     !mayHaveLostSign;
   return isClear
@@ -93,8 +94,8 @@ function getEntryBox({ lines }) {
  * Builds the Transaction records of `account`, in printed order.
  * `dates` holds the calendar date of each of its transactions.
  */
-export function buildTransactions(account, dates, period) {
-  const isBreakPrinted = isReadingSound(account);
+export function buildTransactions(account, { dates, period, isIncomplete }) {
+  const isBreakPrinted = !isIncomplete && isReadingSound(account);
   const dateDoubts = listDateDoubts(account.transactions, dates, period);
   const drafts = account.transactions
     .map((entry, index) => ({
@@ -132,48 +133,59 @@ export function buildBalanceFields(account, { isIncomplete, accounts }) {
   const isDoubtful = isIncomplete || mayBeMisread(account);
   // A misreading anywhere may have put the ends of this account in the wrong rows.
   const derivedConfidence =
-    isIncomplete || accounts.some(mayBeMisread)
+    isIncomplete || accounts.some(mayBeMisread) || hasDoubtfulEnd(transactions)
       ? CONFIDENCE.uncertain
       : CONFIDENCE.likely;
-  const balanceSpans = transactions.map(entry => entry.balance?.span);
+  const balanceSpans = transactions
+    .map(entry => entry.balance?.span)
+    .filter(Boolean);
+  // A balance that the rows contradict is either altered or another figure, wrongly taken.
+  const isTested = balanceSpans.length > 0 || Boolean(opening && closing);
+  const buildPrinted = (name, printed, isCapped) =>
+    buildMoneyField(
+      name,
+      printed.cents,
+      isCapped ? CONFIDENCE.uncertain : getBalanceConfidence(printed, isTested),
+      printed.span,
+    );
+  const buildDerived = (name, cents, span) =>
+    cents === null
+      ? null
+      : buildMoneyField(name, cents, derivedConfidence, span);
   return [
-    buildBalanceField('openingBalance', opening, {
-      derivedCents: openingCents,
-      derivedConfidence,
-      derivedSpan: balanceSpans.find(Boolean),
-      maxConfidence: CONFIDENCE.verified,
-    }),
-    buildBalanceField('closingBalance', closing, {
-      derivedCents: closingCents,
-      derivedConfidence,
-      derivedSpan: balanceSpans.findLast(Boolean),
-      maxConfidence: isDoubtful ? CONFIDENCE.uncertain : CONFIDENCE.verified,
-    }),
+    opening
+      ? buildPrinted(
+          'openingBalance',
+          opening,
+          isIncomplete && opening.key !== 'opening',
+        )
+      : buildDerived('openingBalance', openingCents, balanceSpans[0]),
+    closing
+      ? buildPrinted('closingBalance', closing, isDoubtful)
+      : buildDerived('closingBalance', closingCents, balanceSpans.at(-1)),
   ];
 }
 
-function mayBeMisread(account) {
-  return account.breakCount > 0 && !isReadingSound(account);
+// No balance tests the sign of the first row, or whether rows after the last balance have posted.
+function hasDoubtfulEnd(transactions) {
+  return transactions.some(
+    ({ outcome, signBasis, balance }, index) =>
+      outcome === 'untested' &&
+      (signBasis === 'guessed' ||
+        (!balance && index === transactions.length - 1)),
+  );
 }
 
-function buildBalanceField(
-  name,
-  printed,
-  { derivedCents, derivedConfidence, derivedSpan, maxConfidence },
-) {
-  if (!printed) {
-    return derivedCents === null
-      ? null
-      : buildMoneyField(name, derivedCents, derivedConfidence, derivedSpan);
+function mayBeMisread(account) {
+  return account.breaks.length > 0 && !isReadingSound(account);
+}
+
+function getBalanceConfidence({ isConfirmed, hasRival, key, span }, isTested) {
+  if (isConfirmed) {
+    return CONFIDENCE.verified;
   }
-  // A balance that the rows contradict is either altered or another figure, wrongly taken.
-  const unconfirmed =
-    printed.span.isOcr || derivedCents !== null
-      ? CONFIDENCE.uncertain
-      : CONFIDENCE.printed;
-  const confidence = Math.min(
-    printed.isConfirmed ? CONFIDENCE.verified : unconfirmed,
-    maxConfidence,
-  );
-  return buildMoneyField(name, printed.cents, confidence, printed.span);
+  const isUnambiguous = ['opening', 'closing'].includes(key) && !hasRival;
+  return isUnambiguous && !isTested && !span.isOcr
+    ? CONFIDENCE.printed
+    : CONFIDENCE.uncertain;
 }

@@ -1,4 +1,5 @@
 import {
+  findColumn,
   getHorizontalOverlap,
   getLineGap,
   joinSpans,
@@ -20,6 +21,7 @@ const BALANCE_CAPTION = /^(?:running )?bal(?:ance)?[.:]?$/i;
  * @property {object[]} dates
  * @property {Span|null} text
  * @property {(Figure & { key, isCertain, mayBeText })|null} amount
+ * @property {number} feeCents The magnitude of a second amount that may be a fee, or 0.
  * @property {Figure|null} balance
  * @property {string|null} labelKey Set on a balance or total row: a key of ROW_LABELS.
  * @property {'regular'|'detached'|'excluded'} standing Set by `readTable`.
@@ -70,12 +72,14 @@ export function readTableLine(parts, columns, stackedLine) {
     ),
   );
   spans.sort((first, second) => first.left - second.left);
+  const amount =
+    amounts.at(-1) ?? columnAmounts.find(({ isPlain }) => !isPlain) ?? null;
   const line = {
     row: parts.row,
     dates,
     text: spans.length > 1 ? joinSpans(spans) : (spans[0] ?? null),
-    amount:
-      amounts.at(-1) ?? columnAmounts.find(({ isPlain }) => !isPlain) ?? null,
+    amount,
+    feeCents: findFee(parts, columns, { amount, balance })?.magnitudeCents ?? 0,
     balance,
     labelKey: null,
     standing: 'regular',
@@ -84,6 +88,19 @@ export function readTableLine(parts, columns, stackedLine) {
   };
   line.labelKey = isSummaryRow(parts) ? 'total' : findLabelKey(line, amounts);
   return line;
+}
+
+// A fee is under its own heading or an unknown one.
+function findFee({ figures }, columns, { amount, balance }) {
+  return figures.find(
+    ({ span, isInline, isPlain, magnitudeCents }) =>
+      span !== amount?.span &&
+      span !== balance?.span &&
+      !isInline &&
+      !isPlain &&
+      magnitudeCents > 0 &&
+      (findColumn(columns, span)?.key ?? 'fee') === 'fee',
+  );
 }
 
 function selectDates({ row, dates, figures }, columns) {

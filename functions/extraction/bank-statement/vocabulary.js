@@ -15,6 +15,7 @@ export const COLUMN_HEADINGS = compilePhrases({
     original amount, foreign currency, rate, method, channel, account,
     notes, no, seq, id, local amount`,
   category: 'category, categories, tags',
+  fee: 'fee, fees, fee amount, bank fee, transaction fee, fees and charges',
   debit: `debit, debits, debit amount, amount debited, debited, dr, withdrawal,
     withdrawals, withdrawal amount, withdrawn, money out, paid out, out,
     funds out, cash out, amount out, payments, payments out, outgoing, outgoings,

@@ -155,12 +155,15 @@ test('marks a date outside the period', () => {
   expect(statement.ledger).toEqual(['2027-03-16 -1000?']);
 });
 
-test('marks the closing balance when the rows do not reach it', () => {
+test('marks both balances when no rows link them', () => {
   const statement = extractStatement(`
   Period 15 Dec 2026 to 14 Jan 2027
   Opening balance $100.00     Closing balance $590.00`);
 
-  expect(statement.uncertainNames).toEqual(['closingBalance']);
+  expect(statement.uncertainNames).toEqual([
+    'openingBalance',
+    'closingBalance',
+  ]);
 });
 
 test('does not let a carried balance hide a missing page', () => {
