@@ -84,12 +84,10 @@ export function markGrossLines(items) {
 }
 
 function isPossibleLine({ role, label }) {
-  const namesPayItem = ['allowance', 'commission', 'bonus'].includes(
-    findEarningCategory(label),
-  );
   return (
     role === 'gross' ||
-    (['net', 'tax', 'deduction'].includes(role) && namesPayItem)
+    (['net', 'tax', 'deduction'].includes(role) &&
+      ['allowance', 'commission', 'bonus'].includes(findEarningCategory(label)))
   );
 }
 
