@@ -48,14 +48,18 @@ export function writeRecord(path, fields) {
   return setDoc(doc(getAdminFirestore(), path), fields, { merge: true });
 }
 
-/** Adds `records` to the collection at `path` in one commit, bypassing the rules. */
-export function addRecords(path, records) {
+/** Adds `records` to the collection at `path` in one commit, bypassing the rules. Returns a function that deletes them. */
+export async function addRecords(path, records) {
   const firestore = getAdminFirestore();
-  const batch = writeBatch(firestore);
-  for (const record of records) {
-    batch.set(doc(collection(firestore, path)), record);
-  }
-  return batch.commit();
+  const references = records.map(() => doc(collection(firestore, path)));
+  const additions = writeBatch(firestore);
+  const deletions = writeBatch(firestore);
+  references.forEach((reference, index) => {
+    additions.set(reference, records[index]);
+    deletions.delete(reference);
+  });
+  await additions.commit();
+  return () => deletions.commit();
 }
 
 export async function clearRateLimits() {
