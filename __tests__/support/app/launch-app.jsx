@@ -4,7 +4,7 @@ import {
   getReactNativePersistence,
   signInWithCustomToken,
 } from 'firebase/auth';
-import { setLogLevel } from 'firebase/firestore';
+import { initializeFirestore, setLogLevel } from 'firebase/firestore';
 import { App } from '../../../App';
 import { getInstance } from '../../../dev/environment/instance';
 import {
@@ -48,6 +48,9 @@ export async function launchApp({
   const instance = getInstance();
   const deviceServices = device.createServices();
   const firebaseApp = initializeApp(getEmulatorOptions(instance));
+  // xhr2 cannot stream. Firestore would find that out only after four times its
+  // handshake's duration, which includes a first render of many seconds on a busy computer.
+  initializeFirestore(firebaseApp, { experimentalForceLongPolling: true });
   const firebase = createFirebaseClient(
     firebaseApp,
     getReactNativePersistence(deviceServices.storage),
