@@ -20,7 +20,7 @@ import {
 import { commitChange } from './commit-change.js';
 import { purgeApplicant, startApplicantDeletion } from './deletion.js';
 import { applicantRequestSchema } from './request-schema.js';
-import { maskTaxFileNumbers } from './typed-text.js';
+import { maskChanges, maskTaxFileNumbers } from './typed-text.js';
 
 const documentRequestSchema = applicantRequestSchema.extend({
   documentId: idSchema,
@@ -44,7 +44,7 @@ const ACTIONS = {
   saveDocument: {
     schema: documentRequestSchema.extend({
       expectedRevision: z.int(),
-      changes: changesSchema,
+      changes: changesSchema.transform(maskChanges),
       confirm: z.boolean(),
     }),
     run: createChangeAction(saveDocument, requirePlan),

@@ -1,4 +1,5 @@
 import { isValidAbn } from '../domain/abn.js';
+import { getFieldDefinition } from '../domain/documents/index.js';
 import { passesChecksum } from '../redaction/checksum.js';
 
 // The optional first group is the start of an ABN, whose last nine digits look alike.
@@ -21,4 +22,26 @@ export function maskTaxFileNumbers(text) {
         ? prefix + maskDigits(number)
         : match,
     );
+}
+
+/** Masks tax file numbers in the names and descriptions of `changes`, the output of `changesSchema`. */
+export function maskChanges(changes) {
+  const fieldEntries = Object.entries(changes.fields).map(([name, text]) => [
+    name,
+    getFieldDefinition(name).valueType === 'text'
+      ? maskTaxFileNumbers(text)
+      : text,
+  ]);
+  return {
+    ...changes,
+    fields: Object.fromEntries(fieldEntries),
+    lines: changes.lines.map(line => ({
+      ...line,
+      label: maskTaxFileNumbers(line.label),
+    })),
+    transactions: changes.transactions.map(transaction => ({
+      ...transaction,
+      description: maskTaxFileNumbers(transaction.description),
+    })),
+  };
 }

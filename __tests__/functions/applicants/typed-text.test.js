@@ -1,4 +1,7 @@
-import { maskTaxFileNumbers } from '../../../functions/applicants/typed-text.js';
+import {
+  maskChanges,
+  maskTaxFileNumbers,
+} from '../../../functions/applicants/typed-text.js';
 
 test.each([
   ['NOA_2026_123456782.pdf', 'NOA_2026_*********.pdf'],
@@ -14,4 +17,24 @@ test.each([
   ['an ABN that ends in a valid number', 'ABN 62 123 456 782 is active'],
 ])('keeps %s', (_, text) => {
   expect(maskTaxFileNumbers(text)).toBe(text);
+});
+
+test('masks the text of a correction and keeps its amounts', () => {
+  const changes = maskChanges({
+    fields: {
+      taxpayerName: 'P Raman 123 456 782',
+      businessIncome: '123456782',
+    },
+    lines: [{ label: 'ATO 123 456 782' }],
+    transactions: [{ description: 'Refund 123456782' }],
+  });
+
+  expect(changes).toEqual({
+    fields: {
+      taxpayerName: 'P Raman *** *** ***',
+      businessIncome: '123456782',
+    },
+    lines: [{ label: 'ATO *** *** ***' }],
+    transactions: [{ description: 'Refund *********' }],
+  });
 });
