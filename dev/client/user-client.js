@@ -206,7 +206,7 @@ export class UserClient {
     return documents;
   }
 
-  async confirmDocument(applicantId, documentId) {
+  async confirmDocument(applicantId, documentId, changes = {}) {
     const { revision } = await this.readRecord(
       `applicants/${applicantId}/documents/${documentId}`,
     );
@@ -214,7 +214,7 @@ export class UserClient {
       applicantId,
       documentId,
       expectedRevision: revision,
-      changes: {},
+      changes,
       confirm: true,
     });
   }

@@ -4,7 +4,43 @@ import {
   scrollDown,
   waitForText,
 } from '../../browser/driver.js';
+import { SAMPLE_APPLICANTS } from '../../seed/sample-applicants.js';
 import { TEST_LOGINS } from '../../seed/test-logins.js';
+import { createSampleAccount } from '../sample-account.js';
+
+/** The sample payslips print no commitment, so each gets a study loan within its tax withheld. */
+async function createStudyLoanAccount() {
+  const account = await createSampleAccount(SAMPLE_APPLICANTS.salaried);
+  const studyLoan = {
+    id: 'study-loan',
+    type: 'tax',
+    category: 'studyLoan',
+    label: 'STSL',
+    amountCents: 6_400,
+  };
+  for (const { id, kind } of account.documents) {
+    await account.confirmDocument(account.applicantId, id, {
+      lines: kind === 'payslip' ? [studyLoan] : [],
+    });
+  }
+  return account;
+}
+
+/** A sole trader with a profit and then a loss, and a wage that only the returns show. */
+async function createLossYearAccount() {
+  const { soleTrader } = SAMPLE_APPLICANTS;
+  const [priorYear, latestYear] = soleTrader.taxYears;
+  const account = await createSampleAccount({
+    ...soleTrader,
+    taxYears: [priorYear, { ...latestYear, netCents: -3_200_000 }],
+  });
+  for (const { id } of account.documents) {
+    await account.confirmDocument(account.applicantId, id, {
+      fields: { salaryAndWages: '64000' },
+    });
+  }
+  return account;
+}
 
 async function openIncome(page, fullName) {
   await openApplicant(page, fullName);
@@ -33,6 +69,7 @@ export const scenes = [
       await capture('inclusion');
       await pressControl(page, 'Close');
       await page.context().setOffline(true);
+      await waitForText(page, 'Edits and reports are paused');
       await capture('offline');
     },
   },
@@ -48,6 +85,27 @@ export const scenes = [
       await pressControl(page, 'Back');
       await openIncome(page, 'Sofia Haddad');
       await capture('empty');
+    },
+  },
+  {
+    name: 'income-commitments',
+    createAccount: createStudyLoanAccount,
+    async run({ page, capture }) {
+      await openIncome(page, 'Lachlan Brandt');
+      await waitForText(page, 'Study loan repayment');
+      await scrollDown(page, 3000);
+      await capture('full');
+    },
+  },
+  {
+    name: 'income-loss-year',
+    createAccount: createLossYearAccount,
+    async run({ page, capture }) {
+      await openIncome(page, 'Tom Okafor');
+      await waitForText(page, 'Latest year is a loss');
+      await capture('total');
+      await scrollDown(page, 440);
+      await capture('chart');
     },
   },
   {

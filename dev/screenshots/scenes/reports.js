@@ -81,6 +81,7 @@ export const scenes = [
       await drawBox(page);
       await capture('own-box');
       await page.context().setOffline(true);
+      await waitForText(page, 'Edits and reports are paused');
       await capture('offline');
     },
   },

@@ -86,6 +86,7 @@ export const scenes = [
       await pressControl(page, 'Cancel');
       await pressControl(page, /^Figures/, 'radio');
       await page.context().setOffline(true);
+      await waitForText(page, 'Edits and reports are paused');
       await capture('offline');
     },
   },
