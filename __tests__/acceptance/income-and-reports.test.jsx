@@ -12,9 +12,14 @@ import {
   ORDINARY_EARNINGS,
   renderPayslip,
 } from '../../dev/samples/payslip';
+import { getDateDaysAgo } from '../../dev/samples/sample-dates';
 import { renderTaxReturn } from '../../dev/samples/tax-return';
 import { launchApp } from '../support/app/launch-app';
-import { openApplicant, pressControl } from '../support/app/user-actions';
+import {
+  fillField,
+  openApplicant,
+  pressControl,
+} from '../support/app/user-actions';
 
 const TAX_RETURN = {
   taxpayerName: 'Priya Raman',
@@ -49,6 +54,11 @@ function analyseOvertimePays() {
       { label: 'Overtime', amountCents },
     ]),
   });
+}
+
+async function verifyStalePayslip() {
+  const [payslip] = await analysePays({ lastPayDate: getDateDaysAgo(70) });
+  await account.confirmDocument(applicantId, payslip.id);
 }
 
 async function launchAtTab(tabName) {
@@ -104,12 +114,8 @@ describe('Income tab', () => {
     const [taxReturn] = await account.uploadAndAnalyse(applicantId, [
       await renderTaxReturn(TAX_RETURN),
     ]);
-    await account.callAction('saveDocument', {
-      applicantId,
-      documentId: taxReturn.id,
-      expectedRevision: taxReturn.revision,
-      changes: { fields: { salaryAndWages: '90000.00' } },
-      confirm: true,
+    await account.confirmDocument(applicantId, taxReturn.id, {
+      fields: { salaryAndWages: '90000' },
     });
     await launchAtTab('Income');
 
@@ -120,6 +126,17 @@ describe('Income tab', () => {
 
     await screen.findByLabelText('Base included at 100%');
     expect(screen.queryByText(/not counted/)).toBeNull();
+  });
+
+  test('once every document is verified, a notice leads to the open flag', async () => {
+    await verifyStalePayslip();
+    await launchAtTab('Income');
+
+    await pressControl(/^1 flag still to explain/);
+
+    expect(
+      await screen.findByLabelText('Resolve: Payslip is over 60 days old'),
+    ).toBeOnTheScreen();
   });
 
   test('an offline restart shows the stored total as provisional', async () => {
@@ -171,6 +188,33 @@ describe('reports', () => {
     expect(
       screen.getByRole('button', { name: 'Generate report' }),
     ).toBeDisabled();
+  });
+
+  test('an open note in the preview leads to its flag', async () => {
+    await verifyStalePayslip();
+    await launchAtTab('Reports');
+    await pressControl('Generate report');
+
+    await pressControl(/^Payslip is over 60 days old/);
+
+    expect(
+      await screen.findByLabelText('Resolve: Payslip is over 60 days old'),
+    ).toBeOnTheScreen();
+  });
+
+  test('an admin names a new team from the preview', async () => {
+    await writeRecord(`teams/${account.teamId}`, { name: 'My brokerage' });
+    await verifyStalePayslip();
+    await launchAtTab('Reports');
+    await pressControl('Generate report');
+
+    await pressControl(/^Add your brokerage’s name/);
+    await fillField('Team name', 'Finch Loans');
+    await pressControl('Save');
+
+    await screen.findByText('Name saved');
+    const team = await account.readRecord(`teams/${account.teamId}`);
+    expect(team.name).toBe('Finch Loans');
   });
 
   test('acceptance check 8: generating twice makes versions 1 and 2, with summary, notes, audit trail and disclaimer in the PDF', async () => {

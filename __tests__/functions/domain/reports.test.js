@@ -188,6 +188,20 @@ describe('comparing versions', () => {
     });
   });
 
+  test('does not say that pay fell when only the policy changed', () => {
+    const casual = [buildPayslip({ fields: { employmentBasis: 'casual' } })];
+
+    const { changes } = compareReports(
+      buildModel(casual),
+      buildModel(casual, { policy: CONSERVATIVE_POLICY }),
+    );
+
+    expect(changes[0]).toEqual({
+      label: 'Base recalculated',
+      differenceCents: -600_000,
+    });
+  });
+
   test('reports a removed component', () => {
     expect(
       compareReports(buildModel(payslips), buildModel([buildPayslip()]))

@@ -8,7 +8,7 @@ import { describePolicy } from '../policies/index.js';
 import { formatCount } from '../text.js';
 
 /** Splits a component's change into the part from its amount and the part from its percentage. */
-function compareComponent(previous, current, label) {
+function compareComponent(previous, current, { label, isRecalculated }) {
   if (!previous)
     return [
       { label: `${label} added`, differenceCents: current.includedCents },
@@ -20,9 +20,10 @@ function compareComponent(previous, current, label) {
   const amountCents = isSamePct
     ? totalCents
     : roundToCents(applyPercent(annualChangeCents, previous.includePct));
+  const direction = annualChangeCents > 0 ? 'rose' : 'fell';
   return [
     annualChangeCents !== 0 && {
-      label: `${label} ${annualChangeCents > 0 ? 'rose' : 'fell'}`,
+      label: `${label} ${isRecalculated ? 'recalculated' : direction}`,
       differenceCents: amountCents,
     },
     !isSamePct && {
@@ -32,7 +33,11 @@ function compareComponent(previous, current, label) {
   ].filter(Boolean);
 }
 
-function compareComponents(previousComponents, currentComponents) {
+function compareComponents(
+  previousComponents,
+  currentComponents,
+  { isRecalculated },
+) {
   const hasSeveralSources =
     listUnique(
       [...previousComponents, ...currentComponents].map(
@@ -47,7 +52,10 @@ function compareComponents(previousComponents, currentComponents) {
       hasOverlap(candidate.aliasIds, current.aliasIds),
     );
     unpaired.delete(previous);
-    return compareComponent(previous, current, getLabel(current));
+    return compareComponent(previous, current, {
+      label: getLabel(current),
+      isRecalculated,
+    });
   });
   return [
     ...changes,
@@ -86,13 +94,19 @@ function listOtherChanges(previous, current) {
 
 /** What changed between two stored reports. A change with no amount of its own has `differenceCents` null. */
 export function compareReports(previous, current) {
+  // Another policy can annualise the same pay differently, which is no rise or fall.
+  const isRecalculated =
+    describePolicyChange(previous.policy, current.policy) !== null &&
+    previous.documentIds.join() === current.documentIds.join();
   return {
     differenceCents: subtractDisplayedDollars(
       current.annualIncomeCents,
       previous.annualIncomeCents,
     ),
     changes: [
-      ...compareComponents(previous.components, current.components),
+      ...compareComponents(previous.components, current.components, {
+        isRecalculated,
+      }),
       ...listOtherChanges(previous, current),
     ],
   };

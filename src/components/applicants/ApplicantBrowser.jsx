@@ -123,7 +123,7 @@ function WorkloadHero({ applicants, onOpen }) {
       }
       stats={[
         {
-          label: 'Applicants',
+          label: applicants.length === 1 ? 'Applicant' : 'Applicants',
           value: applicants.length.toLocaleString('en-AU'),
         },
         { label: 'Open flags', value: openFlagCount.toLocaleString('en-AU') },

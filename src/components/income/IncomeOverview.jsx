@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
-import Eye from 'lucide-react-native/icons/eye';
 import Plus from 'lucide-react-native/icons/plus';
 import { Fragment, useMemo } from 'react';
 import { groupBy } from '../../../functions/domain/collections';
@@ -24,6 +23,7 @@ import { DepositTable } from './DepositTable';
 import { ExcludedIncomeNotices } from './ExcludedIncomeNotices';
 import { InclusionSettings } from './InclusionSettings';
 import { IncomeHero } from './IncomeHero';
+import { NextStepNotice } from './NextStepNotice';
 import { PolicyComparison } from './PolicyComparison';
 import { ReconciliationCard } from './ReconciliationCard';
 import { SourceChart } from './SourceChart';
@@ -31,7 +31,7 @@ import { SourceChart } from './SourceChart';
 const UNCOUNTED_DOCUMENT_CODES = ['valueMissing', 'kindMismatch'];
 
 /** Findings that explain the total, or say that a document is missing from it. */
-function listNotices(findings) {
+function listExplanatoryFindings(findings) {
   return findings.filter(
     ({ severity, code }) =>
       severity === 'warning' || UNCOUNTED_DOCUMENT_CODES.includes(code),
@@ -62,11 +62,9 @@ export function IncomeOverview({ file }) {
       documentId,
       flagId,
     });
-  const unverifiedDocuments = documents.filter(
-    ({ status }) => status === 'needsReview',
-  );
   const hasSeveralSources = assessment.sources.length > 1;
-  const notices = listNotices(assessment.findings).map(finding => (
+  const shownFindings = listExplanatoryFindings(assessment.findings);
+  const notices = shownFindings.map(finding => (
     <Banner
       key={finding.id}
       tone={finding.severity}
@@ -100,15 +98,11 @@ export function IncomeOverview({ file }) {
   return (
     <>
       <IncomeHero assessment={assessment} flags={file.flags} />
-      {unverifiedDocuments.length > 0 && (
-        <Banner
-          tone="warning"
-          icon={Eye}
-          title={`${formatCount(unverifiedDocuments.length, 'document')} still to review`}
-          message="A report counts only verified documents."
-          onPress={() => openDocument(unverifiedDocuments[0].id)}
-        />
-      )}
+      <NextStepNotice
+        file={file}
+        shownFindings={shownFindings}
+        onOpenDocument={openDocument}
+      />
       <ExcludedIncomeNotices file={file} assessment={assessment} />
       {notices}
       {assessment.sources.map(source => (

@@ -118,6 +118,11 @@ export function ReportContents({ model, file, auditEvents }) {
             key={note.id}
             title={note.title}
             text={isOpen(note) ? note.message : note.note}
+            onPress={
+              isOpen(note)
+                ? () => openDocument(note.documentId, note.id)
+                : undefined
+            }
             chip={
               isOpen(note) ? (
                 <StatusChip status={note.severity} label="Open" />

@@ -3,19 +3,14 @@ import Landmark from 'lucide-react-native/icons/landmark';
 import Pencil from 'lucide-react-native/icons/pencil';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useState } from 'react';
-import { teamNameSchema } from '../../../functions/domain/teams/schemas';
-import { useAction } from '../../hooks/use-action';
-import { useTeam } from '../../hooks/use-team';
 import { ListCard } from '../ui/ListCard';
 import { ListRow } from '../ui/ListRow';
-import { RenameSheet } from '../ui/RenameSheet';
 import { SectionHeader } from '../ui/SectionHeader';
+import { RenameTeamSheet } from './RenameTeamSheet';
 import { TransferAdminSheet } from './TransferAdminSheet';
 
 export function TeamMenu({ members, hasActivePlan }) {
   const navigation = useNavigation();
-  const { data: team } = useTeam();
-  const renameAction = useAction('renameTeam');
   const [openSheetName, setOpenSheetName] = useState(null);
   const closeSheet = () => setOpenSheetName(null);
   const colleagues = members.filter(({ role }) => role !== 'admin');
@@ -50,17 +45,7 @@ export function TeamMenu({ members, hasActivePlan }) {
           />
         )}
       </ListCard>
-      {openSheetName === 'rename' && (
-        <RenameSheet
-          title="Rename team"
-          message="The name appears on new reports and invitations."
-          label="Team name"
-          currentName={team?.name ?? ''}
-          nameSchema={teamNameSchema}
-          saveName={name => renameAction.mutateAsync({ name })}
-          onClose={closeSheet}
-        />
-      )}
+      {openSheetName === 'rename' && <RenameTeamSheet onClose={closeSheet} />}
       {openSheetName === 'transferAdmin' && (
         <TransferAdminSheet colleagues={colleagues} onClose={closeSheet} />
       )}

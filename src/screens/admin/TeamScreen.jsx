@@ -6,6 +6,7 @@ import { MemberList } from '../../components/team/MemberList';
 import { SeatsHero } from '../../components/team/SeatsHero';
 import { SentInvitations } from '../../components/team/SentInvitations';
 import { TeamMenu } from '../../components/team/TeamMenu';
+import { TeamNameNotice } from '../../components/team/TeamNameNotice';
 import { CacheNote } from '../../components/ui/CacheNote';
 import { QueryFallback } from '../../components/ui/QueryState';
 import { SectionHeader } from '../../components/ui/SectionHeader';
@@ -63,6 +64,7 @@ function TeamSections({ members, invitations }) {
   return (
     <>
       <SeatsHero plan={plan} takenSeatCount={takenSeatCount} />
+      <TeamNameNotice />
       <SectionHeader title="Invite a colleague" />
       <InviteForm
         disabledReason={offlineReason ?? getInviteBlocker(plan, takenSeatCount)}

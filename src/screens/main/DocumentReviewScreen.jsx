@@ -16,6 +16,7 @@ import { AnalysisState } from '../../components/review/AnalysisState';
 import { DocumentMenu } from '../../components/review/DocumentMenu';
 import { MissingDocument } from '../../components/review/MissingDocument';
 import { getOriginalPdfParams } from '../../components/review/original-pdf';
+import { PageSkeleton } from '../../components/review/PageSkeleton';
 import { ReviewWorkspace } from '../../components/review/ReviewWorkspace';
 import { IconButton } from '../../components/ui/IconButton';
 import { QueryState } from '../../components/ui/QueryState';
@@ -56,7 +57,7 @@ export function DocumentReviewScreen({ navigation, route }) {
   if (!document) {
     return (
       <Screen header={<ScreenHeader title="Document" />}>
-        <QueryState query={fileQuery}>
+        <QueryState query={fileQuery} skeleton={<PageSkeleton />}>
           {() => menuSheet !== 'delete' && !isExiting && <MissingDocument />}
         </QueryState>
       </Screen>

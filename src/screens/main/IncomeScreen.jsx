@@ -1,16 +1,12 @@
 import { IncomeOverview } from '../../components/income/IncomeOverview';
+import { IncomeSkeleton } from '../../components/income/IncomeSkeleton';
 import { StoredIncome } from '../../components/income/StoredIncome';
 import { Screen } from '../../components/layout/Screen';
 import { CacheNote } from '../../components/ui/CacheNote';
 import { QueryState } from '../../components/ui/QueryState';
-import { SkeletonBlock } from '../../components/ui/SkeletonBlock';
-import { SkeletonList } from '../../components/ui/SkeletonList';
 import { useApplicant } from '../../hooks/use-applicant';
 import { useApplicantFile } from '../../hooks/use-applicant-file';
 import { useIncomeComponents } from '../../hooks/use-income-components';
-import { radii } from '../../theme';
-
-const HERO_SKELETON_HEIGHT = 156;
 
 export function IncomeScreen({ route }) {
   const { applicantId } = route.params;
@@ -20,15 +16,7 @@ export function IncomeScreen({ route }) {
   const componentsQuery = useIncomeComponents(applicantId);
 
   const content = (
-    <QueryState
-      query={fileQuery}
-      skeleton={
-        <>
-          <SkeletonBlock height={HERO_SKELETON_HEIGHT} radius={radii.hero} />
-          <SkeletonList />
-        </>
-      }
-    >
+    <QueryState query={fileQuery} skeleton={<IncomeSkeleton />}>
       {file => (
         <>
           <IncomeOverview file={file} />

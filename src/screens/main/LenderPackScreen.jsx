@@ -4,6 +4,7 @@ import { isAnalysed } from '../../../functions/domain/documents';
 import { Screen } from '../../components/layout/Screen';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import { LenderPackEditor } from '../../components/reports/LenderPackEditor';
+import { PageSkeleton } from '../../components/review/PageSkeleton';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { QueryFallback } from '../../components/ui/QueryState';
 import { useApplicantFile } from '../../hooks/use-applicant-file';
@@ -21,7 +22,10 @@ export function LenderPackScreen({ navigation, route }) {
   if (!file || !report) {
     return (
       <Screen header={<ScreenHeader title="Lender pack" />}>
-        <QueryFallback query={file ? reportsQuery : fileQuery} />
+        <QueryFallback
+          query={file ? reportsQuery : fileQuery}
+          skeleton={<PageSkeleton />}
+        />
       </Screen>
     );
   }

@@ -2,6 +2,7 @@ import FileCheck from 'lucide-react-native/icons/file-check';
 import Lock from 'lucide-react-native/icons/lock';
 import { getFullName } from '../../../functions/domain/applicants';
 import { getReportBlocker } from '../../../functions/domain/reports';
+import { IncomeSkeleton } from '../../components/income/IncomeSkeleton';
 import { ActionFooter } from '../../components/layout/ActionFooter';
 import { Screen } from '../../components/layout/Screen';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
@@ -30,7 +31,10 @@ export function ReportPreviewScreen({ navigation, route }) {
   if (!model) {
     return (
       <Screen header={<ScreenHeader title="Report preview" />}>
-        <QueryFallback query={file ? auditQuery : fileQuery} />
+        <QueryFallback
+          query={file ? auditQuery : fileQuery}
+          skeleton={<IncomeSkeleton />}
+        />
       </Screen>
     );
   }
