@@ -9,7 +9,7 @@ import {
 // Returns round each line to whole dollars, so a total can be out by a few.
 const MAX_ROUNDING_CENTS = 200;
 const NEUTRAL_WORDS =
-  /\b(?:what|your|the|this|for|year|of|is|was|were|gross|amount|total(?:led|ling)?)\b/gi;
+  /\b(?:what|your|the|this|for|year|of|is|was|were|gross|amount|income|received|estimated|payg|ytd|total(?:led|ling)?)\b/gi;
 const ALTERNATIVES = /^ or .*/;
 const TRAILING_NOTE = /\([^)]*\)$/;
 

@@ -11,14 +11,18 @@ import { cleanName, scorePersonName } from '../text/index.js';
 const MAX_CANDIDATE_COUNT = 20;
 const MIN_CLEAR_SCORE = 1;
 const MIN_UNRIVALLED_SCORE = 0.5;
+const MIN_CONTESTED_SCORE = 1.3;
 const MIN_LEAD_SCORE = 0.2;
 const AGREEMENT_SCORE = 0.5;
 const NAME_PARTS_SCORE = 2;
 const MAX_TITLE_SCORE = 0.9;
 const TITLE_ROW_COUNT = 8;
+const DOCUMENT_TITLE = String.raw`(?:summary|return|statement|report)(?: (?:FY)?[\d–/-]+)?`;
 // The text between separators, as in "Tax summary – Sarah Nguyen".
-const TITLE_PART =
-  /(?<=^| [-–—·•] |: |(?:summary|return|statement|report) for ).+?(?=$| [-–—·•] |: |(?<=summary|return|statement|report) for )/gi;
+const TITLE_PART = new RegExp(
+  String.raw`(?<=^| [-–—·•] |: |${DOCUMENT_TITLE} for ).+?(?=$| [-–—·•] |: |(?<=${DOCUMENT_TITLE}) for )`,
+  'gi',
+);
 const NAME_END =
   /,? (?:by|here|this|is|for|on|welcome|your)\b| [·•|–-] |!|,? of (?=\d|Unit )/;
 const NAME_CONNECTORS =
@@ -68,21 +72,28 @@ export function chooseNameField(name, candidates) {
   const clearConfidence = isRepeated(best, candidates)
     ? CONFIDENCE.printed
     : getReadingConfidence(best.span);
-  const hasRival = candidates.some(
+  const confidence = isClearChoice(best, others)
+    ? clearConfidence
+    : CONFIDENCE.uncertain;
+  return buildTextField(name, best.text, confidence, best.span);
+}
+
+// Against a credible rival, position alone is not enough: it takes a label or a second printing.
+function isClearChoice(best, others) {
+  const words = listNameWords(best.text);
+  const rivals = others.filter(
     ({ text, score }) => text !== best.text && score >= MIN_UNRIVALLED_SCORE,
   );
-  // A second printing shows that a text was read correctly, not that it is the name.
-  const isClear =
-    best.totalScore >= MIN_CLEAR_SCORE ||
-    (!hasRival && best.score >= MIN_UNRIVALLED_SCORE);
-  const isTied = others.some(
-    other =>
-      other.totalScore > best.totalScore - MIN_LEAD_SCORE &&
-      !hasOverlap(listNameWords(other.text), listNameWords(best.text)),
-  );
-  const confidence =
-    isClear && !isTied ? clearConfidence : CONFIDENCE.uncertain;
-  return buildTextField(name, best.text, confidence, best.span);
+  if (best.totalScore < MIN_CLEAR_SCORE) {
+    return rivals.length === 0 && best.score >= MIN_UNRIVALLED_SCORE;
+  }
+  return rivals
+    .filter(({ text }) => !hasOverlap(listNameWords(text), words))
+    .every(
+      ({ totalScore }) =>
+        best.totalScore >=
+        Math.max(MIN_CONTESTED_SCORE, totalScore + MIN_LEAD_SCORE),
+    );
 }
 
 /**

@@ -23,7 +23,7 @@ const MONEY =
   /(?:AUD ?\$?|A?\$|\bS(?=\d)) ?\d+(?:[,. ] ?\d{3}(?!\d))*(?:\.\d\d)?k?|(?<![\d,.])\d{1,3}(?:,\d{3})+(?:\.\d\d)?|(?<=(?:[Ss]alary|[Ii]ncome|[Bb]ase)(?: \(.{1,20}\))?\W+)\d{5,6}(?:\.\d\d)?\b/g;
 // The words after an amount describe it only as far as the next clause.
 const CLAUSE_END =
-  /[,;(+]|\b(?:plus|and|with|incl|excl|inc\b|ex\b|before|paid|payable|which|made|compris|for|based|working)/i;
+  /[,;(+]|\b(?:plus|and|with|incl|excl|inc\b|ex\b|before|paid|payable|which|made|compris|for\b|based|working)/i;
 const PAST_PAY = /\b(?:previous|former|prior|was|old)\b|\bfrom $/i;
 const FUTURE_PAY = /\b(?:will|to|due to) (?:increase|rise|be increased)\b/i;
 const WORKING_HOURS =

@@ -9,12 +9,14 @@ import {
   listAbns,
   preferNamedAbns,
 } from '../forms/parties.js';
-import { scoreBusinessName } from '../text/index.js';
+import { findFinancialYears, scoreBusinessName } from '../text/index.js';
 import { findPeriodFields } from './report-period.js';
 import { REPORT_NAME_LABELS, REPORT_SECTIONS, TITLES } from './vocabulary.js';
 
+const GROUPED_AMOUNT = /\d,\d{3}/;
 const LABEL_SCORE = 1.6;
 const FIRST_NAME_SCORE = 0.75;
+const MAX_UNLIKELY_NAME_SCORE = 0.5;
 
 /** Reads a profit and loss statement. Only the latest period's column counts. */
 export function readProfitAndLoss(pages) {
@@ -37,6 +39,7 @@ function scoreReportName(text) {
   const isOtherText =
     findParty(text) === 'adviser' ||
     TITLES.matchWithin(text) ||
+    findFinancialYears(text).length > 0 ||
     /\d{4}|\b(?:accrual|cash|draft|unaudited|report|accounts|statements?|summary)\b/i.test(
       text,
     );
@@ -53,6 +56,11 @@ function isAdviserName(page, span) {
   );
 }
 
+// The title ends at the first line with an amount.
+function listTitleRows({ rows }) {
+  return rows.slice(0, rows.find(row => GROUPED_AMOUNT.test(row.text))?.index);
+}
+
 // Reports print the business first, beside their title.
 function findBusinessName(pages) {
   const labelled = findLabelledNames(
@@ -63,19 +71,23 @@ function findBusinessName(pages) {
   const titles = pages
     .slice(0, 2)
     .flatMap(page =>
-      listTitleNames([page], scoreReportName).filter(
+      listTitleNames([{ rows: listTitleRows(page) }], scoreReportName).filter(
         ({ span }) => !isAdviserName(page, span),
       ),
     );
+  // Of two likely names, the first can be the accountant's.
+  const isLeading = name =>
+    name === titles[0] &&
+    titles.every(
+      ({ text, score }) =>
+        text === name.text ||
+        score <= Math.min(name.score, MAX_UNLIKELY_NAME_SCORE),
+    );
   return chooseNameField('businessName', [
     ...labelled.map(name => ({ ...name, score: LABEL_SCORE })),
-    ...titles.map((name, index) => {
-      const isLeading =
-        index === 0 && titles.every(({ score }) => score <= name.score);
-      return {
-        ...name,
-        score: name.score + (isLeading ? FIRST_NAME_SCORE : 0),
-      };
-    }),
+    ...titles.map(name => ({
+      ...name,
+      score: name.score + (isLeading(name) ? FIRST_NAME_SCORE : 0),
+    })),
   ]);
 }

@@ -74,6 +74,11 @@ test.each([
     Total sales       11,000      12,000      13,000
     Net profit         5,000       6,000       7,000`,
   },
+  {
+    reason: 'two businesses head the report',
+    name: 'businessName',
+    text: `Orrell Partners Pty Ltd\n\nBluegum Cafe\n${REPORT_TITLE}`,
+  },
 ])('marks $name when $reason', ({ name, text }) => {
   expect(extractText('other', text)[0].uncertainNames).toContain(name);
 });

@@ -92,8 +92,22 @@ test.each([
     text: '☐ Full time ☒ Part time ☐ Casual',
     expected: { employmentBasis: 'partTime' },
   },
+  {
+    layout: 'as pay per fortnight',
+    text: 'She earns $3,000 gross per fortnight.',
+    expected: { annualSalary: '78000.00' },
+  },
 ])('reads an answer $layout', ({ text, expected }) => {
   expect(listValues(`Confirmation of employment\n\n${text}`)[0]).toMatchObject(
     expected,
   );
+});
+
+test('prefers the year to date to the pay period', () => {
+  const [values] = listValues(`
+    Employee income statement 2025–26
+                  This period          YTD
+    Gross            2,000.00    60,000.00`);
+
+  expect(values.grossPay).toBe('60000.00');
 });

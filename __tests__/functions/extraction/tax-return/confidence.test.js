@@ -50,6 +50,17 @@ test.each([
     Second job         20,000
     Total income       80,000`,
   },
+  {
+    reason: 'the addressee and the title name different people',
+    name: 'taxpayerName',
+    text: `
+
+    Graham Oduya
+    1 High Street
+    Perth WA 6000
+
+    Tax summary 2026 for Ann Lee`,
+  },
 ])('marks $name when $reason', ({ name, text }) => {
   expect(extractReturn(text).uncertainNames).toEqual([name]);
 });
