@@ -144,6 +144,10 @@ describe('an unreadable PDF', () => {
     await screen.findByText('Failed · Cannot read file');
   });
 
+  test('is listed under its file name', () => {
+    expect(screen.getByText('Tax return.pdf')).toBeOnTheScreen();
+  });
+
   test('is analysed again on Retry', async () => {
     await pressControl('Retry Tax return.pdf');
 

@@ -65,7 +65,7 @@ function FailedDocumentRow({ document, access, onPress }) {
 
   return (
     <FailedRow
-      title={describeDocument(document).title}
+      title={document.fileName}
       fileName={document.fileName}
       reason={document.failureReason}
       retry={
@@ -94,17 +94,19 @@ export function DocumentRow({ document, openFlags, access, onPress }) {
     );
   }
 
-  const { title, shortPeriod } = describeDocument(document);
+  // Until a file has been read, only its name tells it from the others.
   const rowProps = {
-    title,
+    title: document.fileName,
     icon: KIND_ICONS[document.kind],
     trailing: <StatusChip status={document.status} />,
     onPress,
   };
   if (isAnalysed(document)) {
+    const { title, shortPeriod } = describeDocument(document);
     return (
       <FileRow
         {...rowProps}
+        title={title}
         subtitle={
           <>
             {shortPeriod && `${shortPeriod} · `}

@@ -1,4 +1,3 @@
-import { describeDocument } from '../../../functions/domain/documents';
 import { StatusChip } from '../ui/StatusChip';
 import { formatFileSize, formatFileType } from '../upload/file-labels';
 import { FailedRow } from './FailedRow';
@@ -9,7 +8,7 @@ import { RowProgress } from './RowProgress';
 /** The row of an upload queue `entry`, which the server does not hold yet. */
 export function UploadEntryRow({
   entry,
-  title = describeDocument(entry).title,
+  title = entry.fileName,
   onPress,
   onRetry,
 }) {
