@@ -38,6 +38,13 @@ export function assessFile(
   };
 }
 
+/** The component with this `category`, or with this `key` (such as 'depreciation' or 'rent'). */
+export function findComponent(assessment, categoryOrKey) {
+  return assessment.components.find(({ category, key }) =>
+    [category, key].includes(categoryOrKey),
+  );
+}
+
 export function findFinding(result, code) {
   return result.findings.find(finding => finding.code === code);
 }

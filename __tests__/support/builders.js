@@ -306,10 +306,3 @@ export function buildIncomeStatement({ fields = {}, ...overrides } = {}) {
     ...overrides,
   });
 }
-
-/** The component with this `category`, or with this `key` (such as 'depreciation' or 'rent'). */
-export function findComponent(assessment, categoryOrKey) {
-  return assessment.components.find(({ category, key }) =>
-    [category, key].includes(categoryOrKey),
-  );
-}

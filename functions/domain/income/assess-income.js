@@ -98,7 +98,7 @@ export function assessIncome({
     ...(applicant.type === 'payg'
       ? [...employment.results, ...businessResults]
       : [...businessResults, ...employment.results]),
-    ...documents.flatMap(assessOtherIncome),
+    ...assessOtherIncome(context, documents),
   ];
   const entries = results.flatMap(({ source, drafts }) =>
     drafts.map(draft => buildComponent(context, source, draft)),

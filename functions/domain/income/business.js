@@ -91,20 +91,27 @@ export function assessBusiness(context, business, documents) {
   const exclusionReason = business.isActive
     ? null
     : 'This business may have ceased';
+  const net = calculateNet(years, selection, context.policy);
   const netInclusion = resolveInclusion(context, {
     sourceKeys,
     key: 'businessNet',
     exclusionReason,
+    isLoss: net.annual.lt(0),
   });
-  const calculations = [
-    {
-      key: 'businessNet',
-      calculation: calculateNet(years, selection, context.policy),
-    },
+  const isNetIncluded = netInclusion.includePct > 0;
+  const addBackExclusionReason =
+    exclusionReason ??
+    (isNetIncluded ? null : 'The business net is not included');
+  const drafts = [
+    { key: 'businessNet', calculation: net, exclusionReason },
     // An add-back of the prior year alone still moves the trend, so the user must be able to change it.
     ...ADD_BACK_KEYS.filter(key =>
       years.slice(-2).some(year => getBusinessCents(year.document, key) !== 0),
-    ).map(key => ({ key, calculation: averageYears(usedYears, key) })),
+    ).map(key => ({
+      key,
+      calculation: averageYears(usedYears, key),
+      exclusionReason: addBackExclusionReason,
+    })),
   ];
 
   return {
@@ -123,17 +130,16 @@ export function assessBusiness(context, business, documents) {
         documentId: year.document.id,
       })),
     },
-    drafts: calculations.map(draft => ({
+    drafts: drafts.map(draft => ({
       ...draft,
       periodEnd: getFinancialYearRange(usedYears.at(-1).financialYear)
         .periodEnd,
       documentIds: years.slice(-2).map(year => year.document.id),
-      exclusionReason,
     })),
     findings: listBusinessFindings({
       business,
       years,
-      isCounted: business.isActive || netInclusion.includePct > 0,
+      isCounted: business.isActive || isNetIncluded,
       documents,
     }),
   };

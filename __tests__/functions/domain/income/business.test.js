@@ -4,12 +4,12 @@ import {
   buildBusinessYears,
   buildCompanyReturn,
   buildProfitAndLoss,
+  findComponent,
 } from '../../../support/assessment.js';
 import {
   buildLine,
   buildPayslip,
   buildTaxReturn,
-  findComponent,
 } from '../../../support/builders.js';
 
 function assessBusiness(documents) {
@@ -233,4 +233,37 @@ test('the summary of a part-owned company gives the share', () => {
   ]);
 
   expect(sources[0].summary).toBe('Company · 1 tax year · 60% share');
+});
+
+describe('with the business net set to 0%', () => {
+  const documents = [
+    buildTaxReturn({
+      businessNetCents: 9_000_000,
+      depreciationCents: 1_000_000,
+    }),
+  ];
+
+  function assessWithOverrides(pctByKey) {
+    const assessment = assessBusiness(documents);
+    const inclusionOverrides = Object.fromEntries(
+      Object.entries(pctByKey).map(([key, pct]) => [
+        findComponent(assessment, key).id,
+        pct,
+      ]),
+    );
+    return assessFile(documents, {
+      applicant: { ...SOLE_TRADER, inclusionOverrides },
+    });
+  }
+
+  test('defaults the add-backs to 0%', () => {
+    expect(assessWithOverrides({ businessNet: 0 }).annualIncomeCents).toBe(0);
+  });
+
+  test('keeps the user’s percentage for an add-back', () => {
+    expect(
+      assessWithOverrides({ businessNet: 0, depreciation: 50 })
+        .annualIncomeCents,
+    ).toBe(500_000);
+  });
 });

@@ -8,12 +8,9 @@ import {
   assessFile,
   buildCompanyReturn,
   buildProfitAndLoss,
-} from '../../../support/assessment.js';
-import {
-  buildPayslip,
-  buildTaxReturn,
   findComponent,
-} from '../../../support/builders.js';
+} from '../../../support/assessment.js';
+import { buildPayslip, buildTaxReturn } from '../../../support/builders.js';
 
 const FIRST_PAYSLIP = buildPayslip({
   periodEnd: '2026-11-15',

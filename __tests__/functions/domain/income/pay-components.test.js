@@ -1,9 +1,9 @@
-import { assessFile, buildFortnights } from '../../../support/assessment.js';
 import {
-  buildLine,
-  buildPayslip,
+  assessFile,
+  buildFortnights,
   findComponent,
-} from '../../../support/builders.js';
+} from '../../../support/assessment.js';
+import { buildLine, buildPayslip } from '../../../support/builders.js';
 
 function assessAmounts(name, amounts) {
   return assessFile(buildFortnights(amounts.map(cents => ({ [name]: cents }))));

@@ -1,6 +1,10 @@
 import { STANDARD_POLICY } from '../../../../functions/domain/policies/index.js';
-import { assessFile, buildFortnights } from '../../../support/assessment.js';
-import { buildLine, findComponent } from '../../../support/builders.js';
+import {
+  assessFile,
+  buildFortnights,
+  findComponent,
+} from '../../../support/assessment.js';
+import { buildLine } from '../../../support/builders.js';
 
 const YTD_POLICY = { ...STANDARD_POLICY, variablePayMethod: 'ytd' };
 

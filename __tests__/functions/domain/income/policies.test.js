@@ -9,12 +9,9 @@ import {
   assessFile,
   buildBusinessYears,
   buildFortnights,
-} from '../../../support/assessment.js';
-import {
-  buildLine,
-  buildPayslip,
   findComponent,
-} from '../../../support/builders.js';
+} from '../../../support/assessment.js';
+import { buildLine, buildPayslip } from '../../../support/builders.js';
 
 test.each([
   [

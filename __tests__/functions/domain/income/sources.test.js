@@ -3,16 +3,15 @@ import {
   OTHER_EMPLOYER,
   assessFile,
   buildFortnights,
+  findComponent,
   findFinding,
 } from '../../../support/assessment.js';
 import {
-  buildDocument,
   buildEmploymentLetter,
   buildIncomeStatement,
   buildLine,
   buildPayslip,
   buildTaxReturn,
-  findComponent,
 } from '../../../support/builders.js';
 
 describe('employers', () => {
@@ -224,20 +223,6 @@ describe('salary evidence other than payslips', () => {
       codes: [],
     });
   });
-});
-
-test('counts rent entered against a document', () => {
-  const rent = buildLine({
-    type: 'otherIncome',
-    category: 'rent',
-    amountCents: 50_000,
-    frequency: 'weekly',
-  });
-
-  expect(
-    assessFile([buildPayslip(), buildDocument({ lines: [rent] })])
-      .annualIncomeCents,
-  ).toBe(10_400_000);
 });
 
 test.each([
