@@ -6,9 +6,9 @@ import {
 } from '../findings.js';
 import {
   getGrossCents,
-  getPreTaxDeductionCents,
   getTaxCents,
   hasEarnings,
+  isGrossExplainedByLines,
 } from '../income/payslip.js';
 import { formatCents, isWithinOneDollar } from '../money.js';
 import {
@@ -19,16 +19,6 @@ import {
   skipSubject,
   summariseCheck,
 } from './check-result.js';
-
-/** Some payrolls print gross after salary sacrifice, or with reimbursements in it. */
-function isGrossExplainedByLines(payslip) {
-  const earningsCents = sumAmounts(getLines(payslip, 'earning'));
-  return [
-    earningsCents,
-    earningsCents - getPreTaxDeductionCents(payslip),
-    earningsCents + sumAmounts(getLines(payslip, 'reimbursement')),
-  ].some(cents => isWithinOneDollar(cents, getGrossCents(payslip)));
-}
 
 function compareGross(payslip) {
   const lines = getLines(payslip, 'earning');

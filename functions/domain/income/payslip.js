@@ -8,6 +8,7 @@ import {
   getText,
   sumAmounts,
 } from '../documents/index.js';
+import { isWithinOneDollar } from '../money.js';
 
 const DAYS_PER_YEAR = 365;
 
@@ -93,4 +94,14 @@ export function getPreTaxDeductionCents(payslip) {
       line => line.isPreTax || line.category === 'salarySacrifice',
     ),
   );
+}
+
+/** True when the lines give the gross within $1. Some payrolls print gross after salary sacrifice, or with reimbursements in it. */
+export function isGrossExplainedByLines(payslip) {
+  const earningsCents = sumAmounts(getLines(payslip, 'earning'));
+  return [
+    earningsCents,
+    earningsCents - getPreTaxDeductionCents(payslip),
+    earningsCents + sumAmounts(getLines(payslip, 'reimbursement')),
+  ].some(cents => isWithinOneDollar(cents, getGrossCents(payslip)));
 }

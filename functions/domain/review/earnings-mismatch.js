@@ -1,7 +1,5 @@
 import { getCents, getLines, sumAmounts } from '../documents/index.js';
-
-// Payroll systems round each line, so printed lines can miss the printed gross by cents.
-const TOLERANCE_CENTS = 100;
+import { isGrossExplainedByLines } from '../income/payslip.js';
 
 /**
  * Compares a payslip's gross pay with its earnings lines. Income is counted from
@@ -15,14 +13,13 @@ export function findEarningsMismatch(document) {
   if (
     document.kind !== 'payslip' ||
     grossCents === null ||
-    lines.length === 0
+    lines.length === 0 ||
+    isGrossExplainedByLines(document)
   ) {
     return null;
   }
 
   const earningsCents = sumAmounts(lines);
   const differenceCents = grossCents - earningsCents;
-  return Math.abs(differenceCents) > TOLERANCE_CENTS
-    ? { grossCents, earningsCents, differenceCents }
-    : null;
+  return { grossCents, earningsCents, differenceCents };
 }

@@ -7,6 +7,7 @@ import {
 import {
   buildBankStatement,
   buildDocument,
+  buildLine,
   buildPayslip,
   buildTaxReturn,
 } from '../../../support/builders.js';
@@ -78,6 +79,21 @@ describe('listConfirmBlockers', () => {
     expect(
       listBlockedFields(buildPayslip(), { fields: { grossPay: '3001' } }),
     ).toEqual([]);
+  });
+
+  test.each([
+    [
+      'after salary sacrifice',
+      { type: 'deduction', category: 'salarySacrifice' },
+      '2800',
+    ],
+    ['with a reimbursement', { type: 'reimbursement' }, '3200'],
+  ])('allows a corrected gross that is printed %s', (_, line, grossPay) => {
+    const payslip = buildPayslip({
+      lines: [buildLine({ ...line, amountCents: 20_000 })],
+    });
+
+    expect(listBlockedFields(payslip, { fields: { grossPay } })).toEqual([]);
   });
 
   test('allows a corrected gross once its line is corrected too', () => {
