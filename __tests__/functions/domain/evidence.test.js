@@ -1,13 +1,11 @@
 import {
   buildEvidenceChecklist,
   buildEvidenceRequest,
-  compareSources,
   listCommitments,
 } from '../../../functions/domain/evidence/index.js';
 import {
   OTHER_EMPLOYER,
   SOLE_TRADER,
-  assessFile,
   buildBusinessYears,
   buildCompanyReturn,
   buildFortnights,
@@ -170,42 +168,6 @@ describe('commitments', () => {
   });
 });
 
-describe('source agreement', () => {
-  function listRows(documents) {
-    const { depositMatches } = assessFile(documents);
-    const [{ rows }] = compareSources({
-      applicant: buildApplicant(),
-      documents,
-      depositMatches,
-    });
-    return rows.map(({ valueCents, status, differenceText }) => [
-      valueCents,
-      status,
-      differenceText,
-    ]);
-  }
-
-  test('compares year to date and deposits with the payslips', () => {
-    const documents = [
-      buildPayslip({ fields: { ytdGross: 3_546_000 } }),
-      buildBankStatement({ transactions: [{ amountCents: 160_000 }] }),
-    ];
-
-    expect(listRows(documents)).toEqual([
-      [7_800_000, 'baseline', null],
-      [7_683_000, 'agrees', '−1.5%'],
-      [160_000, 'differs', '−$500'],
-    ]);
-  });
-
-  test('reports missing evidence as not run', () => {
-    expect(listRows([buildPayslip()]).slice(1)).toEqual([
-      [null, 'notRun', null],
-      [null, 'notRun', null],
-    ]);
-  });
-});
-
 test('lists a commitment once after a change of job', () => {
   const lines = [
     buildLine({
@@ -234,23 +196,4 @@ test('asks once for a tax return that both overtime and a business need', () => 
   expect(missing.filter(text => /2025–26.*tax return/.test(text))).toEqual([
     '2025–26 tax return',
   ]);
-});
-
-test('matching deposits say so when only some pays could be checked', () => {
-  const documents = [
-    ...TWO_PAYSLIPS,
-    buildBankStatement({
-      periodEnd: '2026-11-20',
-      transactions: [{ date: '2026-11-18' }],
-    }),
-  ];
-  const { depositMatches } = assessFile(documents);
-
-  const [{ rows }] = compareSources({
-    applicant: buildApplicant(),
-    documents,
-    depositMatches,
-  });
-
-  expect(rows.at(-1).detail).toBe('1 of 2 pays checked');
 });

@@ -1,10 +1,18 @@
 import { Big } from 'big.js';
 import { YTD_TOLERANCE_PCT } from '../checks/year-to-date.js';
 import { sumBy } from '../collections.js';
+import { getFinancialYear } from '../dates.js';
 import { PERIODS_PER_YEAR, getCents } from '../documents/index.js';
 import { annualiseAverage } from '../income/annualise.js';
 import { listDistinctDocuments } from '../income/distinct-documents.js';
 import { listEmployers } from '../income/employers.js';
+import { sumPayItemYtd } from '../income/pay-items.js';
+import {
+  EARNING_CATEGORIES,
+  getEarningCents,
+  getPaidOn,
+} from '../income/payslip.js';
+import { isOneOffPay } from '../income/variable-pay.js';
 import { countPaysElapsed, findYtdPayslip } from '../income/year-to-date.js';
 import {
   formatDollars,
@@ -24,21 +32,80 @@ function createNotRunRow(detail) {
   return { detail, valueCents: null, status: 'notRun', differenceText: null };
 }
 
+function listOneOffCategories(periods) {
+  return EARNING_CATEGORIES.filter(category => isOneOffPay(periods, category));
+}
+
+function describeAnnualGross({ annual, oneOffCents }) {
+  return {
+    detail:
+      oneOffCents === 0
+        ? 'Gross, annualised'
+        : `Gross, annualised, with ${formatDollars(oneOffCents)} one-off pay`,
+    valueCents: roundToCents(annual),
+  };
+}
+
+/** Annual gross with one-off pay counted once. A period with only one-off pay is left out of the average. */
+function annualisePayslips(periods) {
+  const categories = listOneOffCategories(periods);
+  const getOneOffCents = period =>
+    sumBy(categories, category => period.amounts[category]);
+  const getRegularCents = period => period.grossCents - getOneOffCents(period);
+  const regularPeriods = periods.filter(
+    period => getRegularCents(period) !== 0 || getOneOffCents(period) === 0,
+  );
+  const regularAnnual =
+    regularPeriods.length > 0
+      ? annualiseAverage(regularPeriods, getRegularCents).annual
+      : Big(0);
+  const oneOffCents = sumBy(periods, getOneOffCents);
+  return { annual: regularAnnual.plus(oneOffCents), oneOffCents };
+}
+
+/** The one-off pay within the year-to-date gross of `period`: as the lines print it, else as seen in that financial year. */
+function sumYtdOneOffCents({ countedPeriods }, period) {
+  const periods = countedPeriods.slice(0, countedPeriods.indexOf(period) + 1);
+  const ytdDate = getPaidOn(findYtdPayslip(period));
+  const payslips = periods
+    .flatMap(earlier => earlier.payslips)
+    .filter(
+      payslip =>
+        getPaidOn(payslip) <= ytdDate &&
+        getFinancialYear(getPaidOn(payslip)) === getFinancialYear(ytdDate),
+    );
+  return sumBy(
+    listOneOffCategories(countedPeriods),
+    category =>
+      sumPayItemYtd(periods, category) ??
+      sumBy(payslips, payslip => getEarningCents(payslip, category)),
+  );
+}
+
+/** Annual gross from the year to date of `period`, with one-off pay counted once. */
+function annualiseYtdGross(employer, period) {
+  const oneOffCents = sumYtdOneOffCents(employer, period);
+  const annual = Big(getCents(findYtdPayslip(period), 'ytdGross'))
+    .minus(oneOffCents)
+    .times(PERIODS_PER_YEAR[period.frequency])
+    .div(countPaysElapsed(employer, period).payCount)
+    .plus(oneOffCents);
+  return { annual, oneOffCents };
+}
+
 function compareYtd(employer, payslipAnnual) {
   const period = employer.countedPeriods.filter(findYtdPayslip).at(-1);
   if (!period || payslipAnnual.eq(0))
     return createNotRunRow('Not printed on the payslips');
 
-  const annual = Big(getCents(findYtdPayslip(period), 'ytdGross'))
-    .times(PERIODS_PER_YEAR[period.frequency])
-    .div(countPaysElapsed(employer, period).payCount);
+  const ytdGross = annualiseYtdGross(employer, period);
+  const { annual } = ytdGross;
   const percentText = formatPercentOf(
     annual.minus(payslipAnnual),
     payslipAnnual,
   );
   return {
-    detail: 'Gross, annualised',
-    valueCents: roundToCents(annual),
+    ...describeAnnualGross(ytdGross),
     status: isWithinPercent(annual, payslipAnnual, YTD_TOLERANCE_PCT)
       ? 'agrees'
       : 'differs',
@@ -84,10 +151,7 @@ export function compareSources({ applicant, documents, depositMatches }) {
     .filter(employer => employer.countedPeriods.length > 0)
     .map(employer => {
       const [sourceKey] = employer.sourceKeys;
-      const { annual } = annualiseAverage(
-        employer.countedPeriods,
-        period => period.grossCents,
-      );
+      const payslipGross = annualisePayslips(employer.countedPeriods);
       return {
         sourceKey,
         name: employer.name,
@@ -95,15 +159,14 @@ export function compareSources({ applicant, documents, depositMatches }) {
           {
             key: 'payslips',
             label: 'Payslips',
-            detail: 'Gross, annualised',
-            valueCents: roundToCents(annual),
+            ...describeAnnualGross(payslipGross),
             status: 'baseline',
             differenceText: null,
           },
           {
             key: 'ytd',
             label: 'Year to date',
-            ...compareYtd(employer, annual),
+            ...compareYtd(employer, payslipGross.annual),
           },
           {
             key: 'deposits',

@@ -39,11 +39,19 @@ function annualiseYtd(employer, category) {
   };
 }
 
-function isPaidEveryPeriod(periods, getCents) {
+function isPaidEveryPeriod(periods, category) {
   return (
     periods.length >= 2 &&
     !hasGaps(periods) &&
-    periods.every(period => getCents(period) > 0)
+    periods.every(period => period.amounts[category] > 0)
+  );
+}
+
+/** True when `category` is never multiplied: other pay, or a bonus that not every one of `periods` pays. */
+export function isOneOffPay(periods, category) {
+  return (
+    category === 'other' ||
+    (category === 'bonus' && !isPaidEveryPeriod(periods, category))
   );
 }
 
@@ -55,10 +63,7 @@ function isPaidEveryPeriod(periods, getCents) {
 export function calculateVariablePay(employer, category, policy) {
   const periods = employer.countedPeriods;
   const getCents = period => period.amounts[category];
-  if (
-    category === 'other' ||
-    (category === 'bonus' && !isPaidEveryPeriod(periods, getCents))
-  ) {
+  if (isOneOffPay(periods, category)) {
     return sumWithoutAnnualising(periods, getCents);
   }
 
