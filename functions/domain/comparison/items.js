@@ -50,6 +50,11 @@ function sumKnown(items, getValue) {
     : sumBy(values, value => value);
 }
 
+/** Null unless the pay was matched: otherwise `depositCents` can be the closest credit, which the table cannot mark. */
+function getMatchedDepositCents(match) {
+  return match?.status === 'matched' ? match.depositCents : null;
+}
+
 function createPayPeriodItem(source, period, { documents, depositMatches }) {
   const payslips = documents.filter(({ id }) =>
     period.documentIds.includes(id),
@@ -74,7 +79,7 @@ function createPayPeriodItem(source, period, { documents, depositMatches }) {
       gross: period.grossCents,
       tax: sumKnown(payslips, getTaxCents),
       net: sumKnown(payslips, payslip => getCents(payslip, 'netPay')),
-      deposits: sumKnown(matches, match => match.depositCents),
+      deposits: sumKnown(matches, getMatchedDepositCents),
     },
   };
 }
@@ -123,9 +128,9 @@ function readPayslip(payslip, depositMatches) {
       gross: getGrossCents(payslip),
       tax: getTaxCents(payslip),
       net: getCents(payslip, 'netPay'),
-      deposits:
-        depositMatches.find(({ documentId }) => documentId === payslip.id)
-          ?.depositCents ?? null,
+      deposits: getMatchedDepositCents(
+        depositMatches.find(({ documentId }) => documentId === payslip.id),
+      ),
     },
   };
 }
