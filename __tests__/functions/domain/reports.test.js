@@ -6,8 +6,10 @@ import {
 } from '../../../functions/domain/reports/index.js';
 import {
   OTHER_EMPLOYER,
+  assessFile,
   buildFortnights,
   findCheck,
+  findFinding,
 } from '../../support/assessment.js';
 import {
   ASSESSED_ON,
@@ -110,6 +112,45 @@ test('shows a resolved risk as a note of its check', () => {
     noteNumbers: [1],
     hasOpenFlag: false,
   });
+});
+
+describe('with a flag decided on verified and unverified payslips', () => {
+  function buildPayslips(firstCents, unverifiedCents) {
+    return buildFortnights([
+      { baseCents: firstCents },
+      { baseCents: 120_000 },
+      { baseCents: unverifiedCents, status: 'needsReview' },
+    ]);
+  }
+
+  const documents = buildPayslips(200_000, 260_000);
+  const flags = [
+    {
+      ...findFinding(assessFile(documents), 'baseVaries'),
+      state: 'resolved',
+      note: 'Casual hours',
+    },
+  ];
+
+  test('keeps the decision and note', () => {
+    expect(buildModel(documents, { flags }).notes).toMatchObject([
+      { code: 'baseVaries', state: 'resolved', note: 'Casual hours' },
+    ]);
+  });
+
+  test.each([
+    ['all payslips raise it', 260_000],
+    ['only the verified payslips raise it', 120_000],
+  ])(
+    'reopens it when a value has changed and %s',
+    (description, unverifiedCents) => {
+      const corrected = buildPayslips(210_000, unverifiedCents);
+
+      expect(buildModel(corrected, { flags }).notes).toMatchObject([
+        { code: 'baseVaries', state: 'open', note: null },
+      ]);
+    },
+  );
 });
 
 test('orders the register by kind and period', () => {

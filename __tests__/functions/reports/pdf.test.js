@@ -92,6 +92,16 @@ describe('an ordinary report', () => {
   });
 });
 
+test('prints how many documents a passed check did not examine', async () => {
+  const pageTexts = await renderPageTexts({
+    documents: buildFortnights([{ fields: { netPay: null } }, {}]),
+  });
+
+  expect(pageTexts.join(' ')).toContain(
+    '1 of 2 payslips passed; 1 not checked',
+  );
+});
+
 test('prints Vietnamese and Chinese names', async () => {
   const [firstPage] = await renderPageTexts({
     applicant: buildApplicant({ givenName: 'Nguyễn', familyName: '王' }),

@@ -29,6 +29,13 @@ export function isOpen(flag) {
   return flag.state === 'open';
 }
 
+/** The state and note of `flag`, and who decided it when. */
+export function pickDecision(flag) {
+  return Object.fromEntries(
+    Object.keys(UNDECIDED).map(key => [key, flag[key]]),
+  );
+}
+
 /** Open flags first, then the most severe, then by code. */
 export function sortFlags(flags) {
   return sortBy(
@@ -46,16 +53,6 @@ export function summariseFlags(flags) {
     openRiskCount: openFlags.filter(flag => flag.severity === 'risk').length,
     highestSeverity: openFlags[0]?.severity ?? null,
   };
-}
-
-/** Compares plain JSON without regard to key order, which Firestore does not keep. */
-function isDeepEqual(left, right) {
-  if (!left || !right || typeof left !== 'object') return left === right;
-  const keys = Object.keys(left);
-  return (
-    keys.length === Object.keys(right).length &&
-    keys.every(key => isDeepEqual(left[key], right[key]))
-  );
 }
 
 /** Pairs each finding with its stored flag: by id, else by an alias that no other finding has as its id. */
@@ -78,25 +75,22 @@ function pairWithStoredFlags(storedFlags, findings) {
 function mergeFinding({ finding, stored }) {
   if (!stored)
     return {
-      change: 'created',
-      flag: { ...finding, ...UNDECIDED, isCauseGone: false },
+      outcome: 'kept',
+      flag: { ...finding, ...UNDECIDED, isObsolete: false },
     };
 
-  const flag = { ...stored, ...finding, id: stored.id, isCauseGone: false };
+  const flag = { ...stored, ...finding, id: stored.id, isObsolete: false };
   if (!isOpen(stored) && stored.fingerprint !== finding.fingerprint) {
-    return { change: 'reopened', flag: { ...flag, ...UNDECIDED } };
+    return { outcome: 'reopened', flag: { ...flag, ...UNDECIDED } };
   }
-  return { change: isDeepEqual(flag, stored) ? null : 'updated', flag };
+  return { outcome: 'kept', flag };
 }
 
-function retireFlag(flag, documentIds) {
-  if (isOpen(flag)) return { change: 'withdrawn', flag };
+function reconcileUnmatchedFlag(flag, documentIds) {
+  if (isOpen(flag)) return { outcome: 'withdrawn', flag };
   if (!documentIds.includes(flag.documentId))
-    return { change: 'removed', flag };
-  return {
-    change: flag.isCauseGone ? null : 'updated',
-    flag: { ...flag, isCauseGone: true },
-  };
+    return { outcome: 'removed', flag };
+  return { outcome: 'kept', flag: { ...flag, isObsolete: true } };
 }
 
 /**
@@ -106,23 +100,21 @@ function retireFlag(flag, documentIds) {
  * its document is deleted.
  *
  * @param documentIds The ids of all documents that still exist.
- * @returns `flags` is the new state. Write `created`, `reopened` and `updated`; delete `withdrawn` and `removed`.
+ * @returns `flags` is the new state. It includes `reopened`, and excludes `withdrawn` and `removed`.
  */
 export function reconcileFlags(storedFlags, findings, documentIds) {
   const { pairs, unpaired } = pairWithStoredFlags(storedFlags, findings);
   const results = [
     ...pairs.map(mergeFinding),
-    ...unpaired.map(flag => retireFlag(flag, documentIds)),
+    ...unpaired.map(flag => reconcileUnmatchedFlag(flag, documentIds)),
   ];
-  const listFlags = (...changes) =>
+  const listFlags = (...outcomes) =>
     results
-      .filter(({ change }) => changes.includes(change))
+      .filter(({ outcome }) => outcomes.includes(outcome))
       .map(({ flag }) => flag);
   return {
-    flags: listFlags('created', 'reopened', 'updated', null),
-    created: listFlags('created'),
+    flags: listFlags('kept', 'reopened'),
     reopened: listFlags('reopened'),
-    updated: listFlags('updated'),
     withdrawn: listFlags('withdrawn'),
     removed: listFlags('removed'),
   };

@@ -3,6 +3,7 @@ import { describeAuditEvent } from '../audit/index.js';
 import {
   CHECK_STATUS_LABELS,
   isOpen,
+  pickDecision,
   reconcileFlags,
   runChecks,
   sortFlags,
@@ -59,14 +60,15 @@ function listReportFlags({
   const otherRisks = [...verified.withdrawn, ...verified.removed].filter(
     flag => flag.severity === 'risk',
   );
-  // A cause that lies in an unverified document is not gone.
-  const activeIds = current.flags
-    .filter(flag => !flag.isCauseGone)
-    .map(flag => flag.id);
-  return [...verified.flags, ...otherRisks].map(flag => ({
-    ...flag,
-    isCauseGone: flag.isCauseGone && !activeIds.includes(flag.id),
-  }));
+  // The user decides a flag on all documents. Leaving out the unverified ones can
+  // change its fingerprint or hide its cause, which must not reopen it or make it obsolete.
+  const activeFlags = current.flags.filter(flag => !flag.isObsolete);
+  return [...verified.flags, ...otherRisks].map(flag => {
+    const activeFlag = activeFlags.find(({ id }) => id === flag.id);
+    return activeFlag
+      ? { ...flag, ...pickDecision(activeFlag), isObsolete: false }
+      : flag;
+  });
 }
 
 function buildNote(flag, index, { documents, register }) {

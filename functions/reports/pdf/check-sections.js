@@ -63,7 +63,7 @@ function createNoteRow(note, formatInstant) {
         'strong',
       ),
       createText(`${documentName}. ${note.message}`, 'secondary'),
-      note.isCauseGone &&
+      note.isObsolete &&
         createText(
           'This no longer applies to the current values.',
           'secondary',
