@@ -1,9 +1,9 @@
 import { z } from 'zod';
 import { hasAbnFormat, isValidAbn, normaliseAbn } from '../abn.js';
 import { getLocalDate } from '../dates.js';
+import { createNameSchema } from '../name-schema.js';
 
-// firestore.rules enforces the same lengths.
-const MAX_NAME_LENGTH = 80;
+// firestore.rules enforces the same length.
 const MAX_EMPLOYER_NAME_LENGTH = 200;
 
 export const APPLICANT_TYPE_LABELS = {
@@ -11,14 +11,6 @@ export const APPLICANT_TYPE_LABELS = {
   soleTrader: 'Sole trader',
   selfEmployed: 'Self-employed',
 };
-
-function createNameSchema(requiredMessage) {
-  return z
-    .string(requiredMessage)
-    .trim()
-    .min(1, requiredMessage)
-    .max(MAX_NAME_LENGTH, `Use ${MAX_NAME_LENGTH} characters or fewer`);
-}
 
 const employerNameSchema = z
   .string()

@@ -111,11 +111,11 @@ function createRow(change, pageNumber, rowType) {
 /** Returns `{ from, to }` as display text, or null when `change` leaves `row` as it is. */
 function describeChange(row, change, rowType) {
   const isPresent = row !== undefined && !row.removed;
-  const summarise = values =>
+  const summariseRow = values =>
     formatProperties(values, rowType.summaryProperties, rowType);
   if (change.removed)
-    return isPresent ? { from: summarise(row), to: null } : null;
-  if (!isPresent) return { from: null, to: summarise(change) };
+    return isPresent ? { from: summariseRow(row), to: null } : null;
+  if (!isPresent) return { from: null, to: summariseRow(change) };
 
   const properties = listChangedProperties(row, change, rowType);
   if (properties.length === 0) return null;

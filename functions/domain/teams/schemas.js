@@ -1,7 +1,7 @@
 import { z } from 'zod';
+import { createNameSchema } from '../name-schema.js';
 
 export const SIGN_IN_CODE_LENGTH = 6;
-const MAX_NAME_LENGTH = 80;
 const MAX_EMAIL_LENGTH = 254;
 const INVALID_EMAIL_MESSAGE = 'Enter a valid email address';
 
@@ -24,14 +24,6 @@ export const signInCodeSchema = z
         `Enter the ${SIGN_IN_CODE_LENGTH}-digit code`,
       ),
   );
-
-function createNameSchema(requiredMessage) {
-  return z
-    .string(requiredMessage)
-    .trim()
-    .min(1, requiredMessage)
-    .max(MAX_NAME_LENGTH, `Use ${MAX_NAME_LENGTH} characters or fewer`);
-}
 
 export const displayNameSchema = createNameSchema('Enter your name');
 export const teamNameSchema = createNameSchema('Enter a team name');
