@@ -7,20 +7,28 @@ const hasCommonPage = (left, right) =>
 
 /**
  * A page range does not identify one of two payslips or accounts that share a
- * page. Returns `{ kind, index }` of `extracted` among the results on its pages,
- * or null when it has them to itself.
+ * page. Returns `{ kind, index, count }` of `extracted` among the results on its
+ * pages, or null when it has them to itself.
  */
 function findSharedPagePosition(extracted, results) {
   const neighbours = results.filter(other => hasCommonPage(other, extracted));
   return neighbours.length > 1
-    ? { kind: extracted.kind, index: neighbours.indexOf(extracted) }
+    ? {
+        kind: extracted.kind,
+        index: neighbours.indexOf(extracted),
+        count: neighbours.length,
+      }
     : null;
 }
 
 /** Leaves out the results that an earlier analysis stored as other documents. */
 function selectOwnResults({ kind, sharedPagePosition }, results) {
-  const ownResult =
-    sharedPagePosition?.kind === kind && results[sharedPagePosition.index];
+  if (!sharedPagePosition) return results;
+
+  const hasSameSplit =
+    sharedPagePosition.kind === kind ||
+    sharedPagePosition.count === results.length;
+  const ownResult = hasSameSplit && results[sharedPagePosition.index];
   return ownResult ? [ownResult] : results;
 }
 
