@@ -1,5 +1,5 @@
 import { HttpsError } from 'firebase-functions/https';
-import { isAnalysed } from '../domain/documents/index.js';
+import { findEvidenceDocument } from '../domain/reports/index.js';
 
 /** Records the title and page range that each document has in a report's evidence register. */
 export function freezeEvidence(register) {
@@ -13,23 +13,17 @@ export function freezeEvidence(register) {
   );
 }
 
-function hasFrozenPages(document, { firstPage, lastPage }) {
-  return (
-    isAnalysed(document) &&
-    document.firstPage === firstPage &&
-    document.lastPage === lastPage
-  );
-}
-
 /**
  * Returns `{ title, document }` for each entry of the report's register. Throws
  * when one is no longer available, since a lender could not tell that it was left out.
  */
 export function requireEvidence(report, documents) {
   return report.evidence.map(entry => {
-    const document = documents.find(({ id }) => id === entry.documentId);
-    if (!document || !hasFrozenPages(document, entry)) {
-      const cause = document ? 're-analysed' : 'deleted';
+    const document = findEvidenceDocument(entry, documents);
+    if (!document) {
+      const cause = documents.some(({ id }) => id === entry.documentId)
+        ? 're-analysed'
+        : 'deleted';
       throw new HttpsError(
         'failed-precondition',
         `${entry.title} has been ${cause} since version ${report.version} was generated. Generate a new report to make a lender pack.`,

@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useMemo, useRef, useState } from 'react';
 import { getLocalDate } from '../../functions/domain/dates';
 import { buildReportModel } from '../../functions/domain/reports';
 import { useServices } from '../contexts/services-context';
@@ -15,7 +15,7 @@ export function useReportPreview(file, auditEvents) {
   const { user } = useSession();
   const teamName = useTeam().data?.name;
   const action = useAction('generateReport');
-  const [previewId] = useState(createUuid);
+  const lastRequestRef = useRef(null);
   const [timeZone] = useState(
     () => Intl.DateTimeFormat().resolvedOptions().timeZone,
   );
@@ -36,12 +36,25 @@ export function useReportPreview(file, auditEvents) {
     [file, auditEvents, preparerName, teamName, timeZone],
   );
 
+  /** A retry after a lost response reuses its id, unless the report's content has changed since. */
+  function getRequestId() {
+    const contentKey = JSON.stringify([
+      model.annualIncomeCents,
+      model.policy,
+      model.preparer,
+      auditEvents.filter(event => event.action !== 'reportGenerated').length,
+    ]);
+    if (lastRequestRef.current?.contentKey !== contentKey) {
+      lastRequestRef.current = { contentKey, requestId: createUuid() };
+    }
+    return lastRequestRef.current.requestId;
+  }
+
   function generateReport(onSuccess) {
     action.mutate(
       {
         applicantId: file.applicant.id,
-        // A retry of the same total returns the same report; a changed total is a new request.
-        requestId: `${previewId}_${model.annualIncomeCents}`,
+        requestId: getRequestId(),
         expectedIncomeCents: model.annualIncomeCents,
         timeZone,
       },

@@ -1,3 +1,4 @@
 export { compareReports } from './compare-reports.js';
 export { formatReferences } from './evidence-register.js';
+export { findEvidenceDocument } from './frozen-evidence.js';
 export { buildReportModel, getReportBlocker } from './report-model.js';

@@ -18,6 +18,7 @@ export function LenderPackFooter({ report, extraBoxes, disabledReason }) {
   const createLenderPack = useAction('createLenderPack');
   const shareFile = useShareFile();
   const [destination, setDestination] = useState(null);
+  const [sharedBoxes, setSharedBoxes] = useState(null);
   const { applicantId } = report;
   const isPackCurrent =
     createLenderPack.isSuccess &&
@@ -27,7 +28,8 @@ export function LenderPackFooter({ report, extraBoxes, disabledReason }) {
   function deliverPack(newDestination) {
     function openPack({ fileKey, fileName }) {
       const file = { applicantId, fileKey, fileName };
-      if (newDestination === 'share') shareFile.mutate(file);
+      if (newDestination === 'share')
+        shareFile.mutate(file, { onSuccess: () => setSharedBoxes(extraBoxes) });
       else
         navigation.navigate('PdfViewer', {
           ...file,
@@ -76,8 +78,8 @@ export function LenderPackFooter({ report, extraBoxes, disabledReason }) {
         />
       </View>
       <UnsavedChangesGuard
-        hasUnsavedChanges={extraBoxes.length > 0 && !isPackCurrent}
-        message="The boxes you added apply only to this pack, and it hasn’t been shared."
+        hasUnsavedChanges={extraBoxes.length > 0 && sharedBoxes !== extraBoxes}
+        message="The boxes you added aren’t kept. A pack that you share later won’t have them."
       />
     </ActionFooter>
   );

@@ -1,6 +1,6 @@
 import FileX from 'lucide-react-native/icons/file-x';
 import { getFullName } from '../../../functions/domain/applicants';
-import { isAnalysed } from '../../../functions/domain/documents';
+import { findEvidenceDocument } from '../../../functions/domain/reports';
 import { Screen } from '../../components/layout/Screen';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import { LenderPackEditor } from '../../components/reports/LenderPackEditor';
@@ -36,8 +36,8 @@ export function LenderPackScreen({ navigation, route }) {
       subtitle={`${getFullName(file.applicant)} · version ${report.version}`}
     />
   );
-  const documents = report.documentIds.map(documentId =>
-    file.documents.filter(isAnalysed).find(({ id }) => id === documentId),
+  const documents = report.evidence.map(entry =>
+    findEvidenceDocument(entry, file.documents),
   );
   if (documents.includes(undefined)) {
     return (
