@@ -170,7 +170,8 @@ export const HOLDER_LABELS = compilePhrases({
     customer names, client, client name, member, members, member name, holder,
     holders, owner, prepared for, statement for, issued to, held by, name, names,
     account details, hi, hello, dear, borrower, borrowers, cardholder,
-    cardholder name, primary cardholder, ac name, acct name, applicant`,
+    cardholder name, primary cardholder, ac name, acct name, applicant,
+    in account with, for the account of, account held by, depositor, member names`,
   unrelated: `product name, branch name, bank name, customer number, customer id,
     customer service, customer care, client number, member number, member no`,
 });

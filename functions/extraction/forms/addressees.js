@@ -72,6 +72,11 @@ export function listRecipients(page, isName) {
       span,
       score: ADDRESSEE_SCORE,
     })),
-    ...greeted.map(span => ({ text: span.text, span, score: GREETING_SCORE })),
+    ...greeted.map(span => ({
+      text: span.text,
+      span,
+      score: GREETING_SCORE,
+      mayBePartial: true,
+    })),
   ];
 }

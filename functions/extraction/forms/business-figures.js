@@ -30,6 +30,7 @@ export function findBusinessFigures(businessItems) {
     [
       ...listResults(income, items),
       ...nets.flatMap(net => subtractLines(income, net, items) ?? []),
+      ...nets.flatMap(net => computeBalancingResult(income, net, items) ?? []),
     ].map(cents => ({ income, cents })),
   );
   const findResult = net =>
@@ -92,6 +93,18 @@ function listResults(income, items) {
     );
   }
   return results;
+}
+
+// In a two-sided account, `net` is the last line of the expense side, whose total then equals `income`.
+function computeBalancingResult(income, net, items) {
+  const netIndex = items.findIndex(({ index }) => index === net.index);
+  const total = items[netIndex + 1];
+  if (total === income || total?.amount?.cents !== income.amount.cents) {
+    return null;
+  }
+  const upperItems = items.slice(0, netIndex);
+  const headingIndex = upperItems.findLastIndex(({ amount }) => !amount);
+  return income.amount.cents - sumItems(upperItems.slice(headingIndex + 1));
 }
 
 // A "Total income" under the gross profit is net of the cost of sales.

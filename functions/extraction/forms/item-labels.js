@@ -81,6 +81,17 @@ function labelByPosition({ labelSpan, amounts }, row, page, rowItems) {
   }));
 }
 
+/** Returns the text over `span`, joined with the line that it wraps from; '' when there is none. */
+export function readCaptionText(page, span) {
+  const cell = findCellAbove(page, span);
+  const upper = cell && findCellAbove(page, cell);
+  const isWrapped =
+    upper &&
+    getLineGap(upper, cell) < MAX_WRAP_GAP_LINES &&
+    continuesLine(upper.text, cell.text);
+  return isWrapped ? `${upper.text} ${cell.text}` : (cell?.text ?? '');
+}
+
 function continuesLine(upperText, lowerText) {
   return (
     !upperText || !/^[^a-z]/.test(lowerText) || UNFINISHED_LABEL.test(upperText)

@@ -1,7 +1,5 @@
 import { groupBy } from '../../domain/collections.js';
-
-import { findCellAbove } from '../layout/index.js';
-import { labelItem } from './item-labels.js';
+import { labelItem, readCaptionText } from './item-labels.js';
 import { findItemCode, splitRowItems } from './row-amounts.js';
 import {
   applyGroupHeadings,
@@ -11,6 +9,8 @@ import {
 
 const MAX_HEADING_WORD_COUNT = 10;
 const THOUSANDS_UNIT = /\$ ?['’]?[0O]{3}\b|\bin (?:\$ ?|AUD )?thousands/i;
+const TAX_FILE_NUMBER = /^(?:\d ?){8,9}$/;
+const TAX_FILE_NUMBER_LABEL = /\bTFN\b|tax file n/i;
 const LABEL_PREFIX =
   /^(?:(?:item )?[A-Z]{0,2}\d{1,2}[a-z]?[.)]?|[A-Z]|less:?|plus:?|to|by) /i;
 
@@ -21,7 +21,7 @@ const LABEL_PREFIX =
  * @property {object} row
  * @property {number} left The left edge of its label; 0 when the label is in another row.
  * @property {string} label Without item and box codes; '' when there is none.
- * @property {string} caption The text over its last amount; '' when there is none.
+ * @property {string[]} captions The text over each of `amounts`.
  * @property {string|null} code The number of the form's item, such as '1' or 'D5'.
  * @property {{ cents, isSigned, span }|null} amount This year's value.
  * @property {object[]} amounts Every amount.
@@ -61,7 +61,7 @@ export function readItems(pages, sections) {
       const parts = header
         ? [{ label: row.cells[0].text, amounts: [] }]
         : rowItems[row.index].flatMap(item =>
-            labelItem(item, row, page, rowItems),
+            labelItem(item, row, page, rowItems).map(removeTaxFileNumber),
           );
       for (const {
         label,
@@ -75,7 +75,7 @@ export function readItems(pages, sections) {
           row,
           left,
           label: cleanLabel(label),
-          caption: findCaptionText(page, amounts),
+          captions: amounts.map(({ span }) => readCaptionText(page, span)),
           code: findItemCode(row),
           amounts,
           isHeading: Boolean(headingKey),
@@ -108,10 +108,12 @@ function scaleThousands(amounts, page) {
   }
 }
 
-function findCaptionText(page, amounts) {
-  const cell =
-    amounts.length > 0 ? findCellAbove(page, amounts.at(-1).span) : null;
-  return cell?.text ?? '';
+// A tax file number has the format of whole dollars, and must never be summed into a figure.
+function removeTaxFileNumber(part) {
+  const amounts = part.amounts.filter(
+    ({ span }) => !TAX_FILE_NUMBER.test(span.text),
+  );
+  return TAX_FILE_NUMBER_LABEL.test(part.label) ? { ...part, amounts } : part;
 }
 
 function cleanLabel(label) {

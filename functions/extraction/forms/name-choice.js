@@ -49,15 +49,30 @@ function isRepeated(candidate, candidates) {
   );
 }
 
+// A greeting can have two given names and no family name.
+function isPrefixOfOtherName({ text }, candidates) {
+  const prefix = `${listNameWords(text).join(' ')} `;
+  return candidates.some(
+    other =>
+      scorePersonName(other.text) >= MIN_UNRIVALLED_SCORE &&
+      listNameWords(other.text).join(' ').startsWith(prefix),
+  );
+}
+
 /**
  * Builds the field `name` from the best of `candidates`, or returns null.
  * A candidate is `{ text, span, score }`, where a score of 1 or more is clear
- * evidence. A name that is printed twice gains on the others, and one that
- * barely leads a different name is uncertain.
+ * evidence. One with `mayBePartial` is dropped when another extends it. A name
+ * that is printed twice scores higher, and one whose score exceeds a different
+ * name's by less than MIN_LEAD_SCORE is uncertain.
  */
 export function chooseNameField(name, candidates) {
   const [best, ...others] = candidates
-    .toSorted((first, second) => second.score - first.score)
+    .filter(
+      candidate =>
+        !(candidate.mayBePartial && isPrefixOfOtherName(candidate, candidates)),
+    )
+    .sort((first, second) => second.score - first.score)
     .slice(0, MAX_CANDIDATE_COUNT)
     .map(candidate => ({
       ...candidate,

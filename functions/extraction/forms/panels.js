@@ -1,4 +1,5 @@
-import { buildLayoutPages } from '../layout/index.js';
+import { listUnique } from '../../domain/collections.js';
+import { buildLayoutPages, findCellAbove } from '../layout/index.js';
 import { splitRowItems } from './row-amounts.js';
 
 const MIN_PANEL_ITEM_COUNT = 3;
@@ -10,6 +11,19 @@ const MAX_INDENT_POINTS = 12;
  * returned alone.
  */
 export function splitPanels(page) {
+  const panel = findListPanel(page) ?? findCaptionedPanel(page);
+  if (!panel) {
+    return [page];
+  }
+  const { gutter, rows } = panel;
+  return partitionPage(
+    page,
+    cell => cell.left > gutter && rows.includes(page.rows[cell.rowIndex]),
+  );
+}
+
+// Finds a right-hand panel whose labels are beside their amounts.
+function findListPanel(page) {
   const items = page.rows.flatMap(row =>
     splitRowItems(row)
       .filter(
@@ -30,13 +44,41 @@ export function splitPanels(page) {
       item => item.left > gutter,
     ].map(isInPanel => dividedItems.filter(isInPanel).length);
     if (Math.min(...itemCounts) >= MIN_PANEL_ITEM_COUNT) {
-      return partitionPage(
-        page,
-        cell => cell.left > gutter && rows.includes(page.rows[cell.rowIndex]),
-      );
+      return { gutter, rows };
     }
   }
-  return [page];
+  return null;
+}
+
+// Finds a right-hand panel in which every amount has its own caption above it.
+// Text on the left of such an amount is the other panel's value, not a label.
+function findCaptionedPanel(page) {
+  const amounts = page.rows.flatMap(row =>
+    splitRowItems(row).flatMap(item =>
+      item.amounts.map(({ span }) => ({
+        row,
+        span,
+        labelSpan: item.labelSpan,
+      })),
+    ),
+  );
+  for (const { row, span } of amounts.filter(({ labelSpan }) => labelSpan)) {
+    const isAligned = other =>
+      Math.abs(other?.left - span.left) < MAX_INDENT_POINTS;
+    const captions = amounts
+      .filter(other => isAligned(other.span))
+      .map(other => findCellAbove(page, other.span));
+    const isPanel =
+      row.left < span.left &&
+      captions.every(cell => isAligned(cell) && /\p{L}{3}/u.test(cell.text)) &&
+      listUnique(captions.map(cell => cell.text)).length >=
+        MIN_PANEL_ITEM_COUNT;
+    if (isPanel) {
+      const gutter = span.left - MAX_INDENT_POINTS;
+      return { gutter, rows: listDividedRows(page, row, gutter) };
+    }
+  }
+  return null;
 }
 
 // Returns the run of rows around `row` in which no cell crosses `gutter`.

@@ -33,7 +33,7 @@ const PARTY_WORDS = compilePhrases(
     holding company, parent company`,
     subject: `personal details, your details, taxpayer, client, business details,
     main business, sole trader, business schedule, business and professional,
-    self employment`,
+    self employment, your abn, your business, your australian business number`,
   },
   { isExact: true },
 );

@@ -16,6 +16,8 @@ const BRACKETED_NOTE = /\([^()]*(?:\p{L}{3}|:)[^()]*\)/gu;
 const NIL = /\bnil(?=\.?$)/i;
 // As long as "nil", so that character offsets remain valid.
 const ZERO_AMOUNT = '$ 0';
+// An item number with its box letter, such as "6X".
+const BOX_CODE = /(?<=^|[^.,$] )[1-9]\d?[A-Z](?!\S)/g;
 const WRITTEN_AMOUNT = /\$|\d[,.] ?\d\d/;
 const LEADING_ITEM_CODE = /^(?:item )?[A-Z]{0,2}\d{1,2}[a-z]?[.)]?\s/i;
 
@@ -79,10 +81,9 @@ function isFurniture(text) {
 function listAmountMatches(cell, row) {
   const abns = findAbns(cell.text);
   const isItemCode = cell === row.cells[0] && findItemCode(row) !== null;
-  const text = maskNotes(
-    cell.isOcr ? repairDigits(cell.text) : cell.text,
-    row,
-  ).replace(NIL, ZERO_AMOUNT);
+  const text = maskNotes(cell.isOcr ? repairDigits(cell.text) : cell.text, row)
+    .replace(NIL, ZERO_AMOUNT)
+    .replace(BOX_CODE, code => ' '.repeat(code.length));
   // OCR reads the letter of a box as a digit.
   const isBoxCode = cell.isOcr && /^[1-9]$/.test(text);
   const isBare = isFurniture(text) && !isItemCode && !isBoxCode;

@@ -41,7 +41,7 @@ export function splitTableRows(items, findKey) {
       return amounts.map((amount, index) => ({
         ...rowItems[0],
         label: columns[index] ? buildLabel(row, columns[index]) : '',
-        caption: '',
+        captions: [],
         amount,
         amounts: [amount],
       }));

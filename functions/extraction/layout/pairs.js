@@ -7,7 +7,8 @@ import {
 
 const MAX_VALUE_GAP_LINES = 2.2;
 const MAX_LOOKAHEAD_ROWS = 4;
-const LEADING_SEPARATORS = /^(?:[\s:;.,=#)]|[–—-](?![$\d]))*/;
+// An optional plural, as in "Name(s):", belongs to the label.
+const LEADING_SEPARATORS = /^(?:\(s\)|\/s\b)?(?:[\s:;.,=#)?]|[–—-](?![$\d]))*/i;
 
 /**
  * Finds each label of `vocabulary` on a page, with the spans where its value may be: the rest of

@@ -15,9 +15,15 @@ import {
   listCues,
   listSentences,
 } from './sentences.js';
-import { EMPLOYMENT_BASES, START_DATE_CUES } from './vocabulary.js';
+import {
+  EMPLOYMENT_BASES,
+  HIRE_EVENTS,
+  START_DATE_CUES,
+} from './vocabulary.js';
 
 const EMPTY_CHECKBOX = /(?:[☐□]|\[ ?\]) ?$/;
+const HIRE_CLAUSE =
+  /\b(?:joined(?! the .*\bteam)|was hired|(?:commenced|started|began) (?:\w+ )?(?:employment|work(?:ing)?|service))\b/i;
 const CURRENT_ROLE =
   /\b(?:current|present|this|new|in) (?:role|position)|promot|\b(?:has|have) held\b|\b(?:moved|transferred|converted)\b/i;
 
@@ -36,7 +42,7 @@ export function readEmploymentLetter(pages) {
       employeeName,
       buildAbnField('employerAbn', abns),
       ...buildFigureFields({ annualSalary }),
-      findStartDate(sentences),
+      findStartDate(pages, sentences),
       employmentBasis,
     ],
   };
@@ -54,14 +60,36 @@ function buildUnanimousField(name, candidates) {
   return buildTextField(name, value, confidence, span);
 }
 
-function findStartDate(sentences) {
+// A service history prints each date before its event.
+function listHireEventDates(pages) {
+  return pages
+    .flatMap(page => page.rows)
+    .flatMap(({ text, cells: [dateCell, ...otherCells] }) => {
+      const dates = findDates(text);
+      const isHireRow =
+        dates.length === 1 &&
+        dates[0].start === 0 &&
+        dates[0].date &&
+        otherCells.some(cell => HIRE_EVENTS.matchWhole(cell.text));
+      return isHireRow ? { value: dates[0].date, span: dateCell } : [];
+    });
+}
+
+// In "On 4 November 2019 she joined us", the cue follows the date.
+function getCueText({ textBefore, textAfter }) {
+  return textBefore === 'On ' && HIRE_CLAUSE.test(textAfter)
+    ? textAfter
+    : textBefore;
+}
+
+function findStartDate(pages, sentences) {
   const mentions = sentences
     .flatMap(sentence => addContexts(sentence, findDates(sentence.text)))
     .filter(({ date }) => date)
     .map(mention => ({
       ...mention,
       value: mention.date,
-      keys: listCueKeys(mention.textBefore, START_DATE_CUES),
+      keys: listCueKeys(getCueText(mention), START_DATE_CUES),
     }));
   const stated = mentions.filter(
     ({ keys }) => keys.findLast(key => key !== 'weak') === 'start',
@@ -72,9 +100,10 @@ function findStartDate(sentences) {
       !keys.includes('unrelated') &&
       /employ|position|role|appoint|served|worked/i.test(sentence.text),
   );
-  const hireDates = stated.filter(
-    ({ textBefore }) => !CURRENT_ROLE.test(textBefore),
-  );
+  const hireDates = [
+    ...stated.filter(mention => !CURRENT_ROLE.test(getCueText(mention))),
+    ...listHireEventDates(pages),
+  ];
   if (hireDates.length > 0) {
     return buildUnanimousField('startDate', hireDates);
   }

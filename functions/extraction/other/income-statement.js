@@ -91,22 +91,17 @@ function buildAmountFields(grossPay, taxWithheld) {
 
 // Components become lines only under a total: a payment summary's gross excludes its allowances.
 function findGrossPay(items) {
-  const [gross] = selectItems(items, 'totalGross', 'gross');
+  const candidates = selectItems(items, 'totalGross', 'gross');
+  const gross =
+    candidates.find(
+      item => item.key === 'totalGross' || findItemisation(item, items),
+    ) ?? candidates[0];
   if (!gross) {
     return { grossPay: null, lines: [] };
   }
-  const listed = items.filter(
-    item =>
-      COMPONENT_KEYS.includes(item.key) &&
-      item.amount?.cents > 0 &&
-      item.amount.cents !== gross.amount.cents,
-  );
-  const itemised = [
-    listed,
-    listed.filter(({ key }) => key !== 'allowance'),
-  ].find(parts => areCentsClose(sumItems(parts), gross.amount.cents));
+  const itemised = findItemisation(gross, items);
   const isItemised = Boolean(itemised);
-  const components = itemised ?? listed;
+  const components = itemised ?? listComponents(gross, items);
   const isTotal = gross.key === 'totalGross';
   const isContradicted =
     hasUnknownTotal(gross, items) ||
@@ -124,6 +119,23 @@ function findGrossPay(items) {
     span: item.amount.span,
   }));
   return { grossPay, lines: buildLines(lines) };
+}
+
+function listComponents(gross, items) {
+  return items.filter(
+    item =>
+      COMPONENT_KEYS.includes(item.key) &&
+      item.amount?.cents > 0 &&
+      item.amount.cents !== gross.amount.cents,
+  );
+}
+
+// Returns the components that sum to `gross`, with or without the allowances.
+function findItemisation(gross, items) {
+  const components = listComponents(gross, items);
+  return [components, components.filter(({ key }) => key !== 'allowance')].find(
+    parts => areCentsClose(sumItems(parts), gross.amount.cents),
+  );
 }
 
 // A larger amount under an unknown label may be the total that `gross` is part of.

@@ -135,7 +135,9 @@ export function findLetterParties(pages, sentences) {
   const { employers, employees } = listLabelledParties(pages);
   const employerName = chooseNameField('employerName', [
     ...employers,
-    ...listEmployers(pages, sentences),
+    ...listEmployers(pages, sentences).filter(({ text }) =>
+      employees.every(employee => employee.text !== text),
+    ),
   ]);
   const employerText = employerName?.valueText.toLowerCase() ?? '';
   const people = [...employees, ...listEmployees(pages, sentences)].filter(

@@ -2,6 +2,7 @@ import { findBusinessFigures } from '../forms/business-figures.js';
 import { buildFigureFields } from '../forms/figures.js';
 import { readItems } from '../forms/items.js';
 import { chooseNameField, listTitleNames } from '../forms/name-choice.js';
+import { splitPanels } from '../forms/panels.js';
 import {
   buildAbnField,
   findLabelledNames,
@@ -20,7 +21,7 @@ const MAX_UNLIKELY_NAME_SCORE = 0.5;
 
 /** Reads a profit and loss statement. Only the latest period's column counts. */
 export function readProfitAndLoss(pages) {
-  const items = readItems(pages, REPORT_SECTIONS).filter(
+  const items = readItems(pages.flatMap(splitPanels), REPORT_SECTIONS).filter(
     item => item.sectionKey !== 'position',
   );
   const businessName = findBusinessName(pages);

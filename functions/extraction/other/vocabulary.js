@@ -37,11 +37,13 @@ export const INCOME_STATEMENT_LABELS = compilePhrases({
     gross total, total payments`,
   gross: `gross, gross payments, gross payment, gross amount, gross income,
     gross earnings, gross pay, gross wages, gross salary, salary and wages,
-    gross salary and wages, ordinary earnings, you earned, paid you`,
+    gross salary and wages, ordinary earnings, you earned, paid you,
+    earnings for the year, annual earnings`,
   totalTax: `total tax withheld, total tax, total payg withholding, total payg,
     total paygw, total payg withheld, total withheld, total withholding`,
   tax: `tax withheld, payg withholding, payg withheld, payg tax, paygw, payg,
-    tax deducted, income tax, withholding, withheld, tax`,
+    tax deducted, tax taken out, income tax deducted, income tax withheld,
+    income tax, withholding, withheld, tax`,
   studyLoan: 'stsl, hecs, study loan, help repayment',
   base: 'ordinary, paid leave, other paid leave, leave',
   overtime: 'overtime',
@@ -109,11 +111,20 @@ export const START_DATE_CUES = compilePhrases({
     date employed, engaged on, appointed on, service from, dates from,
     service date, date of appointment, appointment date, date of engagement,
     engagement date, employment date, date of employment, came on board, took up,
-    employment takes effect`,
+    employment takes effect, date of entry, period of service, employment period,
+    period of employment, with us from`,
   weak: 'from, effective, with effect',
   unrelated: `probation, probationary, accept, return, birth, dob, review,
     promoted, promotion, until, ends, end date, expires, dated, signed, increase,
     increased, as at, salary, leave`,
+});
+
+/** Entries of a service history whose row has the start date. */
+export const HIRE_EVENTS = compilePhrases({
+  hire: `commenced, commenced service, commenced employment, commencement,
+    commencement of service, commencement of employment, employment commenced,
+    service commenced, started, started employment, hired, hire, new hire,
+    original hire, new starter, joined, joined company, initial appointment`,
 });
 
 export const EMPLOYMENT_BASES = compilePhrases({

@@ -1,5 +1,9 @@
 import { listRecipients } from '../forms/addressees.js';
 import {
+  BUSINESS_LABELS,
+  WHOLE_BUSINESS_LABELS,
+} from '../forms/business-vocabulary.js';
+import {
   chooseNameField,
   isNamePart,
   joinNameParts,
@@ -29,6 +33,13 @@ function scoreEntityName(text) {
 function isLabelledName(text, key) {
   if (NAME_PART_KEYS.includes(key)) {
     return isNamePart(text);
+  }
+  // The cell under the heading "Business income" can be the schedule's first label.
+  if (
+    WHOLE_BUSINESS_LABELS.matchWhole(text) ??
+    BUSINESS_LABELS.matchWhole(text)
+  ) {
+    return false;
   }
   if (key === 'entity') {
     return /\p{L}{2}/u.test(text);

@@ -103,9 +103,7 @@ function findFields(pages, subtype) {
   if (subtype === 'noticeOfAssessment') {
     return commonFields;
   }
-  const salaryAndWages = isEntity
-    ? null
-    : findSalary(personalItems, business.businessNet);
+  const salaryAndWages = isEntity ? null : findSalary(personalItems, business);
   const hasBusiness =
     isEntity || business.businessNet?.cents || business.businessIncome?.cents;
   const businessFields = [

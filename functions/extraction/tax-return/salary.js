@@ -11,15 +11,18 @@ import { findAbns, scoreBusinessName } from '../text/index.js';
 
 const SALARY_KEYS = ['salary', 'grossPayment'];
 const ALLOWANCE_LABEL = /^allowance/i;
+const WAGE_EXPENSE_LABEL =
+  /^(?:total )?(?:wages|salaries)(?: (?:and|&) \w+)?(?: paid)?$/i;
 const MAX_INCOME_LINE_COUNT = 8;
 const MIN_PAYER_NAME_SCORE = 0.7;
 
 /**
  * Finds salary and wages: a printed total, or the sum over the payers listed
  * under the salary item. The income lines summing to total income confirm it.
+ * @param {{ businessIncome, businessNet }} business The return's business figures.
  * @returns {Figure|null}
  */
-export function findSalary(items, businessNet) {
+export function findSalary(items, { businessIncome, businessNet }) {
   const [total] = selectItems(items, 'totalSalary');
   const payments = total
     ? [total]
@@ -33,11 +36,20 @@ export function findSalary(items, businessNet) {
   // Total income agrees with a sum that takes in another kind of income, so it cannot prove one.
   const mayIncludeOtherIncome =
     payments.length > 1 && !payments.every(isEvidentSalary);
-  return buildFigure(
-    payments,
-    mayIncludeOtherIncome
-      ? false
-      : testTotalIncome(items, payments, businessNet),
+  const isAgreed = mayIncludeOtherIncome
+    ? false
+    : testTotalIncome(items, payments, businessNet);
+  const mayIncludeExpense = payments.some(item =>
+    mayBeWageExpense(item, Boolean(businessIncome ?? businessNet)),
+  );
+  return buildFigure(payments, isAgreed ?? (mayIncludeExpense ? false : null));
+}
+
+// The wages that a business pays have the same labels as those that its owner earns.
+function mayBeWageExpense(item, hasBusiness) {
+  return (
+    (hasBusiness && WAGE_EXPENSE_LABEL.test(item.label)) ||
+    (item.sectionKey === 'business' && !isPayerRow(item))
   );
 }
 

@@ -15,14 +15,9 @@ import { RETURN_LABELS } from './vocabulary.js';
 export function findTaxableIncome(items, entityNet) {
   const labelled = selectItems(items, 'amendedTaxable', 'taxable', 'entityNet');
   const own = labelled.filter(item => item.sectionKey !== 'spouse');
-  const captioned = items.filter(
-    ({ amount, caption }) =>
-      amount && RETURN_LABELS.matchWhole(caption)?.key === 'taxable',
-  );
+  const captioned = items.flatMap(listCaptionedAmounts);
   const candidates =
-    [own, captioned.map(selectLastAmount), labelled].find(
-      tier => tier.length > 0,
-    ) ?? [];
+    [own, captioned, labelled].find(tier => tier.length > 0) ?? [];
   const results = listResults(items);
   const findResult = ({ amount }) =>
     results.find(cents =>
@@ -60,14 +55,18 @@ export function findTaxableIncome(items, entityNet) {
   );
 }
 
-// A caption stands over the last amount of its item.
-function selectLastAmount(item) {
-  return {
-    ...item,
-    key: 'taxable',
-    isWholeLabel: true,
-    amount: item.amounts.at(-1),
-  };
+// Returns one item for each amount of `item` that has taxable income as its column heading.
+function listCaptionedAmounts(item) {
+  return item.captions.flatMap((caption, index) =>
+    RETURN_LABELS.matchWhole(caption)?.key === 'taxable'
+      ? {
+          ...item,
+          key: 'taxable',
+          isWholeLabel: true,
+          amount: item.amounts[index],
+        }
+      : [],
+  );
 }
 
 function listResults(items) {

@@ -26,7 +26,8 @@ export const SECTION_HEADINGS = compilePhrases({
     calculation statement, summary, tax summary, assessable income, tax offsets,
     supplementary section, income tests, personal details, work related,
     taxable income, other income, income summary, result, tax position,
-    employment, salary, personal income`,
+    employment, salary, personal income, individual return, personal return,
+    main return`,
 });
 
 export const RETURN_LABELS = compilePhrases({
@@ -37,7 +38,7 @@ export const RETURN_LABELS = compilePhrases({
     taxable loss, taxable amount, taxable profit,
     income subject to tax, income assessed, assessed income, income you are taxed on,
     tax on taxable income of, tax on a taxable income of,
-    tax on your taxable income of`,
+    tax on your taxable income of, income after deductions, taxable inc`,
   entityNet: `total net income or loss, net australian income or loss,
     net income of the trust, net income of the partnership, total net income,
     net income for distribution, net income available for distribution,
@@ -67,7 +68,10 @@ export const RETURN_LABELS = compilePhrases({
   unrelated: `tax on taxable income, tax on your taxable income,
     tax on taxable or net income, tax on your taxable or net income,
     tax payable on taxable income, adjusted taxable income, of taxable income,
-    salary and wage expenses, total salary and wage expenses, business number`,
+    salary and wage expenses, total salary and wage expenses, business number,
+    wages paid to staff, wages paid to employees, staff wages, staff salaries,
+    employee wages, wages expense, salaries expense, salary expense,
+    salaries and wages expense, wages and salaries expense, wages and on costs`,
 });
 
 /** Words that make a figure someone else's, another year's or a threshold. */
@@ -78,18 +82,24 @@ export const FOREIGN_FIGURE_WORDS = compilePhrases({
 });
 
 export const NAME_LABELS = compilePhrases({
-  familyName: 'surname, family name, surname or family name, last name',
+  familyName: `surname, family name, surname or family name, last name,
+    your surname, your family name, your last name, what is your surname,
+    what is your family name, what is your last name`,
   givenName: `first given name, given name, given names, first name,
-    first names, first and other names, first and middle names, forenames`,
+    first names, first and other names, first and middle names, forenames,
+    your first name, your given name, your given names, what is your first name,
+    what is your given name`,
   middleName: 'other given names, middle name, middle names, other names',
   taxpayer: `name, full name, your name, your full name, taxpayer, client,
     taxpayer name, taxpayers name, name of taxpayer, client name, prepared for,
-    issued to, individual name, legal name`,
+    issued to, individual name, legal name, what is your name,
+    what is your full name, name of client, name of individual, assessed person`,
   entity: `name of company, company name, name of trust, trust name,
     name of partnership, partnership name, entity name, name of entity, entity`,
   business: `business name, business name of main business, trading name,
     name of main business, name of business, trading as, main business name,
-    business, business schedule, business income, sole trader`,
+    business, business schedule, business income, sole trader,
+    your business name, name of your business, what is your business name`,
   unrelated: `account name, contact name, client reference, client code,
     business address, business activity, business number, entity type`,
 });

@@ -64,3 +64,10 @@ test.each([
 ])('reads the account name from %j', (head, expected) => {
   expect(extractValues(head).accountName).toBe(expected);
 });
+
+test.each(['In account with Hamish Tran', 'Member name(s): Hamish Tran'])(
+  'reads the holder from %j',
+  head => {
+    expect(extractValues(head).accountName).toBe('Hamish Tran');
+  },
+);

@@ -72,3 +72,21 @@ test('does not give an amount the pay period of the one before', () => {
   );
   expect(letter.values.annualSalary).toBe('90000.00');
 });
+
+test.each([
+  '4 November 2019    Commenced service\n13 October 2026    Salary review',
+  'On 4 November 2019, Sarah Nguyen joined Harbour Freight Pty Ltd.',
+  'Period of service: 4 November 2019 to present',
+])('reads the start date from %j', text => {
+  expect(extractLetter(text).values.startDate).toBe('2019-11-04');
+});
+
+test('does not take the start of a secondment for the start date', () => {
+  const letter = extractLetter('On 4 November 2024, she started a secondment.');
+  expect(letter.values.startDate).toBeUndefined();
+});
+
+test('does not take a labelled employee for the letterhead', () => {
+  const letter = extractLetter('Employee name: Sarah Nguyen');
+  expect(letter.values).toEqual({ employeeName: 'Sarah Nguyen' });
+});

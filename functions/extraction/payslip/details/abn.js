@@ -34,14 +34,16 @@ export function isOtherPartyText(text) {
  * @returns {{ abn: string, isValid: boolean, span: Span, cell: Span, isRivalled: boolean }|null}
  */
 export function findEmployerAbn(pages) {
-  const candidates = pages
+  const abns = pages
     .flatMap(page => page.rows.flatMap(row => listRowAbns(page, row)))
-    .map(candidate => ({ ...candidate, ownerText: findOwnerText(candidate) }))
+    .map(candidate => ({ ...candidate, ownerText: findOwnerText(candidate) }));
+  const candidates = abns
     .filter(({ ownerText }) => !isOtherPartyText(ownerText))
     .map(candidate => ({ ...candidate, score: scoreAbn(candidate) }));
   const best = findBest(candidates, candidate => candidate.score);
   if (!best) {
-    return null;
+    const footerAbn = abns.find(isAloneUnderTable);
+    return footerAbn ? { ...footerAbn, isRivalled: true } : null;
   }
   return {
     ...best,
@@ -63,6 +65,14 @@ export function buildAbnField({ abn, isValid, isRivalled, span }) {
     abn,
     isRivalled ? Math.min(confidence, CONFIDENCE.uncertain) : confidence,
     span,
+  );
+}
+
+// An ABN on its own row under a table is the page's footer, or that of the fund in the last row.
+function isAloneUnderTable({ cell: { page, rowIndex } }) {
+  return (
+    cleanName(page.rows[rowIndex].text) === '' &&
+    /\d\.\d\d$/.test(page.rows[rowIndex - 1]?.text)
   );
 }
 

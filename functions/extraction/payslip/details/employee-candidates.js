@@ -23,6 +23,7 @@ const UNLABELLED_WEIGHTS = {
   nameWording: 1,
   headsAddress: 0.8,
   isAddressee: 0.5,
+  isGreeted: 0.8,
   fillsCell: 0.2,
   depthOnPage: -0.4,
   payrollWordShare: -0.8,
@@ -31,6 +32,7 @@ const UNLABELLED_WEIGHTS = {
 const MIN_SCORE = 0.25;
 const MAX_WRAP_GAP_LINES = 0.6;
 const TITLE_PREFIX = /^pay ?(?:slip|advice) ?[:–—·-]/i;
+const GREETED_NAME = /(?<=^(?:Hi|Hello|Dear) )\p{Lu}[\p{L}'’-]+(?=[,!]|$)/u;
 const UNFINISHED_NAME = /^\p{Lu}[\p{L}'’-]+$|\p{L}[,-]$/u;
 
 /**
@@ -48,6 +50,9 @@ export function listEmployeeCandidates(pages, pairs, employerName) {
     // "To" and "Paid to" introduce a person as well as the end of a period.
     addressees: listFirstValues(pairs, ['to', 'periodEnd']).filter(
       ({ label }) => /to$/i.test(label.text),
+    ),
+    greetedNames: listCells(pages).flatMap(
+      ({ text }) => text.match(GREETED_NAME) ?? [],
     ),
   };
   const labelled = listTextValues(pairs, 'employee')
@@ -87,13 +92,14 @@ function scoreLabelled({ source, nameWording }) {
 
 function scoreUnlabelled(
   { source: cell, span, nameWording },
-  { otherValues, addressees },
+  { otherValues, addressees, greetedNames },
 ) {
   const isAmong = values => values.some(value => isSamePosition(value, span));
   return weighEvidence(UNLABELLED_WEIGHTS, {
     nameWording,
     headsAddress: isOverAddress(cell),
     isAddressee: isAmong(addressees) || TITLE_PREFIX.test(cell.text),
+    isGreeted: greetedNames.includes(span.words[0].text),
     fillsCell: [cell.text, cell.text.split(/ [·•] |, /)[0]].includes(span.text),
     depthOnPage: cell.rowIndex / cell.page.rows.length,
     payrollWordShare: getPayrollWordShare(span.text),

@@ -1,9 +1,11 @@
+import { getLineGap } from '../../layout/index.js';
 import {
   isSameDateText,
   listLabelledDates,
   listOtherDates,
   rateDate,
 } from './date-candidates.js';
+import { findOwnCell } from './pairs.js';
 import { isNearPeriodEnd } from './period.js';
 
 const PAYMENT_WORDS =
@@ -20,7 +22,12 @@ export function findPayDate(pages, pairs, { start, end }) {
   );
   if (labelledDates.length > 0) {
     const value = labelledDates.find(isPlausible) ?? labelledDates[0];
-    return rateDate(value, isPlausible(value));
+    const page = pages.find(
+      ({ pageNumber }) => pageNumber === value.span.pageNumber,
+    );
+    return isSecondOfCombinedLabel(value.label, page)
+      ? rateDate(findNextDateInRow(value.span, page) ?? value, false)
+      : rateDate(value, isPlausible(value));
   }
   const claimedDates = [
     start,
@@ -52,6 +59,21 @@ export function findPayDate(pages, pairs, { start, end }) {
     paidDate ?? possibleDates[0] ?? onlyDate,
     paidDate !== undefined,
   );
+}
+
+// In "Run / Pay Date  16.11.2026 / 18.11.2026", `label` names the second value.
+function isSecondOfCombinedLabel(label, page) {
+  const { text } = findOwnCell({ ...label, page });
+  return /^[a-z .]+(?:[/&]| and) ?$/i.test(
+    text.slice(0, text.indexOf(label.text)),
+  );
+}
+
+function findNextDateInRow(span, page) {
+  const rows = page.rows.filter(
+    row => getLineGap(row, span) < 0 && getLineGap(span, row) < 0,
+  );
+  return listOtherDates([{ rows }]).find(other => other.span.left > span.left);
 }
 
 function listRowsDownTo({ span }, pages) {

@@ -7,6 +7,8 @@ const RATE_RATIO_TOLERANCE = 0.01;
 const PENALTY_MULTIPLIER =
   /(?<![\d.$]|(?:level|grade|step|band) )(?:1\.[2-9]\d*|2\.[05]0*|[x×t] ?2|2 ?[x×]|(?:1[5-9]|2\d)\d ?%|1\/2)(?![\d./]| ?h)/i;
 const PENALTY_DAY = /pub(?:lic)?\.? ?hol|\bp\/?h(?:ol)?\b|\b(?:sat|sun)/i;
+const PENALTY_ON_LEAVE =
+  /^(?=.*\b(?:penalt|pens?\b|overtime|shift))(?=.*\b(?:leave|lve|a\/l|lsl)\b)/i;
 
 /**
  * Returns the category of an earnings line from its label, its heading, and its rate beside that of
@@ -23,6 +25,10 @@ export function categoriseEarning(item, lines) {
   const hasBaseRate = Math.abs(rateRatio - 1) < RATE_RATIO_TOLERANCE;
   const hasMultiplier = PENALTY_MULTIPLIER.test(item.label);
   const category = getWordedCategory(item);
+  // Penalties that are paid during leave can replace either worked penalties or leave loading.
+  if (category !== 'other' && PENALTY_ON_LEAVE.test(item.label)) {
+    return { category: 'overtime', isGuess: true };
+  }
   // A public holiday or weekend day is base pay unless it was worked at a penalty rate.
   const penaltySignCount = [
     PENALTY_DAY.test(item.label),
