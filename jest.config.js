@@ -61,8 +61,8 @@ function defineProject(platform, testPatterns) {
 }
 
 module.exports = {
-  // Jest would use one worker on two cores, and the acceptance tests often wait for the emulators.
-  maxWorkers: 2,
+  // Acceptance files that run in parallel contend for the Firestore emulator's transaction locks.
+  maxWorkers: 1,
   testTimeout: 120_000,
   projects: [
     defineProject('ios', ['src', 'acceptance']),
