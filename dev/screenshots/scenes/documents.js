@@ -65,6 +65,7 @@ async function createAccountWithDocuments() {
   await writeRecord(`applicants/${applicantId}/documents/long-statement`, {
     ...documents.find(({ status }) => status === 'failed'),
     kind: 'bankStatement',
+    fileName: 'Savings Oct–Dec.pdf',
     status: 'analysing',
     progress: { completedPageCount: 4, totalPageCount: 12 },
   });
