@@ -11,9 +11,15 @@ class XMLHttpRequest extends NodeXMLHttpRequest {
 /** The React Native environment, with Node's networking kept aside for setup.js. The preset replaces it with stubs. */
 module.exports = class NetworkedEnvironment extends ReactNativeEnvironment {
   timers = [];
+  isTornDown = false;
 
-  constructor(...args) {
-    super(...args);
+  constructor(config, context) {
+    super(config, context);
+    // launch-app.jsx unmounts the app itself. The library's asynchronous
+    // cleanup makes React warn about each animation frame that it overlaps.
+    if (context.testPath.includes('/__tests__/acceptance/')) {
+      this.global.process.env.RNTL_SKIP_AUTO_CLEANUP = 'true';
+    }
     Object.assign(this.global, {
       nodeNetworking: { fetch, XMLHttpRequest },
       setTimeout: this.trackTimers(setTimeout),
@@ -25,6 +31,8 @@ module.exports = class NetworkedEnvironment extends ReactNativeEnvironment {
     return (...args) => {
       const timer = createTimer(...args);
       this.timers.push(timer);
+      // A response that arrives after teardown can start one.
+      if (this.isTornDown) clearTimeout(timer);
       return timer;
     };
   }
@@ -32,6 +40,7 @@ module.exports = class NetworkedEnvironment extends ReactNativeEnvironment {
   // These would keep Jest running: Firestore's 45-second request timeout,
   // React Query's 5-minute garbage collection and Sentry's cleanup interval.
   teardown() {
+    this.isTornDown = true;
     this.timers.forEach(timer => clearTimeout(timer));
     return super.teardown();
   }
