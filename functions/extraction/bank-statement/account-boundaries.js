@@ -10,7 +10,7 @@ export function splitAccounts(entries, summaryValues) {
   const isInSummary = (key, cents) =>
     summaryValues.some(value => value.key === key && value.cents === cents);
   const findOpeningCents = (entry, previousCents) => {
-    if (entry.balanceKey === 'opening' && entry.standing !== 'detached') {
+    if (entry.balanceKey === 'opening' && entry.membership !== 'detached') {
       return entry.balanceCents;
     }
     const impliedCents = entry.balanceCents - entry.amountCents;

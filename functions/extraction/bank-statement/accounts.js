@@ -7,7 +7,7 @@ import { orientLiability } from './liabilities.js';
 import { maskRows } from './pages.js';
 import {
   countConfirmed,
-  isReadingSound,
+  isReadingReliable,
   reconcileEntries,
   solveMovement,
 } from './reconciliation.js';
@@ -37,7 +37,7 @@ const MIN_DATED_ROW_COUNT = 5;
  */
 export function readAccounts({ pages, rowParts, headers }) {
   let best = readLayout(pages, rowParts, { headers });
-  if (best.accounts.every(isReadingSound)) {
+  if (best.accounts.every(isReadingReliable)) {
     return best;
   }
   const firstDatedIndex = rowParts.findIndex(({ dates }) => dates.length > 0);
@@ -51,7 +51,7 @@ export function readAccounts({ pages, rowParts, headers }) {
   return best;
 }
 
-// A reading must not win by confirming a few rows and leaving out the rest.
+// A reading must not score highest by confirming a few rows and leaving out the rest.
 function isBetterReading(accounts, bestAccounts) {
   const bestRowCount = sumBy(
     bestAccounts,
@@ -95,11 +95,11 @@ function detachUndatedTail(entries) {
     datedCount >= MIN_DATED_ROW_COUNT &&
     posted.slice(0, datedCount).every(entry => entry.hasOwnDate);
   for (const entry of isEveryRowDated ? posted.slice(datedCount) : []) {
-    entry.standing = entry.balance ? 'regular' : 'detached';
+    entry.membership = entry.balance ? 'regular' : 'detached';
   }
 }
 
-// The dates suggest the order, and the balances overrule them.
+// The dates give the default order, and the balances override it.
 function readAccount(entries, summaryValues) {
   const isNewestFirst = areDatesDescending(entries.filter(isPosted));
   const account = reconcileAccount(entries, summaryValues, isNewestFirst);

@@ -13,7 +13,7 @@ const LEADING_FORMATS = [
 ];
 const BEFORE_EMBEDDED_DATE =
   /(?:[·•,–-]|^date:?|^posted:?) ?(?:[a-z]{3,9},? )?$/i;
-const MAX_STRAY_DATE_COUNT = 2;
+const MAX_NON_TABLE_DATE_COUNT = 2;
 
 /**
  * Dates rows from text that could, alone, be something else: a code or amount
@@ -25,7 +25,7 @@ export function addAmbiguousDates(rowParts) {
     figures.some(figure => !figure.isInline),
   ).length;
   const datedRowCount = rowParts.filter(({ dates }) => dates.length > 0).length;
-  if (datedRowCount > MAX_STRAY_DATE_COUNT) {
+  if (datedRowCount > MAX_NON_TABLE_DATE_COUNT) {
     return rowParts;
   }
   const datedParts = [addLeadingDate, addEmbeddedDate]

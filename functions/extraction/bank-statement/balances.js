@@ -19,7 +19,7 @@ export function listBalanceCandidates(entries, summaryValues) {
   const leadingRows =
     firstIndex === -1 ? entries : entries.slice(0, firstIndex);
   const trailingRows = entries.slice(entries.findLastIndex(isPosted) + 1);
-  // A page's carried balance stands in only when no other is printed. Otherwise
+  // A page's carried balance is the fallback only when no other is printed. Otherwise
   // it would agree with a reading that had missed the other pages.
   const listCandidates = (rows, values, keys) =>
     keys
@@ -78,7 +78,7 @@ export function sumAmounts(transactions) {
 /**
  * Chooses the opening and closing candidates that `transactions` agree with,
  * else the best ranked. Each is null, or has `isConfirmed` and, when another
- * candidate differs, `hasRival`.
+ * candidate differs, `hasConflictingCandidate`.
  */
 export function chooseBalances({ openings, closings, amounts }, transactions) {
   const { openingCents, closingCents } = deriveBalances(transactions);
@@ -141,7 +141,7 @@ export function negateValue(value) {
 }
 
 function chooseCandidate(candidates, expectedCents) {
-  // OCR can lose a minus sign, or read a speck as one.
+  // OCR can lose a minus sign, or read scan noise as one.
   const withOtherSigns = candidates
     .filter(({ span }) => span.isOcr)
     .map(negateValue);
@@ -149,8 +149,10 @@ function chooseCandidate(candidates, expectedCents) {
     expectedCents.includes(cents),
   );
   const candidate = confirmed ?? candidates[0];
-  const hasRival = candidates.some(({ cents }) => cents !== candidate.cents);
+  const hasConflictingCandidate = candidates.some(
+    ({ cents }) => cents !== candidate.cents,
+  );
   return candidate
-    ? { ...candidate, isConfirmed: Boolean(confirmed), hasRival }
+    ? { ...candidate, isConfirmed: Boolean(confirmed), hasConflictingCandidate }
     : null;
 }

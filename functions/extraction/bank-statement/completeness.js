@@ -24,15 +24,15 @@ function hasDoubtfulEntry({ transactions }) {
   const confirmed = transactions.filter(isConfirmed);
   const isBalanceExpected =
     confirmed.length > 0 && confirmed.every(entry => entry.balance);
-  const standings = new Set([
+  const memberships = new Set([
     'regular',
-    ...confirmed.map(entry => entry.standing),
+    ...confirmed.map(entry => entry.membership),
   ]);
   return transactions.some(
-    ({ outcome, signBasis, standing, balance }) =>
+    ({ outcome, signBasis, membership, balance }) =>
       outcome === 'contradicted' &&
       (signBasis === 'guessed' ||
-        !standings.has(standing) ||
+        !memberships.has(membership) ||
         (isBalanceExpected && !balance)),
   );
 }
@@ -89,7 +89,9 @@ function listUnusedRows(
     accounts.flatMap(account => account.transactions),
   );
   const explainedRows = collectFigureRows(
-    entries.filter(entry => entry.balanceKey || entry.standing === 'excluded'),
+    entries.filter(
+      entry => entry.balanceKey || entry.membership === 'excluded',
+    ),
   );
   const knownMagnitudes = new Set(
     [

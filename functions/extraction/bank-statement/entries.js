@@ -20,7 +20,7 @@ const MIN_STYLE_SHARE = 0.8;
  * @property {Figure|null} balance
  * @property {number|null} balanceCents
  * @property {string|null} balanceKey Which balance a balance row states.
- * @property {'regular'|'detached'|'excluded'} standing
+ * @property {'regular'|'detached'|'excluded'} membership
  * @property {string|null} sectionKey
  * @property {string} outcome Set by `reconcileEntries`.
  */
@@ -67,7 +67,7 @@ export function groupEntries(tableLines) {
 
 /** Reports whether `entry` is a transaction in the body of the table. */
 export function isPosted(entry) {
-  return !entry.balanceKey && entry.standing === 'regular';
+  return !entry.balanceKey && entry.membership === 'regular';
 }
 
 function isDated(line) {
@@ -120,13 +120,13 @@ function clearDayTotals(lines) {
 // A balance without an amount completes the transaction above, unless that has its own.
 function listAnchorIndexes(lines) {
   const indexes = [];
-  let isBalanceAwaited = false;
+  let isBalanceExpected = false;
   lines.forEach((line, index) => {
-    if (line.amount || line.labelKey || (line.balance && !isBalanceAwaited)) {
+    if (line.amount || line.labelKey || (line.balance && !isBalanceExpected)) {
       indexes.push(index);
     }
     if (line.amount || line.balance) {
-      isBalanceAwaited = !line.balance;
+      isBalanceExpected = !line.balance;
     }
   });
   return indexes;
@@ -166,7 +166,7 @@ function findBoundary(lines, previous, next, style) {
     (_, offset) => previous + 1 + offset,
   );
   const datedIndex = indexes.findLast(index => isDated(lines[index]));
-  // The gaps between OCR lines are too uneven to overrule a date.
+  // The gaps between OCR lines are too uneven to override a date.
   const startsAtDate =
     !style.isDateBelow &&
     datedIndex !== undefined &&
@@ -205,9 +205,9 @@ function buildEntry(anchor, lines, inheritedDates) {
     balance,
     balanceCents: balance && getPrintedCents(balance),
     balanceKey,
-    standing: lines.some(line => line.standing === 'excluded')
+    membership: lines.some(line => line.membership === 'excluded')
       ? 'excluded'
-      : anchor.standing,
+      : anchor.membership,
     sectionKey: anchor.sectionKey,
     outcome: 'untested',
   };

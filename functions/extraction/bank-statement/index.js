@@ -84,7 +84,7 @@ function derivePeriod(dates) {
   };
 }
 
-// The deposit check trusts the period to be covered, so missing rows put its end in doubt.
+// The deposit check trusts the period to be covered, so missing rows make `periodEnd` uncertain.
 function buildPeriodFields(period, isIncomplete) {
   const { startDate, endDate, startSpan, endSpan, confidence } = period;
   if (!startDate) {

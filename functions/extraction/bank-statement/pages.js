@@ -1,4 +1,4 @@
-import { removeSpecks } from '../forms/specks.js';
+import { removeScanNoise } from '../forms/scan-noise.js';
 import { findDateRange } from '../text/index.js';
 import { addAmbiguousDates } from './ambiguous-dates.js';
 import { findTableHeaders } from './columns.js';
@@ -7,7 +7,7 @@ import { splitMergedCells } from './merged-cells.js';
 import {
   splitSidebar,
   splitSummarySidebar,
-  splitTwinTables,
+  splitSideBySideTables,
 } from './panels.js';
 import { findPeriods } from './period.js';
 import { splitRowParts } from './row-parts.js';
@@ -33,22 +33,22 @@ export function maskRows(page, isMasked) {
  */
 export function splitStatements(pages) {
   const groups = [];
-  for (const survey of pages.map(surveyPage)) {
+  for (const layout of pages.map(analysePageLayout)) {
     const group = groups.at(-1);
-    if (!group || (group.hasTable && startsStatement(survey, group))) {
-      groups.push({ surveys: [], period: null, hasTable: false });
+    if (!group || (group.hasTable && startsStatement(layout, group))) {
+      groups.push({ layouts: [], period: null, hasTable: false });
     }
     const current = groups.at(-1);
-    current.surveys.push(survey);
-    current.period ??= survey.period;
-    current.hasTable ||= survey.hasTable;
+    current.layouts.push(layout);
+    current.period ??= layout.period;
+    current.hasTable ||= layout.hasTable;
   }
-  return groups.map(({ surveys }) => ({
-    pages: surveys.flatMap(survey => survey.pages),
-    rowParts: completeDayNumbers(surveys.flatMap(survey => survey.rowParts)),
-    headers: new Map(surveys.flatMap(survey => survey.headers)),
-    isPageMissing: surveys.some(
-      survey => survey.numbering?.pageCount > surveys.length,
+  return groups.map(({ layouts }) => ({
+    pages: layouts.flatMap(layout => layout.pages),
+    rowParts: completeDayNumbers(layouts.flatMap(layout => layout.rowParts)),
+    headers: new Map(layouts.flatMap(layout => layout.headers)),
+    isPageMissing: layouts.some(
+      layout => layout.numbering?.pageCount > layouts.length,
     ),
   }));
 }
@@ -63,9 +63,9 @@ function readRows(page) {
 function readPanels(page) {
   const whole = readRows(page);
   const [columns] = whole.headers.values();
-  const twinPages = columns && splitTwinTables(page, columns);
-  if (twinPages) {
-    return { tables: twinPages.map(readRows), sidebarPages: [] };
+  const tablePages = columns && splitSideBySideTables(page, columns);
+  if (tablePages) {
+    return { tables: tablePages.map(readRows), sidebarPages: [] };
   }
   const split = columns
     ? splitSidebar(page, whole.rowParts, columns)
@@ -75,8 +75,8 @@ function readPanels(page) {
     : { tables: [whole], sidebarPages: [] };
 }
 
-function surveyPage(printedPage) {
-  const { tables, sidebarPages } = readPanels(removeSpecks(printedPage));
+function analysePageLayout(printedPage) {
+  const { tables, sidebarPages } = readPanels(removeScanNoise(printedPage));
   const [{ page, rowParts, headers }] = tables;
   const tableIndex = rowParts.findIndex(
     (parts, index) =>

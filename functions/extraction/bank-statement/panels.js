@@ -11,7 +11,7 @@ const MAX_SHARED_ROW_SHARE = 0.8;
  * Splits a page that prints two tables side by side, which `columns` shows by
  * starting again, into the left one and the right. Returns null for one table.
  */
-export function splitTwinTables(page, columns) {
+export function splitSideBySideTables(page, columns) {
   const half = columns.length / 2;
   const isRepeated =
     half >= MIN_TABLE_COLUMN_COUNT &&

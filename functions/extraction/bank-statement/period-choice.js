@@ -2,7 +2,7 @@ import { countDaysBetween } from '../../domain/dates.js';
 import { CONFIDENCE } from '../layout/index.js';
 
 const MIN_INSIDE_SHARE = 0.85;
-const MAX_IDLE_DAY_COUNT = 45;
+const MAX_INACTIVE_DAY_COUNT = 45;
 
 /**
  * Chooses the first of `periods` that holds most of the transactions, whose
@@ -11,21 +11,23 @@ const MAX_IDLE_DAY_COUNT = 45;
  * When none holds them, the first labelled one is uncertain; else null.
  */
 export function choosePeriod(periods, listDates) {
-  const holdsDates = candidate => {
+  const containsDates = candidate => {
     const dates = listDates(candidate);
     const insideCount = dates.filter(
       date => date >= candidate.startDate && date <= candidate.endDate,
     ).length;
     return insideCount >= MIN_INSIDE_SHARE * dates.length;
   };
-  const period = periods.find(holdsDates);
+  const period = periods.find(containsDates);
   if (!period) {
     const fallback = periods.find(candidate => candidate.isLabelled);
     return fallback ? markPeriod(fallback) : null;
   }
   const isClear =
     (isStated(period) || fitsDates(period, listDates(period))) &&
-    !periods.some(other => isRival(other, period) && holdsDates(other));
+    !periods.some(
+      other => isConflictingCandidate(other, period) && containsDates(other),
+    );
   return isClear ? period : markPeriod(period);
 }
 
@@ -37,7 +39,7 @@ function isStated({ isLabelled, isImplied }) {
   return isLabelled && !isImplied;
 }
 
-function isRival(other, period) {
+function isConflictingCandidate(other, period) {
   return (
     isStated(other) &&
     other.confidence >= period.confidence &&
@@ -56,6 +58,6 @@ function fitsDates({ startDate, endDate }, dates) {
     [
       countDaysBetween(startDate, sortedDates[0]),
       countDaysBetween(sortedDates.at(-1), endDate),
-    ].every(dayCount => dayCount >= 0 && dayCount <= MAX_IDLE_DAY_COUNT)
+    ].every(dayCount => dayCount >= 0 && dayCount <= MAX_INACTIVE_DAY_COUNT)
   );
 }

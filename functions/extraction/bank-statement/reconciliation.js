@@ -5,7 +5,7 @@ import { sumAmounts } from './balances.js';
 const MAX_SIGN_COMBINATIONS = 1024;
 const MAX_ISOLATED_BREAK_COUNT = 2;
 const MAX_ISOLATED_BREAK_SHARE = 0.2;
-const STANDING_TIERS = [
+const MEMBERSHIP_TIERS = [
   ['regular'],
   ['regular', 'detached'],
   ['regular', 'detached', 'excluded'],
@@ -21,7 +21,7 @@ const STANDING_TIERS = [
 
 /**
  * Tests signed entries, oldest first, against each printed balance. The
- * balances settle what the print leaves open: unclear signs, whether a fee is
+ * balances resolve ambiguities: unclear signs, whether a fee is
  * charged on top of its row's amount, and whether a row outside the table is a
  * transaction. No printed figure is changed.
  *
@@ -34,7 +34,7 @@ export function reconcileEntries(entries, { openingCents, closingCents }) {
   const closingEntry = {
     balanceKey: 'closing',
     balanceCents: closingCents,
-    standing: 'regular',
+    membership: 'regular',
   };
   const segments = [];
   const breaks = [];
@@ -55,10 +55,10 @@ export function reconcileEntries(entries, { openingCents, closingCents }) {
       previousCents === null
         ? null
         : solveBalance(pending, previousCents, entry);
-    if (solution || entry.standing === 'regular') {
+    if (solution || entry.membership === 'regular') {
       const transactions =
         solution?.transactions ??
-        settleUnsolved(pending, previousCents, entry.balanceCents);
+        classifyUnreconciledEntries(pending, previousCents, entry.balanceCents);
       segments.push(transactions);
       if (!solution && previousCents !== null) {
         const differenceCents =
@@ -73,12 +73,12 @@ export function reconcileEntries(entries, { openingCents, closingCents }) {
     }
   }
   const hasBalances = segments.some(segment => segment.length > 0);
-  const unsettled = pending.filter(
+  const unreconciled = pending.filter(
     entry =>
-      entry.standing === 'regular' ||
-      (entry.standing === 'detached' && !hasBalances),
+      entry.membership === 'regular' ||
+      (entry.membership === 'detached' && !hasBalances),
   );
-  segments.push(setOutcome(unsettled, 'untested'));
+  segments.push(setOutcome(unreconciled, 'untested'));
   return { transactions: segments.flat(), breaks };
 }
 
@@ -90,7 +90,7 @@ function excludeAfterEnd(entries, closingCents) {
   );
   return entries.map((entry, index) =>
     endIndex !== -1 && index > endIndex
-      ? { ...entry, standing: 'excluded' }
+      ? { ...entry, membership: 'excluded' }
       : entry,
   );
 }
@@ -99,8 +99,10 @@ function setOutcome(entries, outcome) {
   return (
     entries
       .filter(entry => entry.amountCents !== null)
-      // No balance can vouch for a zero outside the table.
-      .filter(entry => entry.amountCents !== 0 || entry.standing === 'regular')
+      // No balance can verify a zero outside the table.
+      .filter(
+        entry => entry.amountCents !== 0 || entry.membership === 'regular',
+      )
       .map(entry => ({ ...entry, outcome }))
   );
 }
@@ -125,8 +127,10 @@ function solveBalance(entries, previousCents, balanceEntry) {
 
 /** Returns those of `entries` that sum to `movementCents`, confirmed, or null. */
 export function solveMovement(entries, movementCents) {
-  for (const standings of STANDING_TIERS) {
-    const listed = entries.filter(entry => standings.includes(entry.standing));
+  for (const memberships of MEMBERSHIP_TIERS) {
+    const listed = entries.filter(entry =>
+      memberships.includes(entry.membership),
+    );
     const transactions =
       solveSigns(listed, movementCents) ?? solveFees(listed, movementCents);
     if (transactions) {
@@ -190,12 +194,12 @@ function findSubset(entries, targetCents) {
   return null;
 }
 
-function settleUnsolved(entries, previousCents, balanceCents) {
+function classifyUnreconciledEntries(entries, previousCents, balanceCents) {
   if (previousCents === null) {
-    const regular = entries.filter(entry => entry.standing === 'regular');
+    const regular = entries.filter(entry => entry.membership === 'regular');
     return setOutcome(regular, 'untested');
   }
-  const listed = entries.filter(entry => entry.standing !== 'excluded');
+  const listed = entries.filter(entry => entry.membership !== 'excluded');
   const transactions = setOutcome(listed, 'contradicted');
   const last = listed.at(-1);
   if (last?.amountCents !== null) {
@@ -210,11 +214,11 @@ function settleUnsolved(entries, previousCents, balanceCents) {
  * a few in a text layer that otherwise reconciles. Those are in the document,
  * and the checks must see them as printed. Any other break may be a misreading.
  */
-export function isReadingSound(account) {
+export function isReadingReliable(account) {
   const isClearlyPrinted = entry =>
     entry.outcome === 'confirmed' ||
     (entry.signBasis === 'printed' &&
-      entry.standing === 'regular' &&
+      entry.membership === 'regular' &&
       !entry.amount.span.isOcr);
   return (
     countConfirmed(account) > 0 &&

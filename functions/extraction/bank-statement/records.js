@@ -7,7 +7,7 @@ import {
 } from '../layout/index.js';
 import { findDates } from '../text/index.js';
 import { deriveBalances } from './balances.js';
-import { isReadingSound } from './reconciliation.js';
+import { isReadingReliable } from './reconciliation.js';
 import { findHintedSign } from './signs.js';
 
 // A card purchase can be dated a few days before the period in which it posts.
@@ -29,7 +29,7 @@ function getAmountConfidence(entry, isBreakPrinted) {
     findHintedSign(entry.description) !== 1;
   const isClear =
     entry.outcome === 'untested' &&
-    entry.standing === 'regular' &&
+    entry.membership === 'regular' &&
     entry.signBasis !== 'guessed' &&
     entry.feeCents === 0 &&
     !(entry.amount.isPlain && entry.amount.span.isOcr) &&
@@ -95,7 +95,7 @@ function getEntryBox({ lines }) {
  * `dates` holds the calendar date of each of its transactions.
  */
 export function buildTransactions(account, { dates, period, isIncomplete }) {
-  const isBreakPrinted = !isIncomplete && isReadingSound(account);
+  const isBreakPrinted = !isIncomplete && isReadingReliable(account);
   const dateDoubts = listDateDoubts(account.transactions, dates, period);
   const drafts = account.transactions
     .map((entry, index) => ({
@@ -177,14 +177,18 @@ function hasDoubtfulEnd(transactions) {
 }
 
 function mayBeMisread(account) {
-  return account.breaks.length > 0 && !isReadingSound(account);
+  return account.breaks.length > 0 && !isReadingReliable(account);
 }
 
-function getBalanceConfidence({ isConfirmed, hasRival, key, span }, isTested) {
+function getBalanceConfidence(
+  { isConfirmed, hasConflictingCandidate, key, span },
+  isTested,
+) {
   if (isConfirmed) {
     return CONFIDENCE.verified;
   }
-  const isUnambiguous = ['opening', 'closing'].includes(key) && !hasRival;
+  const isUnambiguous =
+    ['opening', 'closing'].includes(key) && !hasConflictingCandidate;
   return isUnambiguous && !isTested && !span.isOcr
     ? CONFIDENCE.printed
     : CONFIDENCE.uncertain;

@@ -11,7 +11,7 @@ const SIGN_BY_KEY = { debit: -1, credit: 1 };
  */
 export function applySigns(entries) {
   const amounts = entries
-    .filter(entry => entry.amount && entry.standing === 'regular')
+    .filter(entry => entry.amount && entry.membership === 'regular')
     .map(entry => entry.amount);
   const conventions = {
     unmarkedSign: findUnmarkedSign(amounts),

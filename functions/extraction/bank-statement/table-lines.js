@@ -24,7 +24,7 @@ const BALANCE_CAPTION = /^(?:running )?bal(?:ance)?[.:]?$/i;
  * @property {number} feeCents The magnitude of a second amount that may be a fee, or 0.
  * @property {Figure|null} balance
  * @property {string|null} labelKey Set on a balance or total row: a key of ROW_LABELS.
- * @property {'regular'|'detached'|'excluded'} standing Set by `readTable`.
+ * @property {'regular'|'detached'|'excluded'} membership Set by `readTable`.
  * @property {string|null} sectionKey Set by `readTable`: a key of SECTION_HEADINGS.
  * @property {boolean} isUnderHeader Set by `readTable`.
  */
@@ -45,7 +45,7 @@ export function readTableLine(parts, columns, stackedLine) {
   let balance = null;
   const caption = parts.texts.find(span => BALANCE_CAPTION.test(span.text));
   for (const figure of parts.figures) {
-    const column = isStrayNumber(figure, parts)
+    const column = isIsolatedNumber(figure, parts)
       ? null
       : findMoneyColumn(columns, figure);
     const isCaptionedBalance = figure.isInline && Boolean(caption);
@@ -82,7 +82,7 @@ export function readTableLine(parts, columns, stackedLine) {
     feeCents: findFee(parts, columns, { amount, balance })?.magnitudeCents ?? 0,
     balance,
     labelKey: null,
-    standing: 'regular',
+    membership: 'regular',
     sectionKey: null,
     isUnderHeader: false,
   };
@@ -128,7 +128,7 @@ function isPeriodRow(row) {
 }
 
 // A page number or a year can stand under a money column.
-function isStrayNumber({ isPlain, span }, { dates, figures, texts }) {
+function isIsolatedNumber({ isPlain, span }, { dates, figures, texts }) {
   const isMisreadAmount =
     span.isOcr && texts.length > 0 && MISREAD_AMOUNT.test(span.text);
   return (

@@ -10,9 +10,9 @@ const UNPOSTED_CELL =
  * Reads every row from the first header onwards. Columns stay in force across
  * page breaks until another header replaces them.
  *
- * Each line gets a `standing`: 'regular' inside the table, 'detached' when it
+ * Each line gets a `membership`: 'regular' inside the table, 'detached' when it
  * may be outside it, and 'excluded' in a part that does not list posted
- * transactions. The running balance can overrule the last two.
+ * transactions. The running balance can override the last two.
  *
  * @param {object} layout `headers` from `findTableHeaders`, or `columns` for
  *   the whole statement; `isStacked` when balances are printed under amounts.
@@ -20,7 +20,7 @@ const UNPOSTED_CELL =
  */
 export function readTable(rowParts, layout) {
   const runs = readRuns(rowParts, layout);
-  runs.forEach(setStandings);
+  runs.forEach(setMemberships);
   const lines = runs.flat();
   excludeAfterClosing(lines);
   return lines;
@@ -61,7 +61,7 @@ function readRuns(rowParts, { headers, isStacked, columns: inferredColumns }) {
   return runs;
 }
 
-function setStandings(run) {
+function setMemberships(run) {
   const isInTable = run.some(
     line => line.dates.length > 0 || line.isUnderHeader,
   );
@@ -74,9 +74,9 @@ function setStandings(run) {
     const mayBeText =
       line.amount?.mayBeText && !line.balance && line.dates.length === 0;
     if (isExcluded) {
-      line.standing = 'excluded';
+      line.membership = 'excluded';
     } else if (!isInTable || mayBeText) {
-      line.standing = 'detached';
+      line.membership = 'detached';
     }
   }
 }
@@ -93,12 +93,12 @@ function excludeAfterClosing(lines) {
       isClosed = false;
     }
     if (isClosed) {
-      line.standing = 'excluded';
+      line.membership = 'excluded';
     }
     hasDate ||= line.dates.length > 0;
     hasTransactions ||=
       hasDate &&
-      line.standing === 'regular' &&
+      line.membership === 'regular' &&
       line.amount !== null &&
       !line.labelKey;
     isClosed ||= hasTransactions && line.labelKey === 'closing';

@@ -1,4 +1,4 @@
-import { compilePhrases } from '../forms/phrases.js';
+import { compilePhrases } from '../text/index.js';
 
 export const COLUMN_HEADINGS = compilePhrases({
   date: `date, transaction date, trans date, txn date, tran date, posted,

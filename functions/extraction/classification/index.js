@@ -6,7 +6,7 @@ const MIN_LEAD_RATIO = 2;
 
 /**
  * Returns the kind that `pages` plainly are, or null when their wording does
- * not clearly favour one. Each distinct phrase counts once, so a statement full
+ * not clearly indicate one. Each distinct phrase counts once, so a statement full
  * of "net pay" deposits is still a statement.
  */
 export function detectKind(pages) {

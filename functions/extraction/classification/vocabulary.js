@@ -1,4 +1,4 @@
-import { compilePhrases } from '../forms/phrases.js';
+import { compilePhrases } from '../text/index.js';
 
 /** Phrases that are typical of one kind of document and rare in the others. */
 export const KIND_CUES = compilePhrases(

@@ -1,4 +1,4 @@
-import { compilePhrases } from './phrases.js';
+import { compilePhrases } from '../text/index.js';
 
 export const BUSINESS_LABELS = compilePhrases({
   businessIncome: `total business income, gross business income,

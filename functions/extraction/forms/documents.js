@@ -9,17 +9,22 @@ import { indexFields } from '../layout/index.js';
 export function splitDocuments(pages, identifyPage) {
   const documents = [];
   for (const page of pages) {
-    const facts = Object.entries(identifyPage(page)).filter(
+    const identityEntries = Object.entries(identifyPage(page)).filter(
       ([, value]) => value,
     );
     const identity = documents.at(-1)?.identity;
     const isContinuation =
       identity &&
-      facts.every(([name, value]) => (identity[name] ?? value) === value);
+      identityEntries.every(
+        ([name, value]) => (identity[name] ?? value) === value,
+      );
     if (!isContinuation) {
       documents.push({ identity: {}, pages: [] });
     }
-    Object.assign(documents.at(-1).identity, Object.fromEntries(facts));
+    Object.assign(
+      documents.at(-1).identity,
+      Object.fromEntries(identityEntries),
+    );
     documents.at(-1).pages.push(page);
   }
   return documents;

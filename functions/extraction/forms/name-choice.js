@@ -10,8 +10,8 @@ import { cleanName, scorePersonName } from '../text/index.js';
 
 const MAX_CANDIDATE_COUNT = 20;
 const MIN_CLEAR_SCORE = 1;
-const MIN_UNRIVALLED_SCORE = 0.5;
-const MIN_CONTESTED_SCORE = 1.3;
+const MIN_CANDIDATE_SCORE = 0.5;
+const MIN_SCORE_WITH_CONFLICT = 1.3;
 const MIN_LEAD_SCORE = 0.2;
 const AGREEMENT_SCORE = 0.5;
 const NAME_PARTS_SCORE = 2;
@@ -54,7 +54,7 @@ function isPrefixOfOtherName({ text }, candidates) {
   const prefix = `${listNameWords(text).join(' ')} `;
   return candidates.some(
     other =>
-      scorePersonName(other.text) >= MIN_UNRIVALLED_SCORE &&
+      scorePersonName(other.text) >= MIN_CANDIDATE_SCORE &&
       listNameWords(other.text).join(' ').startsWith(prefix),
   );
 }
@@ -93,27 +93,29 @@ export function chooseNameField(name, candidates) {
   return buildTextField(name, best.text, confidence, best.span);
 }
 
-// Against a credible rival, position alone is not enough: it takes a label or a second printing.
+// When a candidate in `others` competes, `best` needs a label or a second printing.
 function isClearChoice(best, others) {
   const words = listNameWords(best.text);
-  const rivals = others.filter(
-    ({ text, score }) => text !== best.text && score >= MIN_UNRIVALLED_SCORE,
+  const competingCandidates = others.filter(
+    ({ text, score }) => text !== best.text && score >= MIN_CANDIDATE_SCORE,
   );
   if (best.totalScore < MIN_CLEAR_SCORE) {
-    return rivals.length === 0 && best.score >= MIN_UNRIVALLED_SCORE;
+    return (
+      competingCandidates.length === 0 && best.score >= MIN_CANDIDATE_SCORE
+    );
   }
-  return rivals
+  return competingCandidates
     .filter(({ text }) => !hasOverlap(listNameWords(text), words))
     .every(
       ({ totalScore }) =>
         best.totalScore >=
-        Math.max(MIN_CONTESTED_SCORE, totalScore + MIN_LEAD_SCORE),
+        Math.max(MIN_SCORE_WITH_CONFLICT, totalScore + MIN_LEAD_SCORE),
     );
 }
 
 /**
  * Lists as candidates the unlabelled names at the top of `pages`, each scored
- * by `scoreName(text)`, so that it is clear only when repeated or unrivalled.
+ * by `scoreName(text)`, so that it is clear only when repeated or when no other candidate competes.
  */
 export function listTitleNames(pages, scoreName, rowCount = TITLE_ROW_COUNT) {
   return pages

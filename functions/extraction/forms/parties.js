@@ -9,9 +9,8 @@ import {
   joinSpans,
   sliceSpan,
 } from '../layout/index.js';
-import { findAbns, hasLegalSuffix } from '../text/index.js';
+import { compilePhrases, findAbns, hasLegalSuffix } from '../text/index.js';
 import { takeLeadingName } from './name-choice.js';
-import { compilePhrases } from './phrases.js';
 
 const MAX_HEADING_DISTANCE_ROWS = 5;
 const MAX_HEADING_WORD_COUNT = 6;

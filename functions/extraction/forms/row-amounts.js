@@ -33,7 +33,7 @@ export function splitRowItems(row) {
     let offset = 0;
     for (const match of [...listAmountMatches(cell, row), null]) {
       const text = sliceSpan(cell, offset, match?.index);
-      if (text && !isFurniture(text.text)) {
+      if (text && !isBoilerplate(text.text)) {
         if (items.at(-1).amounts.length > 0) {
           items.push({ labelSpans: [], amounts: [] });
         }
@@ -72,8 +72,8 @@ export function findItemCode(row) {
   return isBeforeText ? code.trim() : null;
 }
 
-// What a form prints around its amounts: box codes, "$", ".00" and the loss box.
-function isFurniture(text) {
+// Matches the boilerplate around a form's amounts: box codes, "$", ".00" and the loss box.
+function isBoilerplate(text) {
   return !/\p{L}{3}|\p{L}\p{Ll}/u.test(text.replace(/AUD|loss|nil/gi, ''));
 }
 
@@ -86,7 +86,7 @@ function listAmountMatches(cell, row) {
     .replace(BOX_CODE, code => ' '.repeat(code.length));
   // OCR reads the letter of a box as a digit.
   const isBoxCode = cell.isOcr && /^[1-9]$/.test(text);
-  const isBare = isFurniture(text) && !isItemCode && !isBoxCode;
+  const isBare = isBoilerplate(text) && !isItemCode && !isBoxCode;
   return [...text.matchAll(NUMBER)].filter(
     match =>
       (isBare || WRITTEN_AMOUNT.test(match[0])) &&

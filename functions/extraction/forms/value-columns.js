@@ -1,7 +1,10 @@
 import { sortBy, sumBy } from '../../domain/collections.js';
 import { findColumn, getHorizontalOverlap } from '../layout/index.js';
-import { findDates, findFinancialYears } from '../text/index.js';
-import { compilePhrases } from './phrases.js';
+import {
+  compilePhrases,
+  findDates,
+  findFinancialYears,
+} from '../text/index.js';
 
 const MAX_HEADING_WORD_COUNT = 7;
 const NOTE_NUMBER = /^\d\d?$/;

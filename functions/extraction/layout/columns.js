@@ -54,7 +54,7 @@ export function findColumn(columns, span) {
   return bestColumn;
 }
 
-// Narrow columns put their headings a mere space apart: "Units Rate Amount" is one cell.
+// Narrow columns put their headings one space apart: "Units Rate Amount" is one cell.
 function splitHeadings(cell, getKey) {
   const headings = [];
   let words = cell.words;
@@ -95,9 +95,11 @@ function joinWrappedHeading(heading, upperCells, getKey) {
 
 // "Amount" twice under "This pay" and "Year to date" pairs up in order, wherever those are aligned.
 function findGroup(column, columns, groups) {
-  const twins = columns.filter(other => other.key && other.key === column.key);
-  if (twins.length > 1 && twins.length <= groups.length) {
-    return groups.slice(-twins.length)[twins.indexOf(column)];
+  const sameKeyColumns = columns.filter(
+    other => other.key && other.key === column.key,
+  );
+  if (sameKeyColumns.length > 1 && sameKeyColumns.length <= groups.length) {
+    return groups.slice(-sameKeyColumns.length)[sameKeyColumns.indexOf(column)];
   }
   return groups.find(group => getHorizontalOverlap(group, column) > 0);
 }

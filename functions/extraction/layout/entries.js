@@ -1,6 +1,6 @@
 import { readColumns } from './columns.js';
 import { attachHeadings, findFigureColumn } from './figure-headings.js';
-import { dropForeignCells, startsUnlabelledPanel } from './panels.js';
+import { dropOtherPanelCells, startsUnlabelledPanel } from './panels.js';
 import { findNeighbour, findSection, isInGrid } from './sections.js';
 import { getHorizontalOverlap, getLineGap, joinSpans } from './spans.js';
 import { splitRow } from './tokens.js';
@@ -135,7 +135,7 @@ function isInsideEntry(token, { cells, figures }) {
 
 function buildEntry({ cells, figures }, upperRows, lowerTokens) {
   const nearRows = upperRows.slice(0, MAX_LOOKBACK_ROWS);
-  const labelCells = dropForeignCells(cells, figures, nearRows, lowerTokens);
+  const labelCells = dropOtherPanelCells(cells, figures, nearRows, lowerTokens);
   const span = joinSpans([...labelCells, ...figures]);
   return {
     ...span,

@@ -16,19 +16,19 @@ const MIN_GRID_WIDTH = 3;
 /** Returns the column over `figure`. It stays in force down the page until a header row replaces it. */
 export function findFigureColumn(figure, upperRows) {
   const index = upperRows.findIndex(row => findRowColumn(row, figure));
-  // A header can be spread over two rows, with the heading squarely over the figure in the upper.
+  // A header can be spread over two rows, with the heading directly over the figure in the upper.
   const columns =
     index === -1
       ? []
       : upperRows
           .slice(index, index + 2)
           .map(row => findRowColumn(row, figure));
-  const isSquarelyOver = column =>
+  const isDirectlyOver = column =>
     column && getHorizontalOverlap(column, figure) > 0;
   return (
-    (!isSquarelyOver(columns[0]) &&
+    (!isDirectlyOver(columns[0]) &&
     columns[1]?.key &&
-    isSquarelyOver(columns[1])
+    isDirectlyOver(columns[1])
       ? columns[1]
       : columns[0]) ?? null
   );
@@ -45,13 +45,15 @@ export function attachHeadings(figures, upperRows) {
   );
   return figures.map((figure, index) => {
     const heading = headings[index];
-    const sharers = figures.filter(
+    const siblingFigures = figures.filter(
       (_, other) => heading && headings[other]?.words[0] === heading.words[0],
     );
     return {
       ...figure,
       heading:
-        sharers.length > 1 ? takeOwnWords(heading, figure, sharers) : heading,
+        siblingFigures.length > 1
+          ? takeOwnWords(heading, figure, siblingFigures)
+          : heading,
     };
   });
 }
@@ -111,9 +113,9 @@ function joinUpperLine(cell, upperRows) {
 }
 
 // The headings of narrow columns run together in one cell.
-function takeOwnWords(heading, figure, sharers) {
+function takeOwnWords(heading, figure, siblingFigures) {
   const words = heading.words.filter(word =>
-    sharers.every(
+    siblingFigures.every(
       other =>
         getHorizontalOverlap(word, other) <= getHorizontalOverlap(word, figure),
     ),

@@ -7,7 +7,7 @@ const MAX_EDGE_OFFSET_POINTS = 8;
  * Drops those of the label `cells` that belong to a panel on the left, such as a sidebar or the
  * heading of another table. The rows above and below show where the table of `figures` begins.
  */
-export function dropForeignCells(cells, figures, nearRows, lowerTokens) {
+export function dropOtherPanelCells(cells, figures, nearRows, lowerTokens) {
   if (cells.length < 2) {
     return cells;
   }

@@ -26,7 +26,7 @@ const MISSING_SPACE = new RegExp(
 );
 const SURROUNDING_PUNCTUATION =
   /^(?:[=:*[@×'‘"~_]|[.,](?=\d+[.,]))+|[.,;:*#^!'’\]]+$/g;
-// OCR reads a decimal point with a speck over it as a colon. A time has at most two digits before one.
+// OCR reads a decimal point with scan noise over it as a colon. A time has at most two digits before one.
 const COLON_AS_DECIMAL_POINT = /(?<=\d{3}):(?=\d\d-?$)/;
 
 /**

@@ -49,7 +49,7 @@ export function readEmploymentLetter(pages) {
 }
 
 // The first candidate is taken, and is uncertain when another differs from it.
-function buildUnanimousField(name, candidates) {
+function buildFirstCandidateField(name, candidates) {
   if (candidates.length === 0) {
     return null;
   }
@@ -105,10 +105,10 @@ function findStartDate(pages, sentences) {
     ...listHireEventDates(pages),
   ];
   if (hireDates.length > 0) {
-    return buildUnanimousField('startDate', hireDates);
+    return buildFirstCandidateField('startDate', hireDates);
   }
   // Any other date may be that of a later role or pay rate.
-  const field = buildUnanimousField('startDate', [...stated, ...implied]);
+  const field = buildFirstCandidateField('startDate', [...stated, ...implied]);
   return field && { ...field, confidence: CONFIDENCE.uncertain };
 }
 
@@ -125,7 +125,7 @@ function findEmploymentBasis(sentences) {
         span: sliceSpan(sentence, start, end),
       })),
   );
-  const field = buildUnanimousField('employmentBasis', candidates);
+  const field = buildFirstCandidateField('employmentBasis', candidates);
   const mayHaveConverted =
     field?.valueText === 'casual' &&
     sentences.some(({ text }) => /\bpermanent\b/i.test(text));

@@ -2,7 +2,7 @@ import { groupBy } from '../../domain/collections.js';
 import { joinCharacterBoxes } from '../forms/character-boxes.js';
 import { buildDocument, splitDocuments } from '../forms/documents.js';
 import { listYearMentions } from '../forms/financial-year.js';
-import { removeSpecks } from '../forms/specks.js';
+import { removeScanNoise } from '../forms/scan-noise.js';
 import { findTitleKey } from '../forms/titles.js';
 import { CONFIDENCE } from '../layout/index.js';
 import { readEmploymentLetter } from './employment-letter.js';
@@ -42,7 +42,7 @@ const SUBTYPES = {
  */
 export function extractOtherDocuments(pages) {
   return splitDocuments(
-    pages.map(removeSpecks).map(joinCharacterBoxes),
+    pages.map(removeScanNoise).map(joinCharacterBoxes),
     identifyPage,
   ).flatMap(extractDocuments);
 }

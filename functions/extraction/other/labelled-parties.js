@@ -30,7 +30,7 @@ function findRole({ key, party, text }) {
   return scorePersonName(text) > 0 ? 'employee' : null;
 }
 
-// Between equal labels, the text that reads more like a name wins.
+// Between equal labels, the text that has the higher name score is preferred.
 function scoreLabelledName({ key, text }) {
   const labelScore = key === 'name' ? BARE_LABEL_SCORE : LABEL_SCORE;
   return (

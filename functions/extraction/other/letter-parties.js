@@ -78,7 +78,7 @@ function listShortNames(sentences, isToEmployee) {
     .flatMap(({ text }) => listNameWords(text));
 }
 
-// The addressee is the employee only in a letter that speaks of "your" employment.
+// The addressee is the employee only in a letter that refers to "your" employment.
 function listEmployees(pages, sentences) {
   const signOffIndex = sentences.findIndex(({ text }) => SIGN_OFF.test(text));
   const body =

@@ -40,7 +40,7 @@ const SUPER_RATE =
 export function findAnnualSalary(sentences, { isCasual }) {
   const letterText = sentences.map(sentence => sentence.text).join(' ');
   const mentions = removeSuperseded(sentences.flatMap(listMentions), sentences);
-  // A casual's hours are not assured, so an hourly rate gives no annual figure.
+  // A casual's hours are not guaranteed, so an hourly rate gives no annual figure.
   const annualHours = isCasual ? null : findAnnualHours(letterText);
   const [best, ...others] = mentions
     .filter(mention => mention.key in SCORE_BY_KEY)
@@ -57,13 +57,13 @@ export function findAnnualSalary(sentences, { isCasual }) {
   if (!best) {
     return null;
   }
-  const hasRival = others.some(
+  const hasConflictingCandidate = others.some(
     other =>
       other.score >= best.score - 1 &&
       Math.abs(other.annualCents / best.annualCents - 1) > MAX_ROUNDING_SHARE,
   );
   const isClear =
-    !hasRival &&
+    !hasConflictingCandidate &&
     !best.isAssumed &&
     !FUTURE_PAY.test(best.textBefore) &&
     !PAST_PAY.test(best.textBefore) &&

@@ -1,4 +1,4 @@
-import { compilePhrases } from '../forms/phrases.js';
+import { compilePhrases } from '../text/index.js';
 
 export const TITLES = compilePhrases({
   incomeStatement: `payment summary, payg payment summary, payg summary,

@@ -172,7 +172,7 @@ function findRule(text) {
   return (first?.role === 'earning' && others.find(isSubject)) || first;
 }
 
-// An approximate match gives way to a closer one of the same words in a later rule.
+// An approximate match is overridden by a closer one of the same words in a later rule.
 function listRules(text) {
   const matches = LABEL_RULES.flatMap(rule => {
     const match = rule.vocabulary.matchWithin(text);
@@ -180,12 +180,12 @@ function listRules(text) {
       ? { ...rule, ...match }
       : [];
   });
-  const isOverruled = match =>
+  const isOverridden = match =>
     matches.some(
       other =>
         other.distance < match.distance &&
         other.start <= match.start &&
         other.end >= match.end,
     );
-  return matches.filter(match => !isOverruled(match));
+  return matches.filter(match => !isOverridden(match));
 }

@@ -103,15 +103,17 @@ function listHorizontalSplits({ rows }) {
 
 // Two payslips side by side print each heading twice in its row, one payslip's width apart.
 function listVerticalSplits({ rows }) {
-  const findTwin = ({ cells: [first, ...others] }) =>
+  const findDuplicateCell = ({ cells: [first, ...others] }) =>
     others.find(cell => hasSameWording(cell, first));
-  const row = rows.slice(0, MAX_HEADING_ROW_COUNT).find(findTwin);
+  const row = rows.slice(0, MAX_HEADING_ROW_COUNT).find(findDuplicateCell);
   if (!row) {
     return [];
   }
   const words = rows.flatMap(other => other.words);
   const boundary =
-    Math.min(...rows.map(other => other.left)) + findTwin(row).left - row.left;
+    Math.min(...rows.map(other => other.left)) +
+    findDuplicateCell(row).left -
+    row.left;
   const isLeft = word => (word.left + word.right) / 2 < boundary;
   return [[words.filter(isLeft), words.filter(word => !isLeft(word))]];
 }

@@ -8,7 +8,7 @@ import {
 } from '../forms/financial-year.js';
 import { readItems } from '../forms/items.js';
 import { splitPanels } from '../forms/panels.js';
-import { removeSpecks } from '../forms/specks.js';
+import { removeScanNoise } from '../forms/scan-noise.js';
 import { splitTableRows } from '../forms/table-rows.js';
 import { findTitleKey } from '../forms/titles.js';
 import { CONFIDENCE } from '../layout/index.js';
@@ -19,7 +19,7 @@ import { findSalary } from './salary.js';
 import { isInBusinessSchedule, partitionItems } from './schedules.js';
 import { findTaxableIncome } from './taxable-income.js';
 import {
-  FOREIGN_FIGURE_WORDS,
+  EXCLUDED_FIGURE_WORDS,
   GENERIC_TITLES,
   RETURN_LABELS,
   SECTION_HEADINGS,
@@ -35,7 +35,7 @@ const PERSONAL_ITEM = /medicare|salary or wages|work-related|date of birth/i;
  */
 export function extractTaxReturns(pages) {
   return splitDocuments(
-    pages.map(removeSpecks).map(joinCharacterBoxes),
+    pages.map(removeScanNoise).map(joinCharacterBoxes),
     identifyPage,
   ).map(document => {
     const subtype = document.identity.subtype ?? inferSubtype(document.pages);
@@ -82,7 +82,7 @@ function findFields(pages, subtype) {
     splitTableRows(readItems(pages, SECTION_HEADINGS), findBusinessKey),
     RETURN_LABELS,
   )
-    .filter(item => !isForeignItem(item, Number(financialYear?.valueText)))
+    .filter(item => !isExcludedItem(item, Number(financialYear?.valueText)))
     .map(item =>
       item.key === 'entityNet' && !(isEntity && item.isWholeLabel)
         ? { ...item, key: 'otherIncome' }
@@ -124,8 +124,8 @@ function findFields(pages, subtype) {
 }
 
 // A table can have one row for each year.
-function isForeignItem({ label, row }, financialYear) {
+function isExcludedItem({ label, row }, financialYear) {
   const [rowYear] = findFinancialYears(row.cells[0].text);
   const isOtherYear = rowYear?.start === 0 && rowYear.year < financialYear;
-  return isOtherYear || Boolean(FOREIGN_FIGURE_WORDS.matchWithin(label));
+  return isOtherYear || Boolean(EXCLUDED_FIGURE_WORDS.matchWithin(label));
 }

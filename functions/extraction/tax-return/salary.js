@@ -161,7 +161,7 @@ function testTotalIncome(items, payments, businessNet) {
     return false;
   }
   const [first] = payments;
-  const restsOnLabel =
+  const dependsOnLabel =
     payments.length === 1 && !first.isSubtotalled && !isPayerRow(first);
-  return restsOnLabel ? testLabel(first, items) : null;
+  return dependsOnLabel ? testLabel(first, items) : null;
 }

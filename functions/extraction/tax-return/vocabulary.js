@@ -1,4 +1,4 @@
-import { compilePhrases } from '../forms/phrases.js';
+import { compilePhrases } from '../text/index.js';
 
 export const TITLES = compilePhrases({
   individualReturn: `individual tax return, tax return for individuals,
@@ -75,8 +75,8 @@ export const RETURN_LABELS = compilePhrases({
 });
 
 /** Words that make a figure someone else's, another year's or a threshold. */
-export const FOREIGN_FIGURE_WORDS = compilePhrases({
-  foreign: `spouse, spouses, partners taxable, previous, previously, original,
+export const EXCLUDED_FIGURE_WORDS = compilePhrases({
+  excluded: `spouse, spouses, partners taxable, previous, previously, original,
     last year, prior year taxable, family income, combined, if your, is over,
     exceeds, more than, less than`,
 });

@@ -49,7 +49,7 @@ function splitDecoration(text) {
     signMarker,
     isNegative: signMarker === 'minus' || signMarker === 'debit',
     hasCurrencySymbol: /\$|AUD|S/i.test(prefix + suffix),
-    hasLookalikes: digits !== number,
+    hasHomoglyphs: digits !== number,
     hasMisreadSymbol: /S/i.test(prefix),
   };
 }
@@ -74,7 +74,7 @@ export function parseAmount(text) {
   const hasSeparator = /[.,]/.test(parts.digits);
   const isCode =
     !hasSeparator &&
-    (parts.hasLookalikes ||
+    (parts.hasHomoglyphs ||
       parts.hasMisreadSymbol ||
       /^0\d/.test(dollarDigits));
   if (isCode || dollarDigits.length > MAX_DOLLAR_DIGIT_COUNT) {
@@ -86,7 +86,7 @@ export function parseAmount(text) {
     hasDecimals,
     hasCurrencySymbol: parts.hasCurrencySymbol,
     signMarker: parts.signMarker,
-    isRepaired: parts.hasLookalikes,
+    isRepaired: parts.hasHomoglyphs,
   };
 }
 

@@ -12,4 +12,4 @@ export {
 } from './names.js';
 export { repairDigits } from './ocr-digits.js';
 export { findPeriodEnded } from './period-lengths.js';
-export { createVocabulary } from './vocabulary.js';
+export { compilePhrases } from './phrases.js';

@@ -4,7 +4,7 @@ import { memoiseByText } from './memoise.js';
 const MIN_LENGTH_FOR_ONE_EDIT = 7;
 const MIN_LENGTH_FOR_TWO_EDITS = 14;
 const MAX_EDIT_COUNT = 2;
-// An edit outweighs the characters it can add, so an exact phrase is preferred.
+// The penalty exceeds the length that one edit can add, so an exact phrase is preferred.
 const EDIT_PENALTY = 3;
 
 // Case changes and digits end a token too, because OCR drops spaces.
@@ -19,7 +19,7 @@ const FOLDED_SPELLINGS = {
   '&': 'and',
 };
 
-function tokenise(text) {
+function tokeniseText(text) {
   return Array.from(text.matchAll(TOKEN), match => ({
     spelling: match[0]
       .toLowerCase()
@@ -43,7 +43,7 @@ function buildIndex(phrasesByKey, isExact) {
   let maxLength = 0;
   for (const [key, phrases] of Object.entries(phrasesByKey)) {
     for (const phrase of phrases) {
-      const spelling = tokenise(phrase)
+      const spelling = tokeniseText(phrase)
         .map(token => token.spelling)
         .join('');
       const editLimit = isExact ? 0 : getEditLimit(phrase);
@@ -84,7 +84,7 @@ function findEntry(index, spelling) {
 }
 
 function findBestMatch(index, text, { isStartAnchored, isEndAnchored }) {
-  const tokens = tokenise(text);
+  const tokens = tokeniseText(text);
   const startCount = isStartAnchored ? 1 : tokens.length;
   let best = { match: null, score: 0 };
   for (let first = 0; first < startCount; first++) {
@@ -120,7 +120,7 @@ function createMatcher(index, anchors) {
  * Compiles `{ key: [phrase, …] }` into three matchers: for the whole of a
  * text, its start, and any run of its words. They ignore case, spaces and
  * punctuation and, unless `isExact`, allow long phrases one or two edits. The
- * longest phrase wins, so list a confusable phrase under a key of its own.
+ * longest phrase is chosen, so list a confusable phrase under a key of its own.
  *
  * Each matcher returns `{ key, phrase, distance, start, end }` or null, where
  * `start` and `end` are character offsets in the text.

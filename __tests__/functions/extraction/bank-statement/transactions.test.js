@@ -138,7 +138,7 @@ test('estimates a date that OCR garbled and marks it', () => {
   expect(statement.ledger[1]).toBe('2026-12-18 50000?');
 });
 
-test('ignores specks on a scan', () => {
+test('ignores noise on a scan', () => {
   const statement = extractStatement(
     `${HEAD}
  .16 Dec   Cafe .             . 10:00 '             : 90.00`,

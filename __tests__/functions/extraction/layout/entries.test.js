@@ -3,7 +3,7 @@ import {
   findPairs,
   readEntries,
 } from '../../../../functions/extraction/layout/index.js';
-import { createVocabulary } from '../../../../functions/extraction/text/index.js';
+import { createVocabulary } from '../../../../functions/extraction/text/vocabulary.js';
 import { typesetPage } from '../../../support/typeset-page.js';
 
 const COLUMN_KEYS = {

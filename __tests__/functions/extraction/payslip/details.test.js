@@ -153,7 +153,7 @@ describe('employer and employee', () => {
     ).toBe('Tarni Okafor');
   });
 
-  test('corrects a lookalike letter in a name from OCR', () => {
+  test('corrects a homoglyph in a name from OCR', () => {
     expect(
       readField('employeeName', "Employee: Declan 0'Halloran", {
         textSource: 'ocr',

@@ -84,13 +84,13 @@ describe('alignSegments', () => {
 });
 
 test('estimateSkew straightens columns that converge in perspective', () => {
-  const project = (x, y) => ({
+  const projectPoint = (x, y) => ({
     x: 750 + (x - 750) * (1 + (y - 1000) / 16_000),
     y,
   });
   const segments = [200, 700, 1300].flatMap(x =>
     Array.from({ length: 15 }, (_, row) => ({
-      ...project(x, 300 + row * 100),
+      ...projectPoint(x, 300 + row * 100),
       width: 120,
       height: 20,
       angle: 0,
@@ -99,5 +99,5 @@ test('estimateSkew straightens columns that converge in perspective', () => {
 
   const { deskewPoint } = estimateSkew(segments, { width: 1500, height: 2000 });
 
-  expect(deskewPoint(project(1300, 1700)).x).toBeCloseTo(1300, -1);
+  expect(deskewPoint(projectPoint(1300, 1700)).x).toBeCloseTo(1300, -1);
 });

@@ -128,7 +128,7 @@ describe('needsOcr', () => {
       [buildImage(0, 800)],
     ],
     [
-      'text on full-page stationery',
+      'text on a full-page background image',
       false,
       buildWords('Gross', 120),
       [buildImage(0, 800)],

@@ -1,4 +1,4 @@
-import { createVocabulary } from '../../../../functions/extraction/text/index.js';
+import { createVocabulary } from '../../../../functions/extraction/text/vocabulary.js';
 
 const PHRASES = {
   gross: ['gross', 'total earnings'],

@@ -2,7 +2,7 @@ import { buildTextField, CONFIDENCE, sliceSpan } from '../../layout/index.js';
 import { cleanName, findAbns, scoreBusinessName } from '../../text/index.js';
 import { findBest } from '../amounts.js';
 import { findOwnCell, listCellsAbove } from './pairs.js';
-import { weighEvidence } from './evidence.js';
+import { computeWeightedScore } from './weighted-score.js';
 import { classifyLabel } from '../labels.js';
 
 const WEIGHTS = {
@@ -31,7 +31,7 @@ export function isOtherPartyText(text) {
 
 /**
  * Finds the employer's ABN among those of super funds, hosts and payroll providers.
- * @returns {{ abn: string, isValid: boolean, span: Span, cell: Span, isRivalled: boolean }|null}
+ * @returns {{ abn: string, isValid: boolean, span: Span, cell: Span, isAmbiguous: boolean }|null}
  */
 export function findEmployerAbn(pages) {
   const abns = pages
@@ -43,18 +43,18 @@ export function findEmployerAbn(pages) {
   const best = findBest(candidates, candidate => candidate.score);
   if (!best) {
     const footerAbn = abns.find(isAloneUnderTable);
-    return footerAbn ? { ...footerAbn, isRivalled: true } : null;
+    return footerAbn ? { ...footerAbn, isAmbiguous: true } : null;
   }
   return {
     ...best,
-    isRivalled: candidates.some(
+    isAmbiguous: candidates.some(
       other => other.abn !== best.abn && other.score === best.score,
     ),
   };
 }
 
 /** Builds the field for the result of `findEmployerAbn`. */
-export function buildAbnField({ abn, isValid, isRivalled, span }) {
+export function buildAbnField({ abn, isValid, isAmbiguous, span }) {
   // A failed checksum in a text layer is the document's own fault, which the checks report.
   const invalidConfidence = span.isOcr
     ? CONFIDENCE.doubtful
@@ -63,7 +63,7 @@ export function buildAbnField({ abn, isValid, isRivalled, span }) {
   return buildTextField(
     'employerAbn',
     abn,
-    isRivalled ? Math.min(confidence, CONFIDENCE.uncertain) : confidence,
+    isAmbiguous ? Math.min(confidence, CONFIDENCE.uncertain) : confidence,
     span,
   );
 }
@@ -111,7 +111,7 @@ function findOwnerText({ cell, span }) {
     ...listCellsAbove(labelCell, MAX_ROWS_ABOVE).map(other => other.text),
     leftCell?.text ?? '',
   ];
-  // "Quay Dental · ABN …" names its owner, however little the words say.
+  // "Quay Dental · ABN …" names its owner, whatever its business-name score.
   if (/[a-z] [·•–-] A/.test(textBefore)) {
     return textBefore;
   }
@@ -123,7 +123,7 @@ function findOwnerText({ cell, span }) {
 }
 
 function scoreAbn({ cell, isLabelled, isValid, ownerText }) {
-  return weighEvidence(WEIGHTS, {
+  return computeWeightedScore(WEIGHTS, {
     isLabelled,
     isValid,
     hasOwner: ownerText !== '',

@@ -149,7 +149,7 @@ export function listOtherDates(pages, excludedValues = []) {
     );
 }
 
-/** Reports whether two dates were read from the same place on a page. */
+/** Reports whether two dates were read from the same position on a page. */
 export function isSameDateText({ span: first }, { span: second }) {
   return (
     first.pageNumber === second.pageNumber &&

@@ -2,7 +2,7 @@ import { getLineGap, joinSpans } from '../../layout/index.js';
 import { isAddressLine } from '../../text/index.js';
 import { classifyLabel } from '../labels.js';
 import { OCCUPATIONS } from '../vocabulary/detail-labels.js';
-import { weighEvidence } from './evidence.js';
+import { computeWeightedScore } from './weighted-score.js';
 import {
   findOwnCell,
   isSamePosition,
@@ -87,7 +87,7 @@ function scoreLabelled({ source, nameWording }) {
     isFirstChoice: source.isFirstChoice,
     isLabelSpecific: !/^name$/i.test(source.label.text),
   };
-  return LABEL_SCORE + weighEvidence(LABELLED_WEIGHTS, evidence);
+  return LABEL_SCORE + computeWeightedScore(LABELLED_WEIGHTS, evidence);
 }
 
 function scoreUnlabelled(
@@ -95,7 +95,7 @@ function scoreUnlabelled(
   { otherValues, addressees, greetedNames },
 ) {
   const isAmong = values => values.some(value => isSamePosition(value, span));
-  return weighEvidence(UNLABELLED_WEIGHTS, {
+  return computeWeightedScore(UNLABELLED_WEIGHTS, {
     nameWording,
     headsAddress: isOverAddress(cell),
     isAddressee: isAmong(addressees) || TITLE_PREFIX.test(cell.text),

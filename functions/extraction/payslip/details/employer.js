@@ -18,7 +18,7 @@ import {
   listCellsAbove,
   listFirstValues,
 } from './pairs.js';
-import { weighEvidence } from './evidence.js';
+import { computeWeightedScore } from './weighted-score.js';
 import { findNextLine, findPreviousLine } from './wrapped-names.js';
 import { classifyLabel } from '../labels.js';
 
@@ -159,7 +159,7 @@ function scoreEmployer(cell, name, { labelledValues, otherValues, abnCells }) {
   const { rows } = cell.page;
   const isInLetterhead = cell.rowIndex < LETTERHEAD_ROW_COUNT;
   const bodyHeight = getHeight(rows[Math.floor(rows.length / 2)]);
-  return weighEvidence(WEIGHTS, {
+  return computeWeightedScore(WEIGHTS, {
     isLabelled,
     businessWording,
     isNearAbn: isAmong(abnCells),

@@ -40,7 +40,7 @@ export function findFrequency(pages, pairs, { start, end }) {
     };
   }
   const cells = pages.flatMap(page => page.rows.flatMap(row => row.cells));
-  // "Fortnight ending" outranks the "W/E" of its timesheet rows.
+  // "Fortnight ending" takes precedence over the "W/E" of its timesheet rows.
   const labelMentions = listMentions(
     [start?.label, end?.label].filter(Boolean),
   ).filter(({ key }) => key !== 'weekly');

@@ -7,7 +7,7 @@ const OCR_CONFUSIONS = [
   [/(?<![\da-z])0(?=['’]?[A-Za-z]{2})/g, 'O'],
 ];
 
-/** Corrects lookalike letters in `text` when `span` came from OCR. The length does not change. */
+/** Corrects homoglyphs in `text` when `span` came from OCR. The length does not change. */
 export function repairName(text, span) {
   return span.isOcr
     ? OCR_CONFUSIONS.reduce(

@@ -11,7 +11,7 @@ import {
 import { inferFrequency, isNearPeriodEnd, isPayPeriod } from './period.js';
 
 // With more dates than this, as on a timesheet, two of them span a week by chance.
-const MAX_LOOSE_DATE_COUNT = 4;
+const MAX_UNLABELLED_DATE_COUNT = 4;
 
 /**
  * Finds the first and last day of the pay period. A length of exactly a week, a fortnight or a
@@ -39,7 +39,7 @@ export function findPeriodDates(pages, pairs, nearDate) {
   const agreesWithLabels = ({ start, end }) =>
     (starts[0] ?? start).date === start.date &&
     [start.date, end.date].includes((ends[0] ?? end).date);
-  const looseDates = listOtherDates(
+  const unlabelledDates = listOtherDates(
     pages,
     listDates('payDate', 'possiblePayDate', 'otherDate', 'startDate'),
   );
@@ -49,7 +49,7 @@ export function findPeriodDates(pages, pairs, nearDate) {
       ...listUnlabelledPeriods(pages, nearDate),
     ],
     listMonthPeriods(pages),
-    listLoosePeriods(looseDates),
+    listDatePairPeriods(unlabelledDates),
   ]
     .map(periods =>
       periods.filter(
@@ -65,7 +65,7 @@ export function findPeriodDates(pages, pairs, nearDate) {
   if (starts.length + ends.length === 0) {
     const [payDate] = listDates('payDate', 'possiblePayDate');
     return payDate
-      ? guessLoneDate(looseDates, listDates('from'), payDate.date)
+      ? guessLoneDate(unlabelledDates, listDates('from'), payDate.date)
       : {};
   }
   return {
@@ -79,10 +79,11 @@ function chooseEnd(ends, nearDate) {
   const nearEnds = ends.filter(
     ({ date }) => !nearDate || isNearPeriodEnd(nearDate, date),
   );
-  const twins = nearEnds.filter(
+  const sameLabelEnds = nearEnds.filter(
     ({ label }) => label.text === ends[0].label.text,
   );
-  const end = findBest(twins, ({ date }) => Date.parse(date)) ?? ends[0];
+  const end =
+    findBest(sameLabelEnds, ({ date }) => Date.parse(date)) ?? ends[0];
   const isPlausible =
     nearEnds.includes(end) &&
     ends.every(({ date }) => date <= ends[0].date) &&
@@ -98,8 +99,9 @@ function isWidest(period, others) {
   );
 }
 
-function listLoosePeriods(dates) {
-  return new Set(dates.map(({ date }) => date)).size <= MAX_LOOSE_DATE_COUNT
+function listDatePairPeriods(dates) {
+  return new Set(dates.map(({ date }) => date)).size <=
+    MAX_UNLABELLED_DATE_COUNT
     ? combineDates(dates, dates)
     : [];
 }

@@ -120,7 +120,7 @@ function guessColumnRole({ text, rowKeys }) {
 // A header stays in force down the page, so it can reach entries that are no part of its table.
 function fitsHeader(figures, { section }) {
   const roles = figures.map(figure => figure.role);
-  const isMisfit = ({ column, role, value, text }) =>
+  const isMismatched = ({ column, role, value, text }) =>
     column?.bottom < section.top &&
     (column.key === 'description' ||
       (role === 'hours' &&
@@ -133,7 +133,9 @@ function fitsHeader(figures, { section }) {
   const hasFullRow =
     roles.includes('ytd') || (roles.includes('rate') && roles.length > 2);
   return (
-    !isPartlyRead && !isRunningText && (hasFullRow || !figures.some(isMisfit))
+    !isPartlyRead &&
+    !isRunningText &&
+    (hasFullRow || !figures.some(isMismatched))
   );
 }
 

@@ -8,7 +8,7 @@ const MAX_ROUNDED_QUANTITY = 200;
 
 /**
  * Finds three of `figures` such that hours × rate = amount. Timesheet days and multipliers form
- * products too, so one in the amount column wins, then the largest that does not multiply by one.
+ * products too, so one in the amount column is preferred, then the largest that does not multiply by one.
  * @returns {{ hours, rate, amount }|undefined}
  */
 export function findProduct(figures) {

@@ -167,7 +167,7 @@ function isHourCount({ label, rate, amount }) {
   );
 }
 
-// Words such as "YTD" in the label or the section heading outrank the column that a figure is under.
+// Words such as "YTD" in the label or the section heading take precedence over the column that a figure is under.
 function applyScope(item, wordedScope) {
   const { amount, ytd, block, figures, role } = item;
   const moneyFigures = figures.filter(figure => figure.isMoney);

@@ -20,8 +20,8 @@ const LINE_ROLES = new Set([
 ]);
 
 /**
- * Settles each item's `role` and `category` from its label, its section and its position in its
- * table. What the label alone said stays in `labelRole` and `labelCategory`. The role 'unplaced'
+ * Resolves each item's `role` and `category` from its label, its section and its position in its
+ * table. What the label alone said stays in `labelRole` and `labelCategory`. The role 'unassigned'
  * marks a probable leave balance or detail, which counts only if a sum needs it.
  */
 export function resolveRoles(items) {
@@ -41,7 +41,7 @@ function resolveBlock(items) {
     ? 'earning'
     : null;
   // A heading such as "Earnings" no longer applies after the line that closes its table.
-  let isPastSection = hasStrayHeading(items);
+  let isPastSection = hasUnrelatedHeading(items);
   for (const item of items) {
     const isFromHeading = item.sectionRole === item.block.key?.role;
     const sectionRole =
@@ -63,14 +63,14 @@ function resolveBlock(items) {
       labelCategory: item.category,
       sectionRole,
       category:
-        role === item.role ? item.category : getForeignCategory(item, role),
+        role === item.role ? item.category : getOverriddenCategory(item, role),
     });
   }
   return resolvedItems;
 }
 
 // "Coastal Super" among the employee's details is no heading for the wages under it.
-function hasStrayHeading([first, ...others]) {
+function hasUnrelatedHeading([first, ...others]) {
   return (
     ['super', 'payment', 'tax'].includes(first.block.key?.role) &&
     first.category === 'base' &&
@@ -124,7 +124,7 @@ function resolveRole(item, impliedRole) {
       isProduct ||
       block.isDetached ||
       (sectionRole !== 'leave' && item.amount?.text.includes('$'));
-    return role && isNamedLine ? role : 'unplaced';
+    return role && isNamedLine ? role : 'unassigned';
   }
   if (LINE_ROLES.has(sectionRole) && !isLabelDecisive(item)) {
     return sectionRole;
@@ -177,8 +177,8 @@ function isLabelDecisive({
   );
 }
 
-// The category of an item whose section overrules its label.
-function getForeignCategory(item, role) {
+// The category of an item whose section overrides its label.
+function getOverriddenCategory(item, role) {
   if (role === 'deduction') {
     return item.role === 'super' && item.timing === 'preTax'
       ? 'salarySacrifice'

@@ -14,7 +14,7 @@ const TOTAL_SCORE = 0.3;
  * @property {number} cents
  * @property {number} rank
  * @property {Item[]} items The printed amounts that it is read from.
- * @property {number} printCount How many places give this value.
+ * @property {number} printCount How many times this value is printed.
  * @property {number} score
  */
 

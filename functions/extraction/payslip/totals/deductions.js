@@ -108,15 +108,15 @@ function isPossibleDeduction({ role, labelRole, category, isTotal }) {
   if (role === 'super' || role === 'earning') {
     return category !== 'guarantee' && !isTotal;
   }
-  return [null, 'unplaced', 'deduction', 'reimbursement'].includes(role);
+  return [null, 'unassigned', 'deduction', 'reimbursement'].includes(role);
 }
 
-// An untaxed allowance can be paid on top of gross, but a mere subtotal must not pass for gross by
+// An untaxed allowance can be paid on top of gross, but a subtotal must not be accepted as gross by
 // leaving earnings out of it.
 function isPossibleAddition({ role, isTotal, timing }, isGrossLabelled) {
   return role === 'earning'
     ? timing === 'postTax' || (isGrossLabelled && !isTotal)
-    : [null, 'unplaced', 'reimbursement'].includes(role);
+    : [null, 'unassigned', 'reimbursement'].includes(role);
 }
 
 function isPossibleRefund(item, deductions) {

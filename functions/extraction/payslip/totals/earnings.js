@@ -69,7 +69,7 @@ export function listEarnings(items) {
   const itemised = lines.filter(
     item => !summaryLines.includes(item) && !isShift(item),
   );
-  // Beside a real table, a stray "Base hours 38.00" counts only if the sum needs it.
+  // Beside a real table, an isolated "Base hours 38.00" counts only if the sum needs it.
   const tabulated = groupByBlock(itemised)
     .filter(block => block.some(isTabulated))
     .flat();
@@ -104,7 +104,7 @@ function countDetails(block) {
 function isPossibleEarning(item) {
   const isUnclaimed =
     item.role === null ||
-    item.role === 'unplaced' ||
+    item.role === 'unassigned' ||
     item.labelRole === 'earning' ||
     (item.role === 'ignored' && item.sectionRole === 'earning') ||
     item.role === 'earning';

@@ -26,28 +26,28 @@ export function buildPayslipLines(items, reading) {
   const outgoingConfidence = getLineConfidence(reading.isNetBalanced);
   const preTaxItems = listPreTaxItems(items, reading);
   return buildLines([
-    ...draftEarnings(reading),
+    ...buildEarningDrafts(reading),
     ...(reading.tax ? listTaxParts(items, reading.tax.cents) : []).map(
       item => ({
-        ...draftLine('tax', item, getTotalConfidence('tax', reading)),
+        ...buildLineDraft('tax', item, getTotalConfidence('tax', reading)),
         category: item.category ?? 'payg',
       }),
     ),
     ...reading.deductions.map(item => ({
-      ...draftLine('deduction', item, outgoingConfidence),
+      ...buildLineDraft('deduction', item, outgoingConfidence),
       category: categoriseDeduction(item),
       isPreTax: preTaxItems.includes(item),
     })),
     ...reading.reimbursements.map(item =>
-      draftLine('reimbursement', item, outgoingConfidence),
+      buildLineDraft('reimbursement', item, outgoingConfidence),
     ),
     ...listSplitPayments(items, reading).map(item =>
-      draftLine('payment', item, CONFIDENCE.verified),
+      buildLineDraft('payment', item, CONFIDENCE.verified),
     ),
   ]);
 }
 
-function draftLine(type, item, confidence) {
+function buildLineDraft(type, item, confidence) {
   const label = item.label
     .replace(LONG_NUMBER, '••••')
     .replace(LABEL_NOISE, '');
@@ -62,27 +62,31 @@ function draftLine(type, item, confidence) {
 }
 
 // Gross with no itemised earnings is taken for base pay, for the user to confirm.
-function draftEarnings(reading) {
+function buildEarningDrafts(reading) {
   const { earnings, gross } = reading;
   if (earnings.length > 0 || !gross?.cents) {
-    return earnings.map(item => draftEarning(item, reading));
+    return earnings.map(item => buildEarningDraft(item, reading));
   }
   return [
     {
-      ...draftLine('earning', gross.items[0], CONFIDENCE.uncertain),
+      ...buildLineDraft('earning', gross.items[0], CONFIDENCE.uncertain),
       category: 'base',
       amountCents: gross.cents,
     },
   ];
 }
 
-function draftEarning(item, reading) {
+function buildEarningDraft(item, reading) {
   const { category, isGuess } = categoriseEarning(item, reading.earnings);
   const isBalanced =
     reading.isGrossBalanced || (reading.gross?.isSum && reading.isNetBalanced);
 
   return {
-    ...draftLine('earning', item, getLineConfidence(isBalanced && !isGuess)),
+    ...buildLineDraft(
+      'earning',
+      item,
+      getLineConfidence(isBalanced && !isGuess),
+    ),
     category,
     amountCents: item.amount.cents,
     ytdCents: item.ytd?.cents ?? null,

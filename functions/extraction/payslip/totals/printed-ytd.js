@@ -6,9 +6,9 @@ import { sumYtd } from '../amounts.js';
  * @returns {YtdCandidate|null}
  */
 export function findPrintedYtd(ytdItems, gross) {
-  const contenders = listContenders(ytdItems, gross);
+  const candidates = listYtdTotals(ytdItems, gross);
   const item =
-    contenders[0] ??
+    candidates[0] ??
     ytdItems.find(other => other.role === 'gross') ??
     findSoleWages(ytdItems);
   if (!item) {
@@ -20,7 +20,8 @@ export function findPrintedYtd(ytdItems, gross) {
     cents: sumYtd([item, ...added]) - sumYtd(removed),
     figures: [item.ytd],
     isInDoubt:
-      contenders.some(other => isRival(other, item)) || isAnnualised(item),
+      candidates.some(other => isConflictingCandidate(other, item)) ||
+      isAnnualised(item),
     isComplete:
       isGrossTotal(item, gross) &&
       [...added, ...removed].every(line => line.ytd),
@@ -28,7 +29,7 @@ export function findPrintedYtd(ytdItems, gross) {
 }
 
 // Each preference narrows the list, unless no total meets it.
-function listContenders(ytdItems, gross) {
+function listYtdTotals(ytdItems, gross) {
   const totals = [
     ...ytdItems.filter(item => item.role === 'gross'),
     ...ytdItems.filter(
@@ -57,7 +58,7 @@ function isGrossTotal(item, gross) {
   );
 }
 
-function isRival(other, item) {
+function isConflictingCandidate(other, item) {
   const isSameTotal =
     item.role === 'gross' ? other.role === 'gross' : other.label === item.label;
   return isSameTotal && other.ytd.cents !== item.ytd.cents;

@@ -101,7 +101,7 @@ function listFallbacks(items, printed, sacrifices) {
   ];
 }
 
-// Employers differ in which earnings attract super, so each usual base is tried.
+// Employers differ in which earnings count towards super, so each usual base is tried.
 function listExpectedAmounts({ gross, earnings }) {
   const hasCategory =
     (...categories) =>

@@ -71,7 +71,7 @@ export function listTaxParts(items, taxCents) {
  */
 export function isTaxInDoubt(items, taxCents) {
   const parts = listTaxParts(items, taxCents);
-  const isRival = item =>
+  const isConflictingCandidate = item =>
     getMagnitude(item) > taxCents && item.sectionRole === 'summary';
   const isUnnamed = item =>
     item.labelRole !== 'tax' &&
@@ -84,7 +84,10 @@ export function isTaxInDoubt(items, taxCents) {
       getMagnitude(item) === taxCents,
   );
   return (
-    items.some(item => item.role === 'tax' && item.amount && isRival(item)) ||
+    items.some(
+      item =>
+        item.role === 'tax' && item.amount && isConflictingCandidate(item),
+    ) ||
     (!hasLabelledTotal &&
       parts.some(part => isUnnamed(part) || precedesPossibleLoan(part, items)))
   );

@@ -31,7 +31,7 @@ export function getTotalConfidence(role, reading) {
   const isBalanced = isFromTaxable
     ? reading.isNetBalanced && reading.isGrossBalanced
     : reading.isNetBalanced || (role === 'gross' && reading.isGrossBalanced);
-  const hasRival = reading.candidates[role].some(
+  const hasConflictingCandidate = reading.candidates[role].some(
     other =>
       other !== candidate &&
       other.rank === RANK.labelled &&
@@ -47,15 +47,15 @@ export function getTotalConfidence(role, reading) {
   ) {
     return CONFIDENCE.uncertain;
   }
-  // Tax has parts that are labelled like the whole, so there a rival is no sign of a conflict.
-  if (isBalanced && (!hasRival || role === 'tax')) {
+  // Tax has parts that are labelled like the whole, so a different tax candidate is not a conflict.
+  if (isBalanced && (!hasConflictingCandidate || role === 'tax')) {
     return CONFIDENCE.verified;
   }
   if (!reading.isPlausible || candidate.rank <= RANK.derived) {
     return CONFIDENCE.doubtful;
   }
   return candidate.rank === RANK.labelled &&
-    !hasRival &&
+    !hasConflictingCandidate &&
     !isFromTaxable &&
     reading.relativeError <= MAX_RELATIVE_ERROR &&
     candidate.items.every(isClearlyPrinted)

@@ -17,7 +17,7 @@ import { locateFigures } from './total-fields.js';
  * @property {boolean} [isInDoubt] It may be another total, which arithmetic would not show.
  */
 
-/** Builds the year-to-date gross field, on the same footing as this pay's gross, or returns null. */
+/** Builds the year-to-date gross field, on the same basis as this pay's gross, or returns null. */
 export function buildYtdGrossField(items, reading) {
   const usedFigures = reading.gross?.items.map(item => item.amount) ?? [];
   const ytdItems = items.filter(
@@ -85,7 +85,7 @@ function sumYtdLines(ytdItems, { earnings, isGrossBalanced, isNetBalanced }) {
       !item.isTotal &&
       (!item.isEmpty || earnings.includes(item)),
   );
-  // OCR loses and invents minus signs, so there the sign is that of this pay's amount.
+  // OCR drops and inserts minus signs, so there the sign is that of this pay's amount.
   const getCents = ({ ytd, amount }) =>
     ytd.isOcr ? Math.abs(ytd.cents) * (amount?.cents < 0 ? -1 : 1) : ytd.cents;
   if (lines.length === 0) {

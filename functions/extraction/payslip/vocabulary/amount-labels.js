@@ -1,7 +1,7 @@
-import { compilePhrases } from './phrases.js';
+import { compilePayTerms } from './phrases.js';
 
 /** Labels that have this meaning only when nothing else is in them. */
-export const WHOLE_LABELS = compilePhrases({
+export const WHOLE_LABELS = compilePayTerms({
   gross: `total pay, total payments, total income, total earned, you earned,
     pay before tax, earnings before tax, total before tax, income before tax, wages before tax,
     before tax pay, total remuneration paid`,
@@ -18,7 +18,7 @@ export const WHOLE_LABELS = compilePhrases({
   ignored: 'rate, units, qty, fte',
 });
 
-export const SCOPE_WORDS = compilePhrases({
+export const SCOPE_WORDS = compilePayTerms({
   ytd: `ytd, fytd, year to date, yr to date, financial year to date, fy to date, financial year,
     this financial year, fin year, this year, tax year, this tax year, so far, so far this year,
     year so far, cumulative, cumul, since 1 july, since 1 jul, from 1 july, progressive,
@@ -29,7 +29,7 @@ export const SCOPE_WORDS = compilePhrases({
     for the period, for this period, ptd`,
 });
 
-export const TIMING_WORDS = compilePhrases({
+export const TIMING_WORDS = compilePayTerms({
   preTax: 'pre tax, pre tx, before tax, bef tax, b/tax, b4 tax',
   postTax: `post tax, post tx, after tax, aft tax, a/tax, non taxable, non tax, not taxable,
     not taxed, non taxed, untaxed, tax free, no tax`,
@@ -39,6 +39,6 @@ export const TIMING_WORDS = compilePhrases({
 export const AMBIGUOUS_PHRASE =
   /^(?:shift al|(?:additional|extra|excess) hours|work(?:ers comp|cover)|loading|premium|travel time)/;
 
-export const TOTAL_WORDS = compilePhrases({
+export const TOTAL_WORDS = compilePayTerms({
   total: 'total, totals, tot, subtotal, sum',
 });

@@ -1,7 +1,7 @@
-import { compilePhrases } from './phrases.js';
+import { compilePayTerms } from './phrases.js';
 
-/** Labels of the values that are not amounts. The `other…` keys keep lookalikes from matching. */
-export const DETAIL_LABELS = compilePhrases({
+/** Labels of the values that are not amounts. The `other…` keys keep similar labels from matching. */
+export const DETAIL_LABELS = compilePayTerms({
   period: `period, pay period, payment period, payroll period, period of payment, period covered,
     period dates, pay dates, covering, covers, for the period, pay week, pay fortnight, dates worked,
     work period, earnings period, for the month of, month of, pay month, for the fortnight,
@@ -72,7 +72,7 @@ export const DETAIL_LABELS = compilePhrases({
     employer's abn, employee self service`,
 });
 
-export const PARTY_HEADINGS = compilePhrases({
+export const PARTY_HEADINGS = compilePayTerms({
   employer:
     'employer, employer details, payer, payer details, company, company details, business details',
   employee:
@@ -81,7 +81,7 @@ export const PARTY_HEADINGS = compilePhrases({
     'super fund, superannuation fund, fund details, host, client, client details, bank details',
 });
 
-export const FREQUENCY_WORDS = compilePhrases({
+export const FREQUENCY_WORDS = compilePayTerms({
   weekly:
     'weekly, wkly, every week, week ending, week ended, wk ending, pay week, for the week, w/e, w/ending',
   fortnightly: `fortnightly, fortnight, f/nightly, f/night, f/n, fnightly, biweekly, two weekly, 2 weekly,
@@ -95,7 +95,7 @@ export const FREQUENCY_WORDS = compilePhrases({
     'monthly, mthly, every month, calendar month, month ending, month ended, for the month',
 });
 
-export const BASIS_WORDS = compilePhrases({
+export const BASIS_WORDS = compilePayTerms({
   fullTime:
     'full time, full time employment, permanent full time, ongoing full time, f/t, pft',
   partTime:
@@ -105,7 +105,7 @@ export const BASIS_WORDS = compilePhrases({
 });
 
 /** Words of job titles and departments, which are capitalised like names and printed beside them. */
-export const OCCUPATIONS = compilePhrases({
+export const OCCUPATIONS = compilePayTerms({
   occupation: `accountant, admin, aide, apprentice, architect, attendant, barista, bartender, bookkeeper,
     carer, cashier, chef, cleaner, clerk, controller, crew, designer, developer, driver, educator,
     electrician, executive, fitter, foreman, hand, kitchen, labourer, lead, leader, lecturer, machinist,

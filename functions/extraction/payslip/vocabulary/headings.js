@@ -1,6 +1,6 @@
-import { compilePhrases } from './phrases.js';
+import { compilePayTerms } from './phrases.js';
 
-export const COLUMN_HEADINGS = compilePhrases({
+export const COLUMN_HEADINGS = compilePayTerms({
   hours: `hours, hrs, units, unit, qty, quantity, days, hours/units, units/hours, hrs/units, hrs/qty,
     qty/hrs, hours/qty, no/hrs, hours worked, hours paid, total hours, total hrs, number, fte/hours, time, kms`,
   rate: `rate, pay rate, hourly rate, calc rate, unit rate, unit price, rate/hr, rate per hour,
@@ -78,17 +78,17 @@ export const SECTION_RULES = [
     `employment details, employee details, personal details, job details, position details,
     remuneration structure, package, timesheet, roster, messages, notes`,
   ],
-].map(([key, phrases]) => compilePhrases({ [key]: phrases }));
+].map(([key, phrases]) => compilePayTerms({ [key]: phrases }));
 
 /** Headings that give the lines under them their earnings category. */
-export const CATEGORY_HEADINGS = compilePhrases({
+export const CATEGORY_HEADINGS = compilePayTerms({
   allowance: 'allowances, taxable allowances, other allowances',
   overtime:
     'overtime, penalties, overtime and penalties, penalties and overtime, shift penalties',
 });
 
 /** The values of a "Type" column, which some systems print in place of section headings. */
-export const LINE_TYPES = compilePhrases({
+export const LINE_TYPES = compilePayTerms({
   earning:
     'wages, income, earning, earnings, earn, payment, payments, addition, allowance',
   tax: 'tax, taxes',

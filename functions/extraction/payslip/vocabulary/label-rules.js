@@ -1,4 +1,4 @@
-import { addPlurals, compilePhrases } from './phrases.js';
+import { addPlurals, compilePayTerms } from './phrases.js';
 
 const LOADING = 'loading, load, ldg';
 const LEAVE = 'leave, lve, lv, a/l, lsl, holiday, hol, vacation';
@@ -243,6 +243,6 @@ export const LABEL_RULES = [
 ].map(([role, category, phrases, contextPhrases]) => ({
   role,
   category,
-  context: contextPhrases && compilePhrases({ [role]: contextPhrases }),
-  vocabulary: compilePhrases({ [role]: addPlurals(phrases) }),
+  context: contextPhrases && compilePayTerms({ [role]: contextPhrases }),
+  vocabulary: compilePayTerms({ [role]: addPlurals(phrases) }),
 }));

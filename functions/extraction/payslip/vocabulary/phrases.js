@@ -1,26 +1,20 @@
-import { createVocabulary } from '../../text/index.js';
+import { compilePhrases } from '../../text/index.js';
 
 // Every word of every compiled phrase. It is complete once the vocabulary modules have loaded.
 const knownWords = new Set();
 
 /**
- * Compiles `{ key: 'phrase, phrase, …' }` into the matchers of `createVocabulary`.
+ * Compiles `{ key: 'phrase, phrase, …' }` as `compilePhrases` does, with stricter matchers.
  *
  * Payslip terms are often one letter apart ("employer", "employee"; "OT worked", "not worked"), so
  * an approximate match counts only for a plural, or for text with a word that no phrase has.
  */
-export function compilePhrases(phraseListByKey) {
-  const phrasesByKey = Object.fromEntries(
-    Object.entries(phraseListByKey).map(([key, list]) => [
-      key,
-      list.trim().split(/,\s*/),
-    ]),
-  );
+export function compilePayTerms(phraseListByKey) {
   for (const word of Object.values(phraseListByKey).flatMap(listWords)) {
     knownWords.add(word);
   }
-  const tolerant = createVocabulary(phrasesByKey);
-  const exact = createVocabulary(phrasesByKey, { isExact: true });
+  const tolerant = compilePhrases(phraseListByKey);
+  const exact = compilePhrases(phraseListByKey, { isExact: true });
   const buildMatcher = name => text => {
     const match = tolerant[name](text);
     return match?.distance > 0 &&

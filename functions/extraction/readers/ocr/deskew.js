@@ -1,6 +1,6 @@
 import { getMedian } from '../geometry.js';
 
-// On a photographed page, rows and columns are each a fan of straight lines. A fan
+// On a photographed page, rows and columns are each a family of straight lines. A family
 // is { slope, convergence }: the line that crosses the page's central axis at
 // `offset` has the gradient slope + convergence * offset. Coordinates here are
 // relative to the centre of the page, in units of its longer side.
@@ -31,12 +31,12 @@ const MIN_OFFSET_VARIANCE = 0.0005;
  */
 export function estimateSkew(segments, { width, height }) {
   const unit = Math.max(width, height);
-  const normalise = ({ x, y }) => ({
+  const normalisePoint = ({ x, y }) => ({
     x: (x - width / 2) / unit,
     y: (y - height / 2) / unit,
   });
   const normalisedSegments = segments.map(segment => ({
-    ...normalise(segment),
+    ...normalisePoint(segment),
     width: segment.width / unit,
     height: segment.height / unit,
     angle: segment.angle,
@@ -45,11 +45,11 @@ export function estimateSkew(segments, { width, height }) {
   const columns = fitColumns(normalisedSegments, rows);
   return {
     getRowAngle(point) {
-      const { x, y } = normalise(point);
+      const { x, y } = normalisePoint(point);
       return Math.atan(rows.slope + rows.convergence * getOffset(rows, x, y));
     },
     deskewPoint(point) {
-      const { x, y } = normalise(point);
+      const { x, y } = normalisePoint(point);
       return {
         x: getOffset(columns, y, x) * unit + width / 2,
         y: getOffset(rows, x, y) * unit + height / 2,
@@ -58,20 +58,20 @@ export function estimateSkew(segments, { width, height }) {
   };
 }
 
-/** Returns the offset of the fan's line through a point. */
+/** Returns the offset of the family's line through a point. */
 function getOffset({ slope, convergence }, along, across) {
   return (across - slope * along) / (1 + convergence * along);
 }
 
 /** Segment angles give a first estimate; cells that share a row then refine it. */
 function fitRows(segments) {
-  const fan = fitGradients(
+  const lineFamily = fitGradients(
     segments.filter(
       ({ width, height }) => width >= height * MIN_LINE_ASPECT_RATIO,
     ),
   );
   const centres = segments.map(({ x, y }) => ({ along: x, across: y }));
-  return searchFan(fan, [centres], segments, ROW_SEARCH);
+  return searchLineFamily(lineFamily, [centres], segments, ROW_SEARCH);
 }
 
 /** Columns show only in the left and right edges that segments share. */
@@ -82,7 +82,7 @@ function fitColumns(segments, rows) {
       across: x + side * width,
     })),
   );
-  return searchFan(
+  return searchLineFamily(
     { slope: -rows.slope, convergence: 0 },
     edges,
     segments,
@@ -90,7 +90,7 @@ function fitColumns(segments, rows) {
   );
 }
 
-/** Iteratively reweighted least squares of gradient on height, favouring long lines. */
+/** Iteratively reweighted least squares of gradient on height, weighting long lines more. */
 function fitGradients(lines) {
   if (lines.length === 0) return { slope: 0, convergence: 0 };
   const samples = lines.map(({ y, width, angle }) => ({
@@ -107,8 +107,9 @@ function fitGradients(lines) {
       return width ** 2 / (1 + residual ** 2);
     });
     const getMean = getValue =>
-      sum(samples.map((sample, index) => getValue(sample) * weights[index])) /
-      sum(weights);
+      sumValues(
+        samples.map((sample, index) => getValue(sample) * weights[index]),
+      ) / sumValues(weights);
     const meanY = getMean(({ y }) => y);
     const variance = getMean(({ y }) => (y - meanY) ** 2);
     convergence =
@@ -119,30 +120,37 @@ function fitGradients(lines) {
   return { slope, convergence };
 }
 
-/** Searches a coarse grid around `initialFan`, then a fine one, for the best alignment. */
-function searchFan(
-  initialFan,
+/** Searches a coarse grid around `initialLineFamily`, then a fine one, for the best alignment. */
+function searchLineFamily(
+  initialLineFamily,
   pointSets,
   segments,
   { tolerance, slopeRadius, convergenceRadius },
 ) {
-  if (segments.length < MIN_SEGMENT_COUNT) return initialFan;
+  if (segments.length < MIN_SEGMENT_COUNT) return initialLineFamily;
   const maxDistance =
     2 * tolerance * getMedian(segments.map(segment => segment.height));
-  const scoreFan = fan => {
-    // A departure from the first estimate must earn more than a chance alignment.
+  const scoreLineFamily = lineFamily => {
+    // A departure from the first estimate must score higher than a coincidental alignment.
     const penalty =
-      ((fan.slope - initialFan.slope) / slopeRadius) ** 2 +
-      ((fan.convergence - initialFan.convergence) / convergenceRadius) ** 2;
+      ((lineFamily.slope - initialLineFamily.slope) / slopeRadius) ** 2 +
+      ((lineFamily.convergence - initialLineFamily.convergence) /
+        convergenceRadius) **
+        2;
     return (
-      sum(
-        pointSets.map(points => countAlignedPairs(fan, points, maxDistance)),
+      sumValues(
+        pointSets.map(points =>
+          countAlignedPairs(lineFamily, points, maxDistance),
+        ),
       ) - penalty
     );
   };
-  let best = { fan: initialFan, score: scoreFan(initialFan) };
+  let best = {
+    lineFamily: initialLineFamily,
+    score: scoreLineFamily(initialLineFamily),
+  };
   for (const stepSize of [1 / SEARCH_STEP_COUNT, 1 / SEARCH_STEP_COUNT ** 2]) {
-    const centre = best.fan;
+    const centre = best.lineFamily;
     for (
       let slopeStep = -SEARCH_STEP_COUNT;
       slopeStep <= SEARCH_STEP_COUNT;
@@ -153,23 +161,23 @@ function searchFan(
         convergenceStep <= SEARCH_STEP_COUNT;
         convergenceStep += 1
       ) {
-        const fan = {
+        const lineFamily = {
           slope: centre.slope + slopeStep * stepSize * slopeRadius,
           convergence:
             centre.convergence + convergenceStep * stepSize * convergenceRadius,
         };
-        const score = scoreFan(fan);
-        if (score > best.score) best = { fan, score };
+        const score = scoreLineFamily(lineFamily);
+        if (score > best.score) best = { lineFamily, score };
       }
     }
   }
-  return best.fan;
+  return best.lineFamily;
 }
 
-/** Counts the pairs of points on one line of the fan; a near miss counts in part. */
-function countAlignedPairs(fan, points, maxDistance) {
+/** Counts the pairs of points on one line of the family; a near miss counts in part. */
+function countAlignedPairs(lineFamily, points, maxDistance) {
   const offsets = new Float64Array(
-    points.map(({ along, across }) => getOffset(fan, along, across)),
+    points.map(({ along, across }) => getOffset(lineFamily, along, across)),
   ).sort();
   let pairCount = 0;
   for (let first = 0; first < offsets.length; first += 1) {
@@ -182,6 +190,6 @@ function countAlignedPairs(fan, points, maxDistance) {
   return pairCount;
 }
 
-function sum(values) {
+function sumValues(values) {
   return values.reduce((total, value) => total + value, 0);
 }

@@ -6,7 +6,7 @@ const IDEAL_SAMPLE_ASPECT_RATIO = 6;
 const MIN_LINE_ASPECT_RATIO = 2;
 // Digits and capitals are partly legible upside down, so a tie keeps the page as it is.
 const MIN_INVERTED_SCORE_RATIO = 1.2;
-// Inverted text does not read as several confident words, so these settle the direction.
+// Inverted text does not read as several confident words, so these determine the direction.
 const CONCLUSIVE_WORD = /[a-z]{4}/i;
 const MIN_CONCLUSIVE_CONFIDENCE = 0.95;
 const CONCLUSIVE_WORD_COUNT = 2;

@@ -16,7 +16,7 @@ const RENDER_SIDE_PIXELS = 2200;
 const MIN_SCAN_PAGE_SHARE = 0.5;
 // A pasted patch is about as tall as the figure; a scan over its own OCR text is not.
 const MAX_PATCH_HEIGHT_EM = 4;
-// A misreading must not put a risk on a client's file.
+// A misreading must not raise a risk flag.
 const MIN_OCR_CONFIDENCE = 0.9;
 
 /** Reports each hidden figure that has a different figure drawn in its position. */

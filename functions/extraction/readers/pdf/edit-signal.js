@@ -4,7 +4,7 @@ export const MAX_SIGNALS_PER_PAGE = 10;
 
 const AMOUNT = /\$\d|\d,\d{3}\b|^[-(]?\d+\.\d{2,4}(?![\d.])/;
 const DATE = /^\d{1,2}[/.-]\w{1,3}[/.-]\d{2,4}$/;
-// What an honest client types over a tax file number or an account number.
+// Redaction text that a client types over a tax file number or an account number.
 const REDACTION_MASK =
   /^[0\W]*0{3}[0\W]*$|^[x\W]+$|[x*]{3}|redacted|removed|withheld/i;
 // What a form prints where a value is to be written: "$____.00", "__/__/20__" or ".00".

@@ -4,7 +4,7 @@ const EDITOR_NAME =
   /photoshop|illustrator|gimp|inkscape|canva\b|sejda|ilovepdf|smallpdf|pdfescape|pdffiller|pdfelement|dochub|phantompdf|nitro|pdf.{0,9}editor/i;
 const MAX_NAME_LENGTH = 100;
 
-/** Reports a producer that is an editor. Honest users merge and compress with these too. */
+/** Reports a producer that is an editor. These also merge and compress unaltered files. */
 export function findEditorMetadata(document) {
   const editorName = ['Producer', 'Creator']
     .map(key => readMetadata(document, key))

@@ -12,8 +12,8 @@ const PICTURE_THRESHOLDS = [
   { maxWordCount: 150, minShare: 0.15 },
   { maxWordCount: Infinity, minShare: 0.3 },
 ];
-// An image beneath this many words is stationery, and the words are the content.
-const STATIONERY_WORD_COUNT = 80;
+// An image beneath this many words is a page background, and the words are the content.
+const BACKGROUND_IMAGE_WORD_COUNT = 80;
 // A rectangle has 5 segments, and a typical glyph outline about 25.
 const MIN_OUTLINE_SEGMENT_COUNT = 10;
 const OUTLINE_SEGMENTS_PER_WORD = 125;
@@ -56,7 +56,7 @@ function hasLargePicture(viewport, words, graphics) {
     const overlaidWordCount = words.filter(word =>
       containsCentre(bounds, word),
     ).length;
-    if (overlaidWordCount < STATIONERY_WORD_COUNT)
+    if (overlaidWordCount < BACKGROUND_IMAGE_WORD_COUNT)
       pictureArea += getArea(bounds);
   }
   const { minShare } = PICTURE_THRESHOLDS.find(

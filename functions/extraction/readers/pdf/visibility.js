@@ -21,7 +21,7 @@ const GLYPH_MARGIN_SHARE = 0.2;
  * Finds the characters that a reader of the page cannot see: unpainted, clipped,
  * covered, or the colour of their background.
  *
- * Geometry only nominates candidates, since a later graphic may be a frame, a
+ * Geometry only selects candidates, since a later graphic may be a frame, a
  * highlight or a transparent watermark. A candidate is hidden when removing its
  * text object changes no pixel. Most pages have none and are never rendered.
  * @returns {Set<object>} A subset of `characters`.

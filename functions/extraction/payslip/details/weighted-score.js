@@ -1,7 +1,7 @@
 import { sumBy } from '../../../domain/collections.js';
 
 /** Sums `weights[name] × evidence[name]`. Each piece of evidence is a boolean or from 0 to 1. */
-export function weighEvidence(weights, evidence) {
+export function computeWeightedScore(weights, evidence) {
   return sumBy(
     Object.entries(weights),
     ([name, weight]) => weight * Number(evidence[name]),

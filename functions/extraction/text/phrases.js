@@ -1,4 +1,4 @@
-import { createVocabulary } from '../text/index.js';
+import { createVocabulary } from './vocabulary.js';
 
 /**
  * Compiles a vocabulary whose phrases are written as comma-separated text,
