@@ -2,7 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useHaptics } from './use-haptics';
 
 /**
- * Connects a react-hook-form `form` to the async `saveValues`. `submit`
+ * Connects a react-hook-form `form` to the async `saveValues`. `submitForm`
  * validates, then saves; invalid input or a failed save plays the error haptic.
  */
 export function useFormSubmit(form, saveValues, { onInvalid } = {}) {
@@ -18,10 +18,14 @@ export function useFormSubmit(form, saveValues, { onInvalid } = {}) {
   }
 
   // The keyboard's return key can submit while the button is disabled.
-  async function submit() {
+  async function submitForm() {
     if (mutation.isPending) return;
     await form.handleSubmit(values => mutation.mutate(values), handleInvalid)();
   }
 
-  return { submit, isSubmitting: mutation.isPending, error: mutation.error };
+  return {
+    submitForm,
+    isSubmitting: mutation.isPending,
+    error: mutation.error,
+  };
 }

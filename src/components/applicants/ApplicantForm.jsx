@@ -46,7 +46,7 @@ export function ApplicantForm({
 }) {
   const isOnline = useIsOnline();
   const scrollRef = useRef(null);
-  const saveMutation = useSaveApplicant(applicant?.id);
+  const saveMutation = useSaveApplicant(applicant);
 
   // A change from another device updates only the fields not edited here.
   const form = useForm({
@@ -63,7 +63,7 @@ export function ApplicantForm({
     }
   }
 
-  const { submit, isSubmitting, error } = useFormSubmit(
+  const { submitForm, isSubmitting, error } = useFormSubmit(
     form,
     async values => onSaved(await saveMutation.mutateAsync(values)),
     { onInvalid: revealConsentError },
@@ -83,7 +83,7 @@ export function ApplicantForm({
             disabledReason={
               isOnline ? null : 'Editing is paused while you’re offline.'
             }
-            onPress={submit}
+            onPress={submitForm}
           />
         </ActionFooter>
       }

@@ -23,7 +23,7 @@ export function InviteForm({ disabledReason }) {
     resolver: zodResolver(formSchema),
     defaultValues: { email: '' },
   });
-  const { submit, isSubmitting, error } = useFormSubmit(
+  const { submitForm, isSubmitting, error } = useFormSubmit(
     form,
     async ({ email }) => {
       await inviteAction.mutateAsync({ email });
@@ -52,7 +52,7 @@ export function InviteForm({ disabledReason }) {
           autoCorrect={false}
           enterKeyHint="send"
           disabled={Boolean(disabledReason)}
-          onSubmitEditing={submit}
+          onSubmitEditing={submitForm}
           style={!isLargeText && styles.field}
         />
         <Button
@@ -60,7 +60,7 @@ export function InviteForm({ disabledReason }) {
           size="medium"
           loading={isSubmitting}
           disabled={Boolean(disabledReason)}
-          onPress={submit}
+          onPress={submitForm}
         />
       </View>
     </Field>

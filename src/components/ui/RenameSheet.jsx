@@ -25,7 +25,7 @@ export function RenameSheet({
     resolver: zodResolver(z.object({ name: nameSchema })),
     defaultValues: { name: currentName },
   });
-  const { submit, isSubmitting, error } = useFormSubmit(
+  const { submitForm, isSubmitting, error } = useFormSubmit(
     form,
     async ({ name }) => {
       await saveName(name);
@@ -47,7 +47,7 @@ export function RenameSheet({
           label="Save"
           loading={isSubmitting}
           disabledReason={offlineReason}
-          onPress={submit}
+          onPress={submitForm}
         />
       }
     >
@@ -58,7 +58,7 @@ export function RenameSheet({
         autoFocus
         autoCapitalize="words"
         enterKeyHint="done"
-        onSubmitEditing={submit}
+        onSubmitEditing={submitForm}
       />
       <ErrorBanner error={error} />
     </BottomSheet>

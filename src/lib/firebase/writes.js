@@ -26,11 +26,15 @@ function toApplicantFields(values) {
   };
 }
 
-export function updateApplicant({ firestore }, applicantId, values) {
+/** Writes only the `values` that differ from `applicant`, so that a stale form cannot restore withdrawn consent. */
+export function updateApplicant({ firestore }, applicant, values) {
+  const changedEntries = Object.entries(toApplicantFields(values)).filter(
+    ([name, value]) => value !== applicant[name],
+  );
   return commitWrite(firestore, transaction =>
     transaction.update(
-      doc(firestore, 'applicants', applicantId),
-      toApplicantFields(values),
+      doc(firestore, 'applicants', applicant.id),
+      Object.fromEntries(changedEntries),
     ),
   );
 }
@@ -51,7 +55,7 @@ export async function createApplicant(firebase, applicantId, values, owner) {
       throw error;
     }
     // The rules refuse a second create when only the response to the first was lost.
-    await updateApplicant(firebase, applicantId, values).catch(() => {
+    await updateApplicant(firebase, { id: applicantId }, values).catch(() => {
       throw error;
     });
   }

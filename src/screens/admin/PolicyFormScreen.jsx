@@ -47,14 +47,17 @@ export function PolicyFormScreen({ route }) {
     resolver: zodResolver(policySchema),
     defaultValues: getFormValues(policy),
   });
-  const { submit, isSubmitting, error } = useFormSubmit(form, async values => {
-    await saveAction.mutateAsync({
-      ...(policy.id && { policyId: policy.id }),
-      policy: values,
-    });
-    showToast({ title: 'Policy saved' });
-    exitScreen();
-  });
+  const { submitForm, isSubmitting, error } = useFormSubmit(
+    form,
+    async values => {
+      await saveAction.mutateAsync({
+        ...(policy.id && { policyId: policy.id }),
+        policy: values,
+      });
+      showToast({ title: 'Policy saved' });
+      exitScreen();
+    },
+  );
 
   return (
     <Screen
@@ -83,7 +86,7 @@ export function PolicyFormScreen({ route }) {
             label="Save policy"
             loading={isSubmitting}
             disabledReason={offlineReason}
-            onPress={submit}
+            onPress={submitForm}
           />
         </ActionFooter>
       }

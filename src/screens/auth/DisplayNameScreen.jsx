@@ -23,7 +23,7 @@ export function DisplayNameScreen() {
     resolver: zodResolver(formSchema),
     defaultValues: { displayName: '' },
   });
-  const { submit, isSubmitting, error } = useFormSubmit(form, values =>
+  const { submitForm, isSubmitting, error } = useFormSubmit(form, values =>
     updateDisplayName(values.displayName),
   );
 
@@ -43,11 +43,11 @@ export function DisplayNameScreen() {
         autoCapitalize="words"
         autoComplete="name"
         enterKeyHint="done"
-        onSubmitEditing={submit}
+        onSubmitEditing={submitForm}
       />
       <ErrorBanner error={error} title="We couldn’t save your name" />
       <View style={styles.actions}>
-        <Button label="Continue" loading={isSubmitting} onPress={submit} />
+        <Button label="Continue" loading={isSubmitting} onPress={submitForm} />
         <Button
           label="Use another email"
           variant="text"

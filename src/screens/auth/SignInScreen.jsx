@@ -27,7 +27,7 @@ export function SignInScreen({ navigation }) {
     resolver: zodResolver(formSchema),
     defaultValues: { email: '' },
   });
-  const { submit, isSubmitting, error } = useFormSubmit(
+  const { submitForm, isSubmitting, error } = useFormSubmit(
     form,
     async ({ email }) => {
       const { resendAfterSeconds } = await requestCode(email);
@@ -61,14 +61,14 @@ export function SignInScreen({ navigation }) {
           autoComplete="email"
           autoCorrect={false}
           enterKeyHint="go"
-          onSubmitEditing={submit}
+          onSubmitEditing={submitForm}
         />
         <ErrorBanner error={error} title="We couldn’t send a code" />
         <Button
           label={error ? 'Try again' : 'Sign in with an emailed code'}
           icon={error ? RotateCw : undefined}
           loading={isSubmitting}
-          onPress={submit}
+          onPress={submitForm}
         />
       </View>
       <Text variant="caption" color="textSecondary" align="center">
