@@ -5,7 +5,7 @@ const NAME_PREFIX = 'attesta:';
 
 /**
  * Wraps `asyncStorage` so that every value is encrypted with a key held in `secureStore`.
- * Operations run in call order, so a write that began before `clear` cannot outlast it.
+ * Operations run in call order, so a write that began before `clearStorage` cannot outlast it.
  */
 export function createEncryptedStorage({ asyncStorage, secureStore, cipher }) {
   const runInOrder = createTaskChain();
@@ -41,7 +41,7 @@ export function createEncryptedStorage({ asyncStorage, secureStore, cipher }) {
   }
 
   // The key goes first: from then on, an interrupted wipe leaves nothing readable.
-  async function clear() {
+  async function clearStorage() {
     await secureStore.removeItem(ENCRYPTION_KEY_NAME);
     encryptionKey = null;
     const names = await asyncStorage.getAllKeys();
@@ -57,6 +57,6 @@ export function createEncryptedStorage({ asyncStorage, secureStore, cipher }) {
     setItem: (name, value) => runInOrder(() => setItem(name, value)),
     removeItem: name =>
       runInOrder(() => asyncStorage.removeItem(NAME_PREFIX + name)),
-    clear: () => runInOrder(clear),
+    clearStorage: () => runInOrder(clearStorage),
   };
 }

@@ -33,6 +33,8 @@ function toApplicantRow({
   assessedOn,
   policyId,
   inclusionOverrides,
+  auditedForm,
+  auditedPolicy,
   ...row
 }) {
   return row;

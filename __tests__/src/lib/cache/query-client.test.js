@@ -43,11 +43,7 @@ async function restoreQuery(queryKey, userId) {
 }
 
 function buildApplicants(count) {
-  return Array.from({ length: count }, () => ({
-    id: randomUUID(),
-    teamId: randomUUID(),
-    ownerId: randomUUID(),
-    ownerName: 'Hannah Whitlock',
+  const form = {
     givenName: 'Priyadarshini',
     familyName: 'Ramanathan',
     type: 'selfEmployed',
@@ -55,6 +51,18 @@ function buildApplicants(count) {
     abn: '51824753556',
     consentGiven: true,
     consentDate: '2026-11-24',
+  };
+  return Array.from({ length: count }, () => ({
+    id: randomUUID(),
+    teamId: randomUUID(),
+    ownerId: randomUUID(),
+    ownerName: 'Hannah Whitlock',
+    ...form,
+    auditedForm: form,
+    auditedPolicy: { id: 'standard', name: 'Standard' },
+    policyId: 'standard',
+    inclusionOverrides: {},
+    assessedOn: '2026-12-08',
     createdAt: '2026-11-24T01:00:00.000Z',
     updatedAt: '2026-12-08T01:00:00.000Z',
     revision: 42,
@@ -152,7 +160,7 @@ describe('a stored list', () => {
   });
 
   test('is unreadable without the key in the secure store', async () => {
-    device.secureStore.items.clear();
+    device.secureStore.items.clearStorage();
 
     expect(await restoreQuery(APPLICANTS_KEY)).toBeUndefined();
   });
@@ -170,7 +178,7 @@ test('a throttled write does not follow a wipe', async () => {
   queryClient.setQueryData(APPLICANTS_KEY, buildApplicants(1));
 
   persistence.stop();
-  await storage.clear();
+  await storage.clearStorage();
   await jest.advanceTimersByTimeAsync(5_000);
 
   expect(device.asyncStorage.items.size).toBe(0);
