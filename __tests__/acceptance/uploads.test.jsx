@@ -11,6 +11,7 @@ import { getLocalDate } from '../../functions/domain/dates';
 import { AppError } from '../../src/lib/app-error';
 import { launchApp } from '../support/app/launch-app';
 import {
+  fillField,
   openApplicant,
   pressControl,
   uploadFiles,
@@ -129,6 +130,17 @@ describe('a photo that is not uploaded yet', () => {
     await waitFor(() => expect(device.files.temporaryFiles.size).toBe(0));
   });
 
+  test('is removed with a second page only after a question', async () => {
+    device.selectFiles([PHOTO]);
+    await pressControl('Add page');
+    await screen.findByLabelText('Page 2');
+
+    await pressControl('Remove Photo 1');
+
+    expect(await screen.findByText('Remove 2 pages?')).toBeOnTheScreen();
+    expect(device.files.temporaryFiles.size).toBe(2);
+  });
+
   test('leaves no temporary copy once it is queued', async () => {
     device.setOnline(false);
 
@@ -176,6 +188,22 @@ test('an upload that the server refuses stays on the phone with Retry', async ()
 
   expect(await screen.findByText(/^Failed · .*consent/i)).toBeOnTheScreen();
   expect(device.files.queueFiles.size).toBe(1);
+});
+
+test('deleting an applicant deletes its waiting upload from the phone', async () => {
+  const device = await launchAtDocuments();
+  jest
+    .spyOn(device.files, 'uploadQueueFile')
+    .mockRejectedValue(new Error('No response'));
+  await uploadFiles(device, [CORRUPT_PDF]);
+  await screen.findByText('Trying again soon');
+
+  await pressControl('Edit applicant');
+  await pressControl('Delete applicant');
+  await fillField('Type DELETE to confirm', 'DELETE');
+  await pressControl('Delete applicant');
+
+  await waitFor(() => expect(device.files.queueFiles.size).toBe(0));
 });
 
 test('one tap shares a request for the missing evidence', async () => {

@@ -21,7 +21,7 @@ export function UploadQueueProvider({ queue, children }) {
     () =>
       appState.subscribe(state => {
         if (state === 'active') {
-          queue.resume();
+          queue.resumeUploads();
         }
       }),
     [appState, queue],

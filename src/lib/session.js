@@ -22,7 +22,7 @@ async function openSession(services, userId) {
   const steps = [
     persistence.restored,
     uploadQueue.start(),
-    savedDrafts.load(),
+    savedDrafts.loadRecords(),
     storage.setItem(USER_ID_STORAGE_NAME, userId),
   ];
   await Promise.all(steps.map(step => step.catch(diagnostics.reportError)));
@@ -101,7 +101,7 @@ export async function wipeDeviceAndSignOut(
   session,
 ) {
   await session.close();
-  await storage.clear().catch(diagnostics.reportError);
+  await storage.clearStorage().catch(diagnostics.reportError);
   await files.deleteQueueFiles().catch(diagnostics.reportError);
   await files.deleteTemporaryFiles().catch(diagnostics.reportError);
   await firebase.auth.signOut();

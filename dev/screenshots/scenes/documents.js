@@ -117,6 +117,9 @@ export const scenes = [
       await chooseFiles(page, 'Add page', [photos[1]]);
       await waitForText(page, '2 photos');
       await capture('camera-pages');
+      await pressControl(page, 'Remove Photo 1');
+      await capture('remove-pages');
+      await pressControl(page, 'Keep pages');
       await pressControl(page, 'Page 2');
       await capture('camera-page');
       await pressControl(page, 'Remove page');

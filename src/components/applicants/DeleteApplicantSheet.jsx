@@ -2,6 +2,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import { DELETE_CONFIRMATION } from '../../../functions/domain/actions';
 import { getFullName } from '../../../functions/domain/applicants';
 import { formatCount, formatList } from '../../../functions/domain/text';
+import { useDiscardUploads } from '../../hooks/use-discard-uploads';
 import { useIsExporting } from '../../hooks/use-export-applicant';
 import { ConfirmActionSheet } from '../ui/ConfirmActionSheet';
 import { ListCard } from '../ui/ListCard';
@@ -21,6 +22,13 @@ function describeDeletion(applicant) {
 
 export function DeleteApplicantSheet({ applicant, onDeleted, onClose }) {
   const isExporting = useIsExporting(applicant.id);
+  const discardUploads = useDiscardUploads(applicant.id);
+
+  function handleDeleted() {
+    discardUploads();
+    onDeleted?.();
+  }
+
   return (
     <ConfirmActionSheet
       icon={Trash}
@@ -34,7 +42,7 @@ export function DeleteApplicantSheet({ applicant, onDeleted, onClose }) {
       actionName="deleteApplicant"
       payload={{ applicantId: applicant.id, confirmation: DELETE_CONFIRMATION }}
       successToast={{ title: 'Applicant deleted' }}
-      onSuccess={onDeleted}
+      onSuccess={handleDeleted}
       onClose={onClose}
     >
       <ListCard>

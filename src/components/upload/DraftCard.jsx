@@ -1,12 +1,15 @@
 import Camera from 'lucide-react-native/icons/camera';
 import FileText from 'lucide-react-native/icons/file-text';
+import Trash from 'lucide-react-native/icons/trash';
 import X from 'lucide-react-native/icons/x';
+import { useState } from 'react';
 import { Image, StyleSheet } from 'react-native';
 import { sumBy } from '../../../functions/domain/collections';
 import { KIND_LABELS } from '../../../functions/domain/documents';
 import { useIsNarrowWindow } from '../../hooks/use-is-narrow-window';
 import { createThemedStyles, radii, spacing } from '../../theme';
 import { Card } from '../ui/Card';
+import { ConfirmSheet } from '../ui/ConfirmSheet';
 import { IconButton } from '../ui/IconButton';
 import { IconTile } from '../ui/IconTile';
 import { ListRow } from '../ui/ListRow';
@@ -48,6 +51,8 @@ export function DraftCard({
 }) {
   const styles = useStyles();
   const kindOptions = useKindOptions();
+  const [isConfirmingRemoval, setIsConfirmingRemoval] = useState(false);
+  const pageCount = draft.parts.length;
   const size = formatFileSize(sumBy(draft.parts, part => part.sizeBytes));
   return (
     <Card padded={false}>
@@ -61,7 +66,9 @@ export function DraftCard({
             label={`Remove ${draft.title}`}
             color="textSecondary"
             disabled={disabled}
-            onPress={onRemove}
+            onPress={
+              pageCount > 1 ? () => setIsConfirmingRemoval(true) : onRemove
+            }
           />
         }
       />
@@ -72,6 +79,17 @@ export function DraftCard({
         value={draft.kind}
         onChange={onKindChange}
         style={styles.kinds}
+      />
+      <ConfirmSheet
+        visible={isConfirmingRemoval}
+        icon={Trash}
+        tone="danger"
+        title={`Remove ${pageCount} pages?`}
+        message="These photos aren’t saved anywhere else."
+        confirmLabel="Remove pages"
+        cancelLabel="Keep pages"
+        onConfirm={onRemove}
+        onClose={() => setIsConfirmingRemoval(false)}
       />
     </Card>
   );

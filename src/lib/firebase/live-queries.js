@@ -6,6 +6,7 @@
 //   onDenied     optional; removes cached data that depends on the refused result
 import { collection, doc, query, where } from 'firebase/firestore';
 import { sortBy } from '../../../functions/domain/collections';
+import { isInvitationPending } from '../../../functions/domain/teams/seats';
 import {
   evictApplicant,
   evictTeamData,
@@ -76,8 +77,8 @@ export function describeReceivedInvitationsQuery(email) {
     queryKey: queryKeys.receivedInvitations,
     getSource: firestore => selectRecords(firestore, 'invitations', { email }),
     transform: invitations =>
-      sortDescending(invitations, 'sentAt').filter(
-        invitation => new Date(invitation.expiresAt) > new Date(),
+      sortDescending(invitations, 'sentAt').filter(invitation =>
+        isInvitationPending(invitation),
       ),
   };
 }

@@ -5,8 +5,8 @@ import { createTaskChain } from '../task-chain';
  * Keeps one user's upload records and file copies on the device.
  *
  * Files are written before their record and deleted after it. Wherever the app is
- * killed, each record has its files, and `load` deletes the files that have no record.
- * `load` and each change resolve to the current records.
+ * killed, each record has its files, and `loadRecords` deletes the files that have no record.
+ * `loadRecords` and each change resolve to the current records.
  */
 export function createQueueStore({ storage, files, createUuid }, userId) {
   const storageName = `upload-queue:${userId}`;
@@ -27,7 +27,7 @@ export function createQueueStore({ storage, files, createUuid }, userId) {
     }
   }
 
-  async function load() {
+  async function loadRecords() {
     const records = await readRecords();
     await deleteUnreferencedFiles(records);
     return records;
@@ -69,7 +69,7 @@ export function createQueueStore({ storage, files, createUuid }, userId) {
 
   return {
     waitUntilIdle: () => runInOrder(() => {}),
-    load: () => runInOrder(load),
+    loadRecords: () => runInOrder(loadRecords),
     add: (applicantId, drafts) =>
       changeRecords(async records => {
         const newRecords = [];

@@ -12,9 +12,25 @@ function listUris({ drafts }) {
 export function createSavedDrafts({ storage, files, diagnostics }) {
   let records = [];
 
+  function getDrafts(applicantId) {
+    return (
+      records.find(record => record.applicantId === applicantId)?.drafts ?? []
+    );
+  }
+
+  function setDrafts(applicantId, drafts) {
+    records = records.filter(record => record.applicantId !== applicantId);
+    if (drafts.length > 0) {
+      records.push({ applicantId, drafts, savedAtMs: Date.now() });
+    }
+    return storage
+      .setItem(STORAGE_NAME, JSON.stringify(records))
+      .catch(diagnostics.reportError);
+  }
+
   return {
     /** Restores the records that are younger than MAX_AGE_MS and have all their files, and deletes every other temporary file. */
-    async load() {
+    async loadRecords() {
       const storedRecords = JSON.parse(await storage.getItem(STORAGE_NAME));
       records = (storedRecords ?? []).filter(
         record =>
@@ -26,16 +42,12 @@ export function createSavedDrafts({ storage, files, diagnostics }) {
       });
       await storage.setItem(STORAGE_NAME, JSON.stringify(records));
     },
-    getDrafts: applicantId =>
-      records.find(record => record.applicantId === applicantId)?.drafts ?? [],
-    setDrafts(applicantId, drafts) {
-      records = records.filter(record => record.applicantId !== applicantId);
-      if (drafts.length > 0) {
-        records.push({ applicantId, drafts, savedAtMs: Date.now() });
-      }
-      return storage
-        .setItem(STORAGE_NAME, JSON.stringify(records))
-        .catch(diagnostics.reportError);
+    getDrafts,
+    setDrafts,
+    async discardDrafts(applicantId) {
+      const uris = listUris({ drafts: getDrafts(applicantId) });
+      await setDrafts(applicantId, []);
+      await Promise.all(uris.map(uri => files.deleteTemporaryFile(uri)));
     },
   };
 }

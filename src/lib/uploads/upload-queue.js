@@ -114,7 +114,7 @@ export function createUploadQueue(services, userId) {
     startDueUploads();
   }
 
-  function resume() {
+  function resumeUploads() {
     clearBackoffs();
     startDueUploads();
   }
@@ -127,7 +127,7 @@ export function createUploadQueue(services, userId) {
     },
     start() {
       isRunning = true;
-      return applyChange(store.load());
+      return applyChange(store.loadRecords());
     },
     stop() {
       isRunning = false;
@@ -140,9 +140,9 @@ export function createUploadQueue(services, userId) {
       if (!isOnline) {
         abortAttempts();
       }
-      resume();
+      resumeUploads();
     },
-    resume,
+    resumeUploads,
     enqueue: (applicantId, drafts) =>
       applyChange(store.add(applicantId, drafts)),
     retry: id => applyChange(store.setFailureReason(id, null)),

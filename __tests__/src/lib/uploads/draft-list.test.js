@@ -16,7 +16,7 @@ let draftList;
 async function openDraftList(applicantId = 'priya') {
   const services = device.createServices();
   const savedDrafts = createSavedDrafts(services);
-  await savedDrafts.load();
+  await savedDrafts.loadRecords();
   draftList = createDraftList(
     services,
     { id: applicantId, type: 'payg' },

@@ -180,7 +180,7 @@ test('skips the remaining delay when resumed', async () => {
   server.handleRequest.mockRejectedValueOnce(new Error('No response'));
   await enqueueDraft(queue);
 
-  queue.resume();
+  queue.resumeUploads();
   await flushPromises();
 
   expect(listDocuments()).toEqual([['page 1']]);

@@ -1,0 +1,13 @@
+import { useSession } from '../contexts/session-context';
+import { useUploadQueue } from '../contexts/upload-queue-context';
+
+/** Returns a function that deletes an applicant's waiting uploads and upload drafts from the device. */
+export function useDiscardUploads(applicantId) {
+  const { savedDrafts } = useSession();
+  const { entries, cancel } = useUploadQueue(applicantId);
+  return () =>
+    Promise.all([
+      savedDrafts.discardDrafts(applicantId),
+      ...entries.map(entry => cancel(entry.id)),
+    ]);
+}
