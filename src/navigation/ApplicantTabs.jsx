@@ -8,6 +8,7 @@ import { Screen } from '../components/layout/Screen';
 import { TabBar } from '../components/layout/TabBar';
 import { useApplicant } from '../hooks/use-applicant';
 import { useEditAccess } from '../hooks/use-edit-access';
+import { useIncomeComponents } from '../hooks/use-income-components';
 import { DocumentsScreen } from '../screens/main/DocumentsScreen';
 import { IncomeScreen } from '../screens/main/IncomeScreen';
 import { ReportsScreen } from '../screens/main/ReportsScreen';
@@ -20,6 +21,8 @@ export function ApplicantTabs({ navigation, route }) {
   const params = { applicantId: route.params.applicantId };
   const query = useApplicant(params.applicantId);
   const { canUpload } = useEditAccess(query.data);
+  // This keeps the cached components in step with the cached total, whichever tab is open.
+  useIncomeComponents(params.applicantId);
   if (!query.data) return <ApplicantFallback query={query} />;
 
   const action = canUpload
