@@ -27,7 +27,8 @@ const SHORT_GIVEN_NAMES = new Set(
 );
 const UMLAUT_SPELLINGS = { ä: 'ae', ö: 'oe', ü: 'ue', ø: 'oe', å: 'aa' };
 
-function foldText(text) {
+/** Returns `text` in lower case, without accents or apostrophes. */
+export function foldText(text) {
   return text
     .normalize('NFKD')
     .toLowerCase()

@@ -15,7 +15,7 @@ const PAGE_MARGIN = 12;
 const READING_ZOOM = 2;
 const MAX_ZOOM = 6;
 
-function clamp(value, min, max) {
+function clampNumber(value, min, max) {
   'worklet';
   return Math.min(Math.max(value, min), max);
 }
@@ -26,7 +26,7 @@ function clampOffset(offset, pageLength, viewportLength) {
   const minOffset = viewportLength - pageLength - PAGE_MARGIN;
   return minOffset > PAGE_MARGIN
     ? (viewportLength - pageLength) / 2
-    : clamp(offset, minOffset, PAGE_MARGIN);
+    : clampNumber(offset, minOffset, PAGE_MARGIN);
 }
 
 function clampTransform({ x, y, scale }, layout) {
@@ -105,8 +105,8 @@ export function usePageViewport(page, focusBox) {
   function toPagePoint(point) {
     const { x, y, scale } = transform.get();
     return {
-      x: clamp((point.x - x) / (PAGE_LAYOUT_WIDTH * scale), 0, 1),
-      y: clamp((point.y - y) / (pageHeight * scale), 0, 1),
+      x: clampNumber((point.x - x) / (PAGE_LAYOUT_WIDTH * scale), 0, 1),
+      y: clampNumber((point.y - y) / (pageHeight * scale), 0, 1),
     };
   }
 
@@ -121,7 +121,7 @@ export function usePageViewport(page, focusBox) {
   const pinch = Gesture.Pinch()
     .onChange(({ scaleChange, focalX, focalY }) => {
       const current = transform.get();
-      const scale = clamp(
+      const scale = clampNumber(
         current.scale * scaleChange,
         fitScale,
         fitScale * MAX_ZOOM,

@@ -38,6 +38,7 @@ jest.mock('react-native-permissions', () =>
 
 let RootComponent;
 let services;
+let view;
 
 beforeAll(() => {
   Object.assign(process.env, {
@@ -53,10 +54,17 @@ beforeAll(() => {
   ({ services } = RootComponent().props);
 });
 
+afterEach(() => {
+  view?.unmount();
+  view = null;
+});
+
 afterAll(() => deleteApp(getApp()));
 
 function launchToSignIn() {
-  render(<RootComponent />);
+  // The launch and its animations run on real timers, outside act().
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+  view = render(<RootComponent />);
   return screen.findByLabelText('Work email', {}, { timeout: 60_000 });
 }
 

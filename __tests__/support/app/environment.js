@@ -1,6 +1,8 @@
 const ReactNativeEnvironment = require('@react-native/jest-preset/jest/react-native-env');
 const NodeXMLHttpRequest = require('xhr2');
 
+const WHOLE_APP_TEST_PATH = /__tests__\/acceptance\/|production-entry\.test/;
+
 class XMLHttpRequest extends NodeXMLHttpRequest {
   // xhr2 logs a warning when the body of a GET request is ''.
   send(body) {
@@ -15,9 +17,9 @@ module.exports = class NetworkedEnvironment extends ReactNativeEnvironment {
 
   constructor(config, context) {
     super(config, context);
-    // launch-app.jsx unmounts the app itself. The library's asynchronous
+    // These tests unmount the app themselves. The library's asynchronous
     // cleanup makes React warn about each animation frame that it overlaps.
-    if (context.testPath.includes('/__tests__/acceptance/')) {
+    if (WHOLE_APP_TEST_PATH.test(context.testPath)) {
       this.global.process.env.RNTL_SKIP_AUTO_CLEANUP = 'true';
     }
     Object.assign(this.global, {

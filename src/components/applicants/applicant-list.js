@@ -1,5 +1,3 @@
-import { normaliseAbn } from '../../../functions/domain/abn';
-
 // The server adds `summary` at the first reassessment.
 const EMPTY_SUMMARY = {
   documentCount: 0,
@@ -55,35 +53,4 @@ export function summariseWorkload(applicants, userId) {
     openFlagCount: sumCounter(applicants, 'openFlagCount'),
     readyCount: applicants.filter(isReady).length,
   };
-}
-
-// Unicode gives these letters no decomposition into a base letter and an accent.
-const PLAIN_LETTERS = { đ: 'd', ł: 'l', ø: 'o', ı: 'i', æ: 'ae', ß: 'ss' };
-
-function normaliseSearchText(text) {
-  return text
-    .toLowerCase()
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f'’.,-]/g, '')
-    .replace(/[đłøıæß]/g, letter => PLAIN_LETTERS[letter]);
-}
-
-/** Normalises each applicant's searchable text once, so that a keystroke only compares strings. */
-export function buildSearchIndex(applicants) {
-  return applicants.map(applicant => {
-    const { givenName, familyName, employerName, abn } = applicant;
-    const text = [givenName, familyName, employerName, abn].join(' ');
-    return { applicant, text: normaliseSearchText(text) };
-  });
-}
-
-/** Returns the applicants that match every word of `searchText`, in any order. */
-export function searchApplicants(searchIndex, searchText) {
-  const abnDigits = normaliseAbn(searchText);
-  const terms = /^\d+$/.test(abnDigits)
-    ? [abnDigits]
-    : normaliseSearchText(searchText).split(/\s+/);
-  return searchIndex
-    .filter(({ text }) => terms.every(term => text.includes(term)))
-    .map(({ applicant }) => applicant);
 }

@@ -1,5 +1,5 @@
 import { useDeferredValue, useMemo, useState } from 'react';
-import { buildSearchIndex, searchApplicants } from './applicant-list';
+import { buildSearchIndex, searchApplicants } from './applicant-search';
 
 /** Holds a search over `applicants`. The results are deferred, so typing never waits for the list. */
 export function useApplicantSearch(applicants) {

@@ -4,8 +4,7 @@ import Send from 'lucide-react-native/icons/send';
 import { StyleSheet, View } from 'react-native';
 import { buildEvidenceRequest } from '../../../functions/domain/evidence';
 import { useSession } from '../../contexts/session-context';
-import { useIsLargeText } from '../../hooks/use-is-large-text';
-import { useIsNarrowWindow } from '../../hooks/use-is-narrow-window';
+import { useIsCompactLayout } from '../../hooks/use-is-compact-layout';
 import { useShareText } from '../../hooks/use-share-text';
 import { createThemedStyles, spacing } from '../../theme';
 import { Button } from '../ui/Button';
@@ -92,13 +91,11 @@ function MissingEvidence({ applicant, checklist, canRequest }) {
 /** Shows what a lender expects for this applicant and what is missing, with a request to share when `canRequest`. */
 export function EvidenceChecklistCard({ applicant, checklist, canRequest }) {
   const styles = useStyles();
-  const isLargeText = useIsLargeText();
-  const isNarrowWindow = useIsNarrowWindow();
+  const isCompactLayout = useIsCompactLayout();
   const { items, completeCount, missing } = checklist;
-  const columnStyles =
-    isLargeText || isNarrowWindow
-      ? [styles.onlyColumn]
-      : [styles.leftColumn, styles.rightColumn];
+  const columnStyles = isCompactLayout
+    ? [styles.onlyColumn]
+    : [styles.leftColumn, styles.rightColumn];
 
   return (
     <Card style={styles.card}>

@@ -2,21 +2,17 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import ShieldX from 'lucide-react-native/icons/shield-x';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import { View } from 'react-native';
 import { useIsOnline } from '../../hooks/use-is-online';
 import { EmptyState } from './EmptyState';
 import { SkeletonList } from './SkeletonList';
 
 /**
  * Renders `children(data)` once a live `query` has data, and otherwise its
- * denied, offline, error or loading state. `style` wraps only those states,
- * for a screen whose loaded content brings its own padding.
+ * denied, offline, error or loading state.
  */
-export function QueryState({ query, style, children, ...fallbackProps }) {
+export function QueryState({ query, children, ...fallbackProps }) {
   if (query.data !== undefined && !query.isDenied) return children(query.data);
-
-  const fallback = <QueryFallback query={query} {...fallbackProps} />;
-  return style ? <View style={style}>{fallback}</View> : fallback;
+  return <QueryFallback query={query} {...fallbackProps} />;
 }
 
 /** The denied, offline, error or loading state of a `query` that has no data. */

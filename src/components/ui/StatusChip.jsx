@@ -30,7 +30,6 @@ const STATUS_PRESETS = {
   dismissed: { label: 'Dismissed', tone: 'neutral', icon: Minus },
 
   corrected: { label: 'Corrected', tone: 'primary', icon: Pencil },
-  checkValue: { label: 'Check value', tone: 'info', icon: Info },
 
   active: { label: 'Active', tone: 'success', icon: Check },
   expired: { label: 'Expired', tone: 'warning', icon: Clock },

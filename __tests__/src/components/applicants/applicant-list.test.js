@@ -1,9 +1,11 @@
 import {
   APPLICANT_FILTERS,
-  buildSearchIndex,
-  searchApplicants,
   summariseWorkload,
 } from '../../../../src/components/applicants/applicant-list';
+import {
+  buildSearchIndex,
+  searchApplicants,
+} from '../../../../src/components/applicants/applicant-search';
 
 function buildRow({
   id = 'applicant',
