@@ -1,9 +1,14 @@
+const { Agent } = require('node:http');
 const ReactNativeEnvironment = require('@react-native/jest-preset/jest/react-native-env');
 const NodeXMLHttpRequest = require('xhr2');
 
 const WHOLE_APP_TEST_PATH = /__tests__\/acceptance\/|production-entry\.test/;
 
 class XMLHttpRequest extends NodeXMLHttpRequest {
+  // The emulator closes each connection after its response. A request on a
+  // reused socket fails, and Firestore then backs off for several seconds.
+  nodejsHttpAgent = new Agent({ keepAlive: false });
+
   // xhr2 logs a warning when the body of a GET request is ''.
   send(body) {
     super.send(body || undefined);
