@@ -1,6 +1,7 @@
 // Extracts and assesses each case file, and prints one JSON object per line.
 // A case file is `{ assessedOn, applicant, documents: [{ file, kind }] }`, with
-// document paths relative to it. Every readable document counts as verified.
+// document paths relative to it. Every readable document counts as verified,
+// unless its content is plainly another kind than `kind`.
 import { createHash } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
@@ -13,7 +14,7 @@ async function readDocuments({ filePath, kind, fileKey, uploadedAt }) {
   const bytes = await readFile(filePath);
   const sha256 = createHash('sha256').update(bytes).digest('hex');
   try {
-    const { documents } = await extractDocuments(bytes, { kind });
+    const { documents, detectedKind } = await extractDocuments(bytes, { kind });
     return documents.map((document, index) => ({
       ...document,
       id: `${fileKey}-${index}`,
@@ -21,7 +22,8 @@ async function readDocuments({ filePath, kind, fileKey, uploadedAt }) {
       fileName: path.basename(filePath),
       sha256,
       uploadedAt,
-      status: 'verified',
+      detectedKind,
+      status: detectedKind ? 'needsReview' : 'verified',
     }));
   } catch (error) {
     if (!(error instanceof UnreadableFileError)) throw error;
