@@ -11,6 +11,12 @@ import { annualiseAmount } from './annualise.js';
 import { resolveInclusion } from './components.js';
 
 const REPEATED_REASON = 'Also entered on another document';
+const YEAR_PATTERN = /\b(FY ?\d{2,4}|20\d\d)([-–/]\d{2,4})?\b/gi;
+
+/** Years are ignored, so that "Rent 2025" and "Rent 2026" are one income. */
+function getIncomeKey({ key, line }) {
+  return `${key}/${listWords(line.label.replace(YEAR_PATTERN, '')).join(' ')}`;
+}
 
 function listEntries(document) {
   return getLines(document, 'otherIncome')
@@ -103,11 +109,10 @@ function assessEntry(context, entry, countedEntries) {
  * one category and label on several documents are one income, which counts once.
  */
 export function assessOtherIncome(context, documents) {
-  return groupBy(
-    documents.flatMap(listEntries),
-    ({ key, line }) => `${key}/${listWords(line.label).join(' ')}`,
-  ).flatMap(entries => {
-    const countedEntries = selectCountedEntries(entries);
-    return entries.map(entry => assessEntry(context, entry, countedEntries));
-  });
+  return groupBy(documents.flatMap(listEntries), getIncomeKey).flatMap(
+    entries => {
+      const countedEntries = selectCountedEntries(entries);
+      return entries.map(entry => assessEntry(context, entry, countedEntries));
+    },
+  );
 }

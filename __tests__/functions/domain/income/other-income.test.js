@@ -33,6 +33,15 @@ test('counts rent entered against a document', () => {
   ).toBe(10_400_000);
 });
 
+test('counts rent once when its descriptions differ only by year', () => {
+  const documents = [
+    buildRentStatement('2025-06-30', { label: 'Rent 2024–25' }),
+    buildRentStatement('2026-06-30', { label: 'Rent FY26' }),
+  ];
+
+  expect(assessFile(documents).annualIncomeCents).toBe(2_000_000);
+});
+
 describe('with the same rent on two years’ returns', () => {
   const returns = [
     buildTaxReturn({ lines: [buildRent({ amountCents: 2_400_000 })] }),
