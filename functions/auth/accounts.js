@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { FieldValue } from 'firebase-admin/firestore';
+import { writeAuditEvent } from '../applicants/audit-events.js';
 import { getUserRef } from '../platform/caller.js';
 import { database, readRecord } from '../platform/database.js';
 import { createSoloTeam } from '../teams/solo-team.js';
@@ -23,13 +24,19 @@ export function ensureAccount(email) {
       return existingUser.id;
     }
     const userId = randomUUID();
+    const membership = createSoloTeam(transaction);
     transaction.set(getEmailIndexRef(email), { userId });
     transaction.create(getUserRef(userId), {
       authSubject: userId,
       displayName: '',
       email,
-      ...createSoloTeam(transaction),
+      ...membership,
       createdAt: FieldValue.serverTimestamp(),
+    });
+    writeAuditEvent(transaction, {
+      teamId: membership.teamId,
+      actor: { id: userId, email },
+      action: 'accountCreated',
     });
     return userId;
   });

@@ -51,6 +51,14 @@ test('a first sign-in creates the admin of a one-person team with no plan', asyn
   });
 });
 
+test('a first sign-in is audited', async () => {
+  const client = await signUp();
+
+  expect(
+    await client.listRecords(`teams/${client.teamId}/auditEvents`),
+  ).toMatchObject([{ action: 'accountCreated', actorId: client.userId }]);
+});
+
 test('a second sign-in returns the same account', async () => {
   const first = await signUp();
 
