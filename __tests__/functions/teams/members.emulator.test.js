@@ -2,6 +2,8 @@ import { createAdmin, createMember } from '../../../dev/client/accounts.js';
 import { readRecord, writeRecord } from '../../../dev/client/emulator-admin.js';
 import { UserClient } from '../../../dev/client/user-client.js';
 
+const POLL_OPTIONS = { timeout: 60_000 };
+
 const deleteAccount = client =>
   client.callAction('deleteAccount', { confirmation: 'DELETE' });
 
@@ -75,6 +77,17 @@ test('handing over the admin role swaps both roles', async () => {
     { role: 'member' },
     { role: 'admin' },
   ]);
+});
+
+test('a new display name reaches the owner’s applicants', async () => {
+  const { admin, member, applicantPath } = await createTeam();
+  const readOwnerName = async () =>
+    (await admin.readRecord(applicantPath)).ownerName;
+  await expect.poll(readOwnerName, POLL_OPTIONS).toBe('Daniel Nguyen');
+
+  await member.setDisplayName('Dan Nguyen');
+
+  await expect.poll(readOwnerName, POLL_OPTIONS).toBe('Dan Nguyen');
 });
 
 test('renaming trims the team name', async () => {
