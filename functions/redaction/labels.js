@@ -15,10 +15,12 @@ export const TAX_OFFICE_NAME = /\bATO(?![a-z])|tax(ation)?\s*office|\b75556\b/i;
 export const PAYMENT_REFERENCE_LABEL =
   /\bPRN|payment\s*reference\s*number|EFT\s*code/i;
 export const OTHER_NUMBER_LABEL =
-  /\b(ABN|ACN|ARBN|BSB|USI|AFSL|A\/C|acct?|id|ph|tel|fax|card)(?![a-z])|account(?!an|ing)|member|(business|company|employee|payroll|customer|client|agent)\s*(no|num|#)|licen[cs]e|policy|receipt|invoice|phone|mobile|\b\d{3}-\d{3}\s*$/i;
+  /\b(ABN|ACN|ARBN|BSB|USI|AFSL|A\/C|acct?|id|ph|tel|fax|card)(?![a-z])|account(?!an|ing)|member|(business|company|\bemp(loyee|loyer|l)?\.?|staff|personnel|payroll|customer|client|agent)\s*(no|num|#)|licen[cs]e|policy|receipt|invoice|phone|mobile|\b\d{3}-\d{3}\s*$/i;
+// The tax office and tax agents use the tax file number as a client identifier.
+export const CLIENT_IDENTIFIER_LABEL = /\bclient\s*(id|no|number|#)\W*$/i;
 
 const TAX_DOCUMENT_TITLE =
-  /tax\s*(return|estimate)|notice\s*of\s*(amended\s*)?assessment|(income|activity)\s*statement|payment\s*summary|statement\s*of\s*distribution/i;
+  /tax\s*(return|estimate)|income\s*tax\s*(account\b|statement)|notice\s*of\s*(amended\s*)?assessment|(income|activity)\s*statement|payment\s*summary|statement\s*of\s*distribution/i;
 const TITLE_LINE_COUNT = 20;
 const MAX_TITLE_CHARACTERS = 70;
 
@@ -26,6 +28,10 @@ const DIGIT_GROUP = /\d{3}/;
 // What a payslip prints instead of the number.
 const WITHHELD_VALUE =
   /provided|supplied|quoted|exempt|\b(yes|held|on\s*file)\b|[*x]{3}/i;
+const TRAILING_STATUS = new RegExp(
+  `(?:(?:${WITHHELD_VALUE.source})[\\s:,()–-]*)+$`,
+  'i',
+);
 
 /** Whether a page's lines open with the title of a document that carries a tax file number. */
 export function hasTaxDocumentTitle(lines) {
@@ -62,6 +68,11 @@ export function isPossibleLabel(text) {
     !DIGIT_GROUP.test(remainder) &&
     !WITHHELD_VALUE.test(remainder)
   );
+}
+
+/** Removes a status that ends `label`, such as "Quoted" in "TFN/ABN status: Quoted". */
+export function removeTrailingStatus(label) {
+  return label.replace(TRAILING_STATUS, '');
 }
 
 /** Returns null when `pattern` does not match. */

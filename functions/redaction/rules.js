@@ -2,11 +2,13 @@ import { distance } from 'fastest-levenshtein';
 import { isValidAbn } from '../domain/abn.js';
 import { listSubstrings, passesChecksum } from './checksum.js';
 import {
+  CLIENT_IDENTIFIER_LABEL,
   hasTaxLabel,
   isCertainLabel,
   isPossibleLabel,
   OTHER_NUMBER_LABEL,
   PAYMENT_REFERENCE_LABEL,
+  removeTrailingStatus,
   TAX_OFFICE_NAME,
 } from './labels.js';
 import { CELL_SEPARATOR } from './lines.js';
@@ -47,12 +49,17 @@ export function holdsTaxFileNumber(candidate, context) {
   if (digits.length === ABN_LENGTH) return false;
   return (
     isLabelledNumber(candidate, context) ||
+    isTaxClientIdentifier(candidate, context) ||
     isUnlabelledNumber(candidate, context)
   );
 }
 
-/** Whether `digits` repeats a known tax file number, allowing one misread digit. */
+/**
+ * Whether `digits` repeats `knownDigits`, allowing one misread digit, or is the
+ * tax file number inside the payment reference `knownDigits`.
+ */
 export function repeatsNumber(digits, knownDigits) {
+  if (knownDigits.includes(digits) && passesChecksum(digits)) return true;
   const substrings =
     digits.length < knownDigits.length
       ? [digits]
@@ -76,7 +83,18 @@ function isLabelledNumber({ digits, label }, { textAbove }) {
   if (isCertainLabel(textAbove) && !OTHER_NUMBER_LABEL.test(label)) return true;
   return (
     passesChecksum(digits) &&
-    (isPossibleLabel(label) || isPossibleLabel(textAbove))
+    (isPossibleLabel(removeTrailingStatus(label)) || isPossibleLabel(textAbove))
+  );
+}
+
+function isTaxClientIdentifier(
+  { digits, label },
+  { textAbove, isTaxDocument },
+) {
+  if (!isTaxDocument || !passesChecksum(digits)) return false;
+  return (
+    CLIENT_IDENTIFIER_LABEL.test(label) ||
+    (CLIENT_IDENTIFIER_LABEL.test(textAbove) && !OTHER_NUMBER_LABEL.test(label))
   );
 }
 

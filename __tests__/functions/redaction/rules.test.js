@@ -123,6 +123,21 @@ test.each([
     ['12345678265521'],
   ],
   ['that OCR read with commas', ['TFN 123,456,782'], ['123,456,782']],
+  [
+    'after a label and its status',
+    ['TFN/ABN status: Quoted 123456782'],
+    ['123456782'],
+  ],
+  [
+    'labelled as a client identifier on a tax document',
+    ['Income tax statement of account', 'Client ID\t123 456 782'],
+    ['123 456 782'],
+  ],
+  [
+    'that a payment reference in the file contains',
+    ['PRN 001234567827701', 'Account\t123 456 782'],
+    ['001234567827701', '123 456 782'],
+  ],
 ])('finds a number %s', async (_, lines, expected) => {
   expect(await findRedactedTexts(lines)).toEqual(expected);
 });
@@ -181,6 +196,12 @@ test.each([
     'figures that end one row and begin the next',
     ['TFN amounts withheld\t123 456', '782\tInterest'],
   ],
+  [
+    'an employee number with an abbreviated label',
+    ['Emp No: 123456782\tTFN: Provided'],
+  ],
+  ['a client identifier outside a tax document', ['Client ID\t123 456 782']],
+  ['a member number after a TFN status', ['TFN: Provided Member no 123456782']],
 ])('spares %s', async (_, lines) => {
   expect(await findRedactedTexts(lines)).toEqual([]);
 });
