@@ -4,7 +4,13 @@ import {
   getReactNativePersistence,
   signInWithCustomToken,
 } from 'firebase/auth';
-import { initializeFirestore, setLogLevel } from 'firebase/firestore';
+import {
+  doc,
+  getDocFromServer,
+  getFirestore,
+  initializeFirestore,
+  setLogLevel,
+} from 'firebase/firestore';
 import { App } from '../../../App';
 import { getInstance } from '../../../dev/environment/instance';
 import {
@@ -23,11 +29,20 @@ setLogLevel('silent');
 
 let runningApp = null;
 
+// The emulator reruns a closed client's remaining listeners on every later write.
+// This refused read follows their removals on the same stream, so it waits for them.
+function flushListenerRemovals(firebaseApp) {
+  return getDocFromServer(
+    doc(getFirestore(firebaseApp), 'unreadable/record'),
+  ).catch(() => {});
+}
+
 export async function closeApp() {
   if (runningApp) {
     const { view, firebaseApp } = runningApp;
     runningApp = null;
     view.unmount();
+    await flushListenerRemovals(firebaseApp);
     await deleteApp(firebaseApp);
   }
 }
