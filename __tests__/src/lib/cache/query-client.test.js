@@ -160,7 +160,7 @@ describe('a stored list', () => {
   });
 
   test('is unreadable without the key in the secure store', async () => {
-    device.secureStore.items.clearStorage();
+    device.secureStore.items.clear();
 
     expect(await restoreQuery(APPLICANTS_KEY)).toBeUndefined();
   });
