@@ -63,7 +63,11 @@ export const scenes = [
     async run({ page, capture }) {
       await restartWithCachedLists(page, route => route.abort());
       await captureScreens(page, async stateName => {
-        await waitForText(page, 'We couldn’t load this');
+        // The Income tab shows its cached components instead of an error.
+        await waitForText(
+          page,
+          stateName === 'income' ? 'Business net' : 'We couldn’t load this',
+        );
         await capture(stateName);
       });
     },
