@@ -41,7 +41,7 @@ function describeAnnualGross({ annual, oneOffCents }) {
     detail:
       oneOffCents === 0
         ? 'Gross, annualised'
-        : `Gross, annualised, with ${formatDollars(oneOffCents)} one-off pay`,
+        : `Gross, annualised\nIncludes a ${formatDollars(oneOffCents)} one-off`,
     valueCents: roundToCents(annual),
   };
 }
