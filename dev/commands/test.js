@@ -3,7 +3,7 @@ import {
   requireNoExternalRequests,
   startBackend,
 } from '../environment/backend.js';
-import { startBundler } from '../environment/bundlers.js';
+import { buildWebBundle, startBundler } from '../environment/bundlers.js';
 import { findChromium } from '../environment/prerequisites.js';
 import { runCommand, runProgram } from '../environment/processes.js';
 
@@ -15,11 +15,14 @@ await runCommand(async () => {
     pathFilters.length > 0 ? [...pathFilters, '--passWithNoTests'] : [];
   findChromium();
   await Promise.all([startBackend(), startBundler('web')]);
+  // Builds while other tests run. If it fails, the browser test reports the cause.
+  const bundlePromise = Promise.allSettled([buildWebBundle()]);
   const serverExitCode = await runProgram('npx', [
     'vitest',
     'run',
     ...filterArgs,
   ]);
+  await bundlePromise;
   const appExitCode = await runProgram('npx', ['jest', ...filterArgs]);
   requireNoExternalRequests();
   return serverExitCode || appExitCode;

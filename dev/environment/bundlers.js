@@ -42,3 +42,11 @@ export async function startBundler(entryName, { isLan = false } = {}) {
     readyPattern: /Waiting on/,
   });
 }
+
+/** Requests the web bundle, which takes over a minute to build on an empty cache. */
+export async function buildWebBundle() {
+  const origin = `http://127.0.0.1:${getInstance().ports.web}`;
+  const html = await (await fetch(origin)).text();
+  const [, bundlePath] = html.match(/<script src="([^"]+)"/);
+  await (await fetch(new URL(bundlePath, origin))).arrayBuffer();
+}
