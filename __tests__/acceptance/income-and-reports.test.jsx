@@ -15,16 +15,7 @@ import {
   openApplicant,
   pressControl,
 } from '../support/app/user-actions';
-
-const TAX_RETURN = {
-  taxpayerName: 'Priya Raman',
-  businessName: 'Raman Care',
-  abn: '44 900 552 018',
-  financialYear: 2026,
-  incomeCents: 12_000_000,
-  netCents: 8_000_000,
-  depreciationCents: 500_000,
-};
+import { TAX_RETURN } from '../support/sample-tax-return';
 
 let account;
 let applicantId;
