@@ -27,14 +27,14 @@ function buildModel(options) {
   });
 }
 
-function buildUploadEvent(index) {
-  return {
+function buildUploadEvents(eventCount) {
+  return Array.from({ length: eventCount }, (value, index) => ({
     id: `event-${index}`,
     at: '2026-12-07T22:41:00.000Z',
     actorName: 'Hannah Whitlock',
     action: 'documentUploaded',
     detail: { documentName: `Scan${index}` },
-  };
+  }));
 }
 
 async function renderPageTexts(options) {
@@ -63,7 +63,7 @@ describe('an ordinary report', () => {
         buildEmploymentLetter({ status: 'needsReview', fileName: 'offer.pdf' }),
       ],
       policy: CONSERVATIVE_POLICY,
-      auditEvents: [buildUploadEvent(1)],
+      auditEvents: buildUploadEvents(1),
     });
   });
 
@@ -102,28 +102,43 @@ test('prints how many documents a passed check did not examine', async () => {
   );
 });
 
-test('prints Vietnamese and Chinese names', async () => {
-  const [firstPage] = await renderPageTexts({
-    applicant: buildApplicant({ givenName: 'Nguyễn', familyName: '王' }),
+describe('names in other scripts', () => {
+  let firstPage;
+
+  beforeAll(async () => {
+    [firstPage] = await renderPageTexts({
+      applicant: buildApplicant({ givenName: 'Nguyễn', familyName: '王' }),
+      preparer: { name: '김민준 कमल กมล', teamName: 'وداد مراد 🏠' },
+    });
   });
 
-  expect(firstPage).toContain('Nguyễn 王');
-});
-
-test('prints a Korean name', async () => {
-  const [firstPage] = await renderPageTexts({
-    preparer: { name: '김민준', teamName: 'Kestrel' },
+  test.each([
+    ['Vietnamese', 'Nguyễn'],
+    ['Chinese', '王'],
+    ['Korean', '김민준'],
+    ['Devanagari', 'कमल'],
+    ['Thai', 'กมล'],
+  ])('prints %s', (description, text) => {
+    expect(firstPage).toContain(text);
   });
 
-  expect(firstPage).toContain('김민준');
+  test('prints Arabic words from right to left', () => {
+    const lettersFromLeft = [...'ودادمراد'].reverse().join('');
+
+    expect(firstPage.replaceAll(' ', '')).toContain(lettersFromLeft);
+  });
+
+  test('prints an emoji as a glyph', () => {
+    expect(firstPage).not.toContain('[U+1F3E0]');
+  });
 });
 
 test('prints and explains the code point of a character that no font has', async () => {
   const pageTexts = await renderPageTexts({
-    preparer: { name: 'ก', teamName: 'Kestrel' },
+    preparer: { name: 'க', teamName: 'Kestrel' },
   });
 
-  expect(pageTexts[0]).toContain('[U+0E01]');
+  expect(pageTexts[0]).toContain('[U+0B95]');
   expect(pageTexts.at(-1)).toContain('shown by its Unicode number');
 });
 
@@ -146,12 +161,19 @@ test('prints every line of a note that is longer than a page', async () => {
 
 test('prints all of 500 audit events', async () => {
   const pageTexts = await renderPageTexts({
-    auditEvents: Array.from({ length: 500 }, (value, index) =>
-      buildUploadEvent(index),
-    ),
+    auditEvents: buildUploadEvents(500),
   });
 
   expect(pageTexts.join(' ').match(/Scan\d+/g)).toHaveLength(500);
+});
+
+test('keeps the policy with a disclaimer that starts a new page', async () => {
+  const pageTexts = await renderPageTexts({
+    auditEvents: buildUploadEvents(10),
+  });
+
+  expect(pageTexts.at(-1)).toMatch(/Policy.*Disclaimer/);
+  expect(pageTexts.at(-1)).not.toContain('Audit trail');
 });
 
 test('keeps every kind of open risk on page 1 when there are many', async () => {

@@ -15,9 +15,6 @@ import {
 } from './layout.js';
 import { formatNoteNumbers } from './note-references.js';
 
-// A note within both limits fits on one page.
-const MAX_UNSPLIT_NOTE = { characterCount: 600, lineCount: 15 };
-
 function createResultCell({ status, hasOpenFlag }) {
   const label =
     status === 'flagged'
@@ -82,14 +79,6 @@ function createNoteRow(note, formatInstant) {
   ];
 }
 
-function isLongNote({ note }) {
-  return (
-    note !== null &&
-    (note.length > MAX_UNSPLIT_NOTE.characterCount ||
-      note.split('\n').length > MAX_UNSPLIT_NOTE.lineCount)
-  );
-}
-
 export function createVerificationNotes({ notes, timeZone }, sectionNumber) {
   const formatInstant = createInstantFormatter(timeZone);
   return createTable({
@@ -104,6 +93,5 @@ export function createVerificationNotes({ notes, timeZone }, sectionNumber) {
       notes.length > 0
         ? notes.map(note => createNoteRow(note, formatInstant))
         : [['No flags were raised on the verified documents.']],
-    canSplitRows: notes.some(isLongNote),
   });
 }

@@ -3,6 +3,17 @@ import { openSync } from 'fontkit';
 
 const { resolve } = createRequire(import.meta.url);
 
+function resolveGoogleFont(packageName, family) {
+  const resolveWeight = weight =>
+    resolve(
+      `@expo-google-fonts/${packageName}/${weight}/${family}_${weight}.ttf`,
+    );
+  return {
+    normal: resolveWeight('400Regular'),
+    bold: resolveWeight('600SemiBold'),
+  };
+}
+
 /** pdfmake's font descriptors, in fallback order. It opens a file only when text uses it. */
 export const FONTS = {
   // Shaping with the full font takes half of the render time: see font-files/README.md.
@@ -10,30 +21,23 @@ export const FONTS = {
     normal: resolve('./font-files/Inter_400Regular.subset.ttf'),
     bold: resolve('./font-files/Inter_600SemiBold.subset.ttf'),
   },
-  Inter: {
-    normal: resolve('@expo-google-fonts/inter/400Regular/Inter_400Regular.ttf'),
-    bold: resolve('@expo-google-fonts/inter/600SemiBold/Inter_600SemiBold.ttf'),
-  },
-  NotoSansSC: {
-    normal: resolve(
-      '@expo-google-fonts/noto-sans-sc/400Regular/NotoSansSC_400Regular.ttf',
-    ),
-    bold: resolve(
-      '@expo-google-fonts/noto-sans-sc/600SemiBold/NotoSansSC_600SemiBold.ttf',
-    ),
-  },
-  NotoSansKR: {
-    normal: resolve(
-      '@expo-google-fonts/noto-sans-kr/400Regular/NotoSansKR_400Regular.ttf',
-    ),
-    bold: resolve(
-      '@expo-google-fonts/noto-sans-kr/600SemiBold/NotoSansKR_600SemiBold.ttf',
-    ),
-  },
+  Inter: resolveGoogleFont('inter', 'Inter'),
+  NotoSansArabic: resolveGoogleFont('noto-sans-arabic', 'NotoSansArabic'),
+  NotoSansDevanagari: resolveGoogleFont(
+    'noto-sans-devanagari',
+    'NotoSansDevanagari',
+  ),
+  NotoSansThai: resolveGoogleFont('noto-sans-thai', 'NotoSansThai'),
+  NotoSansSC: resolveGoogleFont('noto-sans-sc', 'NotoSansSC'),
+  NotoSansKR: resolveGoogleFont('noto-sans-kr', 'NotoSansKR'),
+  NotoEmoji: resolveGoogleFont('noto-emoji', 'NotoEmoji'),
 };
 
 const [PRIMARY_FAMILY] = Object.keys(FONTS);
 const PRINTABLE_ASCII_PATTERN = /^[ -~]*$/;
+const SPACE_WITHIN_ARABIC = /(?<=\p{scx=Arabic}) +(?=\p{scx=Arabic})/gu;
+const ARABIC_NUMBER = /[٠-٩۰-۹]+/g;
+const NO_BREAK_SPACE = '\u00a0';
 const openedFonts = new Map();
 
 function hasGlyph(family, character) {
@@ -47,19 +51,17 @@ function findFamily(character) {
   return Object.keys(FONTS).find(family => hasGlyph(family, character));
 }
 
-function listCharacters(text) {
-  return [
-    ...text
-      .normalize('NFC')
-      .replace(/\r\n?/g, '\n')
-      .replace(/[^\S\n]/g, ' ')
-      .replace(/\p{Default_Ignorable_Code_Point}/gu, ''),
-  ];
+function normaliseText(text) {
+  return text
+    .normalize('NFC')
+    .replace(/\r\n?/g, '\n')
+    .replace(/[^\S\n]/g, ' ')
+    .replace(/\p{Default_Ignorable_Code_Point}/gu, '');
 }
 
 /** True when `text` holds a character that no font has, and that is therefore printed as its code point. */
 export function hasMissingGlyphs(text) {
-  return [...new Set(listCharacters(text))].some(
+  return [...new Set(normaliseText(text))].some(
     character => !findFamily(character),
   );
 }
@@ -68,10 +70,21 @@ function formatCodePoint(character) {
   return `[U+${character.codePointAt(0).toString(16).toUpperCase().padStart(4, '0')}]`;
 }
 
+/**
+ * pdfmake places words from left to right, and fontkit reverses the glyphs of an
+ * Arabic word. A phrase therefore becomes one word, with its numbers reversed first.
+ */
+function joinArabicPhrases(text) {
+  return text
+    .replace(SPACE_WITHIN_ARABIC, NO_BREAK_SPACE)
+    .replace(ARABIC_NUMBER, digits => [...digits].reverse().join(''));
+}
+
 function splitIntoFontRuns(text) {
   const runs = [];
-  for (const character of listCharacters(text)) {
-    const family = findFamily(character);
+  for (const character of joinArabicPhrases(normaliseText(text))) {
+    const family =
+      character === NO_BREAK_SPACE ? runs.at(-1).font : findFamily(character);
     const font = family ?? PRIMARY_FAMILY;
     if (runs.at(-1)?.font !== font) runs.push({ text: '', font });
     runs.at(-1).text += family ? character : formatCodePoint(character);

@@ -109,24 +109,21 @@ function listPercentageRows({ defaultPcts }) {
 }
 
 export function createPolicySettings({ policy }, sectionNumber) {
-  return {
-    unbreakable: true,
-    stack: [
-      createTable({
-        heading: createHeading(sectionNumber, 'Policy'),
-        columns: [{ title: 'Setting', width: 110 }, { title: policy.name }],
-        rows: [
-          ...describePolicyMethods(policy).map(({ label, value }) => [
-            label,
-            value,
-          ]),
-          ...listPercentageRows(policy),
-        ],
-        rowPadding: 3,
-      }),
-      createFootnote(
-        'These were the policy’s settings when this report was generated. A percentage set by the preparer takes precedence.',
-      ),
-    ],
-  };
+  return createStack([
+    createTable({
+      heading: createHeading(sectionNumber, 'Policy'),
+      columns: [{ title: 'Setting', width: 110 }, { title: policy.name }],
+      rows: [
+        ...describePolicyMethods(policy).map(({ label, value }) => [
+          label,
+          value,
+        ]),
+        ...listPercentageRows(policy),
+      ],
+      rowPadding: 3,
+    }),
+    createFootnote(
+      'These were the policy’s settings when this report was generated. A percentage set by the preparer takes precedence.',
+    ),
+  ]);
 }

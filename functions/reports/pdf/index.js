@@ -25,19 +25,24 @@ pdfmake.setUrlAccessPolicy(() => false);
 pdfmake.setLocalAccessPolicy(path => FONT_PATHS.includes(path));
 
 function createSections(model) {
-  return [
+  const sections = [
     createIncomeSummary,
     model.commitments.length > 0 && createCommitments,
     createChecks,
     createVerificationNotes,
     createEvidenceRegister,
     model.excludedDocuments.length > 0 && createExcludedDocuments,
-    createPolicySettings,
     createAuditTrail,
+    createPolicySettings,
     createDisclaimer,
   ]
     .filter(Boolean)
     .map((createSection, index) => createSection(model, index + 1));
+  // The disclaimer stays with the section before it, so that it is never alone on a page.
+  return [
+    ...sections.slice(0, -2),
+    { stack: sections.slice(-2), unbreakable: true },
+  ];
 }
 
 /**

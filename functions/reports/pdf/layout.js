@@ -63,14 +63,12 @@ function createRow(cells, columns) {
  *
  * @param columns `{ title, width?, alignment? }`. The column with no width takes the rest.
  * @param rows Arrays of strings or nodes. The last cell of a short row spans the remaining columns.
- * @param canSplitRows Needed when a row may be taller than a page, which pdfmake would otherwise truncate.
  */
 export function createTable({
   heading,
   columns,
   rows,
   hasTotalRow = false,
-  canSplitRows = false,
   rowPadding = 4,
 }) {
   // Star widths grow to fit an unbroken word, while fixed widths wrap it.
@@ -90,8 +88,8 @@ export function createTable({
     marginTop: 14,
     table: {
       headerRows: HEADER_ROW_COUNT,
-      keepWithHeaderRows: canSplitRows ? 0 : 1,
-      dontBreakRows: !canSplitRows,
+      keepWithHeaderRows: 1,
+      dontBreakRows: true,
       widths: columns.map(column => column.width ?? remainingWidth),
       body: body.map(cells => createRow(cells, columns)),
     },

@@ -8,7 +8,6 @@ import {
   createText,
 } from './layout.js';
 
-const MAX_UNSPLIT_CORRECTIONS = 5;
 const REGISTER_COLUMNS = [
   { title: 'Ref', width: 22 },
   { title: 'Document' },
@@ -56,9 +55,6 @@ export function createEvidenceRegister({ evidence, timeZone }, sectionNumber) {
     heading: createHeading(sectionNumber, 'Evidence register'),
     columns: REGISTER_COLUMNS,
     rows: evidence.map(entry => createRegisterRow(entry, formatInstant)),
-    canSplitRows: evidence.some(
-      entry => entry.corrections.length > MAX_UNSPLIT_CORRECTIONS,
-    ),
   });
 }
 
@@ -105,7 +101,6 @@ export function createAuditTrail({ auditTrail, timeZone }, sectionNumber) {
 
 export function createDisclaimer(model, sectionNumber) {
   return {
-    unbreakable: true,
     marginTop: 17,
     ...createStack([
       { ...createHeading(sectionNumber, 'Disclaimer'), marginBottom: 4 },
