@@ -1,4 +1,5 @@
 import * as Sentry from '@sentry/react-native';
+import { Platform } from 'react-native';
 
 const EVENT_FIELDS = [
   'event_id',
@@ -6,7 +7,6 @@ const EVENT_FIELDS = [
   'level',
   'platform',
   'release',
-  'dist',
   'environment',
   'sdk',
   'debug_meta',
@@ -19,10 +19,18 @@ const FRAME_FIELDS = [
   'in_app',
   'platform',
 ];
+const FUNCTION_NAME_PATTERN = /^[\w$.#<>?]+$/;
 
 function pickFields(source = {}, fieldNames) {
   return Object.fromEntries(
     Object.entries(source).filter(([name]) => fieldNames.includes(name)),
+  );
+}
+
+// `error.stack` begins with the message, and the SDK parses a message line that holds a path as a frame.
+function isCodeFrame(frame) {
+  return (
+    frame.lineno !== undefined && FUNCTION_NAME_PATTERN.test(frame.function)
   );
 }
 
@@ -31,7 +39,9 @@ function scrubException({ type, mechanism, stacktrace }) {
     type,
     mechanism: pickFields(mechanism, ['type', 'handled']),
     stacktrace: {
-      frames: stacktrace?.frames?.map(frame => pickFields(frame, FRAME_FIELDS)),
+      frames: stacktrace?.frames
+        ?.filter(isCodeFrame)
+        .map(frame => pickFields(frame, FRAME_FIELDS)),
     },
   };
 }
@@ -41,30 +51,24 @@ function scrubEvent(event) {
   return {
     ...pickFields(event, EVENT_FIELDS),
     exception: { values: event.exception?.values?.map(scrubException) },
-    contexts: {
-      os: pickFields(event.contexts?.os, ['name', 'version']),
-      device: pickFields(event.contexts?.device, [
-        'family',
-        'model',
-        'free_memory',
-      ]),
-    },
+    contexts: { os: { name: Platform.OS, version: String(Platform.Version) } },
   };
 }
 
-/** Returns the crash reporter. Neither the JavaScript nor the native Sentry SDK runs before `start` or after `stop`. */
-export function createDiagnostics(dsn) {
+/** Returns the crash reporter, which sends nothing before `start` or after `stop`. */
+export function createDiagnostics({ dsn, appVersion }) {
   let isStarted = false;
   return {
     start() {
       isStarted = true;
       Sentry.init({
         dsn,
+        release: `attesta@${appVersion}`,
+        // The native SDKs send their own events, with exception text, and bypass `beforeSend`.
+        // `enableNativeCrashHandling: false` would still leave their hang reports on.
+        enableNative: false,
         sendDefaultPii: false,
         sendClientReports: false,
-        enableAutoSessionTracking: false,
-        enableAutoPerformanceTracing: false,
-        // A native crash report bypasses `beforeSend`, so no breadcrumb is recorded at all.
         maxBreadcrumbs: 0,
         beforeSend: event => (isStarted ? scrubEvent(event) : null),
       });

@@ -32,11 +32,12 @@ export function createNativeServices({ firebaseOptions, sentryDsn }) {
     initializeApp(firebaseOptions),
     getReactNativePersistence(storage),
   );
+  const appVersion = Constants.expoConfig.version;
   return {
     firebase,
     planService: createPlanService(firebase),
-    diagnostics: createDiagnostics(sentryDsn),
-    appVersion: Constants.expoConfig.version,
+    diagnostics: createDiagnostics({ dsn: sentryDsn, appVersion }),
+    appVersion,
     createUuid: randomUUID,
     storage,
     files,

@@ -3,30 +3,12 @@ import { NativeModules } from 'react-native';
 const CLIENT_DATA = ['Priya', '3,450', 'payslip-november', 'eyJhbGciOi'];
 const CLIENT_TEXT = CLIENT_DATA.join(' ');
 
-// The real JavaScript SDK runs, and hands each event to this native module.
-const nativeSentry = {
+// The real JavaScript SDK runs. It looks for its native module, and reads __DEV__, when it is loaded.
+NativeModules.RNSentry = {
   initNativeSdk: jest.fn(async () => true),
-  closeNativeSdk: jest.fn(async () => {}),
-  captureEnvelope: jest.fn(async () => true),
-  addBreadcrumb: jest.fn(),
   disableNativeFramesTracking() {},
-  fetchModules: async () => null,
-  fetchNativeSdkInfo: async () => null,
-  fetchNativePackageName: () => 'au.com.attesta.app',
-  fetchNativeRelease: async () => ({
-    id: 'au.com.attesta.app',
-    version: '1.0.0',
-    build: '1',
-  }),
-  fetchNativeDeviceContexts: async () => ({
-    contexts: { device: { model: 'Phone 15', name: 'Priya’s phone' } },
-    breadcrumbs: [{ category: 'http', message: CLIENT_TEXT }],
-    user: { id: CLIENT_TEXT },
-  }),
 };
-
-// The SDK looks for its native module, and reads __DEV__, when it is loaded.
-NativeModules.RNSentry = nativeSentry;
+globalThis.fetch = jest.fn(async () => ({ status: 200, headers: new Map() }));
 globalThis.__DEV__ = false;
 const Sentry = require('@sentry/react-native');
 const { createDiagnostics } = require('../../../src/native/diagnostics');
@@ -35,67 +17,86 @@ let diagnostics;
 
 beforeEach(() => {
   jest.clearAllMocks();
-  diagnostics = createDiagnostics('https://key@sentry.test/1');
+  diagnostics = createDiagnostics({
+    dsn: 'https://key@sentry.test/1',
+    appVersion: '1.2.3',
+  });
 });
 
 afterEach(() => diagnostics.stop());
 
 async function readSentEnvelopes() {
   await Sentry.flush();
-  return nativeSentry.captureEnvelope.mock.calls.map(([base64]) =>
-    Buffer.from(base64, 'base64').toString(),
-  );
+  return fetch.mock.calls.map(([, { body }]) => body);
 }
 
-test('neither starts the native SDK nor reports before it is turned on', async () => {
+async function readSentEvent() {
+  const [envelope] = await readSentEnvelopes();
+  return JSON.parse(envelope.split('\n')[2]);
+}
+
+async function listSentClientData() {
+  const [envelope] = await readSentEnvelopes();
+  return CLIENT_DATA.filter(text => envelope.includes(text));
+}
+
+test('reports nothing before it is turned on', async () => {
   diagnostics.reportError(new Error('Failure'));
 
   expect(await readSentEnvelopes()).toEqual([]);
-  expect(nativeSentry.initNativeSdk).not.toHaveBeenCalled();
 });
 
-test('reports the type and stack of an error', async () => {
-  diagnostics.start();
+describe('once turned on', () => {
+  beforeEach(() => diagnostics.start());
 
-  diagnostics.reportError(new RangeError('Failure'));
+  test('leaves the native SDK off, because its events cannot be scrubbed', async () => {
+    await Sentry.flush();
 
-  const [envelope] = await readSentEnvelopes();
-  const [exception] = JSON.parse(envelope.split('\n')[2]).exception.values;
-  expect(exception.type).toBe('RangeError');
-  expect(exception.stacktrace.frames).toContainEqual(
-    expect.objectContaining({ lineno: expect.any(Number) }),
-  );
-});
+    expect(NativeModules.RNSentry.initNativeSdk).not.toHaveBeenCalled();
+  });
 
-test('sends no name, amount, file name or token in an event', async () => {
-  diagnostics.start();
+  test('reports the type and stack of an error', async () => {
+    diagnostics.reportError(new RangeError('Failure'));
 
-  Sentry.captureException(
-    new Error(CLIENT_TEXT, { cause: new Error(CLIENT_TEXT) }),
-    { extra: { note: CLIENT_TEXT }, tags: { note: CLIENT_TEXT } },
-  );
+    const [exception] = (await readSentEvent()).exception.values;
+    expect(exception.type).toBe('RangeError');
+    expect(exception.stacktrace.frames).toContainEqual(
+      expect.objectContaining({ lineno: expect.any(Number) }),
+    );
+  });
 
-  const [envelope] = await readSentEnvelopes();
-  expect(CLIENT_DATA.filter(text => envelope.includes(text))).toEqual([]);
-});
+  test('reports the app’s version', async () => {
+    diagnostics.reportError(new Error('Failure'));
 
-test('records no breadcrumb in either SDK', () => {
-  diagnostics.start();
+    expect(await readSentEvent()).toMatchObject({ release: 'attesta@1.2.3' });
+  });
 
-  Sentry.addBreadcrumb({ message: CLIENT_TEXT });
+  test('sends no name, amount, file name or token in an event', async () => {
+    Sentry.addBreadcrumb({ message: CLIENT_TEXT });
 
-  expect(nativeSentry.addBreadcrumb).not.toHaveBeenCalled();
-  expect(nativeSentry.initNativeSdk).toHaveBeenCalledWith(
-    expect.objectContaining({ maxBreadcrumbs: 0 }),
-  );
-});
+    Sentry.captureException(
+      new Error(CLIENT_TEXT, { cause: new Error(CLIENT_TEXT) }),
+      { extra: { note: CLIENT_TEXT }, tags: { note: CLIENT_TEXT } },
+    );
 
-test('closes the native SDK and reports nothing once turned off', async () => {
-  diagnostics.start();
+    expect(await listSentClientData()).toEqual([]);
+  });
 
-  await diagnostics.stop();
-  Sentry.captureException(new Error('Failure'));
+  test('sends no line of a message as a stack frame', async () => {
+    diagnostics.reportError(
+      new Error(
+        'Call to function has been rejected.\n→ Caused by: “Priya.pdf” is not in /cache/payslip-november',
+      ),
+    );
 
-  expect(nativeSentry.closeNativeSdk).toHaveBeenCalledTimes(1);
-  expect(await readSentEnvelopes()).toEqual([]);
+    expect(await listSentClientData()).toEqual([]);
+  });
+
+  test('reports nothing after it is turned off', async () => {
+    await diagnostics.stop();
+
+    Sentry.captureException(new Error('Failure'));
+
+    expect(await readSentEnvelopes()).toEqual([]);
+  });
 });
