@@ -48,6 +48,7 @@ module.exports = {
     ],
   },
   plugins: [
+    './plugins/with-http-cache-disabled',
     '@config-plugins/react-native-blob-util',
     '@config-plugins/react-native-pdf',
     '@react-native-community/datetimepicker',
