@@ -11,10 +11,12 @@ service cloud.firestore {
       return get(/databases/$(database)/documents/users/$(request.auth.uid)).data;
     }
 
+    function hasUserRecord() {
+      return request.auth != null && getUser().authSubject == request.auth.uid;
+    }
+
     function isTeamMember(teamId) {
-      return request.auth != null
-        && getUser().authSubject == request.auth.uid
-        && getUser().teamId == teamId;
+      return hasUserRecord() && getUser().teamId == teamId;
     }
 
     function isTeamAdmin(teamId) {
@@ -57,6 +59,12 @@ service cloud.firestore {
     match /invitations/{invitationId} {
       allow read: if isTeamAdmin(resource.data.teamId);
       allow read: if request.auth != null && resource.data.email == getUser().email;
+    }
+
+    // A tombstone holds no client data. It tells a phone to delete that
+    // applicant's queued files, even after its user has left the team.
+    match /deletedApplicants/{applicantId} {
+      allow get: if hasUserRecord();
     }
 
     match /applicants/{applicantId} {

@@ -19,6 +19,7 @@ import {
 } from './rules-fixture.js';
 
 const TEAM = ['owner', 'colleague', 'admin'];
+const ALL_USERS = [...TEAM, 'otherAdmin', 'removedMember'];
 const OWNER_AND_ADMIN = ['owner', 'admin'];
 
 /** For each record: who may get it, and who may list its whole collection. */
@@ -30,6 +31,7 @@ const READ_ACCESS = [
   { path: 'invitations/record', get: ['admin', 'otherAdmin'], list: [] },
   { path: 'applicants/priya', get: OWNER_AND_ADMIN, list: [] },
   { path: 'applicants/formerlyOwned', get: ['admin'], list: [] },
+  { path: 'deletedApplicants/deleted', get: ALL_USERS, list: [] },
   { path: 'applicants/deleted/documents/record', get: [], list: [] },
   ...APPLICANT_SUBCOLLECTIONS.map(name => ({
     path: `applicants/priya/${name}/record`,

@@ -22,7 +22,6 @@ export const SERVER_ONLY_PATHS = [
   'rateLimits/record',
   'emailIndex/record',
   'planEvents/record',
-  'deletedApplicants/deleted',
   'applicants/priya/uploads/record',
   'applicants/priya/files/file',
   'applicants/priya/files/file/chunks/0',
@@ -87,6 +86,7 @@ const RECORDS = [
     'applicants/formerlyOwned',
     buildApplicantFields({ ownerId: 'removedMember' }),
   ],
+  ['deletedApplicants/deleted', { deletedBy: 'owner' }],
   ['applicants/deleted/documents/record', { kind: 'payslip' }],
   ...APPLICANT_SUBCOLLECTIONS.map(name => [
     `applicants/priya/${name}/record`,

@@ -41,6 +41,7 @@ export function useUploadQueue(applicantId) {
       ),
       enqueue: drafts => queue.enqueue(applicantId, drafts),
       cancel: queue.cancel,
+      cancelApplicantUploads: queue.cancelApplicantUploads,
       retry: queue.retry,
     }),
     [queue, entries, applicantId],

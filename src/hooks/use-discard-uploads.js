@@ -4,10 +4,10 @@ import { useUploadQueue } from '../contexts/upload-queue-context';
 /** Returns a function that deletes an applicant's waiting uploads and upload drafts from the device. */
 export function useDiscardUploads(applicantId) {
   const { savedDrafts } = useSession();
-  const { entries, cancel } = useUploadQueue(applicantId);
+  const { cancelApplicantUploads } = useUploadQueue();
   return () =>
     Promise.all([
       savedDrafts.discardDrafts(applicantId),
-      ...entries.map(entry => cancel(entry.id)),
+      cancelApplicantUploads(applicantId),
     ]);
 }

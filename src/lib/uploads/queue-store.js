@@ -35,10 +35,16 @@ export function createQueueStore({ storage, files, createUuid }, userId) {
 
   function changeRecords(change) {
     return runInOrder(async () => {
-      const records = await change(await readRecords());
-      await storage.setItem(storageName, JSON.stringify(records));
-      await deleteUnreferencedFiles(records);
-      return records;
+      let storedRecords = await readRecords();
+      try {
+        const changedRecords = await change(storedRecords);
+        await storage.setItem(storageName, JSON.stringify(changedRecords));
+        storedRecords = changedRecords;
+      } finally {
+        // After a failure, such as a full disk, this deletes the copies made so far.
+        await deleteUnreferencedFiles(storedRecords);
+      }
+      return storedRecords;
     });
   }
 
@@ -84,7 +90,7 @@ export function createQueueStore({ storage, files, createUuid }, userId) {
           record.id === id ? { ...record, failureReason } : record,
         ),
       ),
-    remove: id =>
-      changeRecords(records => records.filter(record => record.id !== id)),
+    remove: isRemoved =>
+      changeRecords(records => records.filter(record => !isRemoved(record))),
   };
 }

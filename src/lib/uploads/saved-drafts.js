@@ -1,7 +1,7 @@
 const STORAGE_NAME = 'upload-drafts';
 const MAX_AGE_MS = 24 * 60 * 60_000;
 
-function listUris({ drafts }) {
+function listUris(drafts) {
   return drafts.flatMap(draft => draft.parts.map(part => part.uri));
 }
 
@@ -12,10 +12,18 @@ function listUris({ drafts }) {
 export function createSavedDrafts({ storage, files, diagnostics }) {
   let records = [];
 
+  /** Leaves out a draft that lacks a file: the system can empty the temporary directory at any time. */
   function getDrafts(applicantId) {
-    return (
-      records.find(record => record.applicantId === applicantId)?.drafts ?? []
-    );
+    return records
+      .filter(record => record.applicantId === applicantId)
+      .flatMap(record => record.drafts)
+      .filter(draft =>
+        draft.parts.every(part => files.hasTemporaryFile(part.uri)),
+      );
+  }
+
+  function listApplicantIds() {
+    return records.map(record => record.applicantId);
   }
 
   function setDrafts(applicantId, drafts) {
@@ -29,23 +37,22 @@ export function createSavedDrafts({ storage, files, diagnostics }) {
   }
 
   return {
-    /** Restores the records that are younger than MAX_AGE_MS and have all their files, and deletes every other temporary file. */
+    /** Restores the records that are younger than MAX_AGE_MS, and deletes each temporary file that no draft uses. */
     async loadRecords() {
       const storedRecords = JSON.parse(await storage.getItem(STORAGE_NAME));
       records = (storedRecords ?? []).filter(
-        record =>
-          Date.now() - record.savedAtMs < MAX_AGE_MS &&
-          listUris(record).every(uri => files.hasTemporaryFile(uri)),
+        record => Date.now() - record.savedAtMs < MAX_AGE_MS,
       );
       await files.deleteTemporaryFiles({
-        retainedUris: records.flatMap(listUris),
+        retainedUris: listUris(listApplicantIds().flatMap(getDrafts)),
       });
       await storage.setItem(STORAGE_NAME, JSON.stringify(records));
     },
+    listApplicantIds,
     getDrafts,
     setDrafts,
     async discardDrafts(applicantId) {
-      const uris = listUris({ drafts: getDrafts(applicantId) });
+      const uris = listUris(getDrafts(applicantId));
       await setDrafts(applicantId, []);
       await Promise.all(uris.map(uri => files.deleteTemporaryFile(uri)));
     },

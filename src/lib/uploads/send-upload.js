@@ -17,9 +17,7 @@ const PERMANENT_ERROR_CODES = [
 
 /** Tells whether sending the same upload again would be refused again. */
 export function isPermanentError(error) {
-  return (
-    PERMANENT_ERROR_CODES.includes(error.code) && error.reason !== 'partMissing'
-  );
+  return PERMANENT_ERROR_CODES.includes(error.code);
 }
 
 async function sendPart(

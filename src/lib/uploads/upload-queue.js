@@ -95,10 +95,11 @@ export function createUploadQueue(services, userId) {
     attemptsById.set(record.id, attempt);
     try {
       const failureReason = await sendRecord(record, attempt);
+      backoffsById.delete(record.id);
       if (isRunning) {
         records = await (failureReason
           ? store.setFailureReason(record.id, failureReason)
-          : store.remove(record.id));
+          : store.remove(({ id }) => id === record.id));
       }
     } catch {
       if (!attempt.controller.signal.aborted) {
@@ -112,6 +113,15 @@ export function createUploadQueue(services, userId) {
   async function applyChange(changedRecords) {
     records = await changedRecords;
     startDueUploads();
+  }
+
+  // The records go first, or an aborted attempt would be started again.
+  async function cancelUploads(isCancelled) {
+    const cancelledRecords = records.filter(isCancelled);
+    await applyChange(store.remove(isCancelled));
+    cancelledRecords.forEach(({ id }) =>
+      attemptsById.get(id)?.controller.abort(),
+    );
   }
 
   function resumeUploads() {
@@ -146,10 +156,8 @@ export function createUploadQueue(services, userId) {
     enqueue: (applicantId, drafts) =>
       applyChange(store.add(applicantId, drafts)),
     retry: id => applyChange(store.setFailureReason(id, null)),
-    // The record goes first, or the aborted attempt would be started again.
-    async cancel(id) {
-      await applyChange(store.remove(id));
-      attemptsById.get(id)?.controller.abort();
-    },
+    cancel: id => cancelUploads(record => record.id === id),
+    cancelApplicantUploads: applicantId =>
+      cancelUploads(record => record.applicantId === applicantId),
   };
 }

@@ -205,12 +205,14 @@ describe('after the app is killed', () => {
     expect(drafts).toMatchObject([{ title: 'Photo 1' }, { title: 'Photo 2' }]);
   });
 
-  test('drafts whose files the system purged are dropped', async () => {
-    device.files.temporaryFiles.clear();
+  test('only a draft with a file that the system purged is dropped', async () => {
+    const { drafts } = await pickFiles([buildPdf('Payslip.pdf')]);
+    await setImmediate();
+    device.files.temporaryFiles.delete(drafts[1].parts[0].uri);
 
     await openDraftList();
 
-    expect(draftList.getState().drafts).toEqual([]);
+    expect(draftList.getState().drafts).toMatchObject([{ title: 'Photo 1' }]);
   });
 
   test('pages older than 24 hours are deleted', async () => {

@@ -241,15 +241,26 @@ test('aborts a cancelled upload and deletes its copy', async () => {
   expect(device.files.queueFiles.size).toBe(0);
 });
 
-test('rejects and queues nothing when the device is full', async () => {
-  const queue = await startQueue();
-  jest
-    .spyOn(device.asyncStorage, 'setItem')
-    .mockRejectedValue(new Error('Disk full'));
+describe('when the device is full', () => {
+  beforeEach(() => {
+    jest
+      .spyOn(device.asyncStorage, 'setItem')
+      .mockRejectedValue(new Error('Disk full'));
+  });
 
-  await expect(enqueueDraft(queue)).rejects.toThrow('Disk full');
+  test('rejects and queues nothing', async () => {
+    const queue = await startQueue();
 
-  expect(queue.getEntries()).toEqual([]);
+    await expect(enqueueDraft(queue)).rejects.toThrow('Disk full');
+
+    expect(queue.getEntries()).toEqual([]);
+  });
+
+  test('deletes the copies that it made', async () => {
+    await expect(enqueueDraft(await startQueue())).rejects.toThrow('Disk full');
+
+    expect(device.files.queueFiles.size).toBe(0);
+  });
 });
 
 test('keeps its files when the records cannot be read at launch', async () => {
