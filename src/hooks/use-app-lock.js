@@ -18,6 +18,10 @@ export function useAppLock() {
     isBiometricLockEnabled,
   );
   const [isInBackground, setIsInBackground] = useState(false);
+  // The end of a session turns the setting off, even while the app is locked.
+  if (isCheckRequired && !isBiometricLockEnabled) {
+    setIsCheckRequired(false);
+  }
 
   const unlock = useCallback(
     () =>
