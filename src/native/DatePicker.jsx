@@ -3,7 +3,10 @@ import { parseISO } from 'date-fns/parseISO';
 import { Platform } from 'react-native';
 import { getLocalDate } from '../../functions/domain/dates';
 
-/** An inline calendar on iOS and a dialog on Android, open while mounted. Dates are 'YYYY-MM-DD'. */
+/**
+ * An inline calendar on iOS and a dialog on Android, open while mounted. Dates are 'YYYY-MM-DD'.
+ * The calendar calls `onChange` for each change of month too, so only the dialog calls `onDismiss`.
+ */
 export function DatePicker({
   value,
   maximumDate,
@@ -12,6 +15,13 @@ export function DatePicker({
   onChange,
   onDismiss,
 }) {
+  function handleValueChange(event, date) {
+    onChange(getLocalDate(date));
+    if (Platform.OS === 'android') {
+      onDismiss();
+    }
+  }
+
   return (
     <DateTimePicker
       mode="date"
@@ -20,7 +30,7 @@ export function DatePicker({
       maximumDate={maximumDate ? parseISO(maximumDate) : undefined}
       themeVariant={colorScheme}
       accentColor={accentColor}
-      onValueChange={(event, date) => onChange(getLocalDate(date))}
+      onValueChange={handleValueChange}
       onDismiss={onDismiss}
     />
   );

@@ -15,7 +15,7 @@ import {
 } from 'react-native-permissions';
 import { AppError } from '../lib/app-error';
 import { getCompressedSize, JPEG_QUALITY } from '../lib/uploads/photo-size';
-import { moveToTemporaryDirectory } from './files';
+import { deleteImagePickerFiles, moveToTemporaryDirectory } from './files';
 
 const CAMERA_PERMISSION = Platform.select({
   ios: PERMISSIONS.IOS.CAMERA,
@@ -34,7 +34,7 @@ async function copyPickedDocument({ uri, name }) {
     : { fileName, uri: null, sizeBytes: 0 };
 }
 
-function readPickerResponse({ errorCode, assets = [] }) {
+async function readPickerResponse({ errorCode, assets = [] }) {
   if (errorCode === 'camera_unavailable') {
     throw new AppError('This device has no camera. Choose files instead.', {
       code: 'unavailable',
@@ -43,7 +43,11 @@ function readPickerResponse({ errorCode, assets = [] }) {
   if (errorCode) {
     throw new Error(`The image picker failed with errorCode ${errorCode}`);
   }
-  return Promise.all(assets.map(asset => moveToTemporaryDirectory(asset.uri)));
+  const photos = await Promise.all(
+    assets.map(asset => moveToTemporaryDirectory(asset.uri)),
+  );
+  deleteImagePickerFiles();
+  return photos;
 }
 
 /**

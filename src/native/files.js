@@ -8,9 +8,7 @@ import ReactNativeBlobUtil from 'react-native-blob-util';
 const queueDirectory = new Directory(Paths.document, 'upload-queue');
 const temporaryDirectory = new Directory(Paths.cache, 'client-files');
 
-// On Android the camera writes to the cache directory under this prefix, and
-// the photo stays there if the app is killed before the camera returns.
-const CAMERA_FILE_PREFIX = 'rn_image_picker_lib_temp_';
+const IMAGE_PICKER_FILE_PREFIX = 'rn_image_picker_lib_temp_';
 
 function createDirectory(directory) {
   directory.create({ intermediates: true, idempotent: true });
@@ -41,6 +39,17 @@ export async function moveToTemporaryDirectory(sourceUri) {
   );
   await source.move(destination);
   return { uri: destination.uri, sizeBytes: destination.size };
+}
+
+/**
+ * Deletes what Android's image picker leaves in the cache directory: a second copy of
+ * each library photo, and a camera photo when the app was killed before the camera returned.
+ */
+export function deleteImagePickerFiles() {
+  Paths.cache
+    .list()
+    .filter(entry => entry.name.startsWith(IMAGE_PICKER_FILE_PREFIX))
+    .forEach(entry => entry.delete());
 }
 
 export const files = {
@@ -78,10 +87,7 @@ export const files = {
       .list()
       .filter(entry => !retainedNames.includes(entry.name))
       .forEach(entry => entry.delete());
-    Paths.cache
-      .list()
-      .filter(entry => entry.name.startsWith(CAMERA_FILE_PREFIX))
-      .forEach(entry => entry.delete());
+    deleteImagePickerFiles();
   },
 
   async saveQueueFile(path, sourceUri) {

@@ -122,6 +122,13 @@ describe('takePhoto', () => {
       false,
       false,
     ]);
+  });
+
+  test('keeps the photo out of the photo library', async () => {
+    launchCamera.mockResolvedValue({ didCancel: true });
+
+    await capture.takePhoto();
+
     expect(launchCamera).toHaveBeenCalledWith(
       expect.objectContaining({ saveToPhotos: false }),
     );
@@ -137,6 +144,16 @@ describe('takePhoto', () => {
 });
 
 describe('pickPhotos', () => {
+  test('deletes the second copy that Android’s picker makes', async () => {
+    const uri = writeLibraryFile('rn_image_picker_lib_temp_1.jpg', 'photo');
+    const copyUri = writeLibraryFile('rn_image_picker_lib_temp_2.jpg', 'photo');
+    launchImageLibrary.mockResolvedValue({ assets: [{ uri }] });
+
+    await capture.pickPhotos(10);
+
+    expect(new File(copyUri).exists).toBe(false);
+  });
+
   test('returns nothing when cancelled', async () => {
     launchImageLibrary.mockResolvedValue({ didCancel: true });
 

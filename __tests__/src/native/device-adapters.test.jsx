@@ -1,7 +1,11 @@
 import NetInfo from '@react-native-community/netinfo';
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { AESSealedData } from 'expo-crypto';
-import { notificationAsync, selectionAsync } from 'expo-haptics';
+import {
+  notificationAsync,
+  performAndroidHapticsAsync,
+  selectionAsync,
+} from 'expo-haptics';
 import {
   authenticateAsync,
   getEnrolledLevelAsync,
@@ -37,6 +41,7 @@ jest.mock('expo-crypto', () => ({
 jest.mock('expo-haptics', () => ({
   ...jest.requireActual('expo-haptics'),
   notificationAsync: jest.fn(),
+  performAndroidHapticsAsync: jest.fn(),
   selectionAsync: jest.fn(),
 }));
 jest.mock('expo-local-authentication', () => ({
@@ -134,11 +139,26 @@ test('PdfView does not render the native viewer again for the same props', () =>
 
 test('DatePicker reports the local calendar date', () => {
   const onChange = jest.fn();
-  render(<DatePicker value="2026-11-24" onChange={onChange} />);
+  render(
+    <DatePicker value="2026-11-24" onChange={onChange} onDismiss={() => {}} />,
+  );
 
   fireEvent(screen.root, 'valueChange', {}, new Date(2026, 11, 1, 0, 30));
 
   expect(onChange).toHaveBeenCalledWith('2026-12-01');
+});
+
+test('DatePicker ends after a change only as Android’s dialog', () => {
+  const onDismiss = jest.fn();
+  render(
+    <DatePicker value="2026-11-24" onChange={() => {}} onDismiss={onDismiss} />,
+  );
+
+  fireEvent(screen.root, 'valueChange', {}, new Date(2026, 9, 24));
+
+  expect(onDismiss).toHaveBeenCalledTimes(
+    Platform.select({ ios: 0, android: 1 }),
+  );
 });
 
 test('secureStore binds an item to this device', () => {
@@ -187,7 +207,10 @@ test('sharing gives the share sheet text as a message', () => {
 });
 
 test.each([
-  ['playSelection', selectionAsync, []],
+  Platform.select({
+    ios: ['playSelection', selectionAsync, []],
+    android: ['playSelection', performAndroidHapticsAsync, ['clock-tick']],
+  }),
   ['playSuccess', notificationAsync, ['success']],
   ['playError', notificationAsync, ['error']],
 ])(
