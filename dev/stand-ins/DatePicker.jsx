@@ -9,9 +9,8 @@ export function DatePicker({
   function submitDate({ target }) {
     if (target.value && target.checkValidity()) {
       onChange(target.value);
-    } else {
-      onDismiss();
     }
+    onDismiss();
   }
 
   function handleKeyDown(event) {

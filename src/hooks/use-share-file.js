@@ -2,8 +2,11 @@ import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useServices } from '../contexts/services-context';
 import { throwAppError } from '../lib/app-error';
-import { queryKeys } from '../lib/cache/query-keys';
-import { downloadStoredFile, getMimeType } from '../lib/downloads';
+import {
+  downloadStoredFile,
+  getMimeType,
+  getStoredFileQueryKey,
+} from '../lib/downloads';
 
 /** Returns a mutation that downloads `{ applicantId, fileKey, fileName }` and opens the share sheet, with `progress` from 0 to 1. */
 export function useShareFile() {
@@ -11,21 +14,12 @@ export function useShareFile() {
   const queryClient = useQueryClient();
   const [progress, setProgress] = useState(0);
 
-  async function shareFile({ applicantId, fileKey, fileName }) {
+  async function shareFile(file) {
+    const { fileName } = file;
     setProgress(0);
     const uri = await queryClient.fetchQuery({
-      queryKey: queryKeys.applicant(
-        applicantId,
-        'storedFile',
-        fileKey,
-        fileName,
-      ),
-      queryFn: () =>
-        downloadStoredFile(
-          services,
-          { applicantId, fileKey, fileName },
-          setProgress,
-        ),
+      queryKey: getStoredFileQueryKey(file),
+      queryFn: () => downloadStoredFile(services, file, setProgress),
     });
     await services.sharing.shareFile({
       uri,

@@ -1,5 +1,6 @@
 import { DOWNLOAD_RANGE_BYTES } from '../../functions/domain/limits';
 import { createUnreachableError } from './app-error';
+import { queryKeys } from './cache/query-keys';
 import { buildRequest, parseHttpError } from './firebase/http';
 
 const REQUEST_TIMEOUT_MS = 180_000;
@@ -7,10 +8,6 @@ const MAX_RANGE_ATTEMPTS = 3;
 const MIME_TYPES_BY_EXTENSION = {
   pdf: 'application/pdf',
   zip: 'application/zip',
-  jpg: 'image/jpeg',
-  jpeg: 'image/jpeg',
-  png: 'image/png',
-  heic: 'image/heic',
 };
 
 export function getMimeType(fileName) {
@@ -18,6 +15,11 @@ export function getMimeType(fileName) {
     MIME_TYPES_BY_EXTENSION[fileName.split('.').pop().toLowerCase()] ??
     'application/octet-stream'
   );
+}
+
+/** The viewer and the share sheet use this key, so that they share one download. */
+export function getStoredFileQueryKey({ applicantId, fileKey, fileName }) {
+  return queryKeys.applicant(applicantId, 'storedFile', fileKey, fileName);
 }
 
 async function fetchBytes({ url, headers }, expectedStatus) {
