@@ -22,6 +22,9 @@ const CASH_DEPOSIT_PATTERN =
 const CASH_PAYER_PATTERN =
   /\b(cash|atm|branch|counter|teller|bank (at )?post)\b/;
 const TRANSFER_PATTERN = /\b(transfer|tfr|trf|tfer|xfer|from|redraw)\b/;
+// Payroll arrives by direct entry, while a person pays through one of these channels.
+const PERSONAL_PAYMENT_PATTERN =
+  /\b(osko|npp|payid|internet|online|mobile|netbank|app)\b/;
 const INTERNAL_TRANSFER_PATTERN =
   /\b(internal (transfer|tfr)|(own|linked) acc(oun)?t?)\b/;
 // Banks name the sender of another person's payment, and only number the customer's own account.
@@ -101,6 +104,16 @@ function startsWithName(payerWords, applicant) {
   );
 }
 
+/** Some banks print a direct entry's reference, which is the employee's name, before the employer that paid it. */
+function isEmployerDirectEntry(words, employerKeys) {
+  const text = words.join(' ');
+  return (
+    indexOfEmployer(words, employerKeys) >= 0 &&
+    !TRANSFER_PATTERN.test(text) &&
+    !PERSONAL_PAYMENT_PATTERN.test(text)
+  );
+}
+
 /** True for a cash deposit or a transfer from the applicant's own account: anyone can make those for any amount. */
 export function isSelfFunded(description, applicant, employerKeys) {
   const words = listDescriptionWords(description);
@@ -113,7 +126,8 @@ export function isSelfFunded(description, applicant, employerKeys) {
     (TRANSFER_PATTERN.test(text) && OWN_ACCOUNT_PATTERN.test(payerText)) ||
     INTERNAL_TRANSFER_PATTERN.test(text) ||
     NUMBERED_TRANSFER_PATTERN.test(text) ||
-    startsWithName(payerWords, applicant)
+    (startsWithName(payerWords, applicant) &&
+      !isEmployerDirectEntry(words, employerKeys))
   );
 }
 

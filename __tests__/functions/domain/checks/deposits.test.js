@@ -56,6 +56,8 @@ test.each([
   'Fast Transfer From P Raman Wattlebrook Health pay',
   'Osko Deposit - Receipt 917085 Priya Raman - Wages',
   'Priya Raman Salary - Payment received',
+  'Osko Payment Priya Raman Wattlebrook Health',
+  'Direct Credit 141000 PRIYA RAMAN Salary',
 ])('does not match the self-funded credit %j', description => {
   expect(assessCredits([{ description }]).codes).toEqual(['depositMissing']);
 });
@@ -67,6 +69,8 @@ test.each([
   'Transfer from Wattlebrook Health to savings account',
   'Osko from Arjun Raman wages',
   'DEPOSIT 0048213',
+  'Priya Raman Wattlebrook Healt',
+  'Direct Credit 128594 RAMAN P SALARY WATTLEBROOK HEA',
 ])('matches the credit %j', description => {
   expect(assessCredits([{ description }]).codes).toEqual([]);
 });
