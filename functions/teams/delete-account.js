@@ -11,6 +11,7 @@ import { database, firebaseApp } from '../platform/database.js';
 import {
   readOwnedApplicants,
   transferApplicantsToAdmin,
+  transferFullBatches,
 } from './applicant-transfer.js';
 import { deleteEmptyTeam, requireCanLeaveTeam } from './team-records.js';
 
@@ -21,12 +22,19 @@ async function deleteOwnedApplicants(user) {
   }
 }
 
-/** Deletes the User record and returns the id of its team if that is now empty. */
-async function deleteUserRecord(transaction, userId) {
+/** `admin` is undefined when the user is their team's only member. */
+async function requireParties(userId, transaction) {
   const user = await requireUser(userId, transaction);
   const remainingMembers = await requireCanLeaveTeam(user, transaction);
-  const applicants = await readOwnedApplicants(user, transaction);
   const admin = remainingMembers.find(member => member.role === 'admin');
+  return { member: user, admin, actor: user };
+}
+
+/** Deletes the User record and returns the id of its team if that is now empty. */
+async function deleteUserRecord(transaction, userId, transferredCount) {
+  const parties = await requireParties(userId, transaction);
+  const { member: user, admin } = parties;
+  const applicants = await readOwnedApplicants(user, transaction);
   if (!admin && applicants.length > 0) {
     throw new HttpsError(
       'aborted',
@@ -38,16 +46,12 @@ async function deleteUserRecord(transaction, userId) {
   if (!admin) {
     return user.teamId;
   }
-  transferApplicantsToAdmin(transaction, applicants, {
-    member: user,
-    admin,
-    actor: user,
-  });
+  transferApplicantsToAdmin(transaction, applicants, parties);
   writeAuditEvent(transaction, {
     teamId: user.teamId,
     actor: user,
     action: 'accountDeleted',
-    detail: { applicantCount: applicants.length },
+    detail: { applicantCount: transferredCount + applicants.length },
   });
   return null;
 }
@@ -62,8 +66,11 @@ export async function deleteAccount(payload, { user }) {
   if (remainingMembers.length === 0) {
     await deleteOwnedApplicants(user);
   }
+  const transferredCount = await transferFullBatches(transaction =>
+    requireParties(user.id, transaction),
+  );
   const emptyTeamId = await database.runTransaction(transaction =>
-    deleteUserRecord(transaction, user.id),
+    deleteUserRecord(transaction, user.id, transferredCount),
   );
   if (emptyTeamId) {
     await deleteEmptyTeam(emptyTeamId);

@@ -1,13 +1,14 @@
 import { HttpsError } from 'firebase-functions/https';
 import { getUserName, writeAuditEvent } from '../applicants/audit-events.js';
 import { createAccessDeniedError, getUserRef } from '../platform/caller.js';
-import { readRecord } from '../platform/database.js';
+import { database, readRecord } from '../platform/database.js';
 import {
   readOwnedApplicants,
   transferApplicantsToAdmin,
+  transferFullBatches,
 } from './applicant-transfer.js';
 import { createSoloTeam } from './solo-team.js';
-import { runAdminTransaction } from './team-records.js';
+import { requireAdmin, runAdminTransaction } from './team-records.js';
 
 async function requireOtherMember(admin, userId, transaction) {
   const member = await readRecord(getUserRef(userId), transaction);
@@ -24,15 +25,18 @@ async function requireOtherMember(admin, userId, transaction) {
 }
 
 /** Ends the member's access, passes their applicants to the admin and leaves them in a new one-person team. */
-export function removeMember({ userId }, { user }) {
-  return runAdminTransaction(user.id, async (transaction, admin) => {
+export async function removeMember({ userId }, { user }) {
+  const requireParties = async transaction => {
+    const admin = await requireAdmin(user.id, transaction);
     const member = await requireOtherMember(admin, userId, transaction);
+    return { member, admin, actor: admin };
+  };
+  const transferredCount = await transferFullBatches(requireParties);
+  await database.runTransaction(async transaction => {
+    const parties = await requireParties(transaction);
+    const { member, admin } = parties;
     const applicants = await readOwnedApplicants(member, transaction);
-    transferApplicantsToAdmin(transaction, applicants, {
-      member,
-      admin,
-      actor: admin,
-    });
+    transferApplicantsToAdmin(transaction, applicants, parties);
     transaction.update(getUserRef(member.id), createSoloTeam(transaction));
     writeAuditEvent(transaction, {
       teamId: admin.teamId,
@@ -40,7 +44,7 @@ export function removeMember({ userId }, { user }) {
       action: 'memberRemoved',
       detail: {
         memberName: getUserName(member),
-        applicantCount: applicants.length,
+        applicantCount: transferredCount + applicants.length,
       },
     });
   });

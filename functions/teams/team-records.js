@@ -22,15 +22,20 @@ export function readInvitations(teamId, transaction) {
   );
 }
 
-/** Runs `update(transaction, admin)`. The role is read inside the transaction, so a concurrent handover cannot be missed. */
+/** The role is read inside the transaction, so a concurrent handover cannot be missed. */
+export async function requireAdmin(userId, transaction) {
+  const user = await requireUser(userId, transaction);
+  if (user.role !== 'admin') {
+    throw createAccessDeniedError();
+  }
+  return user;
+}
+
+/** Runs `update(transaction, admin)` if `userId` is the admin of their team. */
 export function runAdminTransaction(userId, update) {
-  return database.runTransaction(async transaction => {
-    const user = await requireUser(userId, transaction);
-    if (user.role !== 'admin') {
-      throw createAccessDeniedError();
-    }
-    return update(transaction, user);
-  });
+  return database.runTransaction(async transaction =>
+    update(transaction, await requireAdmin(userId, transaction)),
+  );
 }
 
 /** Returns the members who remain when `user` leaves. Refuses when they would have no admin. */
