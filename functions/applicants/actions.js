@@ -9,18 +9,19 @@ import { DELETE_CONFIRMATION } from '../domain/actions.js';
 import { changesSchema, flagNoteSchema } from '../domain/review/index.js';
 import { dispatchUserAction } from '../platform/action-router.js';
 import { idSchema } from '../platform/input.js';
+import { maskTypedText } from '../redaction/typed-text.js';
 import { requirePlan } from './access.js';
 import {
   choosePolicy,
-  decideFlag,
   refreshAssessment,
   setInclusion,
-  withdrawConsent,
 } from './assessment-edits.js';
 import { commitChange } from './commit-change.js';
 import { purgeApplicant, startApplicantDeletion } from './deletion.js';
+import { decideFlag } from './flag-decisions.js';
+import { withdrawConsent } from './form-changes.js';
+import { maskChanges } from './mask-changes.js';
 import { applicantRequestSchema } from './request-schema.js';
-import { maskChanges, maskTaxFileNumbers } from './typed-text.js';
 
 const documentRequestSchema = applicantRequestSchema.extend({
   documentId: idSchema,
@@ -62,7 +63,7 @@ const ACTIONS = {
     schema: applicantRequestSchema.extend({
       flagId: z.string(),
       state: z.enum(['resolved', 'dismissed']),
-      note: flagNoteSchema.transform(maskTaxFileNumbers),
+      note: flagNoteSchema.transform(maskTypedText),
       fingerprint: z.string(),
     }),
     run: createChangeAction(decideFlag, requirePlan),

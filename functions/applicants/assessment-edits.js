@@ -5,45 +5,8 @@ import {
   findComponentById,
   updateInclusionOverrides,
 } from '../domain/income/index.js';
-import { getUserName } from './audit-events.js';
 import { createConflictError } from './commit-change.js';
-import { pickFormFields } from './form-changes.js';
-import { buildFlagDetail, stageReassessment } from './reassessment.js';
-
-const DECISION_ACTIONS = {
-  resolved: 'flagResolved',
-  dismissed: 'flagDismissed',
-};
-
-/** `fingerprint` identifies the values that the user saw, so a decision never covers values that changed meanwhile. */
-export async function decideFlag(change, payload) {
-  const { flagId, state, note, fingerprint, assessedOn } = payload;
-  const editRecords = ({ flags }) => {
-    const flag = flags.find(({ id }) => id === flagId);
-    if (flag?.fingerprint !== fingerprint) {
-      throw createConflictError(
-        'This flag has changed since you opened it. Check it again.',
-      );
-    }
-    if (flag.state === state && flag.note === note) {
-      return {};
-    }
-    change.addAuditEvent(DECISION_ACTIONS[state], {
-      ...buildFlagDetail(flag),
-      note,
-    });
-    const decided = {
-      ...flag,
-      state,
-      note,
-      resolvedBy: change.user.id,
-      resolvedByName: getUserName(change.user),
-      resolvedAt: new Date().toISOString(),
-    };
-    return { flags: flags.with(flags.indexOf(flag), decided) };
-  };
-  await stageReassessment(change, { assessedOn, editRecords });
-}
+import { stageReassessment } from './reassessment.js';
 
 // The report preview counts verified documents only, so it can show a component
 // that the Income tab does not, such as a letter's salary before any payslip is verified.
@@ -103,13 +66,4 @@ export async function choosePolicy(change, { policyId, assessedOn }) {
 /** Brings the date-dependent flags up to the user's `assessedOn`. */
 export async function refreshAssessment(change, { assessedOn }) {
   await stageReassessment(change, { assessedOn });
-}
-
-export function withdrawConsent(change) {
-  if (!change.applicant.consentGiven) {
-    return;
-  }
-  change.updateApplicant({ consentGiven: false });
-  change.updateApplicant({ auditedForm: pickFormFields(change.applicant) });
-  change.addAuditEvent('consentWithdrawn');
 }

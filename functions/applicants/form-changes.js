@@ -39,3 +39,13 @@ export function listUnauditedFormEvents(applicant) {
   }
   return events;
 }
+
+/** The one form field that only the server writes: firestore.rules refuses a form without consent. */
+export function withdrawConsent(change) {
+  if (!change.applicant.consentGiven) {
+    return;
+  }
+  change.updateApplicant({ consentGiven: false });
+  change.updateApplicant({ auditedForm: pickFormFields(change.applicant) });
+  change.addAuditEvent('consentWithdrawn');
+}

@@ -7,35 +7,21 @@ import { readApplicantRecords, stageDocuments } from './applicant-records.js';
 import { resolveAssessmentDate } from './assessment-date.js';
 import { getUserName } from './audit-events.js';
 import { commitChange } from './commit-change.js';
+import { stageFlags } from './flag-records.js';
 import { readPolicy, stagePolicy } from './policy.js';
 import { buildSummary } from './summary.js';
-
-/** Returns the `detail` that identifies `flag` in an audit event. */
-export function buildFlagDetail({ id, code, title, documentId }) {
-  return { flagId: id, code, title, documentId };
-}
-
-function stageFlags(change, storedFlags, { flags, reopened, withdrawn }) {
-  change.replaceRecords('flags', storedFlags, flags);
-  for (const flag of reopened) {
-    change.addAuditEvent('flagReopened', buildFlagDetail(flag), {
-      actor: null,
-    });
-  }
-  for (const flag of withdrawn) {
-    change.addAuditEvent('flagWithdrawn', buildFlagDetail(flag), {
-      actor: null,
-    });
-  }
-}
 
 /**
  * The one reassessment step. It reads the applicant's records, lets
  * `editRecords(stored, { policy, assessedOn })` return new `documents` or
  * `flags`, and stages them with the income components, flags and counters that
  * follow from them. An edit and its consequences therefore commit together.
+ * `queuedAt` is given when the edit stores the result of an analysis.
  */
-export async function stageReassessment(change, { assessedOn, editRecords }) {
+export async function stageReassessment(
+  change,
+  { assessedOn, editRecords, queuedAt },
+) {
   const [stored, policy] = await Promise.all([
     readApplicantRecords(change.applicant.id),
     readPolicy(change.applicant),
@@ -65,7 +51,7 @@ export async function stageReassessment(change, { assessedOn, editRecords }) {
 
   stagePolicy(change, policy);
   stageDocuments(change, stored, documents);
-  stageFlags(change, stored.flags, reconciled);
+  stageFlags(change, { storedFlags: stored.flags, reconciled, queuedAt });
   change.replaceRecords(
     'incomeComponents',
     stored.components,

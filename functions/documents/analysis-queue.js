@@ -17,7 +17,7 @@ export async function enqueueAnalysis(document, assessedOn) {
     await getFunctions(firebaseApp)
       .taskQueue(QUEUE_NAME)
       .enqueue(
-        { analysis, assessedOn },
+        { analysis, assessedOn, queuedAt: new Date().toISOString() },
         { dispatchDeadlineSeconds: ANALYSIS_TIMEOUT_SECONDS },
       );
   } catch (error) {

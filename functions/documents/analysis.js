@@ -87,7 +87,7 @@ async function storeExcessPages(analysis, documents) {
   }
 }
 
-function storeDocuments(analysis, analysedDocuments, assessedOn) {
+function storeDocuments({ analysis, assessedOn, queuedAt }, analysedDocuments) {
   return commitIfCurrent(analysis, change => {
     for (const document of analysedDocuments) {
       change.addAuditEvent('documentAnalysed', buildDocumentDetail(document));
@@ -97,11 +97,12 @@ function storeDocuments(analysis, analysedDocuments, assessedOn) {
         document.id === analysis.documentId ? analysedDocuments : document,
       ),
     });
-    return stageReassessment(change, { assessedOn, editRecords });
+    return stageReassessment(change, { assessedOn, editRecords, queuedAt });
   });
 }
 
-async function runAnalysis(analysis, assessedOn) {
+async function runAnalysis(task) {
+  const { analysis } = task;
   const [applicant, document] = await Promise.all([
     readRecord(getApplicantRef(analysis.applicantId)),
     recordHeartbeat(analysis),
@@ -112,7 +113,7 @@ async function runAnalysis(analysis, assessedOn) {
   await requirePlanAndConsent(applicant);
   const documents = await analyseFile(analysis, document);
   await storeExcessPages(analysis, documents);
-  await storeDocuments(analysis, documents, assessedOn);
+  await storeDocuments(task, documents);
 }
 
 /**
@@ -120,9 +121,10 @@ async function runAnalysis(analysis, assessedOn) {
  * or failed. It throws only when the failure could not be stored, and the queue
  * then delivers the task again.
  */
-export async function handleAnalysisTask({ analysis, assessedOn }) {
+export async function handleAnalysisTask(task) {
+  const { analysis } = task;
   try {
-    await runAnalysis(analysis, assessedOn);
+    await runAnalysis(task);
   } catch (error) {
     const failure =
       error instanceof UnreadableFileError

@@ -2,10 +2,10 @@ import { unescape } from 'node:querystring';
 import { HttpsError } from 'firebase-functions/https';
 import { z } from 'zod';
 import { applicantRequestSchema } from '../applicants/request-schema.js';
-import { maskTaxFileNumbers } from '../applicants/typed-text.js';
 import { MAX_CAMERA_PAGES, MAX_FILE_BYTES } from '../domain/limits.js';
 import { detectMimeType } from '../domain/mime-type.js';
 import { idSchema, parseInput } from '../platform/input.js';
+import { maskTypedText } from '../redaction/typed-text.js';
 import { kindSchema } from './document-record.js';
 
 const MAX_FILE_NAME_LENGTH = 200;
@@ -33,7 +33,7 @@ function parseFileName(header = '') {
     .replace(/[\p{Cc}\p{Bidi_C}]/gu, '')
     .trim();
   return (
-    [...maskTaxFileNumbers(name)].slice(0, MAX_FILE_NAME_LENGTH).join('') ||
+    [...maskTypedText(name)].slice(0, MAX_FILE_NAME_LENGTH).join('') ||
     'Document'
   );
 }

@@ -82,15 +82,26 @@ describe('with an unverified second job that carries a risk', () => {
   });
 });
 
-test('warns that no payslip counts when only the letter is verified', () => {
-  const model = buildModel([
+describe('with a verified letter and an unverified payslip', () => {
+  const documents = [
     buildEmploymentLetter(),
     buildPayslip({ status: 'needsReview' }),
-  ]);
+  ];
 
-  expect(model.notes).toMatchObject([
-    { code: 'payslipMissing', state: 'open' },
-  ]);
+  test('warns, in the report only, that no payslip counts', () => {
+    expect(buildModel(documents).notes).toMatchObject([
+      { code: 'payslipMissing', state: 'open', isReportOnly: true },
+    ]);
+  });
+
+  test('shows the stored decision on that warning', () => {
+    const [flag] = buildModel(documents).notes;
+    const flags = [{ ...flag, state: 'resolved', isObsolete: true }];
+
+    expect(buildModel(documents, { flags }).notes).toMatchObject([
+      { state: 'resolved', isObsolete: false },
+    ]);
+  });
 });
 
 test('shows a resolved risk as a note of its check', () => {

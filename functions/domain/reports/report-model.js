@@ -3,16 +3,12 @@ import { describeAuditEvent } from '../audit/index.js';
 import {
   CHECK_STATUS_LABELS,
   isOpen,
-  pickDecision,
-  reconcileFlags,
-  runChecks,
   sortFlags,
   summariseFlags,
 } from '../checks/index.js';
 import { sortBy, sumBy } from '../collections.js';
 import { describeDocument, isVerified } from '../documents/index.js';
 import { listCommitments } from '../evidence/index.js';
-import { assessIncome } from '../income/index.js';
 import { STANDARD_POLICY } from '../policies/index.js';
 import { DEFAULT_TEAM_NAME } from '../teams/default-name.js';
 import {
@@ -21,6 +17,7 @@ import {
   listExcludedDocuments,
   summariseEvidence,
 } from './evidence-register.js';
+import { assessForReport } from './report-assessment.js';
 
 const DISCLAIMER =
   'Figures in this report were extracted by an automated AI engine and reviewed by the preparer. AI output is for reference only and may be wrong; every result must be checked against the source documents. This report is not financial, legal or credit advice, and Attesta makes no lending decisions. Annual amounts are rounded to whole Australian dollars.';
@@ -35,42 +32,6 @@ export function getReportBlocker({ applicant, documents }) {
     : 'Verify at least one document first';
 }
 
-function assessAndCheck(input) {
-  const assessment = assessIncome(input);
-  return { assessment, ...runChecks({ ...input, assessment }) };
-}
-
-/**
- * The flags that a report shows: every finding on the verified documents, every
- * decision on one, and every risk of the applicant, whichever document carries it.
- */
-function listReportFlags({
-  storedFlags,
-  documents,
-  allFindings,
-  verifiedFindings,
-}) {
-  const listIds = someDocuments => someDocuments.map(document => document.id);
-  const current = reconcileFlags(storedFlags, allFindings, listIds(documents));
-  const verified = reconcileFlags(
-    current.flags,
-    verifiedFindings,
-    listIds(documents.filter(isVerified)),
-  );
-  const otherRisks = [...verified.withdrawn, ...verified.removed].filter(
-    flag => flag.severity === 'risk',
-  );
-  // The user decides a flag on all documents. Leaving out the unverified ones can
-  // change its fingerprint or hide its cause, which must not reopen it or make it obsolete.
-  const activeFlags = current.flags.filter(flag => !flag.isObsolete);
-  return [...verified.flags, ...otherRisks].map(flag => {
-    const activeFlag = activeFlags.find(({ id }) => id === flag.id);
-    return activeFlag
-      ? { ...flag, ...pickDecision(activeFlag), isObsolete: false }
-      : flag;
-  });
-}
-
 function buildNote(flag, index, { documents, register }) {
   const reference = formatReferences(register, [flag.documentId]) || null;
   const { name } = describeDocument(
@@ -78,6 +39,9 @@ function buildNote(flag, index, { documents, register }) {
   );
   return {
     ...flag,
+    message: flag.isReportOnly
+      ? `${flag.message} Raised because unverified documents are left out.`
+      : flag.message,
     noteNumber: index + 1,
     reference,
     documentName: reference ? name : `${name} (not verified)`,
@@ -144,7 +108,7 @@ function freezePolicy(policy) {
 export function buildReportModel({
   applicant,
   documents,
-  flags: storedFlags = [],
+  flags = [],
   auditEvents = [],
   policy = STANDARD_POLICY,
   assessedOn,
@@ -152,32 +116,25 @@ export function buildReportModel({
   preparer = null,
   timeZone = null,
 }) {
-  const input = { applicant, policy, assessedOn };
-  const verified = assessAndCheck({
-    ...input,
-    documents: documents.filter(isVerified),
+  const report = assessForReport({
+    applicant,
+    documents,
+    flags,
+    policy,
+    assessedOn,
   });
-  const all = documents.every(isVerified)
-    ? verified
-    : assessAndCheck({ ...input, documents });
-  const { assessment } = verified;
+  const { assessment } = report;
   const register = buildEvidenceRegister(documents, assessment.sources);
   const addReferences = item => ({
     ...item,
     references: formatReferences(register, item.documentIds),
   });
-  const flags = listReportFlags({
-    storedFlags,
-    documents,
-    allFindings: all.findings,
-    verifiedFindings: verified.findings,
-  });
   const documentIds = register.map(entry => entry.documentId);
   const notes = sortFlags(
-    sortBy(flags, flag => documentIds.indexOf(flag.documentId)),
+    sortBy(report.flags, flag => documentIds.indexOf(flag.documentId)),
   ).map((flag, index) => buildNote(flag, index, { documents, register }));
   const checks = sortBy(
-    verified.checks.map(check => attachNotes(check, notes, register)),
+    report.checks.map(check => attachNotes(check, notes, register)),
     check => CHECK_STATUS_ORDER.indexOf(check.status),
   );
 
@@ -192,7 +149,7 @@ export function buildReportModel({
       consentDate: applicant.consentDate,
     },
     annualIncomeCents: assessment.annualIncomeCents,
-    provisionalIncomeCents: all.assessment.annualIncomeCents,
+    provisionalIncomeCents: report.provisionalIncomeCents,
     assessment,
     components: assessment.components.map(addReferences),
     policy: freezePolicy(policy),

@@ -1,15 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
 import Eye from 'lucide-react-native/icons/eye';
 import Pencil from 'lucide-react-native/icons/pencil';
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { isOpen } from '../../../functions/domain/checks';
 import { listUnique } from '../../../functions/domain/collections';
 import { isVerified } from '../../../functions/domain/documents';
 import { formatDollars } from '../../../functions/domain/money';
 import { formatCount } from '../../../functions/domain/text';
+import { useEditAccess } from '../../hooks/use-edit-access';
 import { CommitmentList } from '../income/CommitmentList';
 import { ExcludedIncomeNotices } from '../income/ExcludedIncomeNotices';
 import { InclusionSettings } from '../income/InclusionSettings';
+import { FlagDecisionSheet } from '../review/FlagDecisionSheet';
 import { TeamNameNotice } from '../team/TeamNameNotice';
 import { Banner } from '../ui/Banner';
 import { Card } from '../ui/Card';
@@ -37,6 +39,8 @@ function describeExcludedDocuments(model) {
 /** The sections of a report `model`, which is the one that the server renders to PDF. */
 export function ReportContents({ model, file, auditEvents }) {
   const navigation = useNavigation();
+  const access = useEditAccess(file.applicant);
+  const [selectedNoteId, setSelectedNoteId] = useState(null);
   const applicantId = file.applicant.id;
   const verifiedFile = useMemo(
     () => ({ ...file, documents: file.documents.filter(isVerified) }),
@@ -56,6 +60,12 @@ export function ReportContents({ model, file, auditEvents }) {
   });
   const openDocument = (documentId, flagId) =>
     navigation.navigate('DocumentReview', { applicantId, documentId, flagId });
+  // A report-only flag is not among its document's flags, so it is decided here.
+  const openNote = note =>
+    note.isReportOnly
+      ? setSelectedNoteId(note.id)
+      : openDocument(note.documentId, note.id);
+  const selectedNote = notes.find(note => note.id === selectedNoteId);
 
   return (
     <>
@@ -76,7 +86,7 @@ export function ReportContents({ model, file, auditEvents }) {
           tone="danger"
           title={`${formatCount(openRisks.length, 'open risk')} will be listed`}
           message={listUnique(openRisks.map(risk => risk.title)).join('\n')}
-          onPress={() => openDocument(openRisks[0].documentId, openRisks[0].id)}
+          onPress={() => openNote(openRisks[0])}
         />
       )}
       {excludedDocuments.length > 0 && (
@@ -118,11 +128,7 @@ export function ReportContents({ model, file, auditEvents }) {
             key={note.id}
             title={note.title}
             text={isOpen(note) ? note.message : note.note}
-            onPress={
-              isOpen(note)
-                ? () => openDocument(note.documentId, note.id)
-                : undefined
-            }
+            onPress={isOpen(note) ? () => openNote(note) : undefined}
             chip={
               isOpen(note) ? (
                 <StatusChip status={note.severity} label="Open" />
@@ -149,6 +155,15 @@ export function ReportContents({ model, file, auditEvents }) {
         ))}
       </Card>
       <Banner tone="neutral" message={model.disclaimer} />
+      {selectedNote && (
+        <FlagDecisionSheet
+          flag={selectedNote}
+          initialState="resolved"
+          file={file}
+          access={access}
+          onClose={() => setSelectedNoteId(null)}
+        />
+      )}
     </>
   );
 }
