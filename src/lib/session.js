@@ -7,6 +7,7 @@ import {
 } from './cache/query-client';
 import { callAction } from './firebase/call-action';
 import { createTaskChain } from './task-chain';
+import { watchDeletedApplicants } from './uploads/deleted-applicants';
 import { createSavedDrafts, deleteSavedDrafts } from './uploads/saved-drafts';
 import { createUploadQueue } from './uploads/upload-queue';
 
@@ -26,12 +27,17 @@ async function openSession(services, userId) {
     storage.setItem(USER_ID_STORAGE_NAME, userId),
   ];
   await Promise.all(steps.map(step => step.catch(diagnostics.reportError)));
+  const stopWatchingDeletions = watchDeletedApplicants(services, {
+    uploadQueue,
+    savedDrafts,
+  });
   return {
     userId,
     queryClient,
     uploadQueue,
     savedDrafts,
     close() {
+      stopWatchingDeletions();
       persistence.stop();
       return uploadQueue.stop();
     },
