@@ -27,11 +27,6 @@ export function ConsentField({ control, disabled }) {
     setIsPickingDate(!isPickingDate);
   }
 
-  function handleChangeDate(pickedDate) {
-    setIsPickingDate(false);
-    date.field.onChange(pickedDate);
-  }
-
   return (
     <Field label="Client consent" error={error?.message}>
       <ListCard tone={error ? 'danger' : undefined}>
@@ -67,7 +62,7 @@ export function ConsentField({ control, disabled }) {
             maximumDate={getLocalDate()}
             colorScheme={isDark ? 'dark' : 'light'}
             accentColor={colors.primary}
-            onChange={handleChangeDate}
+            onChange={date.field.onChange}
             onDismiss={() => setIsPickingDate(false)}
           />
         )}
