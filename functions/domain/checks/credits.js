@@ -1,3 +1,4 @@
+import { getFullName } from '../applicants/index.js';
 import { groupBy, sortBy } from '../collections.js';
 import {
   getCents,
@@ -104,6 +105,16 @@ function startsWithName(payerWords, applicant) {
   );
 }
 
+/** True when the employer is named after the applicant, and `words` do not go on to the rest of its name. */
+function isOnlyApplicantNamed(words, employerKey, applicant) {
+  const nameKey = listWords(getFullName(applicant)).join('');
+  const text = words.filter(word => word !== 'and').join('');
+  return (
+    employerKey.startsWith(nameKey) &&
+    !text.includes(employerKey.slice(0, nameKey.length + 1))
+  );
+}
+
 /** Some banks print a direct entry's reference, which is the employee's name, before the employer that paid it. */
 function isEmployerDirectEntry(words, employerKeys) {
   const text = words.join(' ');
@@ -115,8 +126,11 @@ function isEmployerDirectEntry(words, employerKeys) {
 }
 
 /** True for a cash deposit or a transfer from the applicant's own account: anyone can make those for any amount. */
-export function isSelfFunded(description, applicant, employerKeys) {
+export function isSelfFunded(description, applicant, allEmployerKeys) {
   const words = listDescriptionWords(description);
+  const employerKeys = allEmployerKeys.filter(
+    key => !isOnlyApplicantNamed(words, key, applicant),
+  );
   const payerWords = listPayerWords(words, employerKeys);
   const text = words.join(' ');
   const payerText = payerWords.join(' ');

@@ -81,15 +81,16 @@ function explainOtherEmployer(employer) {
   if (employer.periods.length === 0)
     return 'A change of job or a trading name usually explains this.';
   return employer.isCurrent
-    ? 'Their payslips overlap, so this looks like a second job and both are counted.'
-    : `Their payslips overlap by less than ${MIN_CONCURRENT_DAYS} days, as after a change of job, so its default is 0%. Does the job with ${employer.name} continue? If so, include it on the Income tab.`;
+    ? 'Their payslips overlap, so this looks like a second job and both are counted. If one has ended, set it to 0% on the Income tab.'
+    : `Their regular pay periods overlap by less than ${MIN_CONCURRENT_DAYS} days, as after a change of job, so its default is 0%. Does the job with ${employer.name} continue? If so, include it on the Income tab.`;
 }
 
 function createOtherEmployerFinding(employer, primary) {
   return createMismatchFinding(employer, 'other', {
     title: 'More than one employer',
     message: `This document names ${employer.name}, and the main employer is ${primary.name}. ${explainOtherEmployer(employer)}`,
-    values: [employer.isCurrent],
+    // Stored decisions hold this value, so `isCurrent` in its place would reopen some.
+    values: [employer.hasOverlappingPayslips],
     evidence: [primary, employer].map(named =>
       createFieldEvidence(findNamingDocument(named), 'employerName'),
     ),

@@ -93,7 +93,7 @@ export function assessIncome({
     listBusinesses(documents),
     business => !business.isActive,
     business => business.sourceKeys[0],
-  ).map(business => assessBusiness(context, business, documents));
+  ).map(business => assessBusiness(context, business));
   const results = [
     ...(applicant.type === 'payg'
       ? [...employment.results, ...businessResults]

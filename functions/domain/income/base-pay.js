@@ -1,16 +1,12 @@
 import { PERIODS_PER_YEAR, getCents } from '../documents/index.js';
 import { formatDollars, isWithinPercent } from '../money.js';
 import { annualiseAmount, annualiseAverage, appendStep } from './annualise.js';
+import { isRegularPeriod } from './pay-periods.js';
 
 const BASE_TOLERANCE_PCT = 1;
 
 export function getAnnualBaseCents(period) {
   return period.amounts.base * PERIODS_PER_YEAR[period.frequency];
-}
-
-/** A bonus or commission payslip whose regular payslip is not on file says nothing about base. */
-function isOffCycleOnly({ amounts, grossCents }) {
-  return grossCents !== 0 && amounts.base === 0 && amounts.overtime === 0;
 }
 
 function listPrintedSalaries(employer, periods) {
@@ -47,9 +43,7 @@ function findCorroboration(employer, periods) {
  *   Null when no counted period pays base.
  */
 export function calculateBase(employer) {
-  const periods = employer.countedPeriods.filter(
-    period => !isOffCycleOnly(period),
-  );
+  const periods = employer.countedPeriods.filter(isRegularPeriod);
   if (periods.every(period => period.amounts.base === 0)) return null;
 
   const latest = annualiseAmount(

@@ -4,7 +4,6 @@ import {
   getNumber,
   getText,
   isEntityReturn,
-  isIndividualReturn,
 } from '../documents/index.js';
 import {
   createEvidence,
@@ -77,25 +76,12 @@ function findTrend(business, years) {
   });
 }
 
-function findInactivity(business, latest, documents) {
-  const laterReturn = documents.find(
-    document =>
-      isIndividualReturn(document) &&
-      getBusinessYear(document) > latest.financialYear,
-  );
-  if (business.isActive && !(business.isSoleTrader && laterReturn)) return null;
-
-  const missingYear = business.isActive
-    ? getBusinessYear(laterReturn)
-    : business.latestYearOnFile;
-  const effect = business.isActive
-    ? 'It is still counted: set it to 0% if so'
-    : 'It is listed at 0%: include it if it still trades';
+function createInactivityFinding(business, latest) {
   return createYearsFinding(business, [latest], {
     code: 'businessInactive',
     severity: 'info',
     title: 'Business may have ceased',
-    message: `${business.name} shows ${describeYear(latest)} and no figure for ${formatFinancialYear(missingYear)}. It may have closed or changed its structure. ${effect}.`,
+    message: `${business.name} shows ${describeYear(latest)} and no figure for ${formatFinancialYear(business.latestYearOnFile)}. It may have closed or changed its structure. It is listed at 0%: include it if it still trades.`,
   });
 }
 
@@ -159,14 +145,9 @@ function createOwnershipFinding(business, document) {
 }
 
 /** The findings of one business. The trend of a business that adds nothing to the income is not reported. */
-export function listBusinessFindings({
-  business,
-  years,
-  isCounted,
-  documents,
-}) {
+export function listBusinessFindings({ business, years, isCounted }) {
   return [
-    findInactivity(business, years.at(-1), documents),
+    !business.isActive && createInactivityFinding(business, years.at(-1)),
     isCounted && findTrend(business, years),
     isCounted && findMissingYear(business, years),
     ...years

@@ -83,7 +83,7 @@ function describeBusiness(business, years) {
 }
 
 /** Assesses one business. Returns `{ source, drafts, findings }`. */
-export function assessBusiness(context, business, documents) {
+export function assessBusiness(context, business) {
   const { sourceKeys } = business;
   const years = listBusinessYears(context, business);
   const selection = selectYears(years, context.policy);
@@ -140,7 +140,6 @@ export function assessBusiness(context, business, documents) {
       business,
       years,
       isCounted: business.isActive || isNetIncluded,
-      documents,
     }),
   };
 }

@@ -161,7 +161,8 @@ function listSourceKeys(documents, groups) {
 /**
  * Groups the returns and full-year profit and loss statements that give a
  * business figure. `isActive` is false for a business with no figure for the
- * latest business year on file.
+ * latest business year on file. For a sole trader, each of their own returns is
+ * such a year, since it would show the business.
  *
  * @param allDocuments The output of `listDistinctDocuments`.
  */
@@ -183,7 +184,6 @@ export function listBusinesses(allDocuments) {
     addProfitAndLoss,
     groupReturns(figureDocuments),
   );
-  const latestYear = Math.max(...groups.flat().map(getBusinessYear));
 
   return groups.map(documents => {
     const returns = documents.filter(document => !isProfitAndLoss(document));
@@ -191,6 +191,12 @@ export function listBusinesses(allDocuments) {
       listBusinessNames,
     );
     const isSoleTrader = documents.some(isIndividualReturn);
+    const ownReturns = isSoleTrader
+      ? allDocuments.filter(isIndividualReturn)
+      : [];
+    const latestYear = Math.max(
+      ...[...groups.flat(), ...ownReturns].map(getBusinessYear).filter(Boolean),
+    );
     return {
       sourceKeys: listSourceKeys(documents, groups),
       name:

@@ -9,7 +9,7 @@ import {
 import { addCalendarMonths, countSharedDays } from '../dates.js';
 import { getText, isReadByOcr } from '../documents/index.js';
 import { listOrganisationKeys } from '../names.js';
-import { listPayPeriods } from './pay-periods.js';
+import { isRegularPeriod, listPayPeriods } from './pay-periods.js';
 import { getPaidOn, hasEarnings } from './payslip.js';
 import { UNNAMED_KEY, listIdentityKeys } from './source-keys.js';
 
@@ -140,19 +140,27 @@ function buildEmployer({ keys, items: documents }, applicant) {
   };
 }
 
-function getDateSpan({ periods }) {
+function getDateSpan(periods) {
   return {
     periodStart: periods[0].periodStart,
     periodEnd: periods.at(-1).periodEnd,
   };
 }
 
-function isConcurrent(employer, primary) {
+/** A leave payout or bonus can be dated long after the last day worked, or cover time before the first. */
+function listWorkedPeriods({ periods }) {
+  const regularPeriods = periods.filter(isRegularPeriod);
+  return regularPeriods.length > 0 ? regularPeriods : periods;
+}
+
+function isConcurrent(employer, primary, listPeriods) {
   return (
     employer.periods.length > 0 &&
     !employer.isUnnamed &&
-    countSharedDays(getDateSpan(employer), getDateSpan(primary)) >=
-      MIN_CONCURRENT_DAYS
+    countSharedDays(
+      getDateSpan(listPeriods(employer)),
+      getDateSpan(listPeriods(primary)),
+    ) >= MIN_CONCURRENT_DAYS
   );
 }
 
@@ -176,8 +184,16 @@ export function listEmployers(applicant, documents) {
     employer => employer.sourceKeys[0],
   ).reverse();
 
-  return employers.map((employer, index) => ({
+  const [primary] = employers;
+  return employers.map(employer => ({
     ...employer,
-    isCurrent: index === 0 || isConcurrent(employer, employers[0]),
+    isCurrent:
+      employer === primary ||
+      isConcurrent(employer, primary, listWorkedPeriods),
+    hasOverlappingPayslips: isConcurrent(
+      employer,
+      primary,
+      ({ periods }) => periods,
+    ),
   }));
 }

@@ -16,7 +16,11 @@ import {
 } from './employment-findings.js';
 import { describePayItems } from './pay-items.js';
 import { listPayslipIds } from './pay-periods.js';
-import { VARIABLE_CATEGORIES, calculateVariablePay } from './variable-pay.js';
+import {
+  NON_BASE_CATEGORIES,
+  VARIABLE_CATEGORIES,
+  calculateVariablePay,
+} from './variable-pay.js';
 
 const WEEKS_PER_YEAR = PERIODS_PER_YEAR.weekly;
 
@@ -111,7 +115,7 @@ export function assessEmployer(employer, policy) {
   const { frequency, periodEnd } = periods.at(-1);
   const results = [
     assessBase(employer),
-    ...[...VARIABLE_CATEGORIES, 'other'].map(category =>
+    ...NON_BASE_CATEGORIES.map(category =>
       assessCategory(employer, category, policy),
     ),
   ].filter(Boolean);

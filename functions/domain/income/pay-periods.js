@@ -95,6 +95,11 @@ export function listPayPeriods(payslips) {
   return sortBy(periods, period => period.periodEnd);
 }
 
+/** False for a lone bonus, commission or termination payslip, which says nothing about the hours worked. */
+export function isRegularPeriod({ amounts, grossCents }) {
+  return grossCents === 0 || amounts.base !== 0 || amounts.overtime !== 0;
+}
+
 /** True when no pay period is missing between the two. */
 export function isNextPeriod(earlier, later) {
   if (!later.frequency)

@@ -1,5 +1,6 @@
 import { sortBy, sumBy } from '../collections.js';
 import {
+  LINE_CATEGORY_LABELS,
   describeDocument,
   getCents,
   getDocumentPeriod,
@@ -14,7 +15,7 @@ import { formatCents, formatDollars } from '../money.js';
 import { lowerFirst } from '../text.js';
 import { createAnnualCalculation } from './annualise.js';
 import { getEarningLines } from './payslip.js';
-import { VARIABLE_CATEGORIES } from './variable-pay.js';
+import { NON_BASE_CATEGORIES } from './variable-pay.js';
 
 const SALARY_FIELD_BY_SUBTYPE = {
   employmentLetter: 'annualSalary',
@@ -27,7 +28,7 @@ const TAX_RETURN_EMPLOYER = {
 };
 
 function listItemisedPay(document) {
-  return VARIABLE_CATEGORIES.map(category => ({
+  return NON_BASE_CATEGORIES.map(category => ({
     category,
     cents: sumAmounts(getEarningLines(document, category)),
   })).filter(({ cents }) => cents !== 0);
@@ -93,7 +94,10 @@ function assessSalary({ employer, document, cents }, exclusionReason) {
   const itemisedPay = listItemisedPay(document);
   const baseCents = cents - sumBy(itemisedPay, pay => pay.cents);
   const subtraction = itemisedPay
-    .map(pay => ` − ${formatCents(pay.cents)} ${pay.category}`)
+    .map(
+      pay =>
+        ` − ${formatCents(pay.cents)} ${lowerFirst(LINE_CATEGORY_LABELS.earning[pay.category])}`,
+    )
     .join('');
   const baseStep = subtraction
     ? `${formatCents(cents)} ${origin}${subtraction} = ${formatDollars(baseCents)}`

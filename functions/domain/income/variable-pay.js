@@ -1,5 +1,5 @@
 import { Big } from 'big.js';
-import { PERIODS_PER_YEAR } from '../documents/index.js';
+import { PERIODS_PER_YEAR, getText } from '../documents/index.js';
 import { formatCents, formatDollars } from '../money.js';
 import {
   annualiseAverage,
@@ -7,7 +7,8 @@ import {
   sumWithoutAnnualising,
 } from './annualise.js';
 import { sumPayItemYtd } from './pay-items.js';
-import { hasGaps } from './pay-periods.js';
+import { hasGaps, listPayPeriods } from './pay-periods.js';
+import { getEarningCents, hasBase } from './payslip.js';
 import { countPaysElapsed } from './year-to-date.js';
 
 export const VARIABLE_CATEGORIES = [
@@ -16,6 +17,7 @@ export const VARIABLE_CATEGORIES = [
   'commission',
   'bonus',
 ];
+export const NON_BASE_CATEGORIES = [...VARIABLE_CATEGORIES, 'other'];
 const MIN_YTD_MONTHS = 3;
 
 function annualiseYtd(employer, category) {
@@ -55,13 +57,33 @@ export function isOneOffPay(periods, category) {
   );
 }
 
+/** Commission with its own payslips on a longer cycle than base, such as monthly beside fortnightly, has its own periods. */
+function listCommissionPeriods(periods) {
+  const basePeriods = periods.filter(period => hasBase(period.payslip));
+  const payslips = periods
+    .flatMap(period => period.payslips)
+    .filter(payslip => getEarningCents(payslip, 'commission') !== 0);
+  const hasLongerCycle = payslip =>
+    basePeriods.every(
+      ({ frequency }) =>
+        PERIODS_PER_YEAR[getText(payslip, 'payFrequency')] <
+        PERIODS_PER_YEAR[frequency],
+    );
+  return basePeriods.length > 0 && payslips.every(hasLongerCycle)
+    ? listPayPeriods(payslips)
+    : periods;
+}
+
 /**
  * Annualises one earnings category other than base.
  *
  * @returns {import('./annualise.js').Calculation}
  */
 export function calculateVariablePay(employer, category, policy) {
-  const periods = employer.countedPeriods;
+  const periods =
+    category === 'commission'
+      ? listCommissionPeriods(employer.countedPeriods)
+      : employer.countedPeriods;
   const getCents = period => period.amounts[category];
   if (isOneOffPay(periods, category)) {
     return sumWithoutAnnualising(periods, getCents);

@@ -86,6 +86,22 @@ test('matches pay from an employer whose name contains “cash”', () => {
   ).toBe('matched');
 });
 
+test.each([
+  ['Transfer from Priya Raman', 'missing'],
+  ['Transfer from Priya Raman Cons', 'matched'],
+])(
+  'treats %j as %s pay from a company named after the applicant',
+  (description, status) => {
+    const payslip = buildPayslip({
+      fields: { employerName: 'Priya Raman Consulting Pty Ltd' },
+    });
+
+    expect(
+      assessCredits([{ description }], payslip).depositMatches[0].status,
+    ).toBe(status);
+  },
+);
+
 test('links a missing deposit to the payslip and the closest credit', () => {
   expect(
     findFinding(assessCredits([{ amountCents: 160_000 }]), 'depositMissing'),
