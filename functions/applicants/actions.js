@@ -5,10 +5,9 @@ import {
 } from '../documents/analysis-requests.js';
 import { deleteDocument, saveDocument } from '../documents/document-edits.js';
 import { kindSchema } from '../documents/document-record.js';
-import { DELETE_CONFIRMATION } from '../domain/actions.js';
 import { changesSchema, flagNoteSchema } from '../domain/review/index.js';
 import { dispatchUserAction } from '../platform/action-router.js';
-import { idSchema } from '../platform/input.js';
+import { deleteConfirmationSchema, idSchema } from '../platform/input.js';
 import { maskTypedText } from '../redaction/typed-text.js';
 import { requirePlan } from './access.js';
 import {
@@ -89,10 +88,7 @@ const ACTIONS = {
   },
   deleteApplicant: {
     schema: applicantRequestSchema.extend({
-      confirmation: z.literal(
-        DELETE_CONFIRMATION,
-        `Type ${DELETE_CONFIRMATION} to confirm`,
-      ),
+      confirmation: deleteConfirmationSchema,
     }),
     run: deleteApplicant,
   },

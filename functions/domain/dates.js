@@ -7,6 +7,9 @@ import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
 import { acceptValue, rejectInput } from './parse-result.js';
 
+export const DAYS_PER_YEAR = 365;
+export const WEEKS_PER_YEAR = 52;
+
 const MONTH_NAMES = [
   'January',
   'February',

@@ -1,9 +1,8 @@
 import { z } from 'zod';
-import { DELETE_CONFIRMATION } from '../domain/actions.js';
 import { policySchema } from '../domain/policies/index.js';
 import { emailSchema, teamNameSchema } from '../domain/teams/schemas.js';
 import { dispatchUserAction } from '../platform/action-router.js';
-import { idSchema } from '../platform/input.js';
+import { deleteConfirmationSchema, idSchema } from '../platform/input.js';
 import { deleteAccount } from './delete-account.js';
 import { acceptInvitation, declineInvitation } from './invitation-responses.js';
 import {
@@ -39,10 +38,7 @@ const ACTIONS = {
   deletePolicy: { schema: z.object({ policyId: idSchema }), run: deletePolicy },
   deleteAccount: {
     schema: z.object({
-      confirmation: z.literal(
-        DELETE_CONFIRMATION,
-        `Type ${DELETE_CONFIRMATION} to confirm`,
-      ),
+      confirmation: deleteConfirmationSchema,
     }),
     run: deleteAccount,
   },

@@ -4,16 +4,14 @@ import {
   listCommitments,
 } from '../../../functions/domain/evidence/index.js';
 import {
+  ASSESSED_ON,
   OTHER_EMPLOYER,
   SOLE_TRADER,
+  buildApplicant,
+  buildBankStatement,
   buildBusinessYears,
   buildCompanyReturn,
   buildFortnights,
-} from '../../support/assessment.js';
-import {
-  ASSESSED_ON,
-  buildApplicant,
-  buildBankStatement,
   buildLine,
   buildPayslip,
 } from '../../support/builders.js';

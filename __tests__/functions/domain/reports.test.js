@@ -5,18 +5,18 @@ import {
   getReportBlocker,
 } from '../../../functions/domain/reports/index.js';
 import {
-  OTHER_EMPLOYER,
   assessFile,
-  buildFortnights,
   findCheck,
   findFinding,
 } from '../../support/assessment.js';
 import {
   ASSESSED_ON,
+  OTHER_EMPLOYER,
   buildApplicant,
   buildBankStatement,
   buildEmploymentLetter,
   buildField,
+  buildFortnights,
   buildLine,
   buildPayslip,
 } from '../../support/builders.js';

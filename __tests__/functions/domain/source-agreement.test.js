@@ -1,8 +1,9 @@
 import { compareSources } from '../../../functions/domain/evidence/index.js';
-import { assessFile, buildFortnights } from '../../support/assessment.js';
+import { assessFile } from '../../support/assessment.js';
 import {
   buildApplicant,
   buildBankStatement,
+  buildFortnights,
   buildLine,
   buildPayslip,
 } from '../../support/builders.js';

@@ -2,13 +2,13 @@ import { CONSERVATIVE_POLICY } from '../../../functions/domain/policies/index.js
 import { buildReportModel } from '../../../functions/domain/reports/index.js';
 import { readPages } from '../../../functions/extraction/readers/index.js';
 import { renderReportPdf } from '../../../functions/reports/pdf/index.js';
-import { buildFortnights } from '../../support/assessment.js';
 import {
   ASSESSED_ON,
   buildApplicant,
   buildBankStatement,
   buildEmploymentLetter,
   buildField,
+  buildFortnights,
   buildLine,
   buildPayslip,
 } from '../../support/builders.js';

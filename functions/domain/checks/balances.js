@@ -6,12 +6,13 @@ import { formatCents } from '../money.js';
 import { formatCount } from '../text.js';
 import {
   AWAITING_CONFIRMATION,
+  NO_STATEMENT_REASON,
   PASSED,
   hasUncertainReading,
   skipSubject,
   summariseCheck,
 } from './check-result.js';
-import { hasReadTransactions, isPartlyRead } from './credits.js';
+import { hasReadTransactions, isPartlyRead } from './statements.js';
 
 function isUserAdded(transaction) {
   return transaction.corrected && transaction.original === null;
@@ -122,7 +123,7 @@ export function checkBalances({ statements }) {
     code: 'balanceMismatch',
     title: 'Statement balances follow from transactions',
     subjectNoun: 'statement',
-    noSubjectReason: 'No bank statement to check',
+    noSubjectReason: NO_STATEMENT_REASON,
     outcomes: statements.map(compareBalances),
   });
 }

@@ -14,7 +14,9 @@ export function skipSubject(skipReason) {
 export const AWAITING_CONFIRMATION = skipSubject(
   'An uncertain reading needs confirming first',
 );
+export const UNKNOWN_FREQUENCY = skipSubject('The pay frequency is not known');
 export const NO_PAYSLIP_REASON = 'No payslip to check';
+export const NO_STATEMENT_REASON = 'No bank statement to check';
 
 /** True when any of the fields, lines or transactions in `values` is an unconfirmed low-confidence OCR reading. */
 export function hasUncertainReading(document, values) {

@@ -13,13 +13,15 @@ import { listOrganisationKeys } from '../names.js';
 import { hasUncertainReading } from './check-result.js';
 import {
   hasEmployerName,
+  isSelfFunded,
+  listEmployerNameKeys,
+} from './payers.js';
+import {
   hasReadTransactions,
   isDateCovered,
   isPartlyRead,
-  isSelfFunded,
   listCredits,
-  listEmployerNameKeys,
-} from './credits.js';
+} from './statements.js';
 
 export const DEPOSIT_WINDOW_DAYS = 3;
 

@@ -9,15 +9,16 @@ import {
 import { formatCents } from '../money.js';
 import {
   NO_PAYSLIP_REASON,
+  NO_STATEMENT_REASON,
   PASSED,
   skipSubject,
   summariseCheck,
 } from './check-result.js';
-import { isDateCovered } from './credits.js';
+import { isDateCovered } from './statements.js';
 import { DEPOSIT_WINDOW_DAYS, sumCredits } from './deposit-matching.js';
 
 const SKIP_REASON_BY_STATUS = {
-  noStatement: 'No bank statement to check',
+  noStatement: NO_STATEMENT_REASON,
   uncertain: 'An uncertain or incomplete reading needs checking first',
   notCovered: 'No statement covers the pay date',
   partial: 'Part of the pay went to an account with no statement',

@@ -22,6 +22,7 @@ import {
   AWAITING_CONFIRMATION,
   NO_PAYSLIP_REASON,
   PASSED,
+  UNKNOWN_FREQUENCY,
   hasUncertainReading,
   skipSubject,
   summariseCheck,
@@ -29,7 +30,6 @@ import {
 
 const MIN_PCT_OF_EXPECTED = 80;
 const MIN_TAX_SHORTFALL_CENTS = 2000;
-const UNKNOWN_FREQUENCY = skipSubject('The pay frequency is not known');
 
 function isBelowMinimum(cents, expectedCents) {
   return applyPercent(expectedCents, MIN_PCT_OF_EXPECTED).gt(cents);

@@ -3,16 +3,16 @@ import { countDaysBetween } from '../dates.js';
 import { createFinding } from '../findings.js';
 import { formatCents, isWithinPercent } from '../money.js';
 import { listWords } from '../names.js';
-import { PASSED, summariseCheck } from './check-result.js';
+import { NO_STATEMENT_REASON, PASSED, summariseCheck } from './check-result.js';
+import { sumCredits } from './deposit-matching.js';
+import { createCreditEvidence } from './deposits.js';
 import {
   SALARY_PATTERN,
   hasEmployerName,
   isSelfFunded,
-  listCredits,
   listEmployerNameKeys,
-} from './credits.js';
-import { sumCredits } from './deposit-matching.js';
-import { createCreditEvidence } from './deposits.js';
+} from './payers.js';
+import { listCredits } from './statements.js';
 
 const MIN_SALARY_CENTS = 10_000;
 const MIN_UNLABELLED_CREDIT_COUNT = 3;
@@ -136,7 +136,7 @@ export function checkUnexplainedCredits(file) {
     noSubjectReason:
       file.statements.length > 0
         ? 'No regular salary credits were found'
-        : 'No bank statement to check',
+        : NO_STATEMENT_REASON,
     outcomes: listSalaryPayers(file).map(payer =>
       payer.hasPayslip ? PASSED : createPayerFinding(payer),
     ),

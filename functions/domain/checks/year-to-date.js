@@ -25,6 +25,7 @@ import {
   AWAITING_CONFIRMATION,
   NO_PAYSLIP_REASON,
   PASSED,
+  UNKNOWN_FREQUENCY,
   hasUncertainReading,
   skipSubject,
   summariseCheck,
@@ -66,7 +67,7 @@ function explainMismatch(employer, ytdCents, payCount) {
 function compareYtd(employer, period) {
   const payslip = findYtdPayslip(period);
   if (!payslip) return NO_YTD;
-  if (!period.frequency) return skipSubject('The pay frequency is not known');
+  if (!period.frequency) return UNKNOWN_FREQUENCY;
 
   const ytdCents = getYtdCents(payslip);
   const grossCents = sumBy(

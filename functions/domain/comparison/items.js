@@ -1,6 +1,7 @@
 import { groupBy, sortBy, sumBy } from '../collections.js';
 import {
-  countDaysBetween,
+  DAYS_PER_YEAR,
+  countPeriodDays,
   formatDate,
   formatDateRange,
   formatFinancialYear,
@@ -23,8 +24,6 @@ import {
   getPaidOn,
   getTaxCents,
 } from '../income/payslip.js';
-
-const DAYS_PER_YEAR = 365;
 
 /**
  * One column of a comparison: a pay period, a tax year or a document.
@@ -145,7 +144,7 @@ function readStatement(statement) {
       columnLabel: formatDate(periodEnd, { hasYear: false }),
     }),
     periodsPerYear: hasPeriod
-      ? DAYS_PER_YEAR / (countDaysBetween(periodStart, periodEnd) + 1)
+      ? DAYS_PER_YEAR / countPeriodDays({ periodStart, periodEnd })
       : null,
     figures: {
       deposits: sumAmounts(transactions.filter(row => row.amountCents > 0)),
@@ -161,7 +160,7 @@ function readAnnualDocument(document) {
   const { periodStart, periodEnd } = getDocumentPeriod(document);
   const dayCount =
     periodStart && periodEnd
-      ? countDaysBetween(periodStart, periodEnd) + 1
+      ? countPeriodDays({ periodStart, periodEnd })
       : DAYS_PER_YEAR;
   return {
     periodsPerYear: dayCount > 0 ? Math.max(DAYS_PER_YEAR / dayCount, 1) : null,

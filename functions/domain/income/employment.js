@@ -1,9 +1,6 @@
 import { sumBy } from '../collections.js';
-import {
-  FREQUENCY_LABELS,
-  PERIODS_PER_YEAR,
-  getLines,
-} from '../documents/index.js';
+import { WEEKS_PER_YEAR } from '../dates.js';
+import { FREQUENCY_LABELS, getLines } from '../documents/index.js';
 import { formatDollars } from '../money.js';
 import { formatCount } from '../text.js';
 import { appendStep } from './annualise.js';
@@ -21,8 +18,6 @@ import {
   VARIABLE_CATEGORIES,
   calculateVariablePay,
 } from './variable-pay.js';
-
-const WEEKS_PER_YEAR = PERIODS_PER_YEAR.weekly;
 
 /** A casual has no paid leave, so a policy may count fewer weeks of pay that was multiplied up. */
 function applyCasualWeeks(calculation, employer, { casualWeeksPerYear }) {

@@ -1,5 +1,5 @@
 import { sumBy } from '../collections.js';
-import { addCalendarDays } from '../dates.js';
+import { DAYS_PER_YEAR, addCalendarDays } from '../dates.js';
 import {
   LINE_CATEGORY_LABELS,
   PERIODS_PER_YEAR,
@@ -9,8 +9,6 @@ import {
   sumAmounts,
 } from '../documents/index.js';
 import { isWithinOneDollar } from '../money.js';
-
-const DAYS_PER_YEAR = 365;
 
 export const EARNING_CATEGORIES = Object.keys(LINE_CATEGORY_LABELS.earning);
 

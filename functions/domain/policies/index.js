@@ -1,17 +1,14 @@
 import { z } from 'zod';
+import { WEEKS_PER_YEAR } from '../dates.js';
+import { LINE_CATEGORY_LABELS } from '../documents/labels.js';
+import { createNameSchema } from '../name-schema.js';
 
 const MAX_NAME_LENGTH = 60;
 const MIN_CASUAL_WEEKS = 26;
-const WEEKS_PER_YEAR = 52;
 
 /** The categories for which a policy sets a default percentage. */
 export const POLICY_CATEGORY_LABELS = {
-  base: 'Base',
-  overtime: 'Overtime',
-  allowance: 'Allowance',
-  commission: 'Commission',
-  bonus: 'Bonus',
-  other: 'Other pay',
+  ...LINE_CATEGORY_LABELS.earning,
   businessNet: 'Business net',
   depreciation: 'Depreciation',
   interest: 'Interest',
@@ -90,18 +87,13 @@ const percentSchema = createIntegerSchema(0, 100);
 
 /** A team's own policy, without `id`. Numbers may arrive as typed text. */
 export const policySchema = z.object({
-  name: z
-    .string('Enter a policy name')
-    .trim()
-    .min(1, 'Enter a policy name')
-    .max(MAX_NAME_LENGTH, `Use ${MAX_NAME_LENGTH} characters or fewer`)
-    .refine(
-      name =>
-        BUILT_IN_POLICIES.every(
-          policy => policy.name.toLowerCase() !== name.toLowerCase(),
-        ),
-      'A built-in policy already has this name',
-    ),
+  name: createNameSchema('Enter a policy name', MAX_NAME_LENGTH).refine(
+    name =>
+      BUILT_IN_POLICIES.every(
+        policy => policy.name.toLowerCase() !== name.toLowerCase(),
+      ),
+    'A built-in policy already has this name',
+  ),
   defaultPcts: z.record(
     z.enum(Object.keys(POLICY_CATEGORY_LABELS)),
     z.preprocess(convertTypedNumber, percentSchema),

@@ -15,7 +15,11 @@ const MAX_CHANGED_ROW_COUNT = 200;
 const MAX_NOTE_LENGTH = 2000;
 const NOTE_REQUIRED_MESSAGE = 'Add a note that explains your decision';
 
-const rowIdSchema = z.string().min(1).max(MAX_TEXT_LENGTH);
+// A row's id becomes part of component and flag ids, which cannot hold a slash.
+const rowIdSchema = z
+  .string()
+  .regex(/^[^/]+$/)
+  .max(MAX_TEXT_LENGTH);
 const centsSchema = z.int().min(-MAX_CENTS).max(MAX_CENTS);
 
 function createOptionalSchema(schema) {

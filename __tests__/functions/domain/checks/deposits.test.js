@@ -1,13 +1,13 @@
 import {
-  OCR_PAGES,
-  OTHER_EMPLOYER,
   assessFile,
-  buildFortnights,
   findCheck,
   findFinding,
 } from '../../../support/assessment.js';
 import {
+  OCR_PAGES,
+  OTHER_EMPLOYER,
   buildBankStatement,
+  buildFortnights,
   buildLine,
   buildPayslip,
 } from '../../../support/builders.js';

@@ -1,17 +1,17 @@
 import {
-  OCR_PAGES,
-  OTHER_EMPLOYER,
-  SOLE_TRADER,
   assessFile,
-  buildCompanyReturn,
-  buildFortnights,
   findCheck,
   findFinding,
 } from '../../../support/assessment.js';
 import {
+  OCR_PAGES,
+  OTHER_EMPLOYER,
+  SOLE_TRADER,
   buildBankStatement,
+  buildCompanyReturn,
   buildEmploymentLetter,
   buildField,
+  buildFortnights,
   buildPayslip,
   buildTaxReturn,
 } from '../../../support/builders.js';

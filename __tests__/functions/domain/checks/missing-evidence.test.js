@@ -1,9 +1,9 @@
+import { assessFile, findCheck } from '../../../support/assessment.js';
 import {
-  assessFile,
+  buildBankStatement,
   buildFortnights,
-  findCheck,
-} from '../../../support/assessment.js';
-import { buildBankStatement, buildPayslip } from '../../../support/builders.js';
+  buildPayslip,
+} from '../../../support/builders.js';
 
 test.each([
   ['depositMissing', { netPay: null }],

@@ -1,10 +1,10 @@
 import { calculateWithholdingCents } from '../../../../functions/domain/checks/ato-rates.js';
+import { assessFile, findCheck } from '../../../support/assessment.js';
 import {
   OCR_PAGES,
-  assessFile,
-  findCheck,
-} from '../../../support/assessment.js';
-import { buildLine, buildPayslip } from '../../../support/builders.js';
+  buildLine,
+  buildPayslip,
+} from '../../../support/builders.js';
 
 const SACRIFICE = buildLine({
   type: 'deduction',

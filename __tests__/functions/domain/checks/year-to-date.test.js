@@ -1,11 +1,11 @@
 import {
   assessFile,
-  buildFortnights,
   findCheck,
   findFinding,
 } from '../../../support/assessment.js';
 import {
   buildEmploymentLetter,
+  buildFortnights,
   buildPayslip,
 } from '../../../support/builders.js';
 

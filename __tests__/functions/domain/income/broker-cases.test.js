@@ -1,12 +1,12 @@
 import {
-  OTHER_EMPLOYER,
   assessFile,
-  buildCompanyReturn,
-  buildFortnights,
   findComponent,
   findFinding,
 } from '../../../support/assessment.js';
 import {
+  OTHER_EMPLOYER,
+  buildCompanyReturn,
+  buildFortnights,
   buildIncomeStatement,
   buildLine,
   buildPayslip,

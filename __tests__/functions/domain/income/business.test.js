@@ -1,14 +1,11 @@
+import { assessFile, findComponent } from '../../../support/assessment.js';
 import {
   SOLE_TRADER,
-  assessFile,
   buildBusinessYears,
   buildCompanyReturn,
-  buildProfitAndLoss,
-  findComponent,
-} from '../../../support/assessment.js';
-import {
   buildLine,
   buildPayslip,
+  buildProfitAndLoss,
   buildTaxReturn,
 } from '../../../support/builders.js';
 

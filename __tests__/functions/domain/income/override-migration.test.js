@@ -6,12 +6,13 @@ import {
   applyChanges,
   changesSchema,
 } from '../../../../functions/domain/review/index.js';
+import { assessFile } from '../../../support/assessment.js';
 import {
-  assessFile,
+  buildApplicant,
   buildFortnights,
+  buildPayslip,
   buildProfitAndLoss,
-} from '../../../support/assessment.js';
-import { buildApplicant, buildPayslip } from '../../../support/builders.js';
+} from '../../../support/builders.js';
 
 const MISREAD_EMPLOYER = { employerName: 'Pay Office', employerAbn: null };
 const CORRECT_EMPLOYER = { employerName: 'Wattlebrook Health' };

@@ -3,14 +3,14 @@ import {
   updateInclusionOverrides,
 } from '../../../../functions/domain/income/index.js';
 import { CONSERVATIVE_POLICY } from '../../../../functions/domain/policies/index.js';
+import { assessFile, findComponent } from '../../../support/assessment.js';
 import {
   OTHER_EMPLOYER,
-  assessFile,
   buildCompanyReturn,
+  buildPayslip,
   buildProfitAndLoss,
-  findComponent,
-} from '../../../support/assessment.js';
-import { buildPayslip, buildTaxReturn } from '../../../support/builders.js';
+  buildTaxReturn,
+} from '../../../support/builders.js';
 
 const FIRST_PAYSLIP = buildPayslip({
   periodEnd: '2026-11-15',

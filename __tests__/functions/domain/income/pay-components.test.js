@@ -1,9 +1,9 @@
+import { assessFile, findComponent } from '../../../support/assessment.js';
 import {
-  assessFile,
   buildFortnights,
-  findComponent,
-} from '../../../support/assessment.js';
-import { buildLine, buildPayslip } from '../../../support/builders.js';
+  buildLine,
+  buildPayslip,
+} from '../../../support/builders.js';
 
 function assessAmounts(name, amounts) {
   return assessFile(buildFortnights(amounts.map(cents => ({ [name]: cents }))));

@@ -1,10 +1,6 @@
 import { STANDARD_POLICY } from '../../../../functions/domain/policies/index.js';
-import {
-  assessFile,
-  buildFortnights,
-  findComponent,
-} from '../../../support/assessment.js';
-import { buildLine } from '../../../support/builders.js';
+import { assessFile, findComponent } from '../../../support/assessment.js';
+import { buildFortnights, buildLine } from '../../../support/builders.js';
 
 const YTD_POLICY = { ...STANDARD_POLICY, variablePayMethod: 'ytd' };
 

@@ -1,5 +1,5 @@
-import { assessFile, buildFortnights } from '../../../support/assessment.js';
-import { buildPayslip } from '../../../support/builders.js';
+import { assessFile } from '../../../support/assessment.js';
+import { buildFortnights, buildPayslip } from '../../../support/builders.js';
 
 // Base of $3,000 in the fortnights to 15 and 29 Nov, and overtime of $100 in the first.
 const REGULAR_PAYSLIPS = buildFortnights([{ overtimeCents: 10_000 }, {}]);

@@ -4,14 +4,14 @@ import {
   policySchema,
   resolvePolicy,
 } from '../../../../functions/domain/policies/index.js';
+import { assessFile, findComponent } from '../../../support/assessment.js';
 import {
   SOLE_TRADER,
-  assessFile,
   buildBusinessYears,
   buildFortnights,
-  findComponent,
-} from '../../../support/assessment.js';
-import { buildLine, buildPayslip } from '../../../support/builders.js';
+  buildLine,
+  buildPayslip,
+} from '../../../support/builders.js';
 
 test.each([
   [

@@ -12,17 +12,15 @@ import {
   tuple,
 } from 'fast-check';
 import { addCalendarDays } from '../../../../functions/domain/dates.js';
+import { assessFile } from '../../../support/assessment.js';
 import {
   OTHER_EMPLOYER,
-  assessFile,
-  buildCompanyReturn,
-  buildProfitAndLoss,
-} from '../../../support/assessment.js';
-import {
   buildBankStatement,
+  buildCompanyReturn,
   buildEmploymentLetter,
   buildIncomeStatement,
   buildPayslip,
+  buildProfitAndLoss,
   buildTaxReturn,
 } from '../../../support/builders.js';
 

@@ -1,13 +1,13 @@
 import {
-  OCR_PAGES,
-  OTHER_EMPLOYER,
   assessFile,
-  buildFortnights,
   findComponent,
   findFinding,
 } from '../../../support/assessment.js';
 import {
+  OCR_PAGES,
+  OTHER_EMPLOYER,
   buildEmploymentLetter,
+  buildFortnights,
   buildIncomeStatement,
   buildLine,
   buildPayslip,

@@ -1,12 +1,9 @@
+import { assessFile, findFinding } from '../../../support/assessment.js';
 import {
   SOLE_TRADER,
-  assessFile,
   buildBusinessYears,
-  buildProfitAndLoss,
-  findFinding,
-} from '../../../support/assessment.js';
-import {
   buildIncomeStatement,
+  buildProfitAndLoss,
   buildTaxReturn,
 } from '../../../support/builders.js';
 

@@ -1,4 +1,5 @@
 import {
+  changesSchema,
   lineFormSchema,
   transactionFormSchema,
 } from '../../../../functions/domain/review/index.js';
@@ -83,4 +84,12 @@ describe('transactionFormSchema', () => {
         .amountCents,
     ).toBe(-240_000);
   });
+});
+
+test('refuses a row id with a slash', () => {
+  const line = { id: 'a/b', type: 'payment', label: '', amountCents: 100 };
+
+  expect(changesSchema.safeParse({ lines: [line] }).error.issues).toMatchObject(
+    [{ path: ['lines', 0, 'id'] }],
+  );
 });
