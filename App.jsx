@@ -11,12 +11,16 @@ import {
   usePreferences,
 } from './src/contexts/preferences-context';
 import { ServicesProvider, useServices } from './src/contexts/services-context';
-import { SessionProvider } from './src/contexts/session-context';
+import {
+  SessionProvider,
+  useSessionWatcher,
+} from './src/contexts/session-context';
 import { RootNavigator } from './src/navigation/RootNavigator';
-import { ThemeProvider } from './src/theme';
+import { ThemeProvider, useThemeFonts } from './src/theme';
 
-function AppContent() {
+function AppContent({ session }) {
   const { diagnostics, screenPrivacy, splashScreen } = useServices();
+  const { appearance } = usePreferences();
 
   useEffect(() => {
     splashScreen.hide();
@@ -27,42 +31,47 @@ function AppContent() {
   }, [screenPrivacy, splashScreen]);
 
   return (
-    <ErrorBoundary onError={diagnostics.reportError}>
-      <SessionProvider>
-        <AppLock>
-          <AccountErrorGate>
-            <RootNavigator />
-          </AccountErrorGate>
-        </AppLock>
-      </SessionProvider>
-    </ErrorBoundary>
+    <ThemeProvider appearance={appearance}>
+      <ErrorBoundary onError={diagnostics.reportError}>
+        <SessionProvider session={session}>
+          <AppLock>
+            <AccountErrorGate>
+              <RootNavigator />
+            </AccountErrorGate>
+          </AppLock>
+        </SessionProvider>
+      </ErrorBoundary>
+    </ThemeProvider>
   );
 }
 
-function ThemedApp() {
-  const { appearance } = usePreferences();
+/** Starts every load in its first render, so that the fonts, preferences, session and safe area do not wait for each other. */
+function AppLoader() {
+  const fonts = useThemeFonts();
+  const preferences = usePreferences();
+  const session = useSessionWatcher();
+  const isLoading = fonts.isLoading || preferences.isLoading;
+
   return (
-    <ThemeProvider appearance={appearance}>
-      <AppContent />
-    </ThemeProvider>
+    <GestureHandlerRootView>
+      <SafeAreaProvider>
+        <KeyboardProvider>
+          {!isLoading && <AppContent session={session} />}
+        </KeyboardProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
   );
 }
 
 /** The whole app. Its entry point supplies the backend and the device's features as `services`. */
 export function App({ services }) {
   return (
-    <GestureHandlerRootView>
-      <SafeAreaProvider>
-        <KeyboardProvider>
-          <ServicesProvider services={services}>
-            <NetworkProvider>
-              <PreferencesProvider>
-                <ThemedApp />
-              </PreferencesProvider>
-            </NetworkProvider>
-          </ServicesProvider>
-        </KeyboardProvider>
-      </SafeAreaProvider>
-    </GestureHandlerRootView>
+    <ServicesProvider services={services}>
+      <NetworkProvider>
+        <PreferencesProvider>
+          <AppLoader />
+        </PreferencesProvider>
+      </NetworkProvider>
+    </ServicesProvider>
   );
 }

@@ -17,21 +17,27 @@ const DEFAULT_PREFERENCES = {
 
 const PreferencesContext = createContext(null);
 
-/** Holds this device's settings, and runs crash reporting only while `isDiagnosticsEnabled` is on. */
+function readPreferences(storage) {
+  return storage.getItem(STORAGE_NAME).then(
+    json => ({ ...DEFAULT_PREFERENCES, ...JSON.parse(json) }),
+    // The stored choice is unknown, so the lock fails closed.
+    () => ({ ...DEFAULT_PREFERENCES, isBiometricLockEnabled: true }),
+  );
+}
+
+/**
+ * Holds this device's settings, which are undefined while `isLoading`.
+ * It runs crash reporting only while `isDiagnosticsEnabled` is on.
+ */
 export function PreferencesProvider({ children }) {
   const { storage, diagnostics } = useServices();
   const [preferences, setPreferences] = useState(null);
   const isDiagnosticsEnabled = preferences?.isDiagnosticsEnabled;
 
   useEffect(() => {
-    storage.getItem(STORAGE_NAME).then(
-      json => setPreferences({ ...DEFAULT_PREFERENCES, ...JSON.parse(json) }),
-      // The stored choice is unknown, so the lock fails closed.
-      () =>
-        setPreferences({
-          ...DEFAULT_PREFERENCES,
-          isBiometricLockEnabled: true,
-        }),
+    // A reset during the read takes precedence over the stored values.
+    readPreferences(storage).then(storedPreferences =>
+      setPreferences(current => current ?? storedPreferences),
     );
   }, [storage]);
 
@@ -53,6 +59,7 @@ export function PreferencesProvider({ children }) {
   const value = useMemo(
     () => ({
       ...preferences,
+      isLoading: preferences === null,
       resetPreferences,
       setPreference(name, preferenceValue) {
         const nextPreferences = { ...preferences, [name]: preferenceValue };
@@ -66,11 +73,7 @@ export function PreferencesProvider({ children }) {
     [preferences, resetPreferences, storage],
   );
 
-  return (
-    preferences && (
-      <PreferencesContext value={value}>{children}</PreferencesContext>
-    )
-  );
+  return <PreferencesContext value={value}>{children}</PreferencesContext>;
 }
 
 export function usePreferences() {

@@ -84,8 +84,8 @@ function SignedInProvider({ session, children }) {
   return <SessionContext value={value}>{children}</SessionContext>;
 }
 
-/** Provides the session. Each user gets a new query cache, upload queue and component tree, so no state passes between users. */
-export function SessionProvider({ children }) {
+/** Opens and closes the `session` of SessionProvider. It is undefined while loading, and null when signed out. */
+export function useSessionWatcher() {
   const services = useServices();
   const { resetPreferences } = usePreferences();
   const [session, setSession] = useState(undefined);
@@ -101,6 +101,11 @@ export function SessionProvider({ children }) {
     [services, resetPreferences],
   );
 
+  return session;
+}
+
+/** Provides the session. Each user gets a new query cache, upload queue and component tree, so no state passes between users. */
+export function SessionProvider({ session, children }) {
   if (!session) {
     return (
       <SignedOutProvider status={session === null ? 'signedOut' : 'loading'}>

@@ -10,3 +10,4 @@ export {
 export { ThemeProvider } from './ThemeProvider';
 export { fontFamilies, maxFontScales, typography } from './typography';
 export { createThemedStyles, useTheme } from './use-theme';
+export { useThemeFonts } from './use-theme-fonts';
