@@ -4,9 +4,7 @@ import Settings from 'lucide-react-native/icons/settings';
 import Users from 'lucide-react-native/icons/users';
 import { TabBar } from '../components/layout/TabBar';
 import { useSession } from '../contexts/session-context';
-import { TeamScreen } from '../screens/admin/TeamScreen';
 import { ApplicantsScreen } from '../screens/main/ApplicantsScreen';
-import { SettingsScreen } from '../screens/main/SettingsScreen';
 import { SCREEN_OPTIONS } from './stack';
 
 const Tab = createBottomTabNavigator();
@@ -31,13 +29,15 @@ export function HomeTabs({ navigation }) {
       {isAdmin && (
         <Tab.Screen
           name="Team"
-          component={TeamScreen}
+          getComponent={() => require('../screens/admin/TeamScreen').TeamScreen}
           options={{ icon: Users }}
         />
       )}
       <Tab.Screen
         name="Settings"
-        component={SettingsScreen}
+        getComponent={() =>
+          require('../screens/main/SettingsScreen').SettingsScreen
+        }
         options={{ icon: Settings }}
       />
     </Tab.Navigator>

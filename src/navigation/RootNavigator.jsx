@@ -1,22 +1,22 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
+import { createElement } from 'react';
 import { ToastHost } from '../components/ui/ToastHost';
 import { useSession } from '../contexts/session-context';
 import { SheetProvider } from '../contexts/sheet-context';
 import { usePlan } from '../hooks/use-plan';
-import { DisplayNameScreen } from '../screens/auth/DisplayNameScreen';
 import { LaunchScreen } from '../screens/auth/LaunchScreen';
 import { useTheme } from '../theme';
 import { AppNavigator } from './AppNavigator';
-import { PlanGateNavigator } from './PlanGateNavigator';
-import { SignInNavigator } from './SignInNavigator';
 
-const FLOWS = {
-  launch: LaunchScreen,
-  signIn: SignInNavigator,
-  displayName: DisplayNameScreen,
-  planGate: PlanGateNavigator,
-  app: AppNavigator,
+// A flow that a signed-in user's launch does not reach is loaded on first use.
+const FLOW_LOADERS = {
+  launch: () => LaunchScreen,
+  signIn: () => require('./SignInNavigator').SignInNavigator,
+  displayName: () =>
+    require('../screens/auth/DisplayNameScreen').DisplayNameScreen,
+  planGate: () => require('./PlanGateNavigator').PlanGateNavigator,
+  app: () => AppNavigator,
 };
 
 function getFlowName({ status, user }, plan) {
@@ -31,14 +31,13 @@ function getFlowName({ status, user }, plan) {
 export function RootNavigator() {
   const { navigationTheme, isDark } = useTheme();
   const flowName = getFlowName(useSession(), usePlan());
-  const Flow = FLOWS[flowName];
 
   return (
     <>
       <StatusBar style={isDark ? 'light' : 'dark'} />
       <NavigationContainer key={flowName} theme={navigationTheme}>
         <SheetProvider>
-          <Flow />
+          {createElement(FLOW_LOADERS[flowName]())}
         </SheetProvider>
       </NavigationContainer>
       <ToastHost />
