@@ -5,7 +5,7 @@ import {
   persistQueryClientSave,
 } from '@tanstack/react-query-persist-client';
 import { parseQueryKey } from './query-keys';
-import { serializeCache } from './serialization';
+import { deserializeCache, serializeCache } from './serialization';
 
 const STORAGE_NAME = 'query-cache';
 
@@ -65,6 +65,7 @@ export function startCachePersistence({ queryClient, storage, userId }) {
   const persister = createAsyncStoragePersister({
     key: STORAGE_NAME,
     serialize: serializeCache,
+    deserialize: deserializeCache,
     storage: {
       ...storage,
       // The persister throttles, so a write can fall due after sign-out.

@@ -1,4 +1,5 @@
 import { parseQueryKey } from './query-keys';
+import { packRecords, unpackRecords } from './record-table';
 
 /**
  * AsyncStorage on Android cannot read a value over 2 MB, and base64 adds a third.
@@ -8,6 +9,9 @@ const MAX_CACHE_BYTES = 1_450_000;
 const MAX_APPLICANT_LIST_BYTES = 1_150_000;
 
 const textEncoder = new TextEncoder();
+
+// Most saves follow a change to another list, and reuse the packed applicants.
+const tableByApplicantList = new WeakMap();
 
 function measureJsonBytes(value) {
   return textEncoder.encode(JSON.stringify(value)).length;
@@ -40,24 +44,41 @@ function toApplicantRow({
   return row;
 }
 
-function trimApplicantList(query) {
-  if (parseQueryKey(query.queryKey).name !== 'applicants') {
-    return query;
+/** Packing halves the bytes that a launch must decode, which a phone does in JavaScript. */
+function packApplicants(applicants) {
+  if (!tableByApplicantList.has(applicants)) {
+    const { layouts, rows } = packRecords(applicants.map(toApplicantRow));
+    tableByApplicantList.set(applicants, {
+      layouts,
+      rows: takeWithinBytes(rows, MAX_APPLICANT_LIST_BYTES),
+    });
   }
-  const data = takeWithinBytes(
-    query.state.data.map(toApplicantRow),
-    MAX_APPLICANT_LIST_BYTES,
+  return tableByApplicantList.get(applicants);
+}
+
+// Version 1.0.0 stored an array.
+function unpackApplicants(storedList) {
+  return Array.isArray(storedList) ? storedList : unpackRecords(storedList);
+}
+
+function convertApplicantLists(queries, convert) {
+  return queries.map(query =>
+    parseQueryKey(query.queryKey).name === 'applicants'
+      ? { ...query, state: { ...query.state, data: convert(query.state.data) } }
+      : query,
   );
-  return { ...query, state: { ...query.state, data } };
 }
 
 /** Serializes the cache within MAX_CACHE_BYTES: the account and team first, then the most recently seen applicants' lists. */
 export function serializeCache(persistedClient) {
-  const { queries } = persistedClient.clientState;
+  const queries = convertApplicantLists(
+    persistedClient.clientState.queries,
+    packApplicants,
+  );
   const isApplicantQuery = query =>
     parseQueryKey(query.queryKey).scope === 'applicant';
   const queriesByPriority = [
-    ...queries.filter(query => !isApplicantQuery(query)).map(trimApplicantList),
+    ...queries.filter(query => !isApplicantQuery(query)),
     ...queries
       .filter(isApplicantQuery)
       .sort(
@@ -72,4 +93,10 @@ export function serializeCache(persistedClient) {
       queries: takeWithinBytes(queriesByPriority, MAX_CACHE_BYTES),
     },
   });
+}
+
+export function deserializeCache(json) {
+  const { clientState, ...metadata } = JSON.parse(json);
+  const queries = convertApplicantLists(clientState.queries, unpackApplicants);
+  return { ...metadata, clientState: { ...clientState, queries } };
 }
