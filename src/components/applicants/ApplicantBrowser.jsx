@@ -12,6 +12,7 @@ import { CacheNote } from '../ui/CacheNote';
 import { EmptyState } from '../ui/EmptyState';
 import { FilterChip } from '../ui/FilterChip';
 import { HeroCard } from '../ui/HeroCard';
+import { formatInteger } from '../ui/number-format';
 import { SearchField } from '../ui/SearchField';
 import { APPLICANT_FILTERS, summariseWorkload } from './applicant-list';
 import { ApplicantList } from './ApplicantList';
@@ -86,6 +87,7 @@ export function ApplicantBrowser({ query, onOpen }) {
       applicants={rows}
       header={header}
       emptyState={emptyState}
+      isTyping={isSearchFocused}
       onSelect={handleSelect}
       onRefresh={query.refetch}
     />
@@ -124,10 +126,10 @@ function WorkloadHero({ applicants, onOpen }) {
       stats={[
         {
           label: applicants.length === 1 ? 'Applicant' : 'Applicants',
-          value: applicants.length.toLocaleString('en-AU'),
+          value: formatInteger(applicants.length),
         },
-        { label: 'Open flags', value: openFlagCount.toLocaleString('en-AU') },
-        { label: 'Ready to report', value: readyCount.toLocaleString('en-AU') },
+        { label: 'Open flags', value: formatInteger(openFlagCount) },
+        { label: 'Ready to report', value: formatInteger(readyCount) },
       ]}
     />
   );

@@ -11,11 +11,18 @@ import { ApplicantRow } from './ApplicantRow';
 // An updated applicant moves to the top, and the scroll position must not follow it.
 const FIXED_SCROLL_POSITION = { disabled: true };
 
-/** A virtualised list of applicants under a scrolling `header`. */
+// FlashList's default on iOS and Android, in points.
+const SCROLLING_DRAW_DISTANCE = 250;
+
+/**
+ * A virtualised list of applicants under a scrolling `header`. While `isTyping` it
+ * draws no rows past its edges: each keystroke replaces them, and a drag ends the typing.
+ */
 export function ApplicantList({
   applicants,
   header,
   emptyState,
+  isTyping = false,
   onSelect,
   onRefresh,
 }) {
@@ -40,6 +47,7 @@ export function ApplicantList({
           />
         </ListCardItem>
       )}
+      drawDistance={isTyping ? 0 : SCROLLING_DRAW_DISTANCE}
       ListHeaderComponent={<View style={styles.header}>{header}</View>}
       ListEmptyComponent={emptyState}
       refreshControl={<PullToRefresh onRefresh={onRefresh} />}

@@ -48,7 +48,7 @@ export const ApplicantRow = memo(function ApplicantRow({
       leading={<InitialsAvatar name={fullName} />}
       title={fullName}
       subtitle={`${APPLICANT_TYPE_LABELS[applicant.type]} · ${formatTimeAgo(applicant.updatedAt, now)}`}
-      trailing={<StatusChip {...getChipProps(applicant)} />}
+      trailing={<StatusChip {...getChipProps(applicant)} isAnimated={false} />}
       onPress={() => onSelect(applicant)}
     >
       {showsOwner && (

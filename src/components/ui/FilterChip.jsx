@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { useHaptics } from '../../hooks/use-haptics';
 import { createThemedStyles, heights, radii, spacing } from '../../theme';
 import { Icon } from './Icon';
+import { formatInteger } from './number-format';
 import { PressableScale } from './PressableScale';
 import { Text } from './Text';
 
@@ -68,7 +69,7 @@ export function FilterChip({
           weight="semibold"
           color={selected ? color : 'textSecondary'}
         >
-          {count.toLocaleString('en-AU')}
+          {formatInteger(count)}
         </Text>
       )}
       {isRemovable && <Icon icon={X} size={15} color={color} />}

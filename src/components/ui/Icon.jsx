@@ -1,8 +1,9 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import { useTheme } from '../../theme';
 
 /** Draws a lucide icon in a colour token. Icons are decoration to screen readers. */
-export function Icon({
+export const Icon = memo(function Icon({
   icon: LucideIcon,
   size = 20,
   color = 'textPrimary',
@@ -15,4 +16,4 @@ export function Icon({
       <LucideIcon size={size} color={colors[color]} strokeWidth={strokeWidth} />
     </View>
   );
-}
+});

@@ -8,7 +8,8 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import X from 'lucide-react-native/icons/x';
-import { StyleSheet } from 'react-native';
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { durationsMs, radii, spacing, useTheme } from '../../theme';
 import { Icon } from './Icon';
@@ -36,25 +37,36 @@ const STATUS_PRESETS = {
   none: { label: 'No plan', tone: 'neutral', icon: Minus },
 };
 
+const COLOR_TRANSITION = {
+  transitionProperty: 'backgroundColor',
+  transitionDuration: durationsMs.indicator,
+};
+
 /**
  * A pill for a document, flag, field or plan `status`. `label`, `tone` and
- * `icon` override the status's own, or make a chip without one.
+ * `icon` override the status's own, or make a chip without one. A recycled row
+ * turns off `isAnimated`, or its colour would fade from the previous item's.
  */
-export function StatusChip({ status, label, tone, icon, style }) {
+export const StatusChip = memo(function StatusChip({
+  status,
+  label,
+  tone,
+  icon,
+  isAnimated = true,
+  style,
+}) {
   const { colors } = useTheme();
   const preset = STATUS_PRESETS[status] ?? { tone: 'neutral' };
   const chipTone = tone ?? preset.tone;
   const chipIcon = icon ?? preset.icon;
+  const Container = isAnimated ? Animated.View : View;
 
   return (
-    <Animated.View
+    <Container
       style={[
         styles.chip,
-        {
-          backgroundColor: colors[`${chipTone}Subtle`],
-          transitionProperty: 'backgroundColor',
-          transitionDuration: durationsMs.indicator,
-        },
+        { backgroundColor: colors[`${chipTone}Subtle`] },
+        isAnimated && COLOR_TRANSITION,
         style,
       ]}
     >
@@ -70,9 +82,9 @@ export function StatusChip({ status, label, tone, icon, style }) {
       >
         {label ?? preset.label}
       </Text>
-    </Animated.View>
+    </Container>
   );
-}
+});
 
 const styles = StyleSheet.create({
   chip: {

@@ -1,6 +1,5 @@
 import { createContext, use } from 'react';
-import { StyleSheet } from 'react-native';
-import { Text as PaperText } from 'react-native-paper';
+import { Text as NativeText, StyleSheet } from 'react-native';
 import { fontFamilies, maxFontScales, typography, useTheme } from '../../theme';
 
 const ParentVariantContext = createContext('body');
@@ -24,16 +23,17 @@ export function Text({
 
   return (
     <ParentVariantContext value={resolvedVariant}>
-      <PaperText
+      <NativeText
         maxFontSizeMultiplier={
           maxFontScales[resolvedVariant] ?? maxFontScales.content
         }
         style={[
-          typography[resolvedVariant],
-          { color: colors[color] },
-          weight && { fontFamily: fontFamilies[weight] },
-          align && { textAlign: align },
+          styles.text,
+          variantStyles[resolvedVariant],
+          weight && weightStyles[weight],
           tabular && styles.tabular,
+          { color: colors[color] },
+          align && { textAlign: align },
           style,
         ]}
         {...textProps}
@@ -43,5 +43,15 @@ export function Text({
 }
 
 const styles = StyleSheet.create({
+  text: { fontWeight: '400', textAlign: 'left', writingDirection: 'ltr' },
   tabular: { fontVariant: ['tabular-nums'] },
+});
+
+const variantStyles = StyleSheet.create(typography);
+
+const weightStyles = StyleSheet.create({
+  regular: { fontFamily: fontFamilies.regular },
+  medium: { fontFamily: fontFamilies.medium },
+  semibold: { fontFamily: fontFamilies.semibold },
+  bold: { fontFamily: fontFamilies.bold },
 });

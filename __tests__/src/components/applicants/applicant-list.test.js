@@ -2,10 +2,7 @@ import {
   APPLICANT_FILTERS,
   summariseWorkload,
 } from '../../../../src/components/applicants/applicant-list';
-import {
-  buildSearchIndex,
-  searchApplicants,
-} from '../../../../src/components/applicants/applicant-search';
+import { searchApplicants } from '../../../../src/components/applicants/applicant-search';
 
 function buildRow({
   id = 'applicant',
@@ -27,7 +24,7 @@ function buildRow({
 }
 
 describe('searchApplicants', () => {
-  const searchIndex = buildSearchIndex([
+  const applicants = [
     {
       givenName: 'Priya',
       familyName: 'Raman',
@@ -42,7 +39,7 @@ describe('searchApplicants', () => {
       abn: null,
     },
     { givenName: '芳', familyName: '王', employerName: null, abn: null },
-  ]);
+  ];
 
   test.each([
     ['ignores case', 'PRIYA', ['Priya']],
@@ -57,7 +54,7 @@ describe('searchApplicants', () => {
     ['does not match an absent field', 'null', []],
     ['returns everyone for blank text', ' ', ['Priya', 'Đức', 'Mei-Lin', '芳']],
   ])('%s', (behaviour, searchText, expectedNames) => {
-    const results = searchApplicants(searchIndex, searchText);
+    const results = searchApplicants(applicants, searchText);
 
     expect(results.map(({ givenName }) => givenName)).toEqual(expectedNames);
   });
