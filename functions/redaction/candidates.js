@@ -1,10 +1,12 @@
+import { isValidAbn } from '../domain/abn.js';
 import { passesChecksum } from './checksum.js';
 import { isCertainLabel, TAX_FILE_NUMBER_LABEL } from './labels.js';
 import { CELL_SEPARATOR } from './lines.js';
 
-// Digits in groups, unless they belong to an amount, a date or a time.
+// Digits in groups, unless they belong to an amount, a date or a time. Nine together belong to none.
 const NUMBER =
-  /(?<![\d$]|\d[.,/:])\d(?:(?: ?[|_·–—-] ?\d| ?\d){6,}|\d\d([./])\d{3}\1\d{3})(?!\d|[.,/:]\d)/g;
+  /(?<![\d$]|\d[.,/:])\d(?:(?: ?[|_·–—-] ?\d|\] ?\[\d| ?\d){6,}|\d\d([./])\d{3}\1\d{3})(?!\d|[.,/:]\d)|(?<![\d$]|\d\.)\d{9}(?!\.?\d)/g;
+const GROUPED_ABN = /(?:ABN\W{0,3})?\b\d\d \d{3} \d{3} \d{3}(?= \d{3})/g;
 // What OCR may make of a tax file number: look-alike letters, specks and box borders.
 const MISREAD_NUMBER =
   /(?<![\w$])[\dOIlSB](?:[\s.,|/-]{0,3}[\dOoIlSB]){6,}(?!\w)/g;
@@ -14,6 +16,7 @@ const AMOUNT_OR_DATE =
 const LAST_DIGIT_GROUPS = /(?<=[a-z][:,)]? \(?)\d{2,3}(?:[ -]\d{3})?-?$/gi;
 const FIRST_DIGIT_GROUPS = /^\d{3}(?:[ -]\d{3})?(?!\d|[.,/:]\d)/g;
 
+const DIGIT_GROUP_CELL = /(?<=^|\t)\d{3}(?:[ -]\d{3})?-?(?=\t|$)/g;
 const MIN_MISREAD_DIGIT_COUNT = 6;
 const MAX_LABEL_CHARACTERS = 60;
 const LEADER = /[\s._…·-]{3,}/g;
@@ -27,7 +30,8 @@ const LEADER = /[\s._…·-]{3,}/g;
  */
 
 /** @returns {Candidate[]} */
-export function listCandidates(lineText) {
+export function listCandidates(printedText) {
+  const lineText = blankLeadingAbns(printedText);
   const candidates = matchCandidates(lineText, NUMBER);
   if (!TAX_FILE_NUMBER_LABEL.test(lineText)) return candidates;
   const validCandidates = candidates.filter(({ digits }) =>
@@ -55,12 +59,36 @@ export function listCandidates(lineText) {
 export function listWrappedCandidates(lineText, nextLineText) {
   const [firstPart] = matchCandidates(lineText, LAST_DIGIT_GROUPS);
   const [lastPart] = matchCandidates(nextLineText, FIRST_DIGIT_GROUPS);
-  if (!firstPart || !lastPart) return [];
+  return firstPart && lastPart ? joinParts(firstPart, lastPart) : [];
+}
+
+/**
+ * Finds the valid numbers that a narrow column may wrap from a cell of `lineText` into one of `nextLineText`.
+ * @returns {Candidate[][]} Pairs, as `listWrappedCandidates` returns them.
+ */
+export function listStackedCandidates(lineText, nextLineText) {
+  return matchCandidates(lineText, DIGIT_GROUP_CELL)
+    .flatMap(firstPart =>
+      matchCandidates(nextLineText, DIGIT_GROUP_CELL).map(lastPart =>
+        joinParts(firstPart, lastPart),
+      ),
+    )
+    .filter(parts => parts.length > 0);
+}
+
+function joinParts(firstPart, lastPart) {
   const digits = firstPart.digits + lastPart.digits;
   if (!passesChecksum(digits)) return [];
   const text = `${firstPart.text} ${lastPart.text}`.replace(/\D+/g, ' ');
   const { label } = firstPart;
   return [firstPart, lastPart].map(part => ({ ...part, text, digits, label }));
+}
+
+/** An ABN in the column before a number would otherwise join it, and label it. Offsets are kept. */
+function blankLeadingAbns(text) {
+  return text.replace(GROUPED_ABN, match =>
+    isValidAbn(match.replace(/\D/g, '')) ? ' '.repeat(match.length) : match,
+  );
 }
 
 function containsRange(outer, inner) {

@@ -2,6 +2,7 @@
 const MAX_ROW_OFFSET = 0.5;
 const MAX_WORD_GAP = 1.2;
 const MAX_DIGIT_BOX_GAP = 3.5;
+const MAX_SINGLE_DIGIT_GAP = 6;
 const MAX_HEADING_DISTANCE = 3.5;
 const MAX_HEADING_INDENT = 2;
 
@@ -90,7 +91,11 @@ function isSameCell(previous, next) {
   const gap = (next.left - previous.right) / getHeight(next);
   return (
     gap <= MAX_WORD_GAP ||
-    (gap <= MAX_DIGIT_BOX_GAP && isDigitGroup(previous) && isDigitGroup(next))
+    (gap <= MAX_DIGIT_BOX_GAP &&
+      isDigitGroup(previous) &&
+      isDigitGroup(next)) ||
+    (gap <= MAX_SINGLE_DIGIT_GAP &&
+      /^\d \d$/.test(`${previous.text} ${next.text}`))
   );
 }
 

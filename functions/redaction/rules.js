@@ -6,6 +6,8 @@ import {
   hasTaxLabel,
   isCertainLabel,
   isPossibleLabel,
+  isTransactionLine,
+  LEADING_DATE,
   OTHER_NUMBER_LABEL,
   PAYMENT_REFERENCE_LABEL,
   removeTrailingStatus,
@@ -20,10 +22,9 @@ const TAX_FILE_NUMBER_LENGTHS = [8, 9];
 const BSB_AND_ACCOUNT = /^\d{3}-\d{3} \d/;
 const THREE_GROUPS = /^\d{2,3}([ –-])\d{3}\1\d{3}$/;
 // A page number or a year may follow with only a space between.
-const TRAILING_PAGE_OR_YEAR = /(?<=^\d{3} ?\d{3} ?\d{3}) (?:\d|20\d\d)$/;
+const TRAILING_PAGE_OR_YEAR = /(?<=^\d{3} \d{3} \d{3}) (?:\d|20\d\d)$/;
 const REFERENCE = /(?:\d ?){8}/;
-const LEADING_DATE =
-  /^\d{1,2}(?:[/.-]\d{1,2}\b|[ -]?(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec))/i;
+const NINE_DIGITS = /(?<!\d)\d{9}(?!\d)/;
 
 /**
  * @typedef {object} Context What surrounds a candidate.
@@ -100,7 +101,9 @@ function isTaxClientIdentifier(
 
 function isUnlabelledNumber({ text, label }, context) {
   const { lineText, textAbove, pageHasTaxLabel, isTaxDocument } = context;
-  const number = text.replace(TRAILING_PAGE_OR_YEAR, '').replace(/\D/g, '');
+  const number =
+    NINE_DIGITS.exec(text)?.[0] ??
+    text.replace(TRAILING_PAGE_OR_YEAR, '').replace(/\D/g, '');
   if (!passesChecksum(number)) return false;
   const hasOtherHeading =
     OTHER_NUMBER_LABEL.test(textAbove) && !/\d{3}/.test(textAbove);
@@ -112,7 +115,8 @@ function isUnlabelledNumber({ text, label }, context) {
     namesTaxOffice(context) ||
     hasTaxLabel(lineText) ||
     (pageHasTaxLabel && fillsCell) ||
-    (isTaxDocument && number.length === 9)
+    (number.length === 9 &&
+      (isTaxDocument || (pageHasTaxLabel && !isTransactionLine(lineText))))
   );
 }
 

@@ -1,4 +1,8 @@
-import { listCandidates, listWrappedCandidates } from './candidates.js';
+import {
+  listCandidates,
+  listStackedCandidates,
+  listWrappedCandidates,
+} from './candidates.js';
 import { hasTaxDocumentTitle, hasTaxLabel } from './labels.js';
 import { buildLines, getTextAbove, getWordsInRange } from './lines.js';
 import { getRedactionBox } from './redaction-box.js';
@@ -80,12 +84,29 @@ function listLineOccurrences(page, lines, isTaxDocument) {
     const nextLine = lines[lineIndex + 1];
     const followsTaxLabel =
       hasLabelByLine[lineIndex] || hasLabelByLine[lineIndex - 1];
-    if (!followsTaxLabel || !nextLine) return;
-    listWrappedCandidates(line.text, nextLine.text).forEach((part, offset) =>
-      occurrences.push(createOccurrence(part, lineIndex + offset)),
-    );
+    if (!pageHasTaxLabel || !nextLine) return;
+    const wrappedParts = followsTaxLabel
+      ? listWrappedCandidates(line.text, nextLine.text)
+      : [];
+    for (const parts of [wrappedParts, ...listStackedParts(line, nextLine)])
+      parts.forEach((part, offset) =>
+        occurrences.push(createOccurrence(part, lineIndex + offset)),
+      );
   });
   return occurrences;
+}
+
+function listStackedParts(line, nextLine) {
+  return listStackedCandidates(line.text, nextLine.text).filter(
+    ([firstPart, lastPart]) => {
+      const upperWords = getWordsInRange(line, firstPart);
+      const lowerWords = getWordsInRange(nextLine, lastPart);
+      return (
+        upperWords[0].left < lowerWords.at(-1).right &&
+        lowerWords[0].left < upperWords.at(-1).right
+      );
+    },
+  );
 }
 
 /** Text too faint to see, as under a nearly opaque box, shows when the contrast is raised. */

@@ -138,6 +138,47 @@ test.each([
     ['PRN 001234567827701', 'Account\t123 456 782'],
     ['001234567827701', '123 456 782'],
   ],
+  ['after a field name', ['tax_file_number: 123456782'], ['123456782']],
+  [
+    'in comma-separated values',
+    ['Id,TFN,Gross', '1042,123456782,88000.00'],
+    ['1042,123456782,88000.00'],
+  ],
+  [
+    'inside a file name on a tax document',
+    ['Tax return', 'LEE_123456782_2026.pdf'],
+    ['LEE_123456782_2026.pdf'],
+  ],
+  [
+    'with each digit in brackets',
+    ['TFN [1][2][3] [4][5][6] [7][8][2]'],
+    ['[1][2][3] [4][5][6] [7][8][2]'],
+  ],
+  [
+    'that wraps inside its column',
+    ['Name\tTFN\tGross', 'Ann\t123 456\t88,000', '\t782'],
+    ['123 456', '782'],
+  ],
+  [
+    'as the second value of a combined label',
+    ['Employee no / TFN\t1042 / 123456782'],
+    ['123456782'],
+  ],
+  [
+    'directly after an ABN',
+    ['Tax return', 'ABN 51 824 753 556   123 456 782'],
+    ['123 456 782'],
+  ],
+  [
+    'anywhere on a page with a tax label',
+    ['Ann Lee 123456782', 'Name and TFN'],
+    ['123456782'],
+  ],
+  [
+    'under the letterhead of the tax office',
+    ['Australian Taxation Office', '', '', '', 'Your reference 123456782'],
+    ['123456782'],
+  ],
 ])('finds a number %s', async (_, lines, expected) => {
   expect(await findRedactedTexts(lines)).toEqual(expected);
 });
@@ -202,6 +243,10 @@ test.each([
   ],
   ['a client identifier outside a tax document', ['Client ID\t123 456 782']],
   ['a member number after a TFN status', ['TFN: Provided Member no 123456782']],
+  [
+    'a transaction on a page with a tax label',
+    ['03 Dec\tTelstra 123456782\t80.00', '', '', 'No TFN withholding applies'],
+  ],
 ])('spares %s', async (_, lines) => {
   expect(await findRedactedTexts(lines)).toEqual([]);
 });
