@@ -31,3 +31,8 @@ export function extractText(kind, pageTexts, { textSource = 'text' } = {}) {
     };
   });
 }
+
+/** Extracts an individual's return for 2026 that has `body` under its title. */
+export function extractReturn(body) {
+  return extractText('taxReturn', `Individual tax return 2026\n\n${body}`)[0];
+}

@@ -1,4 +1,4 @@
-import { findAddressees } from '../forms/addressees.js';
+import { findAddressees, OFFICE_HOLDER } from '../forms/addressees.js';
 import {
   chooseNameField,
   isNamePart,
@@ -26,8 +26,6 @@ const MAX_HOLDER_GAP_LINES = 1.5;
 const HOLDER_SEPARATOR = /\s*(?:&|\band\b|;|\/)\s*/i;
 const BANK_NAME =
   /\bbank(?:ing)?\b|credit union|building society|\bmutual\b|\bafsl\b/i;
-const OFFICE_HOLDER =
-  /^the (?:director|manager|secretary|trustee|partner|proprietor|treasurer)s?$/i;
 // "Account name" can also label the product.
 const PRODUCT_NAME =
   /\b(?:account|everyday|saver|savings|access|offset|freedom|choice|advantage|plus|complete|spend(?:ing)?|essentials?|cheque|visa)\b/i;

@@ -129,10 +129,29 @@ function reconcileAccount(printedEntries, summaryValues, isNewestFirst) {
   );
   return {
     ...chooseBalances(candidates, evidence),
-    transactions: testAgainstTotals(transactions, summaryValues),
+    transactions: testAgainstTotals(
+      transactions.map(markRefutedSign),
+      summaryValues,
+    ),
     isNewestFirst,
     breaks,
   };
+}
+
+// An inferred column whose confirmed rows go the other way says nothing of the untested first row's sign.
+function markRefutedSign(entry, index, transactions) {
+  const isRefuted =
+    index === 0 &&
+    entry.outcome === 'untested' &&
+    entry.signBasis === 'implied' &&
+    entry.amount.key !== 'amount' &&
+    transactions.some(
+      ({ outcome, amount, amountCents }) =>
+        outcome === 'confirmed' &&
+        amount?.key === entry.amount.key &&
+        amountCents * entry.amountCents < 0,
+    );
+  return isRefuted ? { ...entry, signBasis: 'guessed' } : entry;
 }
 
 // A listing without balances can still print the totals of its debits and credits.

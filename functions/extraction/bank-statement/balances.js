@@ -35,19 +35,38 @@ export function listBalanceCandidates(entries, summaryValues) {
     value => value.key === 'interim',
   );
   const named = summaryValues.filter(value => value.key !== 'interim');
+  const amounts = summaryValues.filter(value => value.key === 'amount');
+  const openings = listCandidates(
+    leadingRows,
+    laterInterims.length > 0 ? [...named, firstInterim] : named,
+    ['opening', 'broughtForward', 'interim'],
+  );
   return {
-    amounts: summaryValues.filter(value => value.key === 'amount'),
-    openings: listCandidates(
-      leadingRows,
-      laterInterims.length > 0 ? [...named, firstInterim] : named,
-      ['opening', 'broughtForward', 'interim'],
-    ),
+    amounts,
+    openings:
+      openings.length > 0
+        ? openings
+        : listUnlabelledOpenings(amounts, entries[firstIndex]),
     closings: listCandidates(
       trailingRows,
       [...named, ...laterInterims],
       ['closing', 'carriedForward', 'interim'],
     ),
   };
+}
+
+// An amount under an unknown label that leads to the first balance shows the first row's sign.
+function listUnlabelledOpenings(amounts, firstEntry) {
+  const isSignUnclear =
+    firstEntry?.balance &&
+    firstEntry.amountCents &&
+    firstEntry.signBasis !== 'printed';
+  return amounts.filter(
+    ({ cents }) =>
+      isSignUnclear &&
+      Math.abs(firstEntry.balanceCents - cents) ===
+        Math.abs(firstEntry.amountCents),
+  );
 }
 
 /**

@@ -1,5 +1,5 @@
 import { countDaysBetween } from '../../domain/dates.js';
-import { CONFIDENCE } from '../layout/index.js';
+import { markUncertain } from '../layout/index.js';
 
 const MIN_INSIDE_SHARE = 0.85;
 const MAX_INACTIVE_DAY_COUNT = 45;
@@ -21,18 +21,14 @@ export function choosePeriod(periods, listDates) {
   const period = periods.find(containsDates);
   if (!period) {
     const fallback = periods.find(candidate => candidate.isLabelled);
-    return fallback ? markPeriod(fallback) : null;
+    return fallback ? markUncertain(fallback) : null;
   }
   const isClear =
     (isStated(period) || fitsDates(period, listDates(period))) &&
     !periods.some(
       other => isConflictingCandidate(other, period) && containsDates(other),
     );
-  return isClear ? period : markPeriod(period);
-}
-
-function markPeriod(period) {
-  return { ...period, confidence: CONFIDENCE.uncertain };
+  return isClear ? period : markUncertain(period);
 }
 
 function isStated({ isLabelled, isImplied }) {

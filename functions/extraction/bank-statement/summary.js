@@ -38,11 +38,22 @@ export function findSummaryValues(page) {
 function findLabelledValues(page) {
   return findPairs(page, SUMMARY_LABELS).flatMap(pair => {
     const spans = listValueSpans(page, pair);
+    const inlineValue = spans.find(span => span.relation === 'inline');
     const date = spans.map(readDate).find(Boolean) ?? null;
     return selectAmountSpans(page, pair.label, spans.filter(readAmount)).map(
-      span => ({ key: pair.key, ...readAmount(span), date }),
+      span => ({
+        key: pair.key,
+        ...applyOverdrawnWording(readAmount(span), [inlineValue, span]),
+        date,
+      }),
     );
   });
+}
+
+function applyOverdrawnWording(amount, spans) {
+  return spans.some(span => /overdrawn|in debit/i.test(span?.text))
+    ? { ...amount, cents: -Math.abs(amount.cents) }
+    : amount;
 }
 
 // With no amount beside it, a label is the caption of the nearer of the amounts under and over it.
@@ -110,12 +121,7 @@ function readAmount(span) {
     token === first ||
     (span.relation === 'inline' && first.words.length <= MAX_LEAD_WORD_COUNT);
   return token?.figure?.isMoney && isNearLabel
-    ? {
-        cents: /overdrawn|in debit/i.test(span.text)
-          ? -Math.abs(token.figure.cents)
-          : token.figure.cents,
-        span: token,
-      }
+    ? { cents: token.figure.cents, span: token }
     : null;
 }
 

@@ -8,7 +8,9 @@ const ADDRESSEE_SCORE = 1.1;
 const GREETING_SCORE = 1;
 // "Dear Ms Okafor" gives only part of a name.
 const GREETED_NAME =
-  /(?<=^(?:Dear|Hello|Hi|Welcome(?: back)?),? )(?!(?:M(?:rs?|s|iss|x)|Dr)\.? \S+$)\p{Lu}[^,!:]+/u;
+  /(?<=^(?:Dear|Hello|Hi|Welcome(?: back)?|I(?=,)),? )(?!(?:M(?:rs?|s|iss|x)|Dr)\.? \S+$)\p{Lu}[^,!:]+/u;
+export const OFFICE_HOLDER =
+  /^the (?:director|manager|secretary|trustee|partner|proprietor|treasurer|public officer)s?$/i;
 const PREMISES_LINE =
   /^(?:(?:unit|level|suite|shop|lot|apt|flat) ?)?\d|^c\/[o-]/i;
 
@@ -42,7 +44,12 @@ export function findAddressees(page, isName) {
       line = findLineAbove(page, line);
     }
     const lines = [];
-    while (line && isName(line.text) && lines.length < MAX_NAME_LINE_COUNT) {
+    while (
+      line &&
+      isName(line.text) &&
+      !OFFICE_HOLDER.test(line.text) &&
+      lines.length < MAX_NAME_LINE_COUNT
+    ) {
       lines.unshift(line);
       line = findLineAbove(page, line);
     }
@@ -55,7 +62,7 @@ export function findAddressees(page, isName) {
 
 /**
  * Lists as name candidates whom `page` is addressed to: above a postal address
- * or, less surely, in a greeting. `isName(text)` accepts a name.
+ * or, less surely, in a greeting or declaration. `isName(text)` accepts a name.
  */
 export function listRecipients(page, isName) {
   const greeted = page.rows

@@ -25,8 +25,12 @@ export function findAddBackExpenses(items, income) {
     )
     .map(removeSign);
   return {
-    depreciation: findExpense(expenses, 'totalDepreciation', 'depreciation'),
-    interestExpense: findExpense(expenses, 'totalInterest', 'interest'),
+    depreciation:
+      findExpense(expenses, 'totalDepreciation', 'depreciation') ??
+      findExpense(expenses, 'addedDepreciation'),
+    interestExpense:
+      findExpense(expenses, 'totalInterest', 'interest') ??
+      findExpense(expenses, 'addedInterest'),
   };
 }
 

@@ -14,7 +14,8 @@ import {
   testLabel,
 } from './figures.js';
 
-const LOSS_LABEL = /^(?!.*(?:profit|income|surplus)).*\b(?:loss|deficit)/i;
+const LOSS_LABEL =
+  /^(?!.*(?:profit|inc|earnings|surplus|result)).*\b(?:loss|deficit)|^excess of expen/i;
 
 /**
  * Finds the income, net result, depreciation and interest of a business among
@@ -116,14 +117,16 @@ function chooseIncome(incomes, agreedResult, items) {
     : income;
 }
 
-// Arithmetic also confirms a result after income tax, or one that later lines still change.
+// Arithmetic also confirms a result after income tax or drawings, or one that later lines still change.
 function isOtherResult(net, items) {
   const figures = items.filter(item => item.amount?.cents);
-  const isAfterTax =
+  const isAfterAppropriation =
     ['net', 'interimNet'].includes(net.key) &&
-    figures.some(item => item.key === 'incomeTax' && item.index < net.index);
+    figures.some(
+      item => item.key === 'appropriation' && item.index < net.index,
+    );
   return (
-    isAfterTax ||
+    isAfterAppropriation ||
     (net.key === 'interimNet' && figures.some(item => item.index > net.index))
   );
 }

@@ -1,11 +1,14 @@
 import {
   BUSINESS_LABELS,
   PROSE_BUSINESS_LABELS,
-  WHOLE_BUSINESS_LABELS,
 } from './business-vocabulary.js';
 import { areCentsClose, isFullMatch, keyItems } from './figures.js';
 
 const MAX_SCHEDULE_LINE_COUNT = 60;
+const PRE_TAX_RESULT =
+  /\b(?:profit|loss|surplus|earnings|result)\b.* before (?:income |company )?tax(?:ation)?(?: expense)?$/i;
+const RESULT_WORD = /\b(?:profit|loss|surplus|deficit|result|net|left|made)\b/i;
+const PRODUCTION_TYPE = /^(?:non\W*)?primary production/i;
 
 // Each list is in order of preference.
 export const INCOME_KEYS = [
@@ -27,30 +30,13 @@ export const NET_KEYS = [
  * unknown label is recognised by the arithmetic that links it to the other.
  */
 export function keyBusinessItems(items) {
-  const labelled = keyItems(items, BUSINESS_LABELS).map(item => {
-    const proseMatch = item.sentence
-      ? PROSE_BUSINESS_LABELS.matchWithin(item.label)
-      : null;
-    return {
-      ...item,
-      key: findBusinessKey(item.label) ?? proseMatch?.key ?? null,
-      isWholeLabel:
-        item.isWholeLabel ||
-        isFullMatch(item, proseMatch) ||
-        Boolean(WHOLE_BUSINESS_LABELS.matchWhole(item.label)),
-    };
-  });
+  const labelled = keyItems(items, BUSINESS_LABELS)
+    .map(keyProseItem)
+    .map(keyResultPart)
+    .map(keyWordyResult);
   const figures = labelled.filter(item => item.amount?.cents);
-  const labelledNets = figures.filter(item => NET_KEYS.includes(item.key));
-  const nets =
-    labelledNets.length > 0
-      ? labelledNets
-      : figures.filter(
-          (item, index) =>
-            !item.key && figures[index - 1]?.key === 'totalExpenses',
-        );
   const inferredKeys = new Map();
-  for (const net of nets) {
+  for (const net of listPossibleResults(figures)) {
     const income = figures
       .slice(0, figures.indexOf(net))
       .slice(-MAX_SCHEDULE_LINE_COUNT)
@@ -72,27 +58,64 @@ export function keyBusinessItems(items) {
   }));
 }
 
-// The result before tax is the line that, less the income tax under it, gives the next.
+function keyProseItem(item) {
+  const match = item.sentence && PROSE_BUSINESS_LABELS.matchWithin(item.label);
+  return match
+    ? {
+        ...item,
+        key: item.key ?? match.key,
+        isWholeLabel: item.isWholeLabel || isFullMatch(item, match),
+      }
+    : item;
+}
+
+// "Profit from ordinary activities before income tax" has other words inside its phrase.
+function keyWordyResult(item) {
+  return PRE_TAX_RESULT.test(item.label) && !item.isWholeLabel
+    ? { ...item, key: 'preTaxNet' }
+    : item;
+}
+
+// The ATO's forms divide the result into primary and non-primary production, under one label.
+function keyResultPart(item, index, items) {
+  const isPart = ({ label }) => PRODUCTION_TYPE.test(label);
+  const heading =
+    isPart(item) && items.slice(0, index).findLast(other => !isPart(other));
+  return heading?.key === 'businessNet' && !heading.amount
+    ? { ...item, key: 'netPart', isWholeLabel: true }
+    : item;
+}
+
+// A result under an unknown label repeats a labelled one. With none labelled, it
+// follows the total expenses, or follows depreciation and has a word such as "profit".
+function listPossibleResults(figures) {
+  const nets = figures.filter(item => NET_KEYS.includes(item.key));
+  const depreciation = figures.find(item => item.key === 'depreciation');
+  const isPossibleResult = (item, index) =>
+    nets.length > 0
+      ? nets.some(net => net.amount.cents === item.amount.cents)
+      : figures[index - 1]?.key === 'totalExpenses' ||
+        (item.index > depreciation?.index && RESULT_WORD.test(item.label));
+  return [
+    ...nets,
+    ...figures.filter(
+      (item, index) => !item.key && isPossibleResult(item, index),
+    ),
+  ];
+}
+
+// The result before tax is the line that, less the income tax or drawings under it, gives the next.
 function listPreTaxResults(figures) {
   return figures.filter((item, index) => {
-    const [tax, net] = figures.slice(index + 1, index + 3);
+    const [appropriation, net] = figures.slice(index + 1, index + 3);
     return (
-      tax?.key === 'incomeTax' &&
+      appropriation?.key === 'appropriation' &&
       areCentsClose(
-        item.amount.cents - Math.abs(tax.amount.cents),
+        item.amount.cents - Math.abs(appropriation.amount.cents),
         net?.amount.cents,
       )
     );
   });
-}
-
-/** Returns the key of the business figure that `label` names, if any. */
-export function findBusinessKey(label) {
-  const match =
-    BUSINESS_LABELS.matchWhole(label) ??
-    WHOLE_BUSINESS_LABELS.matchWhole(label) ??
-    BUSINESS_LABELS.matchWithin(label);
-  return match?.key;
 }
 
 /**

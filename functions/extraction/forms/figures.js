@@ -9,7 +9,8 @@ import {
 // Returns round each line to whole dollars, so a total can be out by a few.
 const MAX_ROUNDING_CENTS = 200;
 const NEUTRAL_WORDS =
-  /\b(?:what|your|the|this|for|year|of|is|was|were|gross|amount|income|received|estimated|payg|ytd|total(?:led|ling)?)\b/gi;
+  /\b(?:what|your|the|this|for|year|of|is|was|were|gross|amount|income|received|estimated|payg|ytd|(?:comes?|came|amount(?:s|ed)) to|will be|total(?:led|ling)?)\b/gi;
+const HINTED_KEYS = ['taxable', 'otherIncome', 'businessIncome', 'businessNet'];
 const ALTERNATIVES = /^ or .*/;
 const TRAILING_NOTE = /\([^)]*\)$/;
 
@@ -40,18 +41,41 @@ export function selectItems(items, ...keys) {
  * `isWholeLabel` when the phrase is all that matters in it.
  */
 export function keyItems(items, vocabulary) {
-  return items.map(item => {
-    const { label } = item;
-    const wholeMatch =
-      vocabulary.matchWhole(label) ??
-      vocabulary.matchWhole(label.replace(TRAILING_NOTE, ''));
-    const match = wholeMatch ?? matchPart(label, vocabulary);
-    return {
-      ...item,
-      key: match?.key ?? null,
-      isWholeLabel: Boolean(wholeMatch) || isFullMatch(item, match),
-    };
-  });
+  return items
+    .map(item => {
+      const { label } = item;
+      const wholeMatch =
+        vocabulary.matchWhole(label) ??
+        vocabulary.matchWhole(label.replace(TRAILING_NOTE, ''));
+      const match = wholeMatch ?? matchPart(label, vocabulary);
+      return {
+        ...item,
+        key: (match ?? matchLastCell(item, vocabulary))?.key ?? null,
+        isWholeLabel: Boolean(wholeMatch) || isFullMatch(item, match),
+      };
+    })
+    .map(keyHintedItem);
+}
+
+// A form can print a label on one line, and a hint with the amount on the next.
+function keyHintedItem(item, index, items) {
+  const [heading, next] = [items[index - 1], items[index + 1]];
+  const isOnlyAmount =
+    item.amount &&
+    heading?.index === item.index - 1 &&
+    heading.amounts.length === 0 &&
+    !next?.amount;
+  return !item.key &&
+    isOnlyAmount &&
+    heading.isWholeLabel &&
+    HINTED_KEYS.includes(heading.key)
+    ? { ...item, key: heading.key }
+    : item;
+}
+
+/** Returns the key of the phrase of `vocabulary` that `label` is or contains, if any. */
+export function findLabelKey(label, vocabulary) {
+  return (vocabulary.matchWhole(label) ?? vocabulary.matchWithin(label))?.key;
 }
 
 /**
@@ -68,6 +92,12 @@ export function isFullMatch({ sentence, label }, match) {
     .replace(TRAILING_NOTE, '')
     .replace(NEUTRAL_WORDS, '');
   return !/\p{L}/u.test(otherText);
+}
+
+// A table can give each line's section in a column before its label.
+function matchLastCell({ label, row }, vocabulary) {
+  const cell = row.cells.findLast(({ text }) => label.endsWith(` ${text}`));
+  return cell ? vocabulary.matchWhole(cell.text) : null;
 }
 
 // The longest phrase decides, except in a list: "Salary, wages or other income" is salary.

@@ -1,17 +1,19 @@
-import { groupBy, sumBy } from '../../domain/collections.js';
+import { groupBy, listUnique, sumBy } from '../../domain/collections.js';
 import {
   buildTextField,
   CONFIDENCE,
+  findColumn,
   getReadingConfidence,
   sliceSpan,
 } from '../layout/index.js';
 import { findFinancialYears } from '../text/index.js';
+import { readValueColumns } from './value-columns.js';
 
 const TITLE_ROW_COUNT = 10;
 const TITLE_WEIGHT = 3;
 const MIN_LEAD_RATIO = 2;
 const YEAR_WORDS =
-  '(?:return|(?:income|financial|tax|assessment|payroll) ?year|year:|year of income|summary|statement|assessment|estimate)';
+  '(?:return|(?:income|financial|tax|assessment|payroll) ?year|year:|year of income|summary|statement|assessment|estimate|lodge?ment|mytax|\\b(?:I?ITR|[CP]TR|NOA|form [CIPT])\\b)';
 const YEAR_AFTER_LABEL = new RegExp(
   String.raw`(?<=${YEAR_WORDS}(?: for [a-z]+)?[\s:–-]*)20\d\d(?! ?[-–—/] ?\d|\d)`,
   'gi',
@@ -20,31 +22,28 @@ const YEAR_BEFORE_LABEL = new RegExp(
   String.raw`(?<![-–—/\d]|\d [a-z]+ )20\d\d(?= (?:[a-z]+ ){0,3}${YEAR_WORDS})`,
   'gi',
 );
-const TITLE_WORDS = new RegExp(YEAR_WORDS, 'i');
+const TITLE_WORDS = new RegExp(
+  `${YEAR_WORDS}|report|results|accounts|profit|P&L`,
+  'i',
+);
 const YEAR_AT_END =
   /(?<!\d(?:st|nd|rd|th)?,? ?[a-z]*,? ?[-–—/.]? ?)\b20\d\d$/gi;
-const OTHER_YEAR_CONTEXT =
-  /\b(?:prior|previous|earlier|last year|next|compar(?!ison)|carried|birth|due)[^,;]*$/i;
+const LONE_YEAR = /(?<!\S)20\d\d(?!\S)/g;
+const GROUPED_AMOUNT = /\d,\d{3}/;
+const OTHER_YEAR_PREFIX =
+  /\b(?:prior|previous|earlier|last year|next|compar(?!ison)|carried|birth|due|instalments? for)[^,;]*$/i;
 
 /** Lists each mention of a financial year on `page` as `{ year, span, isInTitle }`. */
 export function listYearMentions(page) {
   return page.rows.flatMap(row => {
     const isInTitle = row.index < TITLE_ROW_COUNT;
-    const isTitle = isInTitle && TITLE_WORDS.test(row.text);
-    const bareYears = [
-      YEAR_AFTER_LABEL,
-      YEAR_BEFORE_LABEL,
-      ...(isTitle ? [YEAR_AT_END] : []),
-    ]
-      .flatMap(pattern => [...row.text.matchAll(pattern)])
-      .map(match => ({
-        year: Number(match[0]),
-        start: match.index,
-        end: match.index + match[0].length,
-      }));
     // Of the years in one row, the earlier are comparatives.
-    const [latest] = [...findFinancialYears(row.text), ...bareYears]
-      .filter(({ start }) => !OTHER_YEAR_CONTEXT.test(row.text.slice(0, start)))
+    const [latest] = listYears(row, isInTitle)
+      .filter(
+        ({ start, end }) =>
+          !OTHER_YEAR_PREFIX.test(row.text.slice(0, start)) &&
+          !isInIgnoredColumn(sliceSpan(row, start, end), row),
+      )
       .sort((first, second) => second.year - first.year);
     if (!latest) {
       return [];
@@ -54,9 +53,57 @@ export function listYearMentions(page) {
   });
 }
 
+/** Returns the year that starts `row` in a table with one row for each year, or null. */
+export function findRowYear({ cells: [first, ...others] }) {
+  const isTableRow =
+    /^(?:FY|\d)/.test(first.text) &&
+    others.some(({ text }) => GROUPED_AMOUNT.test(text));
+  const year =
+    findFinancialYears(first.text).at(-1)?.year ??
+    Number(/^20\d\d$/.exec(first.text));
+  return (isTableRow && year) || null;
+}
+
+/** Lists the rows of `pages`, without the earlier years of a table that has one row for each year. */
+export function listLatestRows(pages) {
+  const rows = pages.flatMap(page => page.rows);
+  const latestYear = Math.max(...listUnique(rows.map(findRowYear)));
+  return rows.filter(row => (findRowYear(row) ?? latestYear) === latestYear);
+}
+
+function listYears(row, isInTitle) {
+  const isTitle = isInTitle && TITLE_WORDS.test(row.text);
+  const isInTable =
+    findRowYear(row) ||
+    readValueColumns(row)?.filter(({ year }) => year).length > 1;
+  const bareYears = [
+    YEAR_AFTER_LABEL,
+    YEAR_BEFORE_LABEL,
+    ...(isTitle ? [YEAR_AT_END] : []),
+  ].flatMap(pattern => [...row.text.matchAll(pattern)]);
+  const yearCells = [...row.text.matchAll(LONE_YEAR)].filter(
+    ([text]) => isInTable && row.cells.some(cell => cell.text === text),
+  );
+  return [
+    ...findFinancialYears(row.text),
+    ...[...bareYears, ...yearCells].map(match => ({
+      year: Number(match[0]),
+      start: match.index,
+      end: match.index + match[0].length,
+    })),
+  ];
+}
+
+function isInIgnoredColumn(span, row) {
+  const columns = readValueColumns(row)?.filter(({ year }) => year) ?? [];
+  return columns.length > 1 && findColumn(columns, span)?.key === 'ignored';
+}
+
 /** Builds the financialYear field from the year that `pages` name most prominently. */
 export function findFinancialYearField(pages) {
-  return buildFinancialYearField(pages.flatMap(listYearMentions));
+  return buildFinancialYearField(
+    listYearMentions({ rows: listLatestRows(pages) }),
+  );
 }
 
 /** Builds the financialYear field from the most prominent year of `yearMentions`, or returns null. */

@@ -9,10 +9,13 @@ import {
 
 const MAX_HEADING_WORD_COUNT = 10;
 const THOUSANDS_UNIT = /\$ ?['’]?[0O]{3}\b|\bin (?:\$ ?|AUD )?thousands/i;
+const YEAR = /20\d\d(?:[-–/]\d+)?/;
 const TAX_FILE_NUMBER = /^(?:\d ?){8,9}$/;
 const TAX_FILE_NUMBER_LABEL = /\bTFN\b|tax file n/i;
+const IDENTIFIER_LABEL =
+  /(?:\b(?:number|no|code|postcode|id|ref|reference|phone|branch|bsb|acn|agent|(?<!the |this )(?:income|financial|tax) year|year of \w+)|^year)\W*$/i;
 const LABEL_PREFIX =
-  /^(?:(?:item )?[A-Z]{0,2}\d{1,2}[a-z]?[.)]?|[A-Z]|less:?|plus:?|to|by) /i;
+  /^(?:(?:item )?[A-Z]{0,2}\d{1,2}(?:\.\d)*[a-z]?[.)]?|[A-Z]|less:?|plus:?|to|by) /i;
 
 /**
  * One labelled line of a form or report.
@@ -27,6 +30,7 @@ const LABEL_PREFIX =
  * @property {object[]} amounts Every amount.
  * @property {string|null} sentence The sentence around an amount in prose.
  * @property {boolean} isHeading
+ * @property {boolean} isTile True when its label is over or under its amount.
  * @property {string|null} sectionKey The key of the last heading that `sections` recognised.
  */
 
@@ -47,7 +51,7 @@ export function readItems(pages, sections) {
     scaleThousands(pageAmounts, page);
     for (const row of page.rows) {
       const header = readValueColumns(row);
-      const headingKey = findHeadingKey(
+      const headingKey = findSectionKey(
         row,
         rowItems[row.index],
         header,
@@ -61,13 +65,13 @@ export function readItems(pages, sections) {
       const parts = header
         ? [{ label: row.cells[0].text, amounts: [] }]
         : rowItems[row.index].flatMap(item =>
-            labelItem(item, row, page, rowItems).map(removeTaxFileNumber),
+            labelItem(item, row, page, rowItems).map(removeIdentifiers),
           );
       for (const {
         label,
         amounts,
         left = 0,
-        isTile,
+        isTile = false,
         sentence = null,
       } of parts) {
         items.push({
@@ -79,6 +83,7 @@ export function readItems(pages, sections) {
           code: findItemCode(row),
           amounts,
           isHeading: Boolean(headingKey),
+          isTile,
           sentence,
           sectionKey,
           columns: isTile || sentence ? [] : columns,
@@ -108,27 +113,33 @@ function scaleThousands(amounts, page) {
   }
 }
 
-// A tax file number has the format of whole dollars, and must never be summed into a figure.
-function removeTaxFileNumber(part) {
-  const amounts = part.amounts.filter(
-    ({ span }) => !TAX_FILE_NUMBER.test(span.text),
-  );
-  return TAX_FILE_NUMBER_LABEL.test(part.label) ? { ...part, amounts } : part;
+// A tax file number, a code or a year has the format of whole dollars, and must never be summed into a figure.
+function removeIdentifiers(part) {
+  const isIdentifier = ({ span }) =>
+    (TAX_FILE_NUMBER_LABEL.test(part.label) &&
+      TAX_FILE_NUMBER.test(span.text)) ||
+    (IDENTIFIER_LABEL.test(part.label) && /^[\d ]+$/.test(span.text));
+  return {
+    ...part,
+    amounts: part.amounts.filter(amount => !isIdentifier(amount)),
+  };
 }
 
 function cleanLabel(label) {
   return label
     .replace(LABEL_PREFIX, '')
     .replace(/^total for /i, 'Total ')
-    .replace(/(?: [A-Z$]|[\s:$])+$/, '');
+    .replace(/(?: [A-Z$]|[\s:=$])+$/, '');
 }
 
-function findHeadingKey(row, items, header, sections) {
+function findSectionKey(row, items, header, sections) {
   const cells = row.cells.filter(cell => /\p{L}{2}/u.test(cell.text));
   const isHeading =
     (header || (cells.length === 1 && items[0].amounts.length === 0)) &&
     cells[0]?.words.length <= MAX_HEADING_WORD_COUNT;
-  return isHeading ? sections.matchStart(cleanLabel(cells[0].text))?.key : null;
+  return isHeading
+    ? sections.matchStart(cleanLabel(cells[0].text).replace(YEAR, ''))?.key
+    : null;
 }
 
 // Column headings choose nothing in a block that has a single column of amounts.

@@ -16,15 +16,18 @@ const MIN_LEAD_SCORE = 0.2;
 const AGREEMENT_SCORE = 0.5;
 const NAME_PARTS_SCORE = 2;
 const MAX_TITLE_SCORE = 0.9;
+// A name capitalises each word, and a heading such as "Trading result" only its first.
+const SENTENCE_CASE = /^\p{Lu}\p{Ll}+(?: \p{Ll}+)+$/u;
+const SENTENCE_CASE_WEIGHT = 0.5;
 const TITLE_ROW_COUNT = 8;
 const DOCUMENT_TITLE = String.raw`(?:summary|return|statement|report)(?: (?:FY)?[\d–/-]+)?`;
 // The text between separators, as in "Tax summary – Sarah Nguyen".
 const TITLE_PART = new RegExp(
-  String.raw`(?<=^| [-–—·•] |: |${DOCUMENT_TITLE} for ).+?(?=$| [-–—·•] |: |(?<=${DOCUMENT_TITLE}) for )`,
+  String.raw`(?<=^| [-–—·•] |: |${DOCUMENT_TITLE} for ).+?(?=$| [-–—·•] |: |['’]s (?=\S+ 20\d\d|20\d\d|tax|account|statement)|(?<=${DOCUMENT_TITLE}) for )`,
   'gi',
 );
 const NAME_END =
-  /,? (?:by|here|this|is|for|on|welcome|your)\b| [·•|–-] |!|,? of (?=\d|Unit )/;
+  /,? (?:by|here|this|is|(?<![Tt]rustees? )for|on|welcome|your)\b| [·•|–-] |!|,? of (?=\d|Unit )/;
 const NAME_CONNECTORS =
   / (?:and|of|for|the|as|atf|trading|trustee|de[lnr]?|la|van|von)\b/g;
 const LIST_NUMBER = /^\d ?[:.)–-] /;
@@ -129,7 +132,8 @@ export function listTitleNames(pages, scoreName, rowCount = TITLE_ROW_COUNT) {
     .filter(Boolean)
     .map(span => {
       const text = cleanName(span.text);
-      return { text, span, score: MAX_TITLE_SCORE * scoreName(text) };
+      const weight = SENTENCE_CASE.test(text) ? SENTENCE_CASE_WEIGHT : 1;
+      return { text, span, score: MAX_TITLE_SCORE * weight * scoreName(text) };
     })
     .filter(({ text, score }) => score > 0 && !isProse(text));
 }

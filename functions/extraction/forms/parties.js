@@ -13,7 +13,7 @@ import { compilePhrases, findAbns, hasLegalSuffix } from '../text/index.js';
 import { takeLeadingName } from './name-choice.js';
 
 const MAX_HEADING_DISTANCE_ROWS = 5;
-const MAX_HEADING_WORD_COUNT = 6;
+const MAX_HEADING_WORD_COUNT = 12;
 const MAX_LABEL_OFFSET_CHARACTERS = 5;
 const MAX_WRAP_GAP_LINES = 0.7;
 const NAME_ENDING = /^(?:\p{L}+ )?(?:pty\.? )?(?:ltd\.?|limited|trust)$/iu;
@@ -32,7 +32,8 @@ const PARTY_WORDS = compilePhrases(
     holding company, parent company`,
     subject: `personal details, your details, taxpayer, client, business details,
     main business, sole trader, business schedule, business and professional,
-    self employment, your abn, your business, your australian business number`,
+    self employment, your abn, your business, your australian business number, business abn, abn of business,
+      company abn, trust abn, partnership abn, entity abn`,
   },
   { isExact: true },
 );
@@ -72,6 +73,8 @@ function findPartyAbove(page, span) {
       .filter(
         cell =>
           cell.words.length <= MAX_HEADING_WORD_COUNT &&
+          !cell.text.endsWith('.') &&
+          findAbns(cell.text).length === 0 &&
           getHorizontalOverlap(cell, span) > 0,
       )
       .map(cell => findParty(cell.text))
@@ -82,7 +85,8 @@ function findPartyAbove(page, span) {
 /**
  * Lists the names that follow a label of `vocabulary` at the start of a cell.
  * `isName(text, key)` accepts a value. `party` is whom the heading above is about.
- * @returns {{ key: string, label: string, text: string, span: Span, party: string|null }[]}
+ * @returns {{ key: string, label: string, text: string, span: Span, party: string|null, isSeparated: boolean }[]}
+ *   `isSeparated` is true when a colon or a gap in the row parts the label from the name.
  */
 export function findLabelledNames(pages, vocabulary, isName) {
   return pages.flatMap(page =>
@@ -93,7 +97,7 @@ export function findLabelledNames(pages, vocabulary, isName) {
       const offset = cell.text.indexOf(label.text);
       const hasColon = cell.text[offset + label.text.length] === ':';
       const isLabel = hasColon || offset <= MAX_LABEL_OFFSET_CHARACTERS;
-      const spans = listValueSpans(page, label, values).filter(
+      const spans = listValueSpans(page, cell, label, values).filter(
         ({ text }) =>
           !vocabulary.matchWhole(text) &&
           !isCaption(text) &&
@@ -112,20 +116,29 @@ export function findLabelledNames(pages, vocabulary, isName) {
         text: takeLeadingName(span.text),
         span,
         party,
+        isSeparated: hasColon || span.relation === 'right',
       };
     }),
   );
 }
 
 // Words after a phrase make it another label ("Name of bank"), unless they are a note in brackets.
-function listValueSpans(page, label, values) {
+function listValueSpans(page, cell, label, values) {
   const inline = values.find(({ relation }) => relation === 'inline');
   if (!inline) {
     return values;
   }
   return inline.text.startsWith('(')
     ? [...values, findCellBelow(page, label)].filter(Boolean)
-    : [inline];
+    : [completeName(inline, cell)];
+}
+
+// A name can hold a label's word, as "Hart Family Trust" does. A second label has a colon or a number after it.
+function completeName(inline, cell) {
+  const rest = sliceSpan(cell, cell.text.lastIndexOf(inline.text));
+  return /[:\d]/.test(takeLeadingName(rest.text))
+    ? inline
+    : { ...inline, ...rest };
 }
 
 // A name wraps when the line close under it completes it and has no label of its own.

@@ -12,6 +12,9 @@ const VERB =
   /\b(?:is|are|was|were|has|have|had|shows?|made|paid|earned|[a-z]{4,}ed)\b/;
 const SENTENCE_END = /(?<=[a-z\d)])\. (?=\p{Lu})/u;
 const MONEY = /\$ ?[\d,]*\d(?:\.\d\d)?/;
+// In "We changed your taxable income from $80,000 to $85,000", the label names the second amount.
+const CHANGED_FROM =
+  /(?<=\b(?:chang|amend|revis|adjust|increas|decreas|reduc)ed\b.*)from \$[\d,.]+ to $/;
 // In "$11,000 in tax", the words after the amount name it.
 const TRAILING_LABEL =
   /^ (?:in|of|from|as|was) (?!the\b|\d)(?:salary and wages|.+?(?= and | for | with |[,.;(]|$))/;
@@ -41,11 +44,15 @@ export function readProseLabel(page, span) {
     .slice(0, amountIndex)
     .join('')
     .split(SENTENCE_END)
-    .at(-1);
+    .at(-1)
+    .replace(CHANGED_FROM, '');
   const [textFromAmount] = texts
     .slice(amountIndex)
     .join('')
     .split(SENTENCE_END);
+  if (CHANGED_FROM.test(textBefore + textFromAmount.split(/(?<= to )/)[0])) {
+    return { label: '', sentence: textBefore + textFromAmount };
+  }
   const trailingLabel =
     TRAILING_LABEL.exec(textFromAmount.split(MONEY)[1] ?? '')?.[0] ?? '';
   const leadingLabel = textBefore

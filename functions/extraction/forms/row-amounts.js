@@ -3,7 +3,8 @@ import { findAbns, parseAmount, repairDigits } from '../text/index.js';
 
 const NUMBER = new RegExp(
   String.raw`(?<![\d,./]|[a-z\d]-?(?=\d)|[a-z\d](?=-))` +
-    String.raw`(?<prefix>[-–(]?(?:\$ ?)?[-(]?)` +
+    // After a label, a spaced dash is a separator and not a sign.
+    String.raw`(?<prefix>(?:^[-–(] |[-–(])?(?:(?:AUD? ?|A)?\$ ?(?:[-–(] ?)?|AUD |[-(])?)` +
     String.raw`(?<dollars>\d{1,3}(?:[,.] ?\d{3})+|\d{1,3}(?: \d{3})+(?![,\d])|\d+)` +
     // Forms print ".00" in a box of its own, and OCR can lose its point.
     String.raw`(?: ?[.,] ?(?<cents>\d\d)| ?00)?(?<suffix>\)|-(?!\S))?` +
@@ -11,7 +12,7 @@ const NUMBER = new RegExp(
   'g',
 );
 const LOSS_MARKER =
-  /^(?:\s?[.,]?00)?\s?(?:[/1I]\s?L\b|\((?:L|loss|LOSS|Loss)\)|(?:L|loss|LOSS|Loss)(?=$| (?:\d\d? )?[A-Z]))/;
+  /^(?:\s?[.,]?00)?\s?(?:>|DR\b|[/1I]\s?L\b|\((?:L|loss|LOSS|Loss)\)|(?:L|loss|LOSS|Loss)(?=$| (?:\d\d? )?[A-Z]))/;
 const BRACKETED_NOTE = /\([^()]*(?:\p{L}{3}|:)[^()]*\)/gu;
 const NIL = /\bnil(?=\.?$)/i;
 // As long as "nil", so that character offsets remain valid.
@@ -60,8 +61,8 @@ function joinTrailingLabel(items) {
     items.length === 2 &&
     labelSpans.length === 0 &&
     second.amounts.length === 0 &&
-    /[$,]/.test(amounts[0].span.text) &&
-    /^\p{Lu}/u.test(second.labelSpans[0].text);
+    /[$,]|\d{3}\.\d\d/.test(amounts[0].span.text) &&
+    /^\p{L}/u.test(second.labelSpans[0].text);
   return isAmountFirst ? [{ ...second, amounts }] : items;
 }
 
@@ -74,10 +75,12 @@ export function findItemCode(row) {
 
 // Matches the boilerplate around a form's amounts: box codes, "$", ".00" and the loss box.
 function isBoilerplate(text) {
-  return !/\p{L}{3}|\p{L}\p{Ll}/u.test(text.replace(/AUD|loss|nil/gi, ''));
+  return !/\p{L}[\p{L}&]\p{L}|\p{L}\p{Ll}/u.test(
+    text.replace(/AUD|loss|nil/gi, ''),
+  );
 }
 
-// Among words, only a number that is written as money is an amount.
+// Among words, only a number that is written as money or follows a colon is an amount.
 function listAmountMatches(cell, row) {
   const abns = findAbns(cell.text);
   const isItemCode = cell === row.cells[0] && findItemCode(row) !== null;
@@ -86,11 +89,20 @@ function listAmountMatches(cell, row) {
     .replace(BOX_CODE, code => ' '.repeat(code.length));
   // OCR reads the letter of a box as a digit.
   const isBoxCode = cell.isOcr && /^[1-9]$/.test(text);
-  const isBare = isBoilerplate(text) && !isItemCode && !isBoxCode;
+  const isRowYear =
+    cell === row.cells[0] && row.cells.length > 1 && /^20\d\d$/.test(text);
+  const isBare = isBoilerplate(text) && !isItemCode && !isBoxCode && !isRowYear;
   return [...text.matchAll(NUMBER)].filter(
     match =>
-      (isBare || WRITTEN_AMOUNT.test(match[0])) &&
+      (isBare || WRITTEN_AMOUNT.test(match[0]) || isLabelledValue(match)) &&
       !abns.some(({ start, end }) => match.index >= start && match.index < end),
+  );
+}
+
+function isLabelledValue({ 0: text, index, input }) {
+  return (
+    /\p{L}(?::| =) $/u.test(input.slice(0, index)) &&
+    index + text.length === input.length
   );
 }
 

@@ -6,6 +6,7 @@ import {
   getLineGap,
   joinSpans,
 } from '../layout/index.js';
+import { findRowYear } from './financial-year.js';
 
 const MAX_WRAP_GAP_LINES = 0.6;
 const MAX_ALIGNMENT_ERROR_POINTS = 3;
@@ -30,11 +31,17 @@ export function splitTableRows(items, findKey) {
       const amounts = rowItems.flatMap(item => item.amounts);
       if (amounts.length === 0) {
         const cells = joinWrappedHeadings(rowGroups[rowIndex - 1], row);
-        headings = countKeys(cells) >= 2 ? cells : headings;
+        const [nextItem] = rowGroups[rowIndex + 1] ?? [];
+        if (
+          nextItem?.isTile ||
+          countKeys(cells) >= getMinKeyCount(nextItem?.row)
+        ) {
+          headings = cells;
+        }
         return rowItems;
       }
       const columns = amounts.map(({ span }) => findColumn(headings, span));
-      if (countKeys(columns.filter(Boolean)) < 2) {
+      if (countKeys(columns.filter(Boolean)) < getMinKeyCount(row)) {
         headings = [];
         return rowItems;
       }
@@ -47,6 +54,11 @@ export function splitTableRows(items, findKey) {
       }));
     })
     .map((item, index) => ({ ...item, index }));
+}
+
+// A row that starts with its year is plainly part of a table.
+function getMinKeyCount(row) {
+  return row && findRowYear(row) ? 1 : 2;
 }
 
 // Returns the headings that `row` forms, with the row of `upperItems` when they wrap from it.
@@ -72,7 +84,8 @@ function joinWrappedHeadings(upperItems, row) {
 
 function buildLabel(row, heading) {
   const needsPrefix =
-    /^(?:grand |year )?total|^\P{L}+$/iu.test(row.text) &&
-    !/^total/i.test(heading.text);
+    /^(?:\S+ )?total|^(?:full year|year to date|ytd)\b|^\P{L}+$/iu.test(
+      row.text,
+    ) && !/^total/i.test(heading.text);
   return needsPrefix ? `Total ${heading.text}` : heading.text;
 }

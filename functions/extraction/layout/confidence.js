@@ -24,3 +24,11 @@ export function getReadingConfidence(span) {
   );
   return isClear ? CONFIDENCE.likely : CONFIDENCE.uncertain;
 }
+
+/** Returns a copy of a field, line or figure whose confidence is at most `uncertain`. */
+export function markUncertain(value) {
+  return {
+    ...value,
+    confidence: Math.min(value.confidence, CONFIDENCE.uncertain),
+  };
+}

@@ -1,5 +1,9 @@
 export { findColumn } from './columns.js';
-export { CONFIDENCE, getReadingConfidence } from './confidence.js';
+export {
+  CONFIDENCE,
+  getReadingConfidence,
+  markUncertain,
+} from './confidence.js';
 export { readEntries } from './entries.js';
 export { splitPaddedCells } from './padded-cells.js';
 export { findCellAbove, findCellBelow, findPairs } from './pairs.js';

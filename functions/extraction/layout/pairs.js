@@ -1,3 +1,4 @@
+import { listMatches } from '../text/index.js';
 import {
   getAlignmentError,
   getHorizontalOverlap,
@@ -18,7 +19,7 @@ const LEADING_SEPARATORS = /^(?:\(s\)|\/s\b)?(?:[\s:;.,=#)?]|[–—-](?![$\d]))
 export function findPairs(page, vocabulary) {
   return page.rows.flatMap(row =>
     row.cells.flatMap((cell, cellIndex) =>
-      findLabels(cell.text, vocabulary).map((match, index, matches) => {
+      listMatches(cell.text, vocabulary).map((match, index, matches) => {
         const separatorLength = LEADING_SEPARATORS.exec(
           cell.text.slice(match.end),
         )[0].length;
@@ -81,16 +82,4 @@ function findAlignedCell(rows, span) {
     }
   }
   return null;
-}
-
-function findLabels(text, vocabulary, offset = 0) {
-  const match = /[a-z]/i.test(text) ? vocabulary.matchWithin(text) : null;
-  if (!match) {
-    return [];
-  }
-  return [
-    ...findLabels(text.slice(0, match.start), vocabulary, offset),
-    { key: match.key, start: offset + match.start, end: offset + match.end },
-    ...findLabels(text.slice(match.end), vocabulary, offset + match.end),
-  ];
 }

@@ -4,17 +4,13 @@ import {
   buildTextField,
   CONFIDENCE,
   getReadingConfidence,
+  markUncertain,
   sliceSpan,
 } from '../layout/index.js';
-import { findDates } from '../text/index.js';
+import { findDates, listMatches } from '../text/index.js';
 import { findLetterParties } from './letter-parties.js';
 import { findAnnualSalary } from './letter-salary.js';
-import {
-  addContexts,
-  listCueKeys,
-  listCues,
-  listSentences,
-} from './sentences.js';
+import { addContexts, listCueKeys, listSentences } from './sentences.js';
 import {
   EMPLOYMENT_BASES,
   HIRE_EVENTS,
@@ -109,12 +105,12 @@ function findStartDate(pages, sentences) {
   }
   // Any other date may be that of a later role or pay rate.
   const field = buildFirstCandidateField('startDate', [...stated, ...implied]);
-  return field && { ...field, confidence: CONFIDENCE.uncertain };
+  return field && markUncertain(field);
 }
 
 function findEmploymentBasis(sentences) {
   const candidates = sentences.flatMap(sentence =>
-    listCues(sentence.text, EMPLOYMENT_BASES)
+    listMatches(sentence.text, EMPLOYMENT_BASES)
       .filter(
         ({ key, start }) =>
           key !== 'unrelated' &&
@@ -129,7 +125,5 @@ function findEmploymentBasis(sentences) {
   const mayHaveConverted =
     field?.valueText === 'casual' &&
     sentences.some(({ text }) => /\bpermanent\b/i.test(text));
-  return mayHaveConverted
-    ? { ...field, confidence: CONFIDENCE.uncertain }
-    : field;
+  return mayHaveConverted ? markUncertain(field) : field;
 }

@@ -3,6 +3,7 @@ import {
   areCentsClose,
   buildFigure,
   buildFigureFields,
+  findLabelKey,
   keyItems,
   replaceCents,
   selectItems,
@@ -19,6 +20,8 @@ import { scorePersonName } from '../text/index.js';
 import { splitEmployerBlocks } from './employer-blocks.js';
 import { splitEmployerColumns } from './employer-columns.js';
 import { listLabelledParties } from './labelled-parties.js';
+import { findLetterParties } from './letter-parties.js';
+import { listSentences } from './sentences.js';
 import { INCOME_STATEMENT_LABELS, REPORT_SECTIONS } from './vocabulary.js';
 
 const MAX_TAX_SHARE = 0.6;
@@ -39,23 +42,35 @@ const COMPONENT_KEYS = [
 export function readIncomeStatements(printedPages) {
   const pages = printedPages.flatMap(splitEmployerColumns);
   const items = keyItems(
-    splitTableRows(
-      readItems(pages, REPORT_SECTIONS),
-      text => INCOME_STATEMENT_LABELS.matchWithin(text)?.key,
+    splitTableRows(readItems(pages, REPORT_SECTIONS), text =>
+      findLabelKey(text, INCOME_STATEMENT_LABELS),
     ),
     INCOME_STATEMENT_LABELS,
-  );
+  ).map(keyAllowance);
   return splitEmployerBlocks(pages, items).map(block => {
     const { grossPay, lines } = findGrossPay(block.items);
     const fields = [
       chooseNameField('employerName', block.names),
-      findEmployeeName(block.pages) ?? findEmployeeName(pages),
+      findEmployeeName(block.pages) ??
+        findEmployeeName(pages) ??
+        findLetterParties(pages, listSentences(pages)).employeeName,
       findEmployerAbn(block.abns),
       buildFinancialYearField(block.years),
       ...buildAmountFields(grossPay, findTax(block.items)),
     ];
     return { pages: block.pages, fields, lines };
   });
+}
+
+// The ATO lists allowances by type, such as "Tools", under the one heading.
+function keyAllowance(item, index, items) {
+  const heading =
+    !item.key &&
+    item.amount &&
+    items.slice(0, index).findLast(other => other.key || !other.amount);
+  return heading?.key === 'allowance' && !heading.amount
+    ? { ...item, key: 'allowance' }
+    : item;
 }
 
 function findEmployerAbn(abns) {

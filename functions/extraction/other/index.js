@@ -4,7 +4,7 @@ import { buildDocument, splitDocuments } from '../forms/documents.js';
 import { listYearMentions } from '../forms/financial-year.js';
 import { removeScanNoise } from '../forms/scan-noise.js';
 import { findTitleKey } from '../forms/titles.js';
-import { CONFIDENCE } from '../layout/index.js';
+import { CONFIDENCE, markUncertain } from '../layout/index.js';
 import { readEmploymentLetter } from './employment-letter.js';
 import { readIncomeStatements } from './income-statement.js';
 import { readProfitAndLoss } from './profit-and-loss.js';
@@ -26,7 +26,7 @@ const SUBTYPES = {
   incomeStatement: {
     readPages: readIncomeStatements,
     keyFields: ['grossPay', 'taxWithheld', 'financialYear'],
-    wording: /gross|withh|payg/i,
+    wording: /gross|withh|payg|before.tax|tax ready/i,
   },
   employmentLetter: {
     readPages: pages => [{ pages, ...readEmploymentLetter(pages) }],
@@ -95,10 +95,10 @@ function markMainFigure(document, pages) {
   ) {
     return document;
   }
-  const markedField = { ...field, confidence: CONFIDENCE.uncertain };
+
   return {
     ...document,
-    fields: { ...document.fields, [field.name]: markedField },
+    fields: { ...document.fields, [field.name]: markUncertain(field) },
   };
 }
 
@@ -109,7 +109,9 @@ function readAsSubtype(pages, subtype) {
 }
 
 function listSubtypeCues(page) {
-  return page.rows.flatMap(row => listCueKeys(row.text, SUBTYPE_CUES));
+  return page.rows
+    .flatMap(row => listCueKeys(row.text, SUBTYPE_CUES))
+    .filter(key => key in SUBTYPES);
 }
 
 function findSubtype(page) {

@@ -1,5 +1,7 @@
 import { findBusinessFigures } from '../forms/business-figures.js';
-import { buildFigureFields } from '../forms/figures.js';
+import { BUSINESS_LABELS } from '../forms/business-vocabulary.js';
+import { buildFigureFields, findLabelKey } from '../forms/figures.js';
+import { listLatestRows } from '../forms/financial-year.js';
 import { readItems } from '../forms/items.js';
 import { chooseNameField, listTitleNames } from '../forms/name-choice.js';
 import { splitPanels } from '../forms/panels.js';
@@ -10,6 +12,8 @@ import {
   listAbns,
   preferNamedAbns,
 } from '../forms/parties.js';
+import { markProjectedFields } from '../forms/projections.js';
+import { splitTableRows } from '../forms/table-rows.js';
 import { findFinancialYears, scoreBusinessName } from '../text/index.js';
 import { findPeriodFields } from './report-period.js';
 import { REPORT_NAME_LABELS, REPORT_SECTIONS, TITLES } from './vocabulary.js';
@@ -21,9 +25,11 @@ const MAX_UNLIKELY_NAME_SCORE = 0.5;
 
 /** Reads a profit and loss statement. Only the latest period's column counts. */
 export function readProfitAndLoss(pages) {
-  const items = readItems(pages.flatMap(splitPanels), REPORT_SECTIONS).filter(
-    item => item.sectionKey !== 'position',
-  );
+  const panels = pages.flatMap(splitPanels);
+  const latestRows = new Set(listLatestRows(panels));
+  const items = splitTableRows(readItems(panels, REPORT_SECTIONS), heading =>
+    findLabelKey(heading, BUSINESS_LABELS),
+  ).filter(item => item.sectionKey !== 'position' && latestRows.has(item.row));
   const businessName = findBusinessName(pages);
   const abns = listAbns(pages).filter(({ party }) => party !== 'adviser');
   return {
@@ -31,7 +37,10 @@ export function readProfitAndLoss(pages) {
       businessName,
       buildAbnField('abn', preferNamedAbns(abns, [businessName?.valueText])),
       ...findPeriodFields(pages),
-      ...buildFigureFields(findBusinessFigures(items)),
+      ...markProjectedFields(
+        buildFigureFields(findBusinessFigures(items)),
+        pages,
+      ),
     ],
   };
 }

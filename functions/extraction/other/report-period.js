@@ -5,6 +5,7 @@ import {
   getFinancialYearRange,
 } from '../../domain/dates.js';
 import { findFinancialYearField } from '../forms/financial-year.js';
+import { readValueColumns } from '../forms/value-columns.js';
 import {
   buildTextField,
   CONFIDENCE,
@@ -70,11 +71,20 @@ function listTitleSpans(page) {
   // A row with several quarters heads columns.
   const rows = page.rows
     .slice(0, TITLE_ROW_COUNT)
-    .filter(row => row.text.split(PART_YEAR).length <= 2);
+    .filter(row => row.text.split(PART_YEAR).length <= 2)
+    .flatMap(removeComparatives);
   return [
     ...rows.flatMap(row => row.cells),
     ...rows.slice(1).map((row, index) => joinSpans([rows[index], row])),
   ];
+}
+
+function removeComparatives(row) {
+  const cells =
+    readValueColumns(row)?.filter(
+      ({ key, year }) => !(year && key === 'ignored'),
+    ) ?? row.cells;
+  return cells.length > 0 ? { ...joinSpans(cells), cells } : [];
 }
 
 function findStatedPeriod(text) {
@@ -113,8 +123,12 @@ function findPartYear(text) {
 
 function findYearToDate(text) {
   const match = END_ONLY.exec(text);
-  const rest = match ? text.slice(match.index) : '';
-  const endDate = parseDate(rest) ?? findMonthRange(rest)?.endDate;
+  if (!match) {
+    return null;
+  }
+  const rest = text.slice(match.index);
+  const endDate =
+    parseDate(rest) ?? (findMonthRange(rest) ?? findMonthRange(text))?.endDate;
   if (!endDate) {
     return null;
   }

@@ -4,15 +4,17 @@ export const INCLUDES_SUPER = new RegExp(
   'i',
 );
 export const EXCLUDES_SUPER = new RegExp(
-  String.raw`(?:\bex(?:cl|\b)|\bplus\b|\+|\bbefore\b|\bnot incl)${SUPER}`,
+  String.raw`(?:\bex(?:cl|\b)|\bplus\b|\+|\bbefore\b|\bnot incl)${SUPER}|\bsuper(?:annuation)? (?:is )?(?:not included|excluded|on top)`,
   'i',
 );
 const PRO_RATA = /pro[ -]?rat|\b0\.\d+ ?FTE/i;
+const ENDED_EMPLOYMENT =
+  /\bwas employed\b[^.]*\b(?:until|\d{4} to \d)|\b(?:resigned|made redundant|employment (?:ceased|ended|was terminated)|final (?:\w+ )?salary)\b/i;
 const CURRENCY_PREFIX = /\b(?:US|NZ|SG|HK|CA)D? ?$|(?:[£€]|GBP|EUR) ?$/;
 const CURRENCY_SUFFIX = /^ ?\(?(?:USD|NZD|SGD|HKD|CAD|GBP|EUR)\b/;
 
 /**
- * Reports whether the letter suggests that `salary` is not what is paid in
+ * Reports whether the letter suggests that `salary` is not what is now paid in
  * Australian dollars before super. A remark anywhere in `letterText` is about
  * `salary` when there are no `otherSalaries` for it to describe.
  */
@@ -23,6 +25,7 @@ export function isQualified(salary, otherSalaries, letterText) {
     CURRENCY_PREFIX.test(textBefore) ||
     CURRENCY_SUFFIX.test(textAfter) ||
     PRO_RATA.test(remarks) ||
+    ENDED_EMPLOYMENT.test(letterText) ||
     (key !== 'base' && INCLUDES_SUPER.test(remarks))
   );
 }

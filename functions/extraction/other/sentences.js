@@ -4,6 +4,7 @@ import {
   joinSpans,
   sliceSpan,
 } from '../layout/index.js';
+import { listMatches } from '../text/index.js';
 
 const MAX_LINE_GAP_LINES = 1.1;
 const MIN_WRAPPED_LINE_SHARE = 0.7;
@@ -134,19 +135,6 @@ export function addContexts(sentence, matches) {
   }));
 }
 
-/** Lists every match of `vocabulary` in `text`, from left to right. */
-export function listCues(text, vocabulary, offset = 0) {
-  const match = vocabulary.matchWithin(text);
-  if (!match) {
-    return [];
-  }
-  return [
-    ...listCues(text.slice(0, match.start), vocabulary, offset),
-    { key: match.key, start: offset + match.start, end: offset + match.end },
-    ...listCues(text.slice(match.end), vocabulary, offset + match.end),
-  ];
-}
-
 export function listCueKeys(text, vocabulary) {
-  return listCues(text, vocabulary).map(cue => cue.key);
+  return listMatches(text, vocabulary).map(cue => cue.key);
 }

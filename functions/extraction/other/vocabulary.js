@@ -1,3 +1,4 @@
+import { compileLabels } from '../forms/paraphrases.js';
 import { compilePhrases } from '../text/index.js';
 
 export const TITLES = compilePhrases({
@@ -5,7 +6,9 @@ export const TITLES = compilePhrases({
     employment income statement, group certificate, statement of earnings,
     annual earnings summary, year end summary, end of year summary,
     stp finalisation, employee income statement,
-    single touch payroll finalisation, earnings certificate`,
+    single touch payroll finalisation, earnings certificate, year earnings summary,
+    annual payroll summary, annual pay summary, annual earnings statement, annual wage summary,
+    eofy summary, eofy statement, certificate of earnings`,
   profitAndLoss: `profit and loss, profit or loss statement, trading statement,
     statement of profit or loss, statement of financial performance,
     income and expenditure, statement of comprehensive income,
@@ -15,7 +18,9 @@ export const TITLES = compilePhrases({
     offer of employment, letter of offer, letter of employment, salary review,
     certificate of employment, statement of service, employment contract,
     contract of employment, employment agreement, letter of appointment,
-    income confirmation, confirmation of income, salary confirmation`,
+    income confirmation, confirmation of income, salary confirmation, proof of employment,
+    employment reference, employment certificate, employment letter, letter of engagement,
+    remuneration review`,
 });
 
 /** Phrases of the body, which tell an employee's "Income statement" from a business's. */
@@ -28,20 +33,26 @@ export const SUBTYPE_CUES = compilePhrases({
     trading income, before income tax`,
   employmentLetter: `dear, sincerely, faithfully, regards, employed, per annum,
     position, probation, commenced, commencement, start date, base salary,
-    annual salary, this letter, human resources, remuneration`,
+    annual salary, this letter, human resources, remuneration, occupation, full time,
+    part time`,
+  unrelated: 'employee, employer',
 });
 
-export const INCOME_STATEMENT_LABELS = compilePhrases({
+const INCOME_STATEMENT_PHRASES = {
   totalGross: `total gross, total gross amount, total gross payments,
     total gross income, total gross earnings, total earnings, total income,
-    gross total, total payments`,
+    gross total, total payments, total remuneration, total gross pay,
+    total pay, total wages, total gross wages, total paid before tax, total income before tax`,
   gross: `gross, gross payments, gross payment, gross amount, gross income,
     gross earnings, gross pay, gross wages, gross salary, salary and wages,
-    gross salary and wages, ordinary earnings, you earned, paid you,
-    earnings for the year, annual earnings`,
+    gross salary and wages, ordinary earnings, you earned, paid you, paid to you,
+    earnings for the year, annual earnings,
+    pay before tax, earnings before tax, salary before tax, gross remuneration, before tax`,
   totalTax: `total tax withheld, total tax, total payg withholding, total payg,
-    total paygw, total payg withheld, total withheld, total withholding`,
-  tax: `tax withheld, payg withholding, payg withheld, payg tax, paygw, payg,
+    total paygw, total payg withheld, total withheld, total withholding, total payg tax,
+    total income tax withheld`,
+  tax: `payg tax withheld, tax instalments deducted,
+    tax withheld, payg withholding, payg withheld, payg tax, paygw, payg,
     tax deducted, tax taken out, income tax deducted, income tax withheld,
     income tax, withholding, withheld, tax`,
   studyLoan: 'stsl, hecs, study loan, help repayment',
@@ -53,20 +64,27 @@ export const INCOME_STATEMENT_LABELS = compilePhrases({
   other: 'directors fees, cash out of leave, back pay',
   unrelated: `tax file number, payg payment summary, tax year, tax ready,
     foreign tax, fringe benefits, lump sum, tax offset, termination, tax agent,
-    gross profit, gross margin, before tax profit, profit before tax, after tax`,
+    gross profit, gross margin, before tax profit, profit before tax, after tax,
+    paid to your`,
+};
+
+export const INCOME_STATEMENT_LABELS = compileLabels(INCOME_STATEMENT_PHRASES, {
+  wholeTextByKey: { gross: 'income, salary' },
+  optionalTerms: ['paid', 'to', 'ato', 'ytd', 'employment'],
 });
 
 export const EMPLOYMENT_NAME_LABELS = compilePhrases({
   employer: `employer, employer name, employers name, name of employer, payer,
     payer name, payers name, company, company name, organisation, business name,
-    employing entity, legal name, employers legal name,
+    employing entity, legal employer, legal entity,
+    employed by, reported by, employers legal name,
     registered name, employer details, payer details, paid by`,
   employee: `employee, employee name, employees name, name of employee, payee,
     payee name, payees name, staff member, team member, worker, name of worker,
     name of applicant, employee full name, employees full name, applicant,
     applicants name, applicants full name,
-    applicant name, employee details, payee details, prepared for, issued to`,
-  name: 'name, full name',
+    applicant name, employee details, payee details, prepared for, issued to, reported for`,
+  name: 'name, full name, legal name',
   familyName: `surname, family name, last name, surname or family name,
     payees surname or family name, payees surname`,
   givenName: `given name, given names, first name, payees given name,
@@ -78,9 +96,9 @@ export const EMPLOYMENT_NAME_LABELS = compilePhrases({
 export const SALARY_CUES = compilePhrases({
   base: `base, base salary, base pay, base rate, base remuneration, cash salary,
     gross salary, annual salary, actual salary, pro rata salary, pro rated to,
-    cash component, salary component`,
-  pay: `salary, remuneration, paid, pay, earns, earning, earnings, income, rate,
-    wage, wages, receives, equates to, equivalent to, being, which is, is on`,
+    cash component, salary component, annualised rate`,
+  pay: `salary, remuneration, compensation, paid, pay, earns, earning, earnings, income, rate,
+    wage, wages, receives, equates to, equivalent to, being, which is, is on, brings you to, takes you to`,
   package: `package, salary package, remuneration package, total remuneration,
     total fixed remuneration, fixed remuneration, total employment cost, trp, tfr,
     tec, total cost, total reward`,
@@ -89,7 +107,8 @@ export const SALARY_CUES = compilePhrases({
   unrelated: `superannuation, super, bonus, bonuses, allowance, allowances,
     commission, commissions, overtime, incentive, year to date, ytd, relocation,
     on target earnings, ote, salary sacrifice, salary packaging, net, loan,
-    shares, reimbursement, vehicle, last financial year, eligible for, up to`,
+    shares, reimbursement, vehicle, last financial year, eligible for, up to, take home,
+    after tax, increase of, rise of, salary range, pay range, salary band, higher duties, higher duties rate`,
 });
 
 export const PAY_PERIOD_CUES = compilePhrases(
@@ -112,7 +131,8 @@ export const START_DATE_CUES = compilePhrases({
     service date, date of appointment, appointment date, date of engagement,
     engagement date, employment date, date of employment, came on board, took up,
     employment takes effect, date of entry, period of service, employment period,
-    period of employment, with us from`,
+    period of employment, with us from, original hire,
+    entered our employ, entered service, report for duty`,
   weak: 'from, effective, with effect',
   unrelated: `probation, probationary, accept, return, birth, dob, review,
     promoted, promotion, until, ends, end date, expires, dated, signed, increase,

@@ -1,4 +1,4 @@
-import { CONFIDENCE, indexFields } from '../layout/index.js';
+import { indexFields, markUncertain } from '../layout/index.js';
 import { buildAbnField, findEmployerAbn } from './details/abn.js';
 import { buildDateFields } from './details/dates.js';
 import { buildEmployeeField } from './details/employee.js';
@@ -21,20 +21,16 @@ import { buildYtdGrossField } from './totals/year-to-date.js';
 export function extractPayslips(layoutPages) {
   return splitPayslips(layoutPages).map(group =>
     group.isTruncated || hasSeveralPays(group.sheets)
-      ? markUncertain(extractPayslip(group))
+      ? markEveryValue(extractPayslip(group))
       : extractPayslip(group),
   );
 }
 
-function markUncertain(payslip) {
-  const capConfidence = value => ({
-    ...value,
-    confidence: Math.min(value.confidence, CONFIDENCE.uncertain),
-  });
+function markEveryValue(payslip) {
   return {
     ...payslip,
-    fields: indexFields(Object.values(payslip.fields).map(capConfidence)),
-    lines: payslip.lines.map(capConfidence),
+    fields: indexFields(Object.values(payslip.fields).map(markUncertain)),
+    lines: payslip.lines.map(markUncertain),
   };
 }
 

@@ -1,4 +1,5 @@
 import { groupBy, sumBy } from '../../domain/collections.js';
+import { findAddBackExpenses } from '../forms/business-expenses.js';
 import {
   applyLossLabel,
   findBusinessFigures,
@@ -14,7 +15,10 @@ import {
   selectItems,
   sumItems,
 } from '../forms/figures.js';
-import { CONFIDENCE } from '../layout/index.js';
+import { CONFIDENCE, markUncertain } from '../layout/index.js';
+
+const EXPENSE_WORDING = /dep|paid|expense|loan|financ/i;
+const PERSONAL_WORDING = /\brent|work|invest|home|propert/i;
 
 /**
  * Finds the business figures of a return, summed over its businesses. The sums
@@ -43,6 +47,34 @@ export function findBusinessTotals(businessItems) {
         isTotalPrinted,
       ),
     ]),
+  );
+}
+
+/**
+ * A summary can list depreciation and interest outside any schedule. Fills those
+ * that `business` lacks from `otherItems`, as uncertain, since they may be personal.
+ */
+export function addUnscheduledExpenses(business, otherItems) {
+  const { depreciation, interestExpense } = findAddBackExpenses(
+    keyBusinessItems(otherItems.filter(mayBeBusinessExpense)),
+  );
+  return {
+    ...business,
+    depreciation:
+      business.depreciation ?? (depreciation && markUncertain(depreciation)),
+    interestExpense:
+      business.interestExpense ??
+      (interestExpense && markUncertain(interestExpense)),
+  };
+}
+
+// Items D1 to D15 are personal deductions.
+function mayBeBusinessExpense({ label, sectionKey, code }) {
+  return (
+    EXPENSE_WORDING.test(label) &&
+    !PERSONAL_WORDING.test(label) &&
+    !['rental', 'spouse'].includes(sectionKey) &&
+    !code?.startsWith('D')
   );
 }
 

@@ -1,8 +1,5 @@
 import { listRecipients } from '../forms/addressees.js';
-import {
-  BUSINESS_LABELS,
-  WHOLE_BUSINESS_LABELS,
-} from '../forms/business-vocabulary.js';
+import { BUSINESS_LABELS } from '../forms/business-vocabulary.js';
 import {
   chooseNameField,
   isNamePart,
@@ -21,6 +18,7 @@ import { NAME_LABELS } from './vocabulary.js';
 
 const NAME_PART_KEYS = ['givenName', 'middleName', 'familyName'];
 const OTHER_PARTIES = ['employer', 'adviser', 'relative'];
+const MIN_NAME_SCORE = 0.7;
 const SCORES = { entityLabel: 2, label: 1.3 };
 
 // A single word, such as "Partnership", is a label.
@@ -35,10 +33,7 @@ function isLabelledName(text, key) {
     return isNamePart(text);
   }
   // The cell under the heading "Business income" can be the schedule's first label.
-  if (
-    WHOLE_BUSINESS_LABELS.matchWhole(text) ??
-    BUSINESS_LABELS.matchWhole(text)
-  ) {
+  if (BUSINESS_LABELS.matchWhole(text)) {
     return false;
   }
   if (key === 'entity') {
@@ -57,6 +52,19 @@ function extendsNameParts(text, names) {
     !part ||
     (text !== part.text && text.toLowerCase().includes(part.text.toLowerCase()))
   );
+}
+
+// In "Trustee  Tan Holdings Pty Ltd", the label says that the name is not the taxpayer's.
+function removeOtherParties({ rows }) {
+  const isOtherLabel = cell =>
+    cell &&
+    scoreBusinessName(cell.text) < MIN_NAME_SCORE &&
+    OTHER_PARTIES.includes(findParty(cell.text));
+  return {
+    rows: rows.map(({ cells }) => ({
+      cells: cells.filter((_, index) => !isOtherLabel(cells[index - 1])),
+    })),
+  };
 }
 
 function scoreNames(names, key, score) {
@@ -79,7 +87,10 @@ export function findNameFields(pages, { isEntity }) {
       !(OTHER_PARTIES.includes(party) && /^(?:full )?name$/i.test(label)),
   );
   // The title of a later page names a schedule more often than the taxpayer.
-  const titleNames = listTitleNames(pages, scoreName).map(name =>
+  const titleNames = listTitleNames(
+    pages.map(removeOtherParties),
+    scoreName,
+  ).map(name =>
     name.span.pageNumber === pages[0].pageNumber
       ? name
       : { ...name, score: name.score / 2 },
@@ -87,7 +98,12 @@ export function findNameFields(pages, { isEntity }) {
   return {
     taxpayerName: chooseNameField('taxpayerName', [
       ...(isEntity
-        ? scoreNames(names, 'entity', SCORES.entityLabel)
+        ? [
+            ...scoreNames(names, 'entity', SCORES.entityLabel),
+            ...scoreNames(ownNames, 'entityType', SCORES.label).filter(
+              name => name.isSeparated,
+            ),
+          ]
         : joinNameParts(ownNames)),
       ...scoreNames(ownNames, 'taxpayer', SCORES.label).filter(
         ({ text }) => scoreName(text) > 0,

@@ -1,25 +1,26 @@
-import { findBusinessKey } from '../forms/business-items.js';
+import { BUSINESS_LABELS } from '../forms/business-vocabulary.js';
 import { joinCharacterBoxes } from '../forms/character-boxes.js';
 import { buildDocument, splitDocuments } from '../forms/documents.js';
-import { buildFigureFields, keyItems } from '../forms/figures.js';
+import { buildFigureFields, findLabelKey, keyItems } from '../forms/figures.js';
 import {
   findFinancialYearField,
   listYearMentions,
 } from '../forms/financial-year.js';
 import { readItems } from '../forms/items.js';
 import { splitPanels } from '../forms/panels.js';
+import { markProjectedFields } from '../forms/projections.js';
 import { removeScanNoise } from '../forms/scan-noise.js';
 import { splitTableRows } from '../forms/table-rows.js';
 import { findTitleKey } from '../forms/titles.js';
 import { CONFIDENCE } from '../layout/index.js';
-import { findFinancialYears } from '../text/index.js';
-import { findBusinessTotals } from './businesses.js';
+import { addUnscheduledExpenses, findBusinessTotals } from './businesses.js';
+import { selectCurrentItems } from './current-items.js';
 import { findAbnField, findNameFields } from './identity.js';
 import { findSalary } from './salary.js';
 import { isInBusinessSchedule, partitionItems } from './schedules.js';
 import { findTaxableIncome } from './taxable-income.js';
+import { checkBusinessSign } from './total-income.js';
 import {
-  EXCLUDED_FIGURE_WORDS,
   GENERIC_TITLES,
   RETURN_LABELS,
   SECTION_HEADINGS,
@@ -40,7 +41,10 @@ export function extractTaxReturns(pages) {
   ).map(document => {
     const subtype = document.identity.subtype ?? inferSubtype(document.pages);
     const fields = findFields(document.pages.flatMap(splitPanels), subtype);
-    return buildDocument(document.pages, { subtype, fields });
+    return buildDocument(document.pages, {
+      subtype,
+      fields: markProjectedFields(fields, document.pages),
+    });
   });
 }
 
@@ -76,18 +80,15 @@ function inferSubtype(pages) {
 }
 
 function findFields(pages, subtype) {
-  const isEntity = ENTITY_SUBTYPES.includes(subtype);
+  const isNotice = subtype === 'noticeOfAssessment';
+  const isEntity = ENTITY_SUBTYPES.includes(
+    isNotice ? inferSubtype(pages) : subtype,
+  );
   const financialYear = findFinancialYearField(pages);
-  const items = keyItems(
-    splitTableRows(readItems(pages, SECTION_HEADINGS), findBusinessKey),
-    RETURN_LABELS,
-  )
-    .filter(item => !isExcludedItem(item, Number(financialYear?.valueText)))
-    .map(item =>
-      item.key === 'entityNet' && !(isEntity && item.isWholeLabel)
-        ? { ...item, key: 'otherIncome' }
-        : item,
-    );
+  const items = selectCurrentItems(
+    readReturnItems(pages, { isEntity }),
+    Number(financialYear?.valueText),
+  );
   const { taxpayerName, businessName } = findNameFields(pages, { isEntity });
   const { businessItems, personalItems } = partitionItems(items, { isEntity });
   const business = findBusinessTotals(businessItems);
@@ -100,9 +101,10 @@ function findFields(pages, subtype) {
     financialYear,
     ...buildFigureFields({ taxableIncome }),
   ];
-  if (subtype === 'noticeOfAssessment') {
+  if (isNotice) {
     return commonFields;
   }
+
   const salaryAndWages = isEntity ? null : findSalary(personalItems, business);
   const hasBusiness =
     isEntity || business.businessNet?.cents || business.businessIncome?.cents;
@@ -114,7 +116,16 @@ function findFields(pages, subtype) {
         ? []
         : items.filter(isInBusinessSchedule).map(item => item.row),
     }),
-    ...buildFigureFields(business),
+    ...buildFigureFields({
+      ...addUnscheduledExpenses(
+        business,
+        items.filter(item => !businessItems.includes(item)),
+      ),
+      businessNet: checkBusinessSign(
+        { ...business, salaryAndWages, taxableIncome },
+        personalItems,
+      ),
+    }),
   ];
   return [
     ...commonFields,
@@ -123,9 +134,20 @@ function findFields(pages, subtype) {
   ];
 }
 
-// A table can have one row for each year.
-function isExcludedItem({ label, row }, financialYear) {
-  const [rowYear] = findFinancialYears(row.cells[0].text);
-  const isOtherYear = rowYear?.start === 0 && rowYear.year < financialYear;
-  return isOtherYear || Boolean(EXCLUDED_FIGURE_WORDS.matchWithin(label));
+// The net income of a trust or partnership is its taxable income, but only one income of a person.
+function readReturnItems(pages, { isEntity }) {
+  return keyItems(
+    splitTableRows(readItems(pages, SECTION_HEADINGS), findColumnKey),
+    RETURN_LABELS,
+  ).map(item =>
+    item.key === 'entityNet' && (!isEntity || /share|from/i.test(item.label))
+      ? { ...item, key: 'otherIncome' }
+      : item,
+  );
+}
+
+function findColumnKey(heading) {
+  return RETURN_LABELS.matchWhole(heading)?.key === 'taxable'
+    ? 'taxable'
+    : findLabelKey(heading, BUSINESS_LABELS);
 }

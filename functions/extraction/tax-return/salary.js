@@ -1,4 +1,3 @@
-import { listUnique } from '../../domain/collections.js';
 import {
   areCentsClose,
   buildFigure,
@@ -8,12 +7,12 @@ import {
 } from '../forms/figures.js';
 import { getHorizontalOverlap } from '../layout/index.js';
 import { findAbns, scoreBusinessName } from '../text/index.js';
+import { ALLOWANCE_LABEL, explainsTotalIncome } from './total-income.js';
 
 const SALARY_KEYS = ['salary', 'grossPayment'];
-const ALLOWANCE_LABEL = /^allowance/i;
+const NO_VALUE = /^(?:[-–—]|no|none|n\/a|not applicable)$/i;
 const WAGE_EXPENSE_LABEL =
   /^(?:total )?(?:wages|salaries)(?: (?:and|&) \w+)?(?: paid)?$/i;
-const MAX_INCOME_LINE_COUNT = 8;
 const MIN_PAYER_NAME_SCORE = 0.7;
 
 /**
@@ -26,8 +25,10 @@ export function findSalary(items, { businessIncome, businessNet }) {
   const [total] = selectItems(items, 'totalSalary');
   const payments = total
     ? [total]
-    : items
-        .filter(item => SALARY_KEYS.includes(item.key))
+    : [
+        ...items.filter(item => SALARY_KEYS.includes(item.key)),
+        ...items.filter(item => item.key === 'employerList'),
+      ]
         .map(start => listPayments(items.slice(items.indexOf(start))))
         .find(found => found.length > 0);
   if (!payments || sumItems(payments) === 0) {
@@ -73,7 +74,7 @@ function endsSalaryBlock(item, start) {
     item.isHeading ||
     item.sentence !== null ||
     (!isPayerRow(item) &&
-      ![null, 'payerDetail', 'unrelated'].includes(item.key))
+      ![null, 'employerList', 'payerDetail', 'unrelated'].includes(item.key))
   );
 }
 
@@ -94,6 +95,9 @@ function isInColumn(item, start) {
 function listPayments([start, ...followingItems]) {
   if (start.sentence) {
     return [start];
+  }
+  if (!start.amount && NO_VALUE.test(start.row.cells.at(-1).text)) {
+    return [];
   }
   const endIndex = followingItems.findIndex(item =>
     endsSalaryBlock(item, start),
@@ -138,26 +142,16 @@ function removeSubtotal(payments) {
   return isSubtotal(payments.at(-1), leading) ? markParts(leading) : payments;
 }
 
-// Total income is salary plus some of the other income lines: the rest repeat or detail those.
 function testTotalIncome(items, payments, businessNet) {
-  const totals = selectItems(items, 'totalIncome');
-  const otherCents = items
-    .filter(
-      item => item.key === 'otherIncome' || ALLOWANCE_LABEL.test(item.label),
-    )
-    .map(item => item.amount?.cents);
-  let sums = [sumItems(payments)];
-  for (const cents of listUnique(
-    [businessNet?.cents, ...otherCents].filter(Boolean),
-  ).slice(0, MAX_INCOME_LINE_COUNT)) {
-    sums = sums.flatMap(sum => [sum, sum + cents]);
-  }
-  if (totals.some(total => sums.includes(total.amount.cents))) {
+  const isExplained = [0, businessNet?.cents ?? 0].some(netCents =>
+    explainsTotalIncome(sumItems(payments) + netCents, items),
+  );
+  if (isExplained) {
     return true;
   }
   // Income that the known lines do not explain may be more salary.
   const isIdentified = payments.every(item => item.key || isPayerRow(item));
-  if (!isIdentified || totals.length > 0) {
+  if (!isIdentified || selectItems(items, 'totalIncome').length > 0) {
     return false;
   }
   const [first] = payments;

@@ -3,9 +3,11 @@ import {
   keyBusinessItems,
   NET_KEYS,
 } from '../forms/business-items.js';
+import { selectItems } from '../forms/figures.js';
+import { explainsTotalIncome } from './total-income.js';
 
 const BUSINESS_LABEL =
-  /business|sole trader|(?:interest|depreciation) ?expense/i;
+  /business|sole trader|self.employ|\bPSI\b|personal services|net profit(?! on)|(?:interest|depreciation) ?expense/i;
 const SALARY_KEYS = ['salary', 'totalSalary', 'grossPayment'];
 const END_KEYS = ['totalExpenses', ...NET_KEYS];
 
@@ -15,8 +17,9 @@ const END_KEYS = ['totalExpenses', ...NET_KEYS];
  * wages that the business paid are an expense, not salary.
  */
 export function partitionItems(items, { isEntity }) {
+  const personalTotals = isEntity ? [] : listPersonalTotals(items);
   const scheduleItems = new Set(
-    listSchedules(items)
+    listSchedules(items.filter(item => !personalTotals.includes(item)))
       .filter(schedule => !isPersonalSchedule(schedule, items))
       .flat(),
   );
@@ -28,7 +31,9 @@ export function partitionItems(items, { isEntity }) {
         scheduleItems.has(item) ||
         BUSINESS_LABEL.test(item.sentence ?? item.label);
   return {
-    businessItems: items.filter(isBusinessItem),
+    businessItems: items.filter(
+      item => isBusinessItem(item) && !personalTotals.includes(item),
+    ),
     personalItems: items.filter(
       item => !scheduleItems.has(item) && item.sectionKey !== 'spouse',
     ),
@@ -38,6 +43,29 @@ export function partitionItems(items, { isEntity }) {
 /** Reports whether a heading or its item code puts `item` in a business schedule. */
 export function isInBusinessSchedule({ sectionKey, code }) {
   return sectionKey === 'business' || /^P\d/.test(code ?? '');
+}
+
+// A total that adds a business result to salary is the person's, whichever heading it is under.
+function listPersonalTotals(items) {
+  const figures = items.filter(item => item.amount);
+  const nets = keyBusinessItems(figures).filter(item =>
+    NET_KEYS.includes(item.key),
+  );
+  const salaries = figures.filter(item => SALARY_KEYS.includes(item.key));
+  const lines = items.filter(item => item.key !== 'totalIncome');
+  return selectItems(items, 'totalIncome').filter(total => {
+    const [net, salary] = [nets, salaries].map(list =>
+      list.findLast(item => item.index < total.index),
+    );
+    return (
+      net &&
+      salary &&
+      explainsTotalIncome(net.amount.cents + salary.amount.cents, [
+        ...lines,
+        total,
+      ])
+    );
+  });
 }
 
 // A schedule runs from an income, or a heading of expenses, to the total expenses or the result.
@@ -52,7 +80,7 @@ function listSchedules(items) {
         startIndex = index;
       } else if (!amount && key === 'totalExpenses') {
         startIndex ??= index;
-      } else if (startIndex !== null && END_KEYS.includes(key)) {
+      } else if (amount && startIndex !== null && END_KEYS.includes(key)) {
         schedules.push(items.slice(startIndex, index + 1));
         startIndex = key === 'totalExpenses' ? startIndex : null;
       }

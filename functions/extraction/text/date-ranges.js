@@ -18,8 +18,8 @@ const TRAILING_DAY = new RegExp(
 );
 const MONTH_RANGE = new RegExp(
   String.raw`(?<![a-z\d]|\b\d\d?(?:st|nd|rd|th)?[ -])` +
-    String.raw`(?:(?<firstMonth>${MONTH_SOURCE}),? ?(?<firstYear>20\d\d)? ?${CONNECTOR} ?)?` +
-    String.raw`(?<lastMonth>${MONTH_SOURCE}),? ?(?<lastYear>20\d\d)(?!\d)`,
+    String.raw`(?:(?<firstMonth>${MONTH_SOURCE})[.,]? ?(?<firstYear>20\d\d)? ?${CONNECTOR} ?)?` +
+    String.raw`(?<lastMonth>${MONTH_SOURCE})[.,]? ?(?<lastYear>20\d\d)(?!\d)`,
   'i',
 );
 

@@ -13,3 +13,4 @@ export {
 export { repairDigits } from './ocr-digits.js';
 export { findPeriodEnded } from './period-lengths.js';
 export { compilePhrases } from './phrases.js';
+export { listMatches } from './vocabulary.js';

@@ -7,7 +7,12 @@ import { createVocabulary } from './vocabulary.js';
 export function compilePhrases(textByKey, options) {
   const entries = Object.entries(textByKey).map(([key, text]) => [
     key,
-    text.split(',').map(phrase => phrase.trim().replace(/\s+/g, ' ')),
+    splitPhrases(text),
   ]);
   return createVocabulary(Object.fromEntries(entries), options);
+}
+
+/** Splits comma-separated `text` into its phrases. */
+export function splitPhrases(text) {
+  return text.split(',').map(phrase => phrase.trim().replace(/\s+/g, ' '));
 }

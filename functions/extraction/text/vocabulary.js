@@ -136,3 +136,16 @@ export function createVocabulary(phrasesByKey, { isExact = false } = {}) {
     matchWithin: createMatcher(index, {}),
   };
 }
+
+/** Lists every match of `vocabulary` in `text` as `{ key, start, end }`, from left to right. */
+export function listMatches(text, vocabulary, offset = 0) {
+  const match = /[a-z]/i.test(text) ? vocabulary.matchWithin(text) : null;
+  if (!match) {
+    return [];
+  }
+  return [
+    ...listMatches(text.slice(0, match.start), vocabulary, offset),
+    { key: match.key, start: offset + match.start, end: offset + match.end },
+    ...listMatches(text.slice(match.end), vocabulary, offset + match.end),
+  ];
+}

@@ -64,7 +64,7 @@ test.each([
     Total expenses      55,000
     Operating profit    45,000
     Finance charges      5,000
-    Bottom line         40,000`,
+    Kept by the owner   40,000`,
   },
   {
     reason: 'its columns are quarters with no total',

@@ -1,4 +1,4 @@
-import { extractText } from '../../../support/extract-text.js';
+import { extractReturn } from '../../../support/extract-text.js';
 
 const TWO_SCHEDULES = `
   Business 1: Bluegum Cafe
@@ -11,10 +11,6 @@ const TWO_SCHEDULES = `
   Depreciation expenses        1,000
   Total expenses              25,000
   Net loss from business       5,000`;
-
-function extractReturn(body) {
-  return extractText('taxReturn', `Individual tax return 2026\n${body}`)[0];
-}
 
 test('sums two businesses whose total result is printed', () => {
   expect(

@@ -1,8 +1,4 @@
-import { extractText } from '../../../support/extract-text.js';
-
-function extractReturn(text) {
-  return extractText('taxReturn', `Individual tax return 2026\n${text}`)[0];
-}
+import { extractReturn, extractText } from '../../../support/extract-text.js';
 
 test.each([
   {

@@ -1,4 +1,4 @@
-import { extractText } from '../../../support/extract-text.js';
+import { extractReturn, extractText } from '../../../support/extract-text.js';
 
 // Each layout prints the same salary and taxable income.
 const LAYOUTS = {
@@ -35,10 +35,6 @@ const LAYOUTS = {
     We have processed your return, which shows salary and wages of $60,000. We        Payable
     worked out your tax on a taxable income of $58,000.                               $2,039.44`,
 };
-
-function extractReturn(body) {
-  return extractText('taxReturn', `Individual tax return 2026\n${body}`)[0];
-}
 
 test.each(Object.keys(LAYOUTS))('reads a return with %s', layout => {
   expect(extractReturn(LAYOUTS[layout]).values).toMatchObject({

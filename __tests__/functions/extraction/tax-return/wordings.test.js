@@ -1,8 +1,4 @@
-import { extractText } from '../../../support/extract-text.js';
-
-function extractReturn(body) {
-  return extractText('taxReturn', `Individual tax return 2026\n\n${body}`)[0];
-}
+import { extractReturn } from '../../../support/extract-text.js';
 
 test('labels an amount by its caption, not by the value in the column beside it', () => {
   const { values } = extractReturn(`

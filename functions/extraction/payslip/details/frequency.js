@@ -1,6 +1,6 @@
 import { sumBy } from '../../../domain/collections.js';
 import { PERIODS_PER_YEAR } from '../../../domain/documents/index.js';
-import { CONFIDENCE } from '../../layout/index.js';
+import { CONFIDENCE, markUncertain } from '../../layout/index.js';
 import { inferFrequency } from './period.js';
 import { FREQUENCY_WORDS } from '../vocabulary/detail-labels.js';
 
@@ -90,6 +90,6 @@ export function checkFrequencyField(field, lines, annualSalaryField) {
     sumBy(baseLines, line => line.amountCents) * periodsPerYear >
       MAX_BASE_TO_SALARY_RATIO * annualSalaryField?.valueCents;
   return isImplausible && field.confidence < CONFIDENCE.verified
-    ? { ...field, confidence: CONFIDENCE.uncertain }
+    ? markUncertain(field)
     : field;
 }
