@@ -65,7 +65,6 @@ function FailedDocumentRow({ document, access, onPress }) {
 
   return (
     <FailedRow
-      title={document.fileName}
       fileName={document.fileName}
       reason={document.failureReason}
       retry={

@@ -6,12 +6,12 @@ import { Text } from '../ui/Text';
 import { FileRow } from './FileRow';
 
 /** The row of a failed upload or analysis. `retry` holds the Retry button's props, for a user who may use it. */
-export function FailedRow({ title, fileName, reason, retry, onPress }) {
+export function FailedRow({ fileName, reason, retry, onPress }) {
   return (
     <FileRow
       icon={FileX}
       tone="danger"
-      title={title}
+      title={fileName}
       subtitle={<Text color="danger">Failed · {reason}</Text>}
       onPress={onPress}
       action={

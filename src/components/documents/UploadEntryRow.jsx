@@ -6,16 +6,10 @@ import { KIND_ICONS } from './kind-icons';
 import { RowProgress } from './RowProgress';
 
 /** The row of an upload queue `entry`, which the server does not hold yet. */
-export function UploadEntryRow({
-  entry,
-  title = entry.fileName,
-  onPress,
-  onRetry,
-}) {
+export function UploadEntryRow({ entry, onPress, onRetry }) {
   if (entry.status === 'failed') {
     return (
       <FailedRow
-        title={title}
         fileName={entry.fileName}
         reason={entry.failureReason}
         retry={{ onPress: onRetry }}
@@ -25,7 +19,7 @@ export function UploadEntryRow({
   }
 
   const rowProps = {
-    title,
+    title: entry.fileName,
     icon: KIND_ICONS[entry.kind],
     trailing: <StatusChip status={entry.status} />,
     onPress,

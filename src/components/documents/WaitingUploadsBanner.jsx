@@ -50,7 +50,6 @@ function WaitingUploads({ entries, onRetry }) {
             <UploadEntryRow
               key={entry.id}
               entry={entry}
-              title={entry.fileName}
               onPress={() => setSelectedId(entry.id)}
               onRetry={() => onRetry(entry.id)}
             />

@@ -63,6 +63,8 @@ export function TabBar({ state, descriptors, navigation, insets, action }) {
               role="tab"
               aria-label={route.name}
               aria-selected={isSelected}
+              // iOS has no trait for the tab role.
+              accessibilityHint={`Tab ${index + 1} of ${state.routes.length}`}
               onPress={() => selectTab(route, isSelected)}
               style={[styles.tab, { width: slotWidth }]}
             >

@@ -20,7 +20,7 @@ export function PageToolbar({
 
   return (
     <View style={styles.toolbar}>
-      <View style={styles.pager}>
+      <View aria-live="polite" style={styles.pager}>
         {hasSeveralPages && (
           <IconButton
             icon={ChevronLeft}
@@ -33,7 +33,6 @@ export function PageToolbar({
           variant="caption"
           weight="semibold"
           color="textSecondary"
-          aria-live="polite"
           maxFontSizeMultiplier={maxFontScales.bar}
           style={!hasSeveralPages && styles.indented}
         >

@@ -3,7 +3,7 @@ import Users from 'lucide-react-native/icons/users';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatDate, getLocalDate } from '../../../functions/domain/dates';
-import { useMyInvitations } from '../../hooks/use-my-invitations';
+import { useReceivedInvitations } from '../../hooks/use-received-invitations';
 import { spacing } from '../../theme';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
@@ -13,7 +13,7 @@ import { AcceptInvitationSheet } from './AcceptInvitationSheet';
 
 /** One card for each invitation that the signed-in user can accept or decline. */
 export function ReceivedInvitations() {
-  const { data: invitations = [] } = useMyInvitations();
+  const { data: invitations = [] } = useReceivedInvitations();
   return invitations.map(invitation => (
     <InvitationCard key={invitation.id} invitation={invitation} />
   ));

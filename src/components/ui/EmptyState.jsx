@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { useHasRoomForIllustration } from '../../hooks/use-has-room-for-illustration';
+import { useCanFitIllustration } from '../../hooks/use-can-fit-illustration';
 import { spacing } from '../../theme';
 import { Button } from './Button';
 import { DocumentIllustration } from './DocumentIllustration';
@@ -21,10 +21,10 @@ export function EmptyState({
   style,
   children,
 }) {
-  const hasRoomForIllustration = useHasRoomForIllustration();
+  const canFitIllustration = useCanFitIllustration();
   return (
     <View style={[styles.container, isCentered && styles.centered, style]}>
-      {hasRoomForIllustration ? (
+      {canFitIllustration ? (
         <DocumentIllustration icon={icon} tone={tone} />
       ) : (
         <IconTile

@@ -77,6 +77,7 @@ export function DraftCard({
         label={`Type of ${draft.title}`}
         options={kindOptions}
         value={draft.kind}
+        disabled={disabled}
         onChange={onKindChange}
         style={styles.kinds}
       />

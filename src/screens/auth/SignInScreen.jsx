@@ -15,14 +15,14 @@ import { FormTextField } from '../../components/ui/FormTextField';
 import { Text } from '../../components/ui/Text';
 import { useSession } from '../../contexts/session-context';
 import { useFormSubmit } from '../../hooks/use-form-submit';
-import { useHasRoomForIllustration } from '../../hooks/use-has-room-for-illustration';
+import { useCanFitIllustration } from '../../hooks/use-can-fit-illustration';
 import { spacing } from '../../theme';
 
 const formSchema = z.object({ email: emailSchema });
 
 export function SignInScreen({ navigation }) {
   const { requestCode } = useSession();
-  const hasRoomForIllustration = useHasRoomForIllustration();
+  const canFitIllustration = useCanFitIllustration();
   const form = useForm({
     resolver: zodResolver(formSchema),
     defaultValues: { email: '' },
@@ -38,7 +38,7 @@ export function SignInScreen({ navigation }) {
   return (
     <AuthLayout>
       <Wordmark />
-      {hasRoomForIllustration && <SignInIllustration />}
+      {canFitIllustration && <SignInIllustration />}
       <AuthHeading
         title={
           <>

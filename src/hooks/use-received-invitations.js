@@ -3,7 +3,7 @@ import { describeReceivedInvitationsQuery } from '../lib/firebase/live-queries';
 import { useLiveQuery } from './use-live-query';
 
 /** Returns the unexpired invitations sent to the signed-in user. */
-export function useMyInvitations() {
+export function useReceivedInvitations() {
   const { user } = useSession();
   return useLiveQuery(describeReceivedInvitationsQuery, user?.email);
 }
