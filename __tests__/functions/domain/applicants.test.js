@@ -1,4 +1,4 @@
-import { applicantSchema } from '../../../functions/domain/applicants/index.js';
+import { applicantSchema } from '../../../functions/domain/applicants/schema.js';
 
 const FORM = {
   givenName: 'Priya',

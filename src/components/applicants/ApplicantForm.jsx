@@ -4,7 +4,7 @@ import { useRef } from 'react';
 import { useForm } from 'react-hook-form';
 import { Keyboard, StyleSheet } from 'react-native';
 import { formatAbn } from '../../../functions/domain/abn';
-import { applicantSchema } from '../../../functions/domain/applicants';
+import { applicantSchema } from '../../../functions/domain/applicants/schema';
 import { getLocalDate } from '../../../functions/domain/dates';
 import { useFormSubmit } from '../../hooks/use-form-submit';
 import { useIsOnline } from '../../hooks/use-is-online';
