@@ -5,8 +5,6 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { formatCount } from '../../../functions/domain/text';
 import { useSession } from '../../contexts/session-context';
 import { spacing } from '../../theme';
-import { WaitingUploadsBanner } from '../documents/WaitingUploadsBanner';
-import { ReceivedInvitations } from '../team/ReceivedInvitations';
 import { Button } from '../ui/Button';
 import { CacheNote } from '../ui/CacheNote';
 import { EmptyState } from '../ui/EmptyState';
@@ -16,6 +14,7 @@ import { formatInteger } from '../ui/number-format';
 import { SearchField } from '../ui/SearchField';
 import { APPLICANT_FILTERS, summariseWorkload } from './applicant-list';
 import { ApplicantList } from './ApplicantList';
+import { HomeNotices } from './HomeNotices';
 import { NoSearchResults } from './NoSearchResults';
 import { useApplicantSearch } from './use-applicant-search';
 
@@ -35,8 +34,7 @@ export function ApplicantBrowser({ query, onOpen }) {
 
   const header = (
     <>
-      <ReceivedInvitations />
-      <WaitingUploadsBanner />
+      <HomeNotices />
       {!isSearching && <WorkloadHero applicants={query.data} onOpen={onOpen} />}
       <SearchField
         placeholder="Search name, employer or ABN"
@@ -87,7 +85,6 @@ export function ApplicantBrowser({ query, onOpen }) {
       applicants={rows}
       header={header}
       emptyState={emptyState}
-      isTyping={isSearchFocused}
       onSelect={handleSelect}
       onRefresh={query.refetch}
     />

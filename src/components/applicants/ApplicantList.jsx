@@ -1,4 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSession } from '../../contexts/session-context';
 import { useNow } from '../../hooks/use-now';
@@ -11,24 +12,22 @@ import { ApplicantRow } from './ApplicantRow';
 // An updated applicant moves to the top, and the scroll position must not follow it.
 const FIXED_SCROLL_POSITION = { disabled: true };
 
-// FlashList's default on iOS and Android, in points.
-const SCROLLING_DRAW_DISTANCE = 250;
+// Each search or filter change renders every drawn row again, so an unscrolled list draws
+// only about two rows past its edge. A scrolled one has FlashList's default for phones.
+const DRAW_DISTANCES = { unscrolled: 50, scrolled: 250 };
 
-/**
- * A virtualised list of applicants under a scrolling `header`. While `isTyping` it
- * draws no rows past its edges: each keystroke replaces them, and a drag ends the typing.
- */
+/** A virtualised list of applicants under a scrolling `header`. */
 export function ApplicantList({
   applicants,
   header,
   emptyState,
-  isTyping = false,
   onSelect,
   onRefresh,
 }) {
   const { user } = useSession();
   const contentStyle = useScreenContentStyle();
   const now = useNow();
+  const [isScrolled, setIsScrolled] = useState(false);
 
   return (
     <FlashList
@@ -47,7 +46,10 @@ export function ApplicantList({
           />
         </ListCardItem>
       )}
-      drawDistance={isTyping ? 0 : SCROLLING_DRAW_DISTANCE}
+      drawDistance={
+        isScrolled ? DRAW_DISTANCES.scrolled : DRAW_DISTANCES.unscrolled
+      }
+      onScroll={event => setIsScrolled(event.nativeEvent.contentOffset.y > 0)}
       ListHeaderComponent={<View style={styles.header}>{header}</View>}
       ListEmptyComponent={emptyState}
       refreshControl={<PullToRefresh onRefresh={onRefresh} />}

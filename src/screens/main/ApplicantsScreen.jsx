@@ -1,11 +1,10 @@
 import { useCallback } from 'react';
 import { ApplicantBrowser } from '../../components/applicants/ApplicantBrowser';
 import { ApplicantsSkeleton } from '../../components/applicants/ApplicantsSkeleton';
+import { HomeNotices } from '../../components/applicants/HomeNotices';
 import { NoApplicants } from '../../components/applicants/NoApplicants';
-import { WaitingUploadsBanner } from '../../components/documents/WaitingUploadsBanner';
 import { HomeHeader } from '../../components/layout/HomeHeader';
 import { Screen } from '../../components/layout/Screen';
-import { ReceivedInvitations } from '../../components/team/ReceivedInvitations';
 import { QueryState } from '../../components/ui/QueryState';
 import { useApplicants } from '../../hooks/use-applicants';
 
@@ -31,8 +30,7 @@ export function ApplicantsScreen({ navigation }) {
             <ApplicantBrowser query={query} onOpen={openApplicant} />
           ) : (
             <>
-              <ReceivedInvitations />
-              <WaitingUploadsBanner />
+              <HomeNotices />
               <NoApplicants
                 onCreate={() => navigation.navigate('ApplicantForm')}
               />
