@@ -54,9 +54,12 @@ export async function openApp(
   // Fast Refresh would draw its indicator over the app whenever a file changes.
   await page.routeWebSocket('**/hot', () => {});
   if (isProduction) {
+    // A production bundle inlines the backend's address. Metro's cache key
+    // ignores the environment but includes each `transform.*` parameter.
+    const parameters = `dev=false&minify=true&transform.backend=${getInstance().projectId}`;
     await page.route(/dev=true/, route =>
       route.continue({
-        url: route.request().url().replace('dev=true', 'dev=false&minify=true'),
+        url: route.request().url().replace('dev=true', parameters),
       }),
     );
   }
