@@ -24,9 +24,10 @@ async function openSession(services, userId) {
     persistence.restored,
     uploadQueue.start(),
     savedDrafts.loadRecords(),
-    storage.setItem(USER_ID_STORAGE_NAME, userId),
   ];
   await Promise.all(steps.map(step => step.catch(diagnostics.reportError)));
+  // The first screen does not wait for this write. Storage runs it before any later removal.
+  storage.setItem(USER_ID_STORAGE_NAME, userId).catch(diagnostics.reportError);
   const stopWatchingDeletions = watchDeletedApplicants(services, {
     uploadQueue,
     savedDrafts,

@@ -39,14 +39,17 @@ export function createSavedDrafts({ storage, files, diagnostics }) {
   return {
     /** Restores the records that are younger than MAX_AGE_MS, and deletes each temporary file that no draft uses. */
     async loadRecords() {
-      const storedRecords = JSON.parse(await storage.getItem(STORAGE_NAME));
-      records = (storedRecords ?? []).filter(
+      const storedRecords =
+        JSON.parse(await storage.getItem(STORAGE_NAME)) ?? [];
+      records = storedRecords.filter(
         record => Date.now() - record.savedAtMs < MAX_AGE_MS,
       );
       await files.deleteTemporaryFiles({
         retainedUris: listUris(listApplicantIds().flatMap(getDrafts)),
       });
-      await storage.setItem(STORAGE_NAME, JSON.stringify(records));
+      if (records.length < storedRecords.length) {
+        await storage.setItem(STORAGE_NAME, JSON.stringify(records));
+      }
     },
     listApplicantIds,
     getDrafts,

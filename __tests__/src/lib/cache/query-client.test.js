@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { dehydrate } from '@tanstack/react-query';
 import { evictQueries } from '../../../../src/lib/cache/eviction';
 import {
   createQueryClient,
@@ -89,13 +90,13 @@ describe('size', () => {
     ['x'.repeat(20_000)],
   ]);
 
-  test('keeps all of 2,000 applicants when document lists overflow the cache', async () => {
+  test('keeps all of 4,000 applicants when document lists overflow the cache', async () => {
     await storeQueries([
-      [APPLICANTS_KEY, buildApplicants(2_000)],
+      [APPLICANTS_KEY, buildApplicants(4_000)],
       ...documentLists,
     ]);
 
-    expect(await restoreQuery(APPLICANTS_KEY)).toHaveLength(2_000);
+    expect(await restoreQuery(APPLICANTS_KEY)).toHaveLength(4_000);
   });
 
   test('stays within the Android limit with 10,000 applicants', async () => {
@@ -128,6 +129,32 @@ test.each(['documents', 'transactionPages', 'auditEvents', 'pageImage'])(
     ).toBeUndefined();
   },
 );
+
+test('restores each value that an applicant’s row shows', async () => {
+  const [applicant] = buildApplicants(1);
+  const { id, givenName, consentGiven, updatedAt, summary } = applicant;
+  await storeQueries([[APPLICANTS_KEY, [applicant]]]);
+
+  expect(await restoreQuery(APPLICANTS_KEY)).toMatchObject([
+    { id, givenName, consentGiven, updatedAt, summary },
+  ]);
+});
+
+test('restores the applicant list that version 1.0.0 stored', async () => {
+  const applicants = buildApplicants(2);
+  const queryClient = createQueryClient();
+  queryClient.setQueryData(APPLICANTS_KEY, applicants);
+  await device.createServices().storage.setItem(
+    'query-cache',
+    JSON.stringify({
+      buster: '1:hannah',
+      timestamp: Date.now(),
+      clientState: dehydrate(queryClient),
+    }),
+  );
+
+  expect(await restoreQuery(APPLICANTS_KEY)).toEqual(applicants);
+});
 
 describe('a stored list', () => {
   beforeEach(() => storeQueries([[APPLICANTS_KEY, buildApplicants(1)]]));
