@@ -3,7 +3,7 @@ import {
   buildMoneyField,
   CONFIDENCE,
   getReadingConfidence,
-  joinSpans,
+  joinSpansOnFirstPage,
 } from '../layout/index.js';
 
 // Returns round each line to whole dollars, so a total can be out by a few.
@@ -134,10 +134,7 @@ export function buildFigure(items, isAgreed) {
   if (items.length === 0) {
     return null;
   }
-  const spans = items.map(item => item.amount.span);
-  const span = joinSpans(
-    spans.filter(({ pageNumber }) => pageNumber === spans[0].pageNumber),
-  );
+  const span = joinSpansOnFirstPage(items.map(item => item.amount.span));
   const isGuessed = items.some(item => item.amount.isGuessed);
   const testedConfidence =
     isAgreed && !isGuessed ? CONFIDENCE.verified : CONFIDENCE.uncertain;

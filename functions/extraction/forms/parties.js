@@ -3,6 +3,7 @@ import {
   CONFIDENCE,
   findCellAbove,
   findCellBelow,
+  findCellOf,
   findPairs,
   getHorizontalOverlap,
   getLineGap,
@@ -91,9 +92,7 @@ function findPartyAbove(page, span) {
 export function findLabelledNames(pages, vocabulary, isName) {
   return pages.flatMap(page =>
     findPairs(page, vocabulary).flatMap(({ key, label, values }) => {
-      const cell = page.rows[label.rowIndex].cells.findLast(
-        other => other.left <= label.left,
-      );
+      const cell = findCellOf(page, label);
       const offset = cell.text.indexOf(label.text);
       const hasColon = cell.text[offset + label.text.length] === ':';
       const isLabel = hasColon || offset <= MAX_LABEL_OFFSET_CHARACTERS;

@@ -1,6 +1,7 @@
 import {
   findCellAbove,
   findCellBelow,
+  findCellOf,
   getLineGap,
   joinSpans,
 } from '../layout/index.js';
@@ -25,9 +26,7 @@ const TRAILING_LABEL =
  * Returns null for an amount that is not in prose.
  */
 export function readProseLabel(page, span) {
-  const cell = page.rows[span.rowIndex].cells.findLast(
-    ({ left }) => left <= span.left,
-  );
+  const cell = findCellOf(page, span);
   const lines = listParagraphLines(page, cell);
   const paragraph = joinSpans(lines);
   if (

@@ -6,7 +6,12 @@ export {
 } from './confidence.js';
 export { readEntries } from './entries.js';
 export { splitPaddedCells } from './padded-cells.js';
-export { findCellAbove, findCellBelow, findPairs } from './pairs.js';
+export {
+  findCellAbove,
+  findCellBelow,
+  findCellOf,
+  findPairs,
+} from './pairs.js';
 export {
   buildLines,
   buildMoneyField,
@@ -22,6 +27,7 @@ export {
   getHorizontalOverlap,
   getLineGap,
   joinSpans,
+  joinSpansOnFirstPage,
   sliceSpan,
 } from './spans.js';
 export { splitRow } from './tokens.js';

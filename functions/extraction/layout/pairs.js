@@ -49,6 +49,13 @@ export function findPairs(page, vocabulary) {
   );
 }
 
+/** Returns the cell that holds `span`, which needs a `rowIndex`. */
+export function findCellOf(page, span) {
+  return page.rows[span.rowIndex].cells.findLast(
+    cell => cell.left <= span.left,
+  );
+}
+
 /** Returns the cell directly under `span`, which needs a `rowIndex`, or null. */
 export function findCellBelow(page, span) {
   const rows = page.rows.slice(

@@ -94,3 +94,10 @@ export function getLineGap(upper, lower) {
     (lower.top - upper.bottom) / Math.min(getHeight(upper), getHeight(lower))
   );
 }
+
+/** Joins those of `spans` that share a page with the first. */
+export function joinSpansOnFirstPage(spans) {
+  return joinSpans(
+    spans.filter(span => span.pageNumber === spans[0].pageNumber),
+  );
+}

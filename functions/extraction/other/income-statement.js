@@ -15,7 +15,7 @@ import { readItems } from '../forms/items.js';
 import { chooseNameField, listTitleNames } from '../forms/name-choice.js';
 import { buildAbnField } from '../forms/parties.js';
 import { splitTableRows } from '../forms/table-rows.js';
-import { buildLines, CONFIDENCE } from '../layout/index.js';
+import { buildLines, markUncertain } from '../layout/index.js';
 import { scorePersonName } from '../text/index.js';
 import { splitEmployerBlocks } from './employer-blocks.js';
 import { splitEmployerColumns } from './employer-columns.js';
@@ -100,7 +100,7 @@ function findTax(items) {
 function buildAmountFields(grossPay, taxWithheld) {
   const fields = buildFigureFields({ grossPay, taxWithheld });
   return taxWithheld?.cents > MAX_TAX_SHARE * grossPay?.cents
-    ? fields.map(field => ({ ...field, confidence: CONFIDENCE.uncertain }))
+    ? fields.map(markUncertain)
     : fields;
 }
 

@@ -2,7 +2,6 @@ import { getFileFormat } from './file-format.js';
 import { readPdf } from './pdf/read-pdf.js';
 import { readImage } from './read-image.js';
 
-export { detectMimeType } from '../../domain/mime-type.js';
 export { mergeImagesIntoPdf } from './merge-images.js';
 export { renderPageImage } from './page-image.js';
 export { UnreadableFileError } from './unreadable-file-error.js';

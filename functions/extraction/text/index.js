@@ -1,7 +1,7 @@
 export { findAbns } from './abns.js';
 export { parseAmount, parseNumber } from './amounts.js';
 export { findDateRange, findMonthRange } from './date-ranges.js';
-export { buildDate, findDates, inferDate, parseDate } from './dates.js';
+export { findDates, inferDate, parseDate } from './dates.js';
 export { findFinancialYears } from './financial-years.js';
 export {
   cleanName,

@@ -1,13 +1,12 @@
 import { addCalendarDays, addCalendarMonths } from '../../domain/dates.js';
 import { findMonthRange } from './date-ranges.js';
 import { parseDate } from './dates.js';
+import { CARDINAL_SOURCE, parseNumberWords } from './number-words.js';
 
-const NUMBER_WORDS =
-  'one two three four five six seven eight nine ten eleven twelve'.split(' ');
 const DAYS_BY_UNIT = { day: 1, week: 7 };
 const MONTHS_BY_UNIT = { month: 1, quarter: 3, half: 6, year: 12 };
 const LENGTH_AND_END = new RegExp(
-  String.raw`(?:(?<count>\d+|${NUMBER_WORDS.join('|')})\)?[ -]?)?` +
+  String.raw`(?:(?<count>\d+|${CARDINAL_SOURCE})\)?[ -]?)?` +
     String.raw`(?<unit>day|week|month|quarter|half|year)(?:s|[ -]year)? ?(?:period )?` +
     String.raw`(?:end(?:ed|ing)|to(?![ -]date)\b|of\b)`,
   'i',
@@ -24,8 +23,10 @@ export function findPeriodEnded(text) {
   if (!endDate) {
     return null;
   }
-  const countText = match.groups.count?.toLowerCase() ?? 'one';
-  const count = Number(countText) || NUMBER_WORDS.indexOf(countText) + 1;
+  const countText = match.groups.count ?? '1';
+  const count = /\d/.test(countText)
+    ? Number(countText)
+    : parseNumberWords(countText);
   const unit = match.groups.unit.toLowerCase();
   const nextDate = addCalendarDays(endDate, 1);
   const startDate =

@@ -168,3 +168,11 @@ describe('employer and employee', () => {
     expect(readField('employmentBasis', text)).toBe(expected);
   });
 });
+
+test('derives the end of a monthly period from its start', () => {
+  const { fields } = extractPayslip(
+    'Period start: 01/11/2026\nPay frequency: Monthly',
+  );
+
+  expect(fields.periodEnd.valueText).toBe('2026-11-30');
+});

@@ -74,3 +74,23 @@ describe('employee', () => {
     expect(fields.employeeName.valueText).toBe('Tarni Okafor');
   });
 });
+
+test('marks a labelled employee whose name is in lower case', () => {
+  const { fields } = extractPayslip('Employee: tarni okafor');
+
+  expect(fields.employeeName).toMatchObject({
+    valueText: 'tarni okafor',
+    confidence: 0.4,
+  });
+});
+
+test('joins the line over a legal name, marked', () => {
+  const { fields } = extractPayslip(
+    'Southern Cross Transport\nHoldings Pty Ltd',
+  );
+
+  expect(fields.employerName).toMatchObject({
+    valueText: 'Southern Cross Transport Holdings Pty Ltd',
+    confidence: 0.6,
+  });
+});

@@ -152,3 +152,11 @@ test('does not count a subtotal that is brought forward to the next page', () =>
     ['overtime', 40_000],
   ]);
 });
+
+test('starts an off-cycle payslip of the same date at its own page 1', () => {
+  const pageTexts = ['3,000.00', '500.00'].map(
+    amount => `Page 1\nPay date: 17/11/2026\nGross pay   ${amount}`,
+  );
+
+  expect(extractPayslipPages(pageTexts)).toHaveLength(2);
+});

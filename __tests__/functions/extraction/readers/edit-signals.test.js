@@ -136,6 +136,14 @@ describe('later revisions', () => {
     ]);
   });
 
+  test('reports the removal of an amount', async () => {
+    const bytes = await replaceContent(await buildPdf(ORIGINAL), LABEL);
+
+    expect(await readEditSignals(bytes)).toMatchObject([
+      { type: 'laterRevision', hiddenText: '$73,112.00', visibleText: null },
+    ]);
+  });
+
   test('ignores the removal of a tax file number', async () => {
     const bytes = await replaceContent(
       await buildPdf(ORIGINAL + drawText('123 456 782', 60, 600)),

@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import sharp from 'sharp';
+import { detectMimeType } from '../../../../functions/domain/mime-type.js';
 import {
-  detectMimeType,
   mergeImagesIntoPdf,
   renderPageImage,
 } from '../../../../functions/extraction/readers/index.js';

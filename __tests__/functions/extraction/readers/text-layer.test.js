@@ -121,6 +121,7 @@ describe('visibility', () => {
 
   test.each([
     ['under a white box', HIDDEN + drawBox(1, 55, 595, 80, 18)],
+    ['under a wide white stroke', `${HIDDEN} 1 G 18 w 55 604 m 135 604 l S`],
     ['in white on white', `1 g ${HIDDEN}`],
     ['in black on black', drawBox(0, 55, 595, 80, 18) + HIDDEN],
     [

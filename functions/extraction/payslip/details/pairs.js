@@ -2,6 +2,7 @@ import {
   createSpan,
   findCellAbove,
   findCellBelow,
+  findCellOf,
   findPairs,
   getAlignmentError,
   getHeight,
@@ -81,10 +82,7 @@ export function listCellsAbove(cell, count) {
 
 /** Returns the cell that holds `span`, which needs `page` and `rowIndex`. */
 export function findOwnCell(span) {
-  const cell = span.page.rows[span.rowIndex].cells.findLast(
-    other => other.left <= span.left,
-  );
-  return { ...cell, page: span.page };
+  return { ...findCellOf(span.page, span), page: span.page };
 }
 
 /** Reports whether two spans of cells overlap on the page. */

@@ -3,11 +3,11 @@ import {
   buildMoneyField,
   CONFIDENCE,
   getReadingConfidence,
+  joinSpansOnFirstPage,
 } from '../../layout/index.js';
 import { findBest, getMagnitude, groupByBlock } from '../amounts.js';
 import { categoriseEarning } from './earning-categories.js';
 import { sumEarnings } from './earnings.js';
-import { locateFigures } from './total-fields.js';
 
 // The guarantee rates since 2014, and those of the public service and universities.
 const CONTRIBUTION_RATES = [
@@ -40,7 +40,7 @@ export function buildSuperannuationField(items, reading) {
   if (!candidate) {
     return null;
   }
-  const span = locateFigures(candidate.figures);
+  const span = joinSpansOnFirstPage(candidate.figures);
   const isUnambiguous =
     candidate.isGuarantee ||
     printed.every(other => other.cents === candidate.cents);

@@ -3,7 +3,7 @@ import {
   buildMoneyField,
   CONFIDENCE,
   getReadingConfidence,
-  joinSpans,
+  joinSpansOnFirstPage,
 } from '../../layout/index.js';
 import { getMagnitude, MIN_YTD_RATIO } from '../amounts.js';
 import { RANK } from './candidates.js';
@@ -89,19 +89,12 @@ function isClearlyPrinted({ amount, labelRole, isTotal }) {
   return !amount.isOcr && !amount.isRepaired && (labelRole !== null || isTotal);
 }
 
-/** Returns the span around those of `figures` that share a page with the first. */
-export function locateFigures(figures) {
-  return joinSpans(
-    figures.filter(figure => figure.pageNumber === figures[0].pageNumber),
-  );
-}
-
 function buildTotalField(name, role, reading) {
   const candidate = reading[role];
   if (!candidate) {
     return null;
   }
-  const span = locateFigures(candidate.items.map(item => item.amount));
+  const span = joinSpansOnFirstPage(candidate.items.map(item => item.amount));
   return buildMoneyField(
     name,
     candidate.cents,

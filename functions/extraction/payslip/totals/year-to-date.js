@@ -3,11 +3,11 @@ import {
   buildMoneyField,
   CONFIDENCE,
   getReadingConfidence,
+  joinSpansOnFirstPage,
 } from '../../layout/index.js';
-import { findBest, sumYtd } from '../amounts.js';
+import { sumYtd } from '../amounts.js';
 import { isPreTax } from './deductions.js';
 import { findPrintedYtd } from './printed-ytd.js';
-import { locateFigures } from './total-fields.js';
 
 /**
  * @typedef {object} YtdCandidate
@@ -26,15 +26,14 @@ export function buildYtdGrossField(items, reading) {
   const lineSum = sumYtdLines(ytdItems, reading);
   const fromTaxable = restateTaxable(ytdItems, reading);
   const printed = findPrintedYtd(ytdItems, reading.gross);
-  const candidate =
-    printed ?? lineSum ?? fromTaxable ?? findUnlabelled(ytdItems, reading);
+  const candidate = printed ?? lineSum ?? fromTaxable;
   if (!(candidate?.cents > 0)) {
     return null;
   }
   const isVerified = [lineSum, fromTaxable].some(
     other => other !== candidate && other?.cents === candidate.cents,
   );
-  const span = locateFigures(candidate.figures);
+  const span = joinSpansOnFirstPage(candidate.figures);
   const confidence = getYtdConfidence(
     { ...candidate, span, isVerified },
     ytdItems,
@@ -106,18 +105,4 @@ function restateTaxable(ytdItems, { deductions }) {
   return item && preTaxLines.every(line => line.ytd)
     ? { cents: item.ytd.cents + sumYtd(preTaxLines), figures: [item.ytd] }
     : null;
-}
-
-// Beside year-to-date tax, the largest figure under an unknown label is probably gross.
-function findUnlabelled(ytdItems, reading) {
-  const item = findBest(ytdItems, other => other.ytd.cents);
-  const isGross =
-    item &&
-    !item.labelRole &&
-    !item.amount &&
-    ytdItems.some(
-      other => other.role === 'tax' && other.block === item.block,
-    ) &&
-    exceedsGross(item.ytd.cents, ytdItems, reading);
-  return isGross ? { cents: item.ytd.cents, figures: [item.ytd] } : null;
 }

@@ -1,3 +1,4 @@
+import { sumBy } from '../../../domain/collections.js';
 import { getMedian } from '../geometry.js';
 
 // On a photographed page, rows and columns are each a family of straight lines. A family
@@ -101,15 +102,14 @@ function fitGradients(lines) {
   let slope = getMedian(samples.map(sample => sample.gradient));
   let convergence = 0;
   for (let pass = 0; pass < REWEIGHTING_PASS_COUNT; pass += 1) {
-    const weights = samples.map(({ y, width, gradient }) => {
+    const weightedSamples = samples.map(({ y, width, gradient }) => {
       const residual =
         (gradient - slope - convergence * y) / GRADIENT_OUTLIER_SCALE;
-      return width ** 2 / (1 + residual ** 2);
+      return { y, gradient, weight: width ** 2 / (1 + residual ** 2) };
     });
     const getMean = getValue =>
-      sumValues(
-        samples.map((sample, index) => getValue(sample) * weights[index]),
-      ) / sumValues(weights);
+      sumBy(weightedSamples, sample => getValue(sample) * sample.weight) /
+      sumBy(weightedSamples, sample => sample.weight);
     const meanY = getMean(({ y }) => y);
     const variance = getMean(({ y }) => (y - meanY) ** 2);
     convergence =
@@ -138,10 +138,8 @@ function searchLineFamily(
         convergenceRadius) **
         2;
     return (
-      sumValues(
-        pointSets.map(points =>
-          countAlignedPairs(lineFamily, points, maxDistance),
-        ),
+      sumBy(pointSets, points =>
+        countAlignedPairs(lineFamily, points, maxDistance),
       ) - penalty
     );
   };
@@ -188,8 +186,4 @@ function countAlignedPairs(lineFamily, points, maxDistance) {
     }
   }
   return pairCount;
-}
-
-function sumValues(values) {
-  return values.reduce((total, value) => total + value, 0);
 }

@@ -1,3 +1,4 @@
+import { sumBy } from '../../../domain/collections.js';
 import { recogniseOnce } from './recognition.js';
 
 const SAMPLE_COUNT = 6;
@@ -37,10 +38,7 @@ async function scoreLegibility(bitmap, segments) {
     if (words.filter(isConclusive).length >= CONCLUSIVE_WORD_COUNT)
       return Infinity;
   }
-  return words.reduce(
-    (total, word) => total + word.text.length * word.confidence,
-    0,
-  );
+  return sumBy(words, word => word.text.length * word.confidence);
 }
 
 function isConclusive({ text, confidence }) {
@@ -71,5 +69,5 @@ function getSampleCost({ width, height }) {
 }
 
 function sumWidths(segments) {
-  return segments.reduce((total, segment) => total + segment.width, 0);
+  return sumBy(segments, segment => segment.width);
 }
