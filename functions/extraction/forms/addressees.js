@@ -8,7 +8,7 @@ const ADDRESSEE_SCORE = 1.1;
 const GREETING_SCORE = 1;
 // "Dear Ms Okafor" gives only part of a name.
 const GREETED_NAME =
-  /(?<=^(?:Dear|Hello|Hi|Welcome(?: back)?|I(?=,)),? )(?!(?:M(?:rs?|s|iss|x)|Dr)\.? \S+$)\p{Lu}[^,!:]+/u;
+  /(?<=^(?:Dear|Hello|Hi|Welcome(?: back)?|I(?=,)|To:),? )(?!(?:M(?:rs?|s|iss|x)|Dr)\.? \S+$)\p{Lu}[^,!:<]*[^,!:< ]/u;
 export const OFFICE_HOLDER =
   /^the (?:director|manager|secretary|trustee|partner|proprietor|treasurer|public officer)s?$/i;
 const PREMISES_LINE =

@@ -60,7 +60,11 @@ function removeSign(item) {
 // Lines of one list add up ("Interest: loan", "Interest: overdraft"); a later list repeats them.
 function findExpense(expenses, totalKey, lineKey) {
   const [total] = selectItems(expenses, totalKey);
-  const lines = expenses.filter(item => item.key === lineKey);
+  const printedLines = expenses.filter(item => item.key === lineKey);
+  const hasAmount = ({ amount }) => amount.cents !== 0;
+  const lines = printedLines.some(hasAmount)
+    ? printedLines.filter(hasAmount)
+    : printedLines;
   if (total || lines.length === 0) {
     return total ? buildFigure([total], testLabel(total, expenses)) : null;
   }

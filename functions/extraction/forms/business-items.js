@@ -6,7 +6,7 @@ import { areCentsClose, isFullMatch, keyItems } from './figures.js';
 
 const MAX_SCHEDULE_LINE_COUNT = 60;
 const PRE_TAX_RESULT =
-  /\b(?:profit|loss|surplus|earnings|result)\b.* before (?:income |company )?tax(?:ation)?(?: expense)?$/i;
+  /\b(?:profit|loss|surplus|earnings|result)\b(?! on (?:sale|disposal)).* before (?:income |company )?tax(?:ation)?(?: expense)?$/i;
 const RESULT_WORD = /\b(?:profit|loss|surplus|deficit|result|net|left|made)\b/i;
 const PRODUCTION_TYPE = /^(?:non\W*)?primary production/i;
 
@@ -105,11 +105,16 @@ function listPossibleResults(figures) {
 }
 
 // The result before tax is the line that, less the income tax or drawings under it, gives the next.
+// After a labelled result, such lines are a statement of retained profits.
 function listPreTaxResults(figures) {
+  const finalNet = figures.find(
+    ({ key }) => NET_KEYS.includes(key) && key !== 'interimNet',
+  );
   return figures.filter((item, index) => {
     const [appropriation, net] = figures.slice(index + 1, index + 3);
     return (
       appropriation?.key === 'appropriation' &&
+      !(finalNet?.index < item.index) &&
       areCentsClose(
         item.amount.cents - Math.abs(appropriation.amount.cents),
         net?.amount.cents,

@@ -66,6 +66,7 @@ function keyHintedItem(item, index, items) {
     heading.amounts.length === 0 &&
     !next?.amount;
   return !item.key &&
+    !/\btax\b/i.test(item.label) &&
     isOnlyAmount &&
     heading.isWholeLabel &&
     HINTED_KEYS.includes(heading.key)

@@ -1,4 +1,4 @@
-import { groupBy, listUnique, sumBy } from '../../domain/collections.js';
+import { groupBy, sumBy } from '../../domain/collections.js';
 import {
   buildTextField,
   CONFIDENCE,
@@ -8,6 +8,7 @@ import {
 } from '../layout/index.js';
 import { findFinancialYears } from '../text/index.js';
 import { readValueColumns } from './value-columns.js';
+import { findRowYear, hasRowPerYear, listLatestRows } from './year-rows.js';
 
 const TITLE_ROW_COUNT = 10;
 const TITLE_WEIGHT = 3;
@@ -29,16 +30,16 @@ const TITLE_WORDS = new RegExp(
 const YEAR_AT_END =
   /(?<!\d(?:st|nd|rd|th)?,? ?[a-z]*,? ?[-–—/.]? ?)\b20\d\d$/gi;
 const LONE_YEAR = /(?<!\S)20\d\d(?!\S)/g;
-const GROUPED_AMOUNT = /\d,\d{3}/;
 const OTHER_YEAR_PREFIX =
   /\b(?:prior|previous|earlier|last year|next|compar(?!ison)|carried|birth|due|instalments? for)[^,;]*$/i;
 
 /** Lists each mention of a financial year on `page` as `{ year, span, isInTitle }`. */
 export function listYearMentions(page) {
+  const hasYearRows = hasRowPerYear(page.rows);
   return page.rows.flatMap(row => {
     const isInTitle = row.index < TITLE_ROW_COUNT;
     // Of the years in one row, the earlier are comparatives.
-    const [latest] = listYears(row, isInTitle)
+    const [latest] = listYears(row, { isInTitle, hasYearRows })
       .filter(
         ({ start, end }) =>
           !OTHER_YEAR_PREFIX.test(row.text.slice(0, start)) &&
@@ -53,28 +54,10 @@ export function listYearMentions(page) {
   });
 }
 
-/** Returns the year that starts `row` in a table with one row for each year, or null. */
-export function findRowYear({ cells: [first, ...others] }) {
-  const isTableRow =
-    /^(?:FY|\d)/.test(first.text) &&
-    others.some(({ text }) => GROUPED_AMOUNT.test(text));
-  const year =
-    findFinancialYears(first.text).at(-1)?.year ??
-    Number(/^20\d\d$/.exec(first.text));
-  return (isTableRow && year) || null;
-}
-
-/** Lists the rows of `pages`, without the earlier years of a table that has one row for each year. */
-export function listLatestRows(pages) {
-  const rows = pages.flatMap(page => page.rows);
-  const latestYear = Math.max(...listUnique(rows.map(findRowYear)));
-  return rows.filter(row => (findRowYear(row) ?? latestYear) === latestYear);
-}
-
-function listYears(row, isInTitle) {
+function listYears(row, { isInTitle, hasYearRows }) {
   const isTitle = isInTitle && TITLE_WORDS.test(row.text);
   const isInTable =
-    findRowYear(row) ||
+    (hasYearRows && findRowYear(row)) ||
     readValueColumns(row)?.filter(({ year }) => year).length > 1;
   const bareYears = [
     YEAR_AFTER_LABEL,

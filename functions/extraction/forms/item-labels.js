@@ -5,6 +5,8 @@ import { readProseLabel } from './prose-labels.js';
 const MAX_WRAP_GAP_LINES = 0.6;
 const MAX_CAPTION_GAP_LINES = 1;
 const BARE_TOTAL = /^(?:sub-?)?total:?$/i;
+// The first subtotal under such a heading is not the result that it names.
+const RESULT_HEADING = /profit|\bloss|taxable income/i;
 const UNFINISHED_LABEL =
   /\b(?:and|or|of|from|on|for|before|taxable|[a-z]+ (?:total|net))$/i;
 
@@ -114,7 +116,10 @@ function findCaption(page, span, rowItems) {
 function findSubtotalLabel(upperRowItems) {
   const items = upperRowItems.flat();
   const heading = items.findLast(item => item.amounts.length === 0);
-  const isUnderList = heading?.labelSpan && heading !== items.at(-1);
+  const isUnderList =
+    heading?.labelSpan &&
+    heading !== items.at(-1) &&
+    !RESULT_HEADING.test(heading.labelSpan.text);
   return isUnderList
     ? `Total ${heading.labelSpan.text.replace(/^less:? /i, '')}`
     : '';

@@ -8,8 +8,8 @@ const SYNONYMS_BY_TERM = {
     freelance, freelancing, contracting, practice, enterprise`,
   employment: 'job, jobs, employer, employers, as an employee',
   income: `inc, earn, earned, earning, earnings, money in, income or loss, income loss`,
-  sales: `sales income, sales and fees, fees and sales, sales and services, revenue,
-    revenues, turnover, receipts, takings, billings, invoiced`,
+  sales: `sales income, sales and fees, fees and sales, sales and services, revenue, revenues,
+    turnover, receipts, takings, billings, invoiced`,
   expenses: `exp, exps, expense, expenditure, cost, costs, outgoings, spending, money out`,
   profit: 'profits, loss, surplus, deficit, bottom line',
   salary: 'sal, salaries, wage, wages',
@@ -28,10 +28,9 @@ const SYNONYMS_BY_TERM = {
 /** Words that never change which figure a label names. */
 const FILLER_WORDS = new Set(
   splitPhrases(`the, an, your, you, our, we, my, its, of, from, for, in, and, or, as, per, by,
-    what, how, much, did, is, was, were, are, this, fy, annual,
-    amount, amounts, amt, aud, figure, claim, claimed, declared, reported, calculated, accounts,
-    accounting, activity, activities, etc, item, label, all, return, returned, lodged, rounded,
-    incurred, charged`),
+    what, how, much, did, is, was, were, are, this, fy, annual, amount, amounts, amt, aud,
+    figure, claim, claimed, declared, reported, calculated, accounts, accounting, activity,
+    activities, etc, item, label, all, return, returned, lodged, rounded, incurred, charged`),
 );
 
 const TERM_BY_SYNONYM = new Map(

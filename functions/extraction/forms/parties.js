@@ -32,9 +32,9 @@ const PARTY_WORDS = compilePhrases(
     partner, distribution, public officer, financial institution, bank,
     holding company, parent company`,
     subject: `personal details, your details, taxpayer, client, business details,
-    main business, sole trader, business schedule, business and professional,
-    self employment, your abn, your business, your australian business number, business abn, abn of business,
-      company abn, trust abn, partnership abn, entity abn`,
+      main business, sole trader, business schedule, business and professional,
+      self employment, your abn, your business, your australian business number, business abn,
+      abn of business, company abn, trust abn, partnership abn, entity abn`,
   },
   { isExact: true },
 );

@@ -3,8 +3,8 @@ import { findAbns, parseAmount, repairDigits } from '../text/index.js';
 
 const NUMBER = new RegExp(
   String.raw`(?<![\d,./]|[a-z\d]-?(?=\d)|[a-z\d](?=-))` +
-    // After a label, a spaced dash is a separator and not a sign.
-    String.raw`(?<prefix>(?:^[-–(] |[-–(])?(?:(?:AUD? ?|A)?\$ ?(?:[-–(] ?)?|AUD |[-(])?)` +
+    // Beside a label, a spaced dash is a separator or a bullet, not a sign.
+    String.raw`(?<prefix>(?:^[-–(] (?!.*[a-z]{3})|[-–(]|<(?=[$\d,.]+>))?(?:(?:AUD? ?|A)?\$ ?(?:[-–(] ?)?|AUD |[-(])?)` +
     String.raw`(?<dollars>\d{1,3}(?:[,.] ?\d{3})+|\d{1,3}(?: \d{3})+(?![,\d])|\d+)` +
     // Forms print ".00" in a box of its own, and OCR can lose its point.
     String.raw`(?: ?[.,] ?(?<cents>\d\d)| ?00)?(?<suffix>\)|-(?!\S))?` +
@@ -12,7 +12,7 @@ const NUMBER = new RegExp(
   'g',
 );
 const LOSS_MARKER =
-  /^(?:\s?[.,]?00)?\s?(?:>|DR\b|[/1I]\s?L\b|\((?:L|loss|LOSS|Loss)\)|(?:L|loss|LOSS|Loss)(?=$| (?:\d\d? )?[A-Z]))/;
+  /^(?:\s?[.,]?00)?\s?(?:DR(?! ?[A-Za-z])|[/1I]\s?L\b|\((?:L|loss|LOSS|Loss)\)|(?:L|loss|LOSS|Loss)(?=$| (?:\d\d? )?[A-Z]))/;
 const BRACKETED_NOTE = /\([^()]*(?:\p{L}{3}|:)[^()]*\)/gu;
 const NIL = /\bnil(?=\.?$)/i;
 // As long as "nil", so that character offsets remain valid.
@@ -123,7 +123,7 @@ function readAmount(match, cell, followingText) {
     return [];
   }
   const isSigned =
-    /[-–()]/.test(prefix + suffix) || LOSS_MARKER.test(followingText);
+    /[-–()<]/.test(prefix + suffix) || LOSS_MARKER.test(followingText);
   const span = sliceSpan(cell, match.index, match.index + match[0].length);
   return [
     {

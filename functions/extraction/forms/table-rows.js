@@ -6,7 +6,7 @@ import {
   getLineGap,
   joinSpans,
 } from '../layout/index.js';
-import { findRowYear } from './financial-year.js';
+import { findRowYear } from './year-rows.js';
 
 const MAX_WRAP_GAP_LINES = 0.6;
 const MAX_ALIGNMENT_ERROR_POINTS = 3;
@@ -41,7 +41,15 @@ export function splitTableRows(items, findKey) {
         return rowItems;
       }
       const columns = amounts.map(({ span }) => findColumn(headings, span));
-      if (countKeys(columns.filter(Boolean)) < getMinKeyCount(row)) {
+      const hasOwnLabels =
+        rowItems.length > 1 &&
+        rowItems.every(
+          item => item.amounts.length === 1 && item.label && !item.isTile,
+        );
+      if (
+        hasOwnLabels ||
+        countKeys(columns.filter(Boolean)) < getMinKeyCount(row)
+      ) {
         headings = [];
         return rowItems;
       }

@@ -8,13 +8,11 @@ import { findHeadingKey } from './column-headings.js';
 const MAX_HEADING_WORD_COUNT = 7;
 const NOTE_NUMBER = /^\d\d?$/;
 const BARE_YEAR = /^(?:[a-z]+ )?(20\d\d)(?: ?\(?\$\)?| [a-z]+)?$/i;
-
 const MONTH_AND_YEAR = new RegExp(
   String.raw`(?:^|[-–] ?|to )${MONTH_SOURCE}[. '’-]+(?:20)?(\d\d)(?: \(\w+\))?$`,
   'i',
 );
-const PERSON_HEADING =
-  /^(?:you|taxpayer|client|(?:your )?(?:spouse|partner))$/i;
+const PERSON_HEADING = /^(?:you|taxpayer|(?:your )?(?:spouse|partner))$/i;
 const AMOUNT = /\d,\d{3}|\d\.\d\d(?![.\d])|\$ ?\d|^(?!20\d\d$)\d+$/;
 
 /** Returns the year that the column heading `text` names, or null. */
@@ -46,9 +44,6 @@ export function readValueColumns(row) {
     return null;
   }
   const headings = row.cells.map(readHeading);
-  if (headings.filter(isPersonHeading).length > 1) {
-    return headings.map(ignoreTotal);
-  }
   const isYear = ({ key, year }) => year && key !== 'ignored';
   const latestYear = Math.max(
     ...headings.filter(isYear).map(({ year }) => year),
@@ -60,18 +55,9 @@ export function readValueColumns(row) {
       : heading,
   );
   const knownColumns = columns.filter(({ key, year }) => key || year);
-  return knownColumns.length >= 2 ? columns : null;
-}
-
-function isPersonHeading({ text, words }) {
-  return (
-    PERSON_HEADING.test(text) || GIVEN_NAMES.has(words[0].text.toLowerCase())
-  );
-}
-
-// The total of a couple's columns is neither person's figure.
-function ignoreTotal(heading) {
-  return heading.key === 'current' ? { ...heading, key: 'ignored' } : heading;
+  return knownColumns.length >= 2 || hasColumnPerPerson(columns)
+    ? columns
+    : null;
 }
 
 /** Gives each "Actual" in `columns` the key of the heading in the row above, such as "Year to date". */
@@ -106,6 +92,13 @@ export function selectAmount(amounts, columns) {
     currentAmounts.findLast(isTotal) ??
     currentAmounts.at(-1) ??
     listAmounts('value')[0];
+  if (
+    hasColumnPerPerson(columns) &&
+    amounts.length > 1 &&
+    getColumn(headed ?? amounts[0])?.key !== 'value'
+  ) {
+    return { ...(headed ?? amounts[0]), isGuessed: true };
+  }
   if (!headed) {
     return selectUnheaded(
       amounts.filter(amount => getColumn(amount)?.key !== 'ignored'),
@@ -123,6 +116,14 @@ export function selectAmount(amounts, columns) {
   };
 }
 
+// The total of such columns is a partnership's figure, but not that of either spouse.
+function hasColumnPerPerson(columns) {
+  return [
+    ({ text }) => PERSON_HEADING.test(text),
+    ({ words }) => GIVEN_NAMES.has(words[0].text.toLowerCase()),
+  ].some(isPerson => columns.filter(isPerson).length > 1);
+}
+
 // Where two dated columns share a year, the columns are months, quarters or halves.
 function isPartYear(column, columns) {
   const datedColumns = columns.filter(
@@ -134,7 +135,7 @@ function isPartYear(column, columns) {
   );
 }
 
-// The first or last amount is the total when the others add up to it. Otherwise reports put this year first.
+// The last amount is the total when the others add up to it. Otherwise reports put this year first.
 function selectUnheaded(amounts) {
   const last = amounts.at(-1) ?? null;
   const others = amounts
@@ -142,13 +143,5 @@ function selectUnheaded(amounts) {
     .filter(({ span }) => !NOTE_NUMBER.test(span.text));
   const isTotal =
     others.length === 0 || sumBy(others, ({ cents }) => cents) === last.cents;
-  if (isTotal) {
-    return last;
-  }
-  const [first, ...rest] = [...others, last];
-  return {
-    ...first,
-    isGuessed:
-      rest.length < 2 || sumBy(rest, ({ cents }) => cents) !== first.cents,
-  };
+  return isTotal ? last : { ...others[0], isGuessed: true };
 }

@@ -1,7 +1,6 @@
 import { findBusinessFigures } from '../forms/business-figures.js';
 import { BUSINESS_LABELS } from '../forms/business-vocabulary.js';
 import { buildFigureFields, findLabelKey } from '../forms/figures.js';
-import { listLatestRows } from '../forms/financial-year.js';
 import { readItems } from '../forms/items.js';
 import { chooseNameField, listTitleNames } from '../forms/name-choice.js';
 import { splitPanels } from '../forms/panels.js';
@@ -14,6 +13,7 @@ import {
 } from '../forms/parties.js';
 import { markProjectedFields } from '../forms/projections.js';
 import { splitTableRows } from '../forms/table-rows.js';
+import { listLatestRows } from '../forms/year-rows.js';
 import { findFinancialYears, scoreBusinessName } from '../text/index.js';
 import { findPeriodFields } from './report-period.js';
 import { REPORT_NAME_LABELS, REPORT_SECTIONS, TITLES } from './vocabulary.js';

@@ -73,7 +73,7 @@ function mayBeBusinessExpense({ label, sectionKey, code }) {
   return (
     EXPENSE_WORDING.test(label) &&
     !PERSONAL_WORDING.test(label) &&
-    !['rental', 'spouse'].includes(sectionKey) &&
+    !['investment', 'spouse'].includes(sectionKey) &&
     !code?.startsWith('D')
   );
 }

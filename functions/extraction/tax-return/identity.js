@@ -19,6 +19,7 @@ import { NAME_LABELS } from './vocabulary.js';
 const NAME_PART_KEYS = ['givenName', 'middleName', 'familyName'];
 const OTHER_PARTIES = ['employer', 'adviser', 'relative'];
 const MIN_NAME_SCORE = 0.7;
+const MIN_EVIDENT_NAME_SCORE = 0.9;
 const SCORES = { entityLabel: 2, label: 1.3 };
 
 // A single word, such as "Partnership", is a label.
@@ -107,6 +108,9 @@ export function findNameFields(pages, { isEntity }) {
         : joinNameParts(ownNames)),
       ...scoreNames(ownNames, 'taxpayer', SCORES.label).filter(
         ({ text }) => scoreName(text) > 0,
+      ),
+      ...scoreNames(ownNames, 'subject', SCORES.label).filter(
+        ({ text }) => scoreName(text) >= MIN_EVIDENT_NAME_SCORE,
       ),
       ...listRecipients(pages[0], text => scoreName(text) > 0),
       ...titleNames.filter(

@@ -12,7 +12,7 @@ import { ALLOWANCE_LABEL, explainsTotalIncome } from './total-income.js';
 const SALARY_KEYS = ['salary', 'grossPayment'];
 const NO_VALUE = /^(?:[-–—]|no|none|n\/a|not applicable)$/i;
 const WAGE_EXPENSE_LABEL =
-  /^(?:total )?(?:wages|salaries)(?: (?:and|&) \w+)?(?: paid)?$/i;
+  /^(?:total )?(?:wages|salaries)(?: (?:and|&) \w+)?(?: paid| claimed| incurred)?$/i;
 const MIN_PAYER_NAME_SCORE = 0.7;
 
 /**
@@ -31,7 +31,7 @@ export function findSalary(items, { businessIncome, businessNet }) {
       ]
         .map(start => listPayments(items.slice(items.indexOf(start))))
         .find(found => found.length > 0);
-  if (!payments || sumItems(payments) === 0) {
+  if (!payments || sumItems(payments) <= 0) {
     return null;
   }
   // Total income agrees with a sum that takes in another kind of income, so it cannot prove one.

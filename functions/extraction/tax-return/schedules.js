@@ -7,7 +7,7 @@ import { selectItems } from '../forms/figures.js';
 import { explainsTotalIncome } from './total-income.js';
 
 const BUSINESS_LABEL =
-  /business|sole trader|self.employ|\bPSI\b|personal services|net profit(?! on)|(?:interest|depreciation) ?expense/i;
+  /business|sole trader|self.employ|turnover|\bPSI\b|personal services|net profit(?! on)|(?:interest|depreciation) ?expense/i;
 const SALARY_KEYS = ['salary', 'totalSalary', 'grossPayment'];
 const END_KEYS = ['totalExpenses', ...NET_KEYS];
 
@@ -24,7 +24,7 @@ export function partitionItems(items, { isEntity }) {
       .flat(),
   );
   const isBusinessItem = item =>
-    item.sectionKey === 'rental'
+    item.sectionKey === 'investment'
       ? /business/i.test(item.label)
       : isEntity ||
         isInBusinessSchedule(item) ||

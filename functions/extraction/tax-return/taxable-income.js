@@ -88,7 +88,7 @@ function listUnlabelledResult(items) {
       const [income, deductions] = [figures[index - 2], figures[index - 1]];
       return (
         deductions?.key === 'totalDeductions' &&
-        !['business', 'rental'].includes(item.sectionKey) &&
+        !['business', 'investment'].includes(item.sectionKey) &&
         item.key !== 'otherIncome' &&
         income?.amount.cents - Math.abs(deductions.amount.cents) ===
           item.amount.cents

@@ -46,13 +46,15 @@ export function isAddressLine(text) {
 
 /**
  * Removes what is printed beside a name but is no part of it: an ABN or ACN, a
- * tax file number, a date of birth, an identifier, and separators at either end.
+ * tax file number, a date of birth, an identifier, an email address, and
+ * separators at either end.
  */
 export function cleanName(text) {
   return text
     .replace(/[\s(,|•·–-]*\bA\.?[BC]\.?N\.?(?![a-z]).*$/i, '')
     .replace(/[\s(,|•·–-]+(?:TFN|DOB|tax file n\w+|date of birth)\b.*$/i, '')
     .replace(/\s*[([][^)\]]*\d{3}[^)\]]*[)\]]\s*$/, '')
+    .replace(/<\S+@\S+>/, '')
     .replace(/^[\s:|•·,–-]+|[\s:|•·,;–-]+$/g, '')
     .replace(/\s+/g, ' ');
 }

@@ -9,10 +9,13 @@ test.each(['- $ 8,000', '$ - 8,000', '-A$8,000', '<8,000>', '8,000 DR'])(
   },
 );
 
-test('does not read a dash after a label as a sign', () => {
-  expect(extractReturn('Net business income - $8,000').values.businessNet).toBe(
-    '8000.00',
-  );
+test.each([
+  'Net business income - $8,000',
+  '- $8,000 net business income',
+  'Net business income     $8,000 >',
+  'Net business income     $8,000     DR SMITH',
+])('reads %j as a profit', text => {
+  expect(extractReturn(text).values.businessNet).toBe('8000.00');
 });
 
 test('takes an unsigned result for a loss, marked, when total income subtracts it', () => {

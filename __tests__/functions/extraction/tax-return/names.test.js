@@ -73,3 +73,10 @@ test("marks the ABN when two could be the entity's", () => {
   );
   expect(uncertainNames).toEqual(['abn']);
 });
+
+test.each([
+  'Reid Partners\nRe: Ana Silva - tax return\nSigned Jane Reid',
+  'Ana Silva\nRe: Home Loan Application',
+])('takes a subject line for the name only when it is one, in %j', text => {
+  expect(extractReturn(text).values.taxpayerName).toBe('Ana Silva');
+});

@@ -49,6 +49,15 @@ describe('business figures', () => {
     expect(values.businessIncome).toBe('240000.00');
   });
 
+  test('exclude a capital gain', () => {
+    const { values } = extractReturn(`
+      Capital gains
+      Sales      40,000
+      Costs      22,000
+      Profit     18,000`);
+    expect(values.businessNet).toBeUndefined();
+  });
+
   test('exclude rent less its expenses', () => {
     const { values } = extractReturn(`
       Rent received     26,000
