@@ -1,29 +1,31 @@
-// Starts an empty backend and runs every test against it. Arguments filter test files by path.
+// Runs the server's and the app's tests in parallel. Arguments filter test files by path.
+import concurrently from 'concurrently';
+import { ensureLocalSecrets } from '../environment/local-settings.js';
 import {
-  requireNoExternalRequests,
-  startBackend,
-} from '../environment/backend.js';
-import { buildWebBundle, startBundler } from '../environment/bundlers.js';
-import { findChromium } from '../environment/prerequisites.js';
-import { runCommand, runProgram } from '../environment/processes.js';
+  findChromium,
+  requireEmulatorPrograms,
+} from '../environment/prerequisites.js';
+import { runCommand } from '../environment/processes.js';
 
-process.env.ATTESTA_INSTANCE ??= '1';
+const SUITE_NAMES = ['server', 'app'];
+const FIRST_INSTANCE = Number(process.env.ATTESTA_INSTANCE ?? 1);
 
-await runCommand(async () => {
-  const pathFilters = process.argv.slice(2);
-  const filterArgs =
-    pathFilters.length > 0 ? [...pathFilters, '--passWithNoTests'] : [];
+await runCommand(() => {
+  requireEmulatorPrograms();
   findChromium();
-  await Promise.all([startBackend(), startBundler('web')]);
-  // Builds while other tests run. If it fails, the browser test reports the cause.
-  const bundlePromise = Promise.allSettled([buildWebBundle()]);
-  const serverExitCode = await runProgram('npx', [
-    'vitest',
-    'run',
-    ...filterArgs,
-  ]);
-  await bundlePromise;
-  const appExitCode = await runProgram('npx', ['jest', ...filterArgs]);
-  requireNoExternalRequests();
-  return serverExitCode || appExitCode;
+  ensureLocalSecrets();
+  // Each suite has its own backend, since parallel tests contend for a Firestore emulator's transaction locks.
+  const commands = SUITE_NAMES.map((name, index) => ({
+    name,
+    command: `node dev/commands/test-suite.js ${name} {@}`,
+    env: { ATTESTA_INSTANCE: FIRST_INSTANCE + index },
+  }));
+  const { result } = concurrently(commands, {
+    group: true,
+    additionalArguments: process.argv.slice(2),
+  });
+  return result.then(
+    () => 0,
+    () => 1,
+  );
 });

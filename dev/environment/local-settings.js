@@ -16,8 +16,8 @@ function writeEnvFile(file, variables) {
   writeFileSync(file, lines.join(''), { mode: 0o600 });
 }
 
-/** Writes the settings that the Functions emulator and `npm run set-plan` load. Secrets are generated once, since stored files depend on them. */
-export function writeLocalSettings({ projectId, ports, directory }) {
+/** Generates the secrets that every instance shares. Existing ones are kept, since stored files depend on them. */
+export function ensureLocalSecrets() {
   if (!existsSync(SECRETS_FILE)) {
     writeEnvFile(SECRETS_FILE, {
       FILE_MASTER_KEYS: `local1:${generateKey()}`,
@@ -26,6 +26,11 @@ export function writeLocalSettings({ projectId, ports, directory }) {
       SMTP_PASSWORD: generateKey(),
     });
   }
+}
+
+/** Writes the settings that the Functions emulator and `npm run set-plan` load. */
+export function writeLocalSettings({ projectId, ports, directory }) {
+  ensureLocalSecrets();
   writeEnvFile(`functions/.env.${projectId}`, {
     SMTP_URL: `smtp://attesta@127.0.0.1:${ports.smtp}`,
     MAIL_FROM: 'Attesta <no-reply@attesta.example>',

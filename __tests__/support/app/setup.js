@@ -5,6 +5,9 @@ Object.assign(globalThis, globalThis.nodeNetworking);
 // React's development build captures a stack for each element, and Jest sets this to 100.
 Error.stackTraceLimit = 10;
 
+// The preset's jest.fn(Date.now) records every call, and React makes several for each component.
+performance.now = Date.now;
+
 jest.mock('react-native-keyboard-controller', () =>
   require('react-native-keyboard-controller/jest'),
 );

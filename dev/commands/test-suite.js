@@ -1,0 +1,36 @@
+// Starts an empty backend and runs one test suite against it.
+//   node dev/commands/test-suite.js server|app [PATH ...]
+import {
+  requireNoExternalRequests,
+  startBackend,
+} from '../environment/backend.js';
+import { buildWebBundle, startBundler } from '../environment/bundlers.js';
+import { runCommand, runProgram } from '../environment/processes.js';
+
+async function runServerTests(filterArgs) {
+  await Promise.all([startBackend(), startBundler('web')]);
+  // Builds while other tests run. If it fails, the browser test reports the cause.
+  buildWebBundle().catch(() => {});
+  return runProgram('npx', ['vitest', 'run', ...filterArgs]);
+}
+
+async function runAppTests(filterArgs) {
+  await startBackend();
+  return runProgram('node', [
+    // React's development build allocates fast enough to fill V8's default young generation many times a second.
+    '--max-semi-space-size=128',
+    'node_modules/.bin/jest',
+    ...filterArgs,
+  ]);
+}
+
+const RUNNERS_BY_SUITE = { server: runServerTests, app: runAppTests };
+
+await runCommand(async () => {
+  const [suiteName, ...pathFilters] = process.argv.slice(2);
+  const exitCode = await RUNNERS_BY_SUITE[suiteName](
+    pathFilters.length > 0 ? [...pathFilters, '--passWithNoTests'] : [],
+  );
+  requireNoExternalRequests();
+  return exitCode;
+});
