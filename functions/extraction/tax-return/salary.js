@@ -23,15 +23,8 @@ const MIN_PAYER_NAME_SCORE = 0.7;
  */
 export function findSalary(items, { businessIncome, businessNet }) {
   const [total] = selectItems(items, 'totalSalary');
-  const payments = total
-    ? [total]
-    : [
-        ...items.filter(item => SALARY_KEYS.includes(item.key)),
-        ...items.filter(item => item.key === 'employerList'),
-      ]
-        .map(start => listPayments(items.slice(items.indexOf(start))))
-        .find(found => found.length > 0);
-  if (!payments || sumItems(payments) <= 0) {
+  const payments = total ? [total] : listFirstPayments(items);
+  if (sumItems(payments) <= 0) {
     return null;
   }
   // Total income agrees with a sum that takes in another kind of income, so it cannot prove one.
@@ -44,6 +37,21 @@ export function findSalary(items, { businessIncome, businessNet }) {
     mayBeWageExpense(item, Boolean(businessIncome ?? businessNet)),
   );
   return buildFigure(payments, isAgreed ?? (mayIncludeExpense ? false : null));
+}
+
+// A list of employers counts only when no salary label has a payment.
+function listFirstPayments(items) {
+  const starts = [
+    ...items.filter(item => SALARY_KEYS.includes(item.key)),
+    ...items.filter(item => item.key === 'employerList'),
+  ];
+  for (const start of starts) {
+    const payments = listPayments(items.slice(items.indexOf(start)));
+    if (payments.length > 0) {
+      return payments;
+    }
+  }
+  return [];
 }
 
 // The wages that a business pays have the same labels as those that its owner earns.

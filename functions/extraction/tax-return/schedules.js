@@ -47,23 +47,20 @@ export function isInBusinessSchedule({ sectionKey, code }) {
 
 // A total that adds a business result to salary is the person's, whichever heading it is under.
 function listPersonalTotals(items) {
-  const figures = items.filter(item => item.amount);
-  const nets = keyBusinessItems(figures).filter(item =>
-    NET_KEYS.includes(item.key),
-  );
-  const salaries = figures.filter(item => SALARY_KEYS.includes(item.key));
-  const lines = items.filter(item => item.key !== 'totalIncome');
+  const nets = selectItems(keyBusinessItems(items), ...NET_KEYS);
+  const lines = items.filter(item => item.amount && item.key !== 'totalIncome');
   return selectItems(items, 'totalIncome').filter(total => {
-    const [net, salary] = [nets, salaries].map(list =>
-      list.findLast(item => item.index < total.index),
+    const salary = lines.findLast(
+      ({ key, index }) => index < total.index && SALARY_KEYS.includes(key),
     );
     return (
-      net &&
       salary &&
-      explainsTotalIncome(net.amount.cents + salary.amount.cents, [
-        ...lines,
-        total,
-      ])
+      nets.some(net =>
+        explainsTotalIncome(net.amount.cents + salary.amount.cents, [
+          ...lines,
+          total,
+        ]),
+      )
     );
   });
 }
