@@ -188,6 +188,20 @@ describe('reports', () => {
     ).toBeOnTheScreen();
   });
 
+  test('a flag that only the report raises is decided in the preview', async () => {
+    const [payslip] = await analyseOvertimePays();
+    await account.confirmDocument(applicantId, payslip.id);
+    await launchAtTab('Reports');
+    await pressControl('Generate report');
+
+    await pressControl(/^Overtime seen in one period/);
+    await fillField('Note (required)', 'Not relied on');
+    await pressControl('Resolve flag');
+
+    await screen.findByText('Flag resolved');
+    expect(await screen.findByText('Not relied on')).toBeOnTheScreen();
+  });
+
   test('an admin names a new team from the preview', async () => {
     await writeRecord(`teams/${account.teamId}`, { name: 'My brokerage' });
     await verifyStalePayslip();
