@@ -26,14 +26,15 @@ export function stageFlags(change, { storedFlags, reconciled, queuedAt }) {
     flags.map(flag => (storedIds.has(flag.id) ? flag : { ...flag, raisedAt })),
   );
 
-  const auditFlag = (action, flag) =>
-    change.addAuditEvent(action, buildFlagDetail(flag), { actor: null });
+  const auditFlag = (action, detail) =>
+    change.addAuditEvent(action, detail, { actor: null });
   for (const flag of reopened) {
-    auditFlag('flagReopened', flag);
+    auditFlag('flagReopened', buildFlagDetail(flag));
   }
   for (const flag of withdrawn) {
-    if (!isTransient(flag, queuedAt)) {
-      auditFlag('flagWithdrawn', flag);
-    }
+    auditFlag('flagWithdrawn', {
+      ...buildFlagDetail(flag),
+      isTransient: isTransient(flag, queuedAt),
+    });
   }
 }

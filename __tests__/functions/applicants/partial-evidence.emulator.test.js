@@ -27,8 +27,10 @@ beforeAll(async () => {
   await runEnqueuedTasks();
 });
 
-test('audits no flag that only the order of the analyses raised', async () => {
-  expect(await fixture.listAuditEvents('flagWithdrawn')).toEqual([]);
+test('marks a flag that only the order of the analyses raised as transient', async () => {
+  expect(await fixture.listAuditEvents('flagWithdrawn')).toMatchObject([
+    { detail: { code: 'singlePeriod', isTransient: true } },
+  ]);
 });
 
 test('stores a decision on a flag that only the verified payslip raises', async () => {

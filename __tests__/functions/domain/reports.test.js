@@ -197,6 +197,18 @@ test('lists corrected fields and added lines in the register', () => {
   ]);
 });
 
+test('leaves a transient withdrawal out of the audit trail', () => {
+  const auditEvents = [true, false].map((isTransient, index) => ({
+    id: `event-${index}`,
+    action: 'flagWithdrawn',
+    detail: { title: 'Base pay varies', isTransient },
+  }));
+
+  expect(
+    buildModel([buildPayslip()], { auditEvents }).auditTrail,
+  ).toMatchObject([{ id: 'event-1' }]);
+});
+
 test('lists flagged checks first and those not run last', () => {
   const { checks } = buildModel([buildPayslip({ periodEnd: '2026-08-30' })]);
 

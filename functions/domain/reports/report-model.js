@@ -72,6 +72,7 @@ function attachNotes({ findingIds, ...check }, notes, register) {
   };
 }
 
+/** A flag that lasted only until the rest of its upload was analysed tells a lender nothing, so its withdrawal is left out. */
 function buildAuditTrail(auditEvents, register) {
   const documentNames = Object.fromEntries(
     register.map(entry => [
@@ -79,7 +80,8 @@ function buildAuditTrail(auditEvents, register) {
       `${entry.name} (${entry.reference})`,
     ]),
   );
-  return sortBy(auditEvents, event => event.at).map(event => ({
+  const printedEvents = auditEvents.filter(({ detail }) => !detail.isTransient);
+  return sortBy(printedEvents, event => event.at).map(event => ({
     id: event.id,
     at: event.at,
     actorName: event.actorName,
