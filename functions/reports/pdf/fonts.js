@@ -36,7 +36,7 @@ export const FONTS = {
 const [PRIMARY_FAMILY] = Object.keys(FONTS);
 const PRINTABLE_ASCII_PATTERN = /^[ -~]*$/;
 const SPACE_WITHIN_ARABIC = /(?<=\p{scx=Arabic}) +(?=\p{scx=Arabic})/gu;
-const ARABIC_NUMBER = /[٠-٩۰-۹]+/g;
+const ARABIC_NUMBER = /[٠-٩۰-۹٫٬]+/g;
 const NO_BREAK_SPACE = '\u00a0';
 const openedFonts = new Map();
 
