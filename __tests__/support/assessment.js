@@ -36,3 +36,11 @@ export function findFinding(result, code) {
 export function findCheck(result, code) {
   return result.checks.find(check => check.code === code);
 }
+
+export function getIncomeCents(documents, options) {
+  return assessFile(documents, options).annualIncomeCents;
+}
+
+export function getCheckStatus(code, documents, options) {
+  return findCheck(assessFile(documents, options), code).status;
+}

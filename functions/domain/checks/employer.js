@@ -2,10 +2,8 @@ import { formatAbn } from '../abn.js';
 import { groupBySharedKeys } from '../collections.js';
 import { formatFieldValue, getText } from '../documents/index.js';
 import { createFieldEvidence, createFinding } from '../findings.js';
-import {
-  MIN_CONCURRENT_DAYS,
-  listEmployerSpellings,
-} from '../income/employers.js';
+import { MIN_CONCURRENT_DAYS } from '../income/current-jobs.js';
+import { listEmployerSpellings } from '../income/employer-groups.js';
 import { listOrganisationKeys } from '../names.js';
 import { PASSED, hasUncertainReading, summariseCheck } from './check-result.js';
 
@@ -77,9 +75,13 @@ function compareIdentityField(
   });
 }
 
-function explainOtherEmployer(employer) {
+function explainOtherEmployer(employer, primary) {
   if (employer.periods.length === 0)
     return 'A change of job or a trading name usually explains this.';
+
+  const inactive = [employer, primary].find(job => job.inactivity);
+  if (inactive && (employer.isCurrent || employer.inactivity))
+    return `Their payslips overlap, but those from ${inactive.name} stop months earlier, so its default is 0%.`;
   return employer.isCurrent
     ? 'Their payslips overlap, so this looks like a second job and both are counted. If one has ended, set it to 0% on the Income tab.'
     : `Their regular pay periods overlap by less than ${MIN_CONCURRENT_DAYS} days, as after a change of job, so its default is 0%. Does the job with ${employer.name} continue? If so, include it on the Income tab.`;
@@ -88,7 +90,7 @@ function explainOtherEmployer(employer) {
 function createOtherEmployerFinding(employer, primary) {
   return createMismatchFinding(employer, 'other', {
     title: 'More than one employer',
-    message: `This document names ${employer.name}, and the main employer is ${primary.name}. ${explainOtherEmployer(employer)}`,
+    message: `This document names ${employer.name}, and the main employer is ${primary.name}. ${explainOtherEmployer(employer, primary)}`,
     // Stored decisions hold this value, so `isCurrent` in its place would reopen some.
     values: [employer.hasOverlappingPayslips],
     evidence: [primary, employer].map(named =>

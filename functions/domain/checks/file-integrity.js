@@ -14,6 +14,13 @@ const SIGNAL_LABELS = {
   coveredText: 'Covered figure',
   laterRevision: 'Changed page',
 };
+const ADJUSTMENT_EFFECT_TEXTS = {
+  reversed:
+    'They cancel out, so neither counts. If the pay was reissued, check that the new payslip is on file.',
+  added: 'The two count together as that period’s pay.',
+  ignored:
+    'It is not counted. Ask the employer what was paid for the period, and delete any payslip that was replaced.',
+};
 
 function describeChange({ hiddenText, visibleText }) {
   return hiddenText && visibleText
@@ -79,6 +86,14 @@ export function checkFileEdits({ documents }) {
   });
 }
 
+/** Either document can become the one that counts, so their flag is identified by both. */
+function getPairId(documents) {
+  return documents
+    .map(({ id }) => id)
+    .sort()
+    .join('_');
+}
+
 function createCopyFinding(copy, original) {
   return createFinding({
     code: 'duplicateDocument',
@@ -86,8 +101,7 @@ function createCopyFinding(copy, original) {
     title: 'Same file supplied twice',
     message: `${copy.fileName} is identical to ${original.fileName}, the ${lowerFirst(describeDocument(original).name)}. It was probably uploaded twice, and it counts once.`,
     document: copy,
-    // Either copy can become the one that counts, so the flag is identified by the pair.
-    subjects: [[copy.id, original.id].sort().join('_')],
+    subjects: [getPairId([copy, original])],
     values: [copy.sha256],
     evidence: [
       createEvidence(original, { label: 'Counted copy' }),
@@ -104,9 +118,9 @@ function createSamePeriodFinding({ duplicate, counted }) {
     code: 'duplicateDocument',
     severity: 'warning',
     title: 'Same pay period supplied twice',
-    message: `Two payslips cover ${describeDocument(counted).period}, with gross pay of ${formatCents(countedCents)} and ${formatCents(duplicateCents)}. One may be a reissue or a second copy. The period counts once, at the lower gross.`,
+    message: `Two payslips cover ${describeDocument(counted).period}, with gross pay of ${formatCents(countedCents)} and ${formatCents(duplicateCents)}. One may be a reissue or a second copy. The period counts once, at the lower gross. If that one is not the period’s real pay, delete it.`,
     document: duplicate,
-    subjects: [[duplicate.id, counted.id].sort().join('_')],
+    subjects: [getPairId([duplicate, counted])],
     values: [countedCents, duplicateCents],
     evidence: [counted, duplicate].map(payslip =>
       createFieldEvidence(payslip, 'grossPay'),
@@ -115,8 +129,32 @@ function createSamePeriodFinding({ duplicate, counted }) {
   });
 }
 
+function createAdjustmentFinding({ payslip, original, effect }) {
+  const payslips = [payslip, original].filter(Boolean);
+  const amounts = payslips.map(getGrossCents);
+  const adjustedPay = original
+    ? `the ${formatCents(amounts[1])} paid for ${describeDocument(original).period}`
+    : 'a pay that is not on file';
+  return createFinding({
+    code: 'duplicateDocument',
+    severity: 'warning',
+    title: effect === 'reversed' ? 'Pay was reversed' : 'Pay was adjusted',
+    message: `This payslip’s gross of ${formatCents(amounts[0])} looks like a payroll correction to ${adjustedPay}. ${ADJUSTMENT_EFFECT_TEXTS[effect]}`,
+    document: payslip,
+    subjects: [getPairId(payslips)],
+    values: amounts,
+    evidence: payslips.map(shown => createFieldEvidence(shown, 'grossPay')),
+  });
+}
+
 /** A repeated document would pass for a second pay period, which decides whether variable pay counts. */
-export function checkDuplicates({ suppliedDocuments, documents, periods }) {
+export function checkDuplicates({
+  suppliedDocuments,
+  documents,
+  employers,
+  periods,
+}) {
+  const adjustments = employers.flatMap(employer => employer.adjustments);
   const samePeriodPairs = periods.flatMap(period => period.duplicates);
   return summariseCheck({
     code: 'duplicateDocument',
@@ -131,6 +169,11 @@ export function checkDuplicates({ suppliedDocuments, documents, periods }) {
       );
       if (document.sha256 && original.fileKey !== document.fileKey)
         return createCopyFinding(document, original);
+
+      const adjustment = adjustments.find(
+        ({ payslip }) => payslip === document,
+      );
+      if (adjustment) return createAdjustmentFinding(adjustment);
 
       const pair = samePeriodPairs.find(
         ({ duplicate }) => duplicate === document,

@@ -11,7 +11,11 @@ import {
   createFinding,
 } from '../findings.js';
 import { formatDollars, formatPercentOf, roundToCents } from '../money.js';
-import { MAX_AVERAGED_CHANGE_PCT, getTrend } from './business-years.js';
+import {
+  MAX_AVERAGED_CHANGE_PCT,
+  findSharePct,
+  getTrend,
+} from './business-years.js';
 import { getBusinessYear, isProfitAndLoss } from './businesses.js';
 
 function describeYear(year) {
@@ -101,7 +105,7 @@ function findMissingYear(business, years) {
 function createUnauditedFinding(business, year) {
   const isShareAssumed =
     business.documents.every(isProfitAndLoss) &&
-    getNumber(year.document, 'ownershipPct') === null;
+    findSharePct(year.document, business) === null;
   const sentences = [
     `The ${describeYear(year)} comes from a profit and loss statement, as there is no tax return for that year. The return may not be lodged yet.`,
     !getText(year.document, 'periodEnd') &&

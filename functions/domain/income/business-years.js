@@ -5,7 +5,6 @@ import {
   getCents,
   getLines,
   getNumber,
-  isEntityReturn,
   sumAmounts,
 } from '../documents/index.js';
 import {
@@ -36,18 +35,27 @@ export function getBusinessCents(document, key) {
   return (getCents(document, fieldName) ?? 0) + sumAmounts(lines);
 }
 
-/** A profit and loss statement with no share of its own takes the latest return's. */
-function getSharePct(document, business) {
-  const latestReturn = business.documents.filter(isEntityReturn).at(-1);
-  const inheritedPct =
-    isProfitAndLoss(document) && latestReturn
-      ? getNumber(latestReturn, 'ownershipPct')
-      : null;
-  return getNumber(document, 'ownershipPct') ?? inheritedPct ?? 100;
+/**
+ * The applicant's share as entered, or null. A profit and loss statement with none takes the
+ * latest entered for its business up to its year, else the next. Of two for one year, the lower counts.
+ */
+export function findSharePct(document, business) {
+  const getSharePct = source => getNumber(source, 'ownershipPct');
+  if (getSharePct(document) !== null || !isProfitAndLoss(document))
+    return getSharePct(document);
+
+  const year = getBusinessYear(document);
+  const [nearest] = sortBy(
+    business.documents.filter(other => getSharePct(other) !== null),
+    other => getBusinessYear(other) > year,
+    other => Math.abs(getBusinessYear(other) - year),
+    getSharePct,
+  );
+  return nearest ? getSharePct(nearest) : null;
 }
 
 function buildYear(context, business, document) {
-  const sharePct = getSharePct(document, business);
+  const sharePct = findSharePct(document, business) ?? 100;
   const getShare = key =>
     applyPercent(getBusinessCents(document, key), sharePct);
   const net = getShare('businessNet');

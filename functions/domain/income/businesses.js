@@ -95,6 +95,13 @@ function groupEntityReturns(returns) {
   );
 }
 
+/** An employee's return can print 0 in the business boxes. */
+function hasTrading(taxReturn) {
+  return ['businessNet', 'businessIncome'].some(name =>
+    getCents(taxReturn, name),
+  );
+}
+
 /** A person has one ABN and reports all sole trading in one figure, so their own returns are one business. */
 function groupReturns(documents) {
   const entityGroups = groupBy(
@@ -102,12 +109,9 @@ function groupReturns(documents) {
     document => document.subtype,
   ).flatMap(groupEntityReturns);
   const individualReturns = documents.filter(isIndividualReturn);
-  // An employee's return can print 0 in the business boxes.
-  const isTrading = individualReturns.some(
-    document =>
-      getCents(document, 'businessNet') || getCents(document, 'businessIncome'),
-  );
-  return isTrading ? [individualReturns, ...entityGroups] : entityGroups;
+  return individualReturns.some(hasTrading)
+    ? [individualReturns, ...entityGroups]
+    : entityGroups;
 }
 
 /**
@@ -184,6 +188,9 @@ export function listBusinesses(allDocuments) {
     addProfitAndLoss,
     groupReturns(figureDocuments),
   );
+  const returnsWithoutTrading = allDocuments.filter(
+    document => isIndividualReturn(document) && !hasTrading(document),
+  );
 
   return groups.map(documents => {
     const returns = documents.filter(document => !isProfitAndLoss(document));
@@ -191,9 +198,7 @@ export function listBusinesses(allDocuments) {
       listBusinessNames,
     );
     const isSoleTrader = documents.some(isIndividualReturn);
-    const ownReturns = isSoleTrader
-      ? allDocuments.filter(isIndividualReturn)
-      : [];
+    const ownReturns = isSoleTrader ? returnsWithoutTrading : [];
     const latestYear = Math.max(
       ...[...groups.flat(), ...ownReturns].map(getBusinessYear).filter(Boolean),
     );

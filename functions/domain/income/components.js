@@ -1,5 +1,6 @@
 import { applyPercent, formatDollars, roundToCents } from '../money.js';
 import { POLICY_CATEGORY_LABELS } from '../policies/index.js';
+import { getComponentId } from './source-keys.js';
 
 // Policy keys are finer than the stored IncomeComponent categories.
 const CATEGORY_BY_KEY = {
@@ -42,7 +43,7 @@ export function resolveInclusion(
   { applicant, policy },
   { sourceKeys, key, exclusionReason = null, isLoss = false },
 ) {
-  const aliasIds = sourceKeys.map(sourceKey => `${sourceKey}_${key}`);
+  const aliasIds = sourceKeys.map(sourceKey => getComponentId(sourceKey, key));
   const overridePcts = aliasIds
     .map(id => applicant.inclusionOverrides?.[id])
     .filter(pct => pct != null);

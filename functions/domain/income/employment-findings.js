@@ -1,8 +1,11 @@
-import { countPeriodDays } from '../dates.js';
+import { formatAbn } from '../abn.js';
+import { listUnique } from '../collections.js';
+import { countPeriodDays, formatDate } from '../dates.js';
 import {
   FREQUENCY_LABELS,
   LINE_CATEGORY_LABELS,
   PERIODS_PER_YEAR,
+  getText,
 } from '../documents/index.js';
 import {
   createEvidence,
@@ -101,5 +104,41 @@ export function findFrequencyMismatch({ payslip, frequency }) {
     fieldNames,
     values: [frequency, dayCount],
     evidence: fieldNames.map(name => createFieldEvidence(payslip, name)),
+  });
+}
+
+export function createInactiveJobFinding({ name, sourceKeys, inactivity }) {
+  const { lastPeriod, latestPeriodOnFile } = inactivity;
+  return createFinding({
+    code: 'jobInactive',
+    severity: 'info',
+    title: 'Job may have ended',
+    message: `Pay from ${name} stops on ${formatDate(lastPeriod.periodEnd)}, and another job’s runs to ${formatDate(latestPeriodOnFile.periodEnd)}, so its default is 0%. Does this job continue? If so, add a recent payslip or include it on the Income tab.`,
+    document: lastPeriod.payslip,
+    subjects: sourceKeys,
+    fieldNames: ['periodEnd'],
+    values: [lastPeriod.periodEnd],
+    evidence: [lastPeriod, latestPeriodOnFile].map(({ payslip }) =>
+      createFieldEvidence(payslip, 'periodEnd'),
+    ),
+  });
+}
+
+/** A finding when payslips that name no employer were counted with `employer`, else null. */
+export function findAssumedEmployer({ name, sourceKeys, assumedDocuments }) {
+  const payslips = assumedDocuments.filter(({ kind }) => kind === 'payslip');
+  if (payslips.length === 0) return null;
+
+  const abns = payslips.map(payslip => getText(payslip, 'employerAbn'));
+  return createFinding({
+    code: 'employerAssumed',
+    severity: 'info',
+    title: 'Employer name not found',
+    message: `This payslip shows ABN ${formatAbn(abns[0])} and no employer name, and is counted as one job with ${name}. Is it from another employer? If so, enter that employer’s name.`,
+    document: payslips[0],
+    subjects: sourceKeys,
+    fieldNames: ['employerName'],
+    values: listUnique(abns).sort(),
+    evidence: [createFieldEvidence(payslips[0], 'employerAbn')],
   });
 }

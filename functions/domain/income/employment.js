@@ -7,8 +7,10 @@ import { appendStep } from './annualise.js';
 import { calculateBase } from './base-pay.js';
 import {
   createBaseVariesFinding,
+  createInactiveJobFinding,
   createNotItemisedFinding,
   createSinglePeriodFinding,
+  findAssumedEmployer,
   findFrequencyMismatch,
 } from './employment-findings.js';
 import { describePayItems } from './pay-items.js';
@@ -147,6 +149,8 @@ export function assessEmployer(employer, policy) {
     findings: [
       ...results.flatMap(result => result.findings),
       ...periods.map(findFrequencyMismatch),
+      employer.inactivity && createInactiveJobFinding(employer),
+      findAssumedEmployer(employer),
     ].filter(Boolean),
   };
 }

@@ -1,7 +1,7 @@
 import { getCents, getText, isEntityReturn } from '../documents/index.js';
 import { createFinding } from '../findings.js';
 import { getBusinessYear, isFullYear, isProfitAndLoss } from './businesses.js';
-import { listEmployerKeys } from './employers.js';
+import { listEmployerKeys } from './employer-groups.js';
 import { getPaidOn, hasEarnings } from './payslip.js';
 
 const isPayslip = document => document.kind === 'payslip';

@@ -1,5 +1,9 @@
 import { groupBy, groupBySharedKeys, sortBy, sumBy } from '../collections.js';
-import { addCalendarDays, countDaysBetween } from '../dates.js';
+import {
+  addCalendarDays,
+  countDaysBetween,
+  countSharedDays,
+} from '../dates.js';
 import { PERIODS_PER_YEAR, getText, isVerified } from '../documents/index.js';
 import {
   EARNING_CATEGORIES,
@@ -15,7 +19,7 @@ import { assignPeriodEnds } from './period-assignment.js';
 // Month lengths and moved pay days vary the distance between periods; a skipped period doubles it.
 const MAX_CONSECUTIVE_DISTANCE_RATIO = 1.5;
 
-/** Payslips with no base repeat each other when the amount, or the pay date and categories, are equal. */
+/** Off-cycle payslips repeat each other when the amount, or the pay date and categories, are equal. */
 function groupOffCycleVersions(payslips) {
   return groupBySharedKeys(payslips, payslip => [
     `${getTotalEarningCents(payslip)}`,
@@ -38,11 +42,27 @@ function sortByLowestGross(payslips) {
   );
 }
 
-function buildPayPeriod(periodEnd, suppliedPayslips) {
-  const sorted = sortByLowestGross(suppliedPayslips);
+/** An adjustment to a higher version of the pay does not apply to the first, which counts. */
+function listAdjustingPayslips(versions, adjustments) {
+  return adjustments
+    .filter(
+      ({ original, effect }) =>
+        effect === 'added' &&
+        versions.includes(original) &&
+        getTotalEarningCents(original) === getTotalEarningCents(versions[0]),
+    )
+    .map(({ payslip }) => payslip);
+}
+
+function buildPayPeriod(periodEnd, ordinaryPayslips, adjustments) {
+  const sorted = sortByLowestGross(ordinaryPayslips);
+  const regularVersions = sorted.filter(hasBase);
   const versionGroups = [
-    sorted.filter(hasBase),
+    regularVersions,
     ...groupOffCycleVersions(sorted.filter(payslip => !hasBase(payslip))),
+    ...groupOffCycleVersions(
+      listAdjustingPayslips(regularVersions, adjustments),
+    ),
   ]
     .filter(versions => versions.length > 0)
     .map(sortByLowestGross);
@@ -79,17 +99,26 @@ function buildPayPeriod(periodEnd, suppliedPayslips) {
 
 /**
  * Groups one employer's dated payslips into pay periods, oldest first. In each,
- * `payslip` is the regular payslip, `payslips` adds its off-cycle pays, and
- * `duplicates` are the versions that do not count.
+ * `payslip` is the regular payslip, `payslips` adds its off-cycle pays and
+ * adjustments, and `duplicates` are the versions that do not count.
+ *
+ * @param adjustments The output of `listPayAdjustments` for `payslips`.
  */
-export function listPayPeriods(payslips) {
+export function listPayPeriods(payslips, adjustments = []) {
+  const excludedPayslips = adjustments.flatMap(
+    ({ payslip, original, effect }) =>
+      effect === 'reversed' ? [payslip, original] : [payslip],
+  );
   const periods = groupBy(
-    assignPeriodEnds(payslips),
+    assignPeriodEnds(
+      payslips.filter(payslip => !excludedPayslips.includes(payslip)),
+    ),
     entry => entry.periodEnd,
   ).map(entries =>
     buildPayPeriod(
       entries[0].periodEnd,
       entries.map(entry => entry.payslip),
+      adjustments,
     ),
   );
   return sortBy(periods, period => period.periodEnd);
@@ -97,7 +126,20 @@ export function listPayPeriods(payslips) {
 
 /** False for a lone bonus, commission or termination payslip, which says nothing about the hours worked. */
 export function isRegularPeriod({ amounts, grossCents }) {
-  return grossCents === 0 || amounts.base !== 0 || amounts.overtime !== 0;
+  return grossCents === 0 || amounts.base !== 0 || amounts.overtime > 0;
+}
+
+/** The `{ periodStart, periodEnd }` that `periods`, oldest first, cover. */
+export function getDateSpan(periods) {
+  return {
+    periodStart: periods[0].periodStart,
+    periodEnd: periods.at(-1).periodEnd,
+  };
+}
+
+/** One shared day is no overlap: some payrolls print it as the end of a period and the start of the next. */
+export function isOverlapping(left, right) {
+  return countSharedDays(left, right) > 1;
 }
 
 /** True when no pay period is missing between the two. */

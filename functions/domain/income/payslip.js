@@ -27,6 +27,12 @@ export function getPrintedPeriod(payslip) {
   return periodStart && periodEnd ? { periodStart, periodEnd } : null;
 }
 
+/** False for an off-cycle payslip that prints no period, or only its own day. */
+export function hasOwnPeriod(payslip) {
+  const period = getPrintedPeriod(payslip);
+  return period !== null && period.periodStart < period.periodEnd;
+}
+
 /** The pay date, else the period end. It decides a payslip's age and financial year. */
 export function getPaidOn(payslip) {
   return getText(payslip, 'payDate') ?? getText(payslip, 'periodEnd');
@@ -74,6 +80,15 @@ export function hasEarnings(payslip) {
   return (
     getLines(payslip, 'earning').length > 0 ||
     getCents(payslip, 'grossPay') !== null
+  );
+}
+
+/** True for a payslip with the date and amount that a pay period needs. */
+export function isUsablePayslip(document) {
+  return (
+    document.kind === 'payslip' &&
+    getPaidOn(document) !== null &&
+    hasEarnings(document)
   );
 }
 

@@ -10,6 +10,7 @@ import {
   getPaidOn,
   getPrintedPeriod,
   hasBase,
+  hasOwnPeriod,
 } from './payslip.js';
 
 function getPeriodEnd(payslip) {
@@ -45,15 +46,13 @@ function findAdjacentPayslip(date, regularPayslips) {
   });
 }
 
-/** An off-cycle payslip often prints no period, or only its own day. */
 function findPayslipForOffCyclePay(payslip, regularPayslips) {
   const date = getPeriodEnd(payslip) ?? getPaidOn(payslip);
   const enclosing = regularPayslips.find(other => isInPeriod(date, other));
   if (enclosing) return enclosing;
-
-  const period = getPrintedPeriod(payslip);
-  const hasOwnPeriod = period !== null && countPeriodDays(period) > 1;
-  return hasOwnPeriod ? undefined : findAdjacentPayslip(date, regularPayslips);
+  return hasOwnPeriod(payslip)
+    ? undefined
+    : findAdjacentPayslip(date, regularPayslips);
 }
 
 function findRegularPayslip(payslip, regularPayslips) {

@@ -9,3 +9,12 @@ export function listIdentityKeys(abn, names) {
     ...names.flatMap(listOrganisationKeys).map(key => `name-${key}`),
   ];
 }
+
+export function getEmploymentSourceKey(identityKey) {
+  return `employment-${identityKey}`;
+}
+
+/** The id under which the override of one component of a source is stored. */
+export function getComponentId(sourceKey, componentKey) {
+  return `${sourceKey}_${componentKey}`;
+}

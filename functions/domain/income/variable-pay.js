@@ -7,7 +7,12 @@ import {
   sumWithoutAnnualising,
 } from './annualise.js';
 import { sumPayItemYtd } from './pay-items.js';
-import { hasGaps, listPayPeriods } from './pay-periods.js';
+import {
+  hasGaps,
+  isOverlapping,
+  isRegularPeriod,
+  listPayPeriods,
+} from './pay-periods.js';
 import { getEarningCents, hasBase } from './payslip.js';
 import { countPaysElapsed } from './year-to-date.js';
 
@@ -74,16 +79,29 @@ function listCommissionPeriods(periods) {
     : periods;
 }
 
+/** A bonus or commission payslip for days that regular payslips cover would count those days twice in an average. */
+function listAveragedPeriods(periods, category) {
+  const regularPeriods = periods.filter(isRegularPeriod);
+  return periods.filter(
+    period =>
+      isRegularPeriod(period) ||
+      period.amounts[category] !== 0 ||
+      regularPeriods.every(regular => !isOverlapping(period, regular)),
+  );
+}
+
 /**
  * Annualises one earnings category other than base.
  *
  * @returns {import('./annualise.js').Calculation}
  */
 export function calculateVariablePay(employer, category, policy) {
-  const periods =
+  const periods = listAveragedPeriods(
     category === 'commission'
       ? listCommissionPeriods(employer.countedPeriods)
-      : employer.countedPeriods;
+      : employer.countedPeriods,
+    category,
+  );
   const getCents = period => period.amounts[category];
   if (isOneOffPay(periods, category)) {
     return sumWithoutAnnualising(periods, getCents);

@@ -1,7 +1,7 @@
 import {
   assessFile,
-  findCheck,
   findFinding,
+  getCheckStatus,
 } from '../../../support/assessment.js';
 import {
   OCR_PAGES,
@@ -15,10 +15,6 @@ import {
   buildPayslip,
   buildTaxReturn,
 } from '../../../support/builders.js';
-
-function getStatus(code, documents, options) {
-  return findCheck(assessFile(documents, options), code).status;
-}
 
 test('runs no check on an empty file', () => {
   expect(new Set(assessFile([]).checks.map(check => check.status))).toEqual(
@@ -43,9 +39,9 @@ describe('employer', () => {
     [{ employerName: null, abn: OTHER_EMPLOYER.employerAbn }, 'flagged'],
     [{ employerName: 'Raman Joinery', type: 'soleTrader' }, 'notRun'],
   ])('reports an applicant recorded with %j as %s', (applicant, status) => {
-    expect(getStatus('employerMismatch', [buildPayslip()], { applicant })).toBe(
-      status,
-    );
+    expect(
+      getCheckStatus('employerMismatch', [buildPayslip()], { applicant }),
+    ).toBe(status);
   });
 });
 
@@ -75,7 +71,7 @@ describe('name', () => {
     ['Ms Raman', 'notRun'],
   ])('reports a statement in the name %j as %s', (accountName, status) => {
     expect(
-      getStatus('nameMismatch', [
+      getCheckStatus('nameMismatch', [
         buildBankStatement({ fields: { accountName } }),
       ]),
     ).toBe(status);
@@ -87,7 +83,7 @@ describe('name', () => {
     });
 
     expect(
-      getStatus('nameMismatch', [buildCompanyReturn(), statement], {
+      getCheckStatus('nameMismatch', [buildCompanyReturn(), statement], {
         applicant: SOLE_TRADER,
       }),
     ).toBe('passed');
@@ -102,7 +98,7 @@ test.each([
   'reports base of %i cents against a letter’s 300000 a fortnight as %s',
   (baseCents, status) => {
     expect(
-      getStatus('salaryMismatch', [
+      getCheckStatus('salaryMismatch', [
         buildPayslip({ baseCents }),
         buildEmploymentLetter(),
       ]),
@@ -123,7 +119,7 @@ test.each([
       buildTaxReturn({ subtype: 'noticeOfAssessment', fields }),
     ];
 
-    expect(getStatus('taxableIncomeMismatch', documents)).toBe(status);
+    expect(getCheckStatus('taxableIncomeMismatch', documents)).toBe(status);
   },
 );
 
@@ -147,7 +143,7 @@ describe('balances', () => {
 
   test('flags a closing balance that does not follow', () => {
     expect(
-      getStatus('balanceMismatch', [
+      getCheckStatus('balanceMismatch', [
         buildBankStatement({
           transactions,
           fields: { closingBalance: 304_301 },
@@ -160,12 +156,12 @@ describe('balances', () => {
     const statement = buildBankStatement({ transactions });
     statement.transactions.reverse();
 
-    expect(getStatus('balanceMismatch', [statement])).toBe('passed');
+    expect(getCheckStatus('balanceMismatch', [statement])).toBe('passed');
   });
 
   test('accepts rows that print no balance', () => {
     expect(
-      getStatus('balanceMismatch', [
+      getCheckStatus('balanceMismatch', [
         buildBankStatement({
           transactions: [{ balanceCents: null }, ...transactions],
         }),
@@ -179,7 +175,7 @@ describe('balances', () => {
     });
     statement.transactions.push(statement.transactions.shift());
 
-    expect(getStatus('balanceMismatch', [statement])).toBe('passed');
+    expect(getCheckStatus('balanceMismatch', [statement])).toBe('passed');
   });
 
   test('does not run on an uncertain OCR reading', () => {
@@ -191,7 +187,7 @@ describe('balances', () => {
       ],
     });
 
-    expect(getStatus('balanceMismatch', [statement])).toBe('notRun');
+    expect(getCheckStatus('balanceMismatch', [statement])).toBe('notRun');
   });
 });
 
@@ -207,9 +203,9 @@ describe('file edits', () => {
   });
 
   test('does not run on a photo', () => {
-    expect(getStatus('fileEdited', [buildPayslip({ pages: OCR_PAGES })])).toBe(
-      'notRun',
-    );
+    expect(
+      getCheckStatus('fileEdited', [buildPayslip({ pages: OCR_PAGES })]),
+    ).toBe('notRun');
   });
 });
 
@@ -231,5 +227,5 @@ test.each([
   const payslip = buildPayslip();
   payslip.fields.grossPay = buildField('grossPay', 300_000, overrides);
 
-  expect(getStatus('lowConfidence', [payslip])).toBe(status);
+  expect(getCheckStatus('lowConfidence', [payslip])).toBe(status);
 });

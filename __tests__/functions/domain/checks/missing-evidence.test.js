@@ -21,7 +21,7 @@ test.each([
 
 test.each([
   ['totalsMismatch', 'earnings lines', { fields: { grossPay: 300_000 } }],
-  ['withholdingLow', 'taxable pay', { baseCents: -50_000 }],
+  ['withholdingLow', 'taxable pay', { fields: { grossPay: 0 } }],
   ['superLow', 'base', { bonusCents: 500_000, fields: { superannuation: 0 } }],
 ])('does not run %s on a payslip with no %s', (code, description, options) => {
   const result = assessFile([buildPayslip({ baseCents: 0, ...options })]);

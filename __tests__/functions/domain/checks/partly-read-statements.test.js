@@ -1,4 +1,4 @@
-import { assessFile, findCheck } from '../../../support/assessment.js';
+import { getCheckStatus } from '../../../support/assessment.js';
 import { buildBankStatement, buildPayslip } from '../../../support/builders.js';
 
 // The only credit is not the payslip's net pay.
@@ -7,8 +7,7 @@ function getDepositStatus(confidences) {
     confidences,
     transactions: [{ amountCents: 270_000 }],
   });
-  return findCheck(assessFile([buildPayslip(), statement]), 'depositMissing')
-    .status;
+  return getCheckStatus('depositMissing', [buildPayslip(), statement]);
 }
 
 test('does not call a deposit missing from a partly read statement', () => {

@@ -1,5 +1,5 @@
 import { calculateWithholdingCents } from '../../../../functions/domain/checks/ato-rates.js';
-import { assessFile, findCheck } from '../../../support/assessment.js';
+import { assessFile, getCheckStatus } from '../../../support/assessment.js';
 import {
   OCR_PAGES,
   buildLine,
@@ -13,13 +13,13 @@ const SACRIFICE = buildLine({
   amountCents: 100_000,
 });
 
-function getStatus(code, options) {
-  return findCheck(assessFile([buildPayslip(options)]), code).status;
+function getPayslipStatus(code, options) {
+  return getCheckStatus(code, [buildPayslip(options)]);
 }
 
 describe('totals', () => {
   test('awaits an uncertain earnings line that stands in for an unprinted gross', () => {
-    const status = getStatus('totalsMismatch', {
+    const status = getPayslipStatus('totalsMismatch', {
       baseCents: 0,
       lines: [
         buildLine({ category: 'base', amountCents: 800_000, confidence: 0.5 }),
@@ -39,7 +39,7 @@ describe('totals', () => {
     [{ netPay: null }, 'notRun'],
     [{ taxWithheld: null }, 'notRun'],
   ])('reports %j as %s', (fields, status) => {
-    expect(getStatus('totalsMismatch', { fields })).toBe(status);
+    expect(getPayslipStatus('totalsMismatch', { fields })).toBe(status);
   });
 
   test('subtracts deductions, adds reimbursements and counts a study loan once', () => {
@@ -50,16 +50,19 @@ describe('totals', () => {
     ];
 
     expect(
-      getStatus('totalsMismatch', { lines, fields: { netPay: 115_000 } }),
+      getPayslipStatus('totalsMismatch', {
+        lines,
+        fields: { netPay: 115_000 },
+      }),
     ).toBe('passed');
   });
 
   test('accepts a gross printed after salary sacrifice', () => {
     const fields = { grossPay: 200_000, taxWithheld: 30_000, netPay: 170_000 };
 
-    expect(getStatus('totalsMismatch', { lines: [SACRIFICE], fields })).toBe(
-      'passed',
-    );
+    expect(
+      getPayslipStatus('totalsMismatch', { lines: [SACRIFICE], fields }),
+    ).toBe('passed');
   });
 
   test.each([
@@ -80,7 +83,7 @@ describe('totals', () => {
 
   test('flags a wrong net on a text page at any confidence', () => {
     expect(
-      getStatus('totalsMismatch', {
+      getPayslipStatus('totalsMismatch', {
         fields: { netPay: 270_000 },
         confidences: { netPay: 0.5 },
       }),
@@ -109,9 +112,9 @@ describe('withholding', () => {
     [47_840, 'passed'],
     [47_839, 'flagged'],
   ])('reports %i cents against 59800 as %s', (taxWithheld, status) => {
-    expect(getStatus('withholdingLow', { fields: { taxWithheld } })).toBe(
-      status,
-    );
+    expect(
+      getPayslipStatus('withholdingLow', { fields: { taxWithheld } }),
+    ).toBe(status);
   });
 
   test.each([
@@ -119,7 +122,7 @@ describe('withholding', () => {
     [2200, 'flagged'],
   ])('reports %i cents against 4200 as %s', (taxWithheld, status) => {
     expect(
-      getStatus('withholdingLow', {
+      getPayslipStatus('withholdingLow', {
         baseCents: 100_000,
         fields: { taxWithheld },
       }),
@@ -128,7 +131,7 @@ describe('withholding', () => {
 
   test('uses gross after pre-tax deductions', () => {
     expect(
-      getStatus('withholdingLow', {
+      getPayslipStatus('withholdingLow', {
         lines: [SACRIFICE],
         fields: { taxWithheld: 27_600 },
       }),
@@ -141,7 +144,10 @@ describe('withholding', () => {
     { periodEnd: '2027-07-11' },
   ])('does not run with %j', options => {
     expect(
-      getStatus('withholdingLow', { ...options, fields: { taxWithheld: 0 } }),
+      getPayslipStatus('withholdingLow', {
+        ...options,
+        fields: { taxWithheld: 0 },
+      }),
     ).toBe('notRun');
   });
 });
@@ -152,12 +158,14 @@ describe('super', () => {
     [28_799, 'flagged'],
     [null, 'notRun'],
   ])('reports %j cents against 36000 as %s', (superannuation, status) => {
-    expect(getStatus('superLow', { fields: { superannuation } })).toBe(status);
+    expect(getPayslipStatus('superLow', { fields: { superannuation } })).toBe(
+      status,
+    );
   });
 
   test('expects none on overtime', () => {
     expect(
-      getStatus('superLow', {
+      getPayslipStatus('superLow', {
         overtimeCents: 200_000,
         fields: { superannuation: 36_000 },
       }),
@@ -166,7 +174,7 @@ describe('super', () => {
 
   test('does not run above the contribution cap', () => {
     expect(
-      getStatus('superLow', {
+      getPayslipStatus('superLow', {
         baseCents: 1_500_000,
         fields: { superannuation: 0 },
       }),

@@ -1,17 +1,13 @@
 import {
   assessFile,
-  findCheck,
   findFinding,
+  getCheckStatus,
 } from '../../../support/assessment.js';
 import {
   buildEmploymentLetter,
   buildFortnights,
   buildPayslip,
 } from '../../../support/builders.js';
-
-function getStatus(code, documents) {
-  return findCheck(assessFile(documents), code).status;
-}
 
 describe('agreement with pays elapsed', () => {
   // 2 Dec 2026 is the twelfth fortnightly pay date from 1 July.
@@ -23,7 +19,7 @@ describe('agreement with pays elapsed', () => {
     [null, 'notRun'],
   ])('reports %j cents against 3600000 as %s', (ytdGross, status) => {
     expect(
-      getStatus('ytdMismatch', [buildPayslip({ fields: { ytdGross } })]),
+      getCheckStatus('ytdMismatch', [buildPayslip({ fields: { ytdGross } })]),
     ).toBe(status);
   });
 
@@ -36,7 +32,7 @@ describe('agreement with pays elapsed', () => {
     ['monthly', '2026-12-01', 6],
   ])('counts %s pay dates to %s as %i', (payFrequency, payDate, payCount) => {
     expect(
-      getStatus('ytdMismatch', [
+      getCheckStatus('ytdMismatch', [
         buildPayslip({
           payFrequency,
           payDate,
@@ -48,7 +44,7 @@ describe('agreement with pays elapsed', () => {
 
   test('puts a June period paid in July in the new financial year', () => {
     expect(
-      getStatus('ytdMismatch', [
+      getCheckStatus('ytdMismatch', [
         buildPayslip({
           periodEnd: '2026-06-28',
           fields: { ytdGross: 300_000 },
@@ -66,7 +62,7 @@ describe('agreement with pays elapsed', () => {
     });
 
     expect(
-      getStatus('ytdMismatch', [
+      getCheckStatus('ytdMismatch', [
         buildPayslip({ fields: { ytdGross } }),
         letter,
       ]),
@@ -75,7 +71,7 @@ describe('agreement with pays elapsed', () => {
 
   test('allows for pay in arrears when no pay date is printed', () => {
     expect(
-      getStatus('ytdMismatch', [
+      getCheckStatus('ytdMismatch', [
         buildPayslip({ payDate: null, fields: { ytdGross: 3_600_000 } }),
       ]),
     ).toBe('passed');
@@ -106,7 +102,7 @@ describe('continuity', () => {
     'reports an advance from 3300000 to %i cents as %s',
     (ytdGross, status) => {
       expect(
-        getStatus('ytdDiscontinuity', [
+        getCheckStatus('ytdDiscontinuity', [
           earlier,
           buildPayslip({ fields: { ytdGross } }),
         ]),
@@ -123,7 +119,7 @@ describe('continuity', () => {
     });
 
     expect(
-      getStatus('ytdDiscontinuity', [
+      getCheckStatus('ytdDiscontinuity', [
         earlier,
         bonus,
         buildPayslip({ fields: { ytdGross: 3_700_000 } }),
@@ -139,6 +135,6 @@ describe('continuity', () => {
       buildPayslip({ periodEnd, fields: { ytdGross: 300_000 } }),
     );
 
-    expect(getStatus('ytdDiscontinuity', documents)).toBe('notRun');
+    expect(getCheckStatus('ytdDiscontinuity', documents)).toBe('notRun');
   });
 });

@@ -1,10 +1,9 @@
 import {
   assessFile,
   findComponent,
-  findFinding,
+  getIncomeCents,
 } from '../../../support/assessment.js';
 import {
-  OTHER_EMPLOYER,
   buildCompanyReturn,
   buildFortnights,
   buildIncomeStatement,
@@ -12,8 +11,6 @@ import {
   buildPayslip,
   buildTaxReturn,
 } from '../../../support/builders.js';
-
-const getIncomeCents = documents => assessFile(documents).annualIncomeCents;
 
 test('counts a pay rise without its back pay', () => {
   const payslips = buildFortnights([
@@ -33,41 +30,6 @@ test('averages a casual’s weeks when some are not on file', () => {
   ].map(week => buildPayslip({ ...week, payFrequency: 'weekly' }));
 
   expect(getIncomeCents(payslips)).toBe(4_160_000);
-});
-
-describe('after a change of job', () => {
-  const payslips = [
-    buildPayslip({ periodEnd: '2026-10-18', fields: OTHER_EMPLOYER }),
-    ...buildFortnights([{}, {}], { baseCents: 340_000 }),
-  ];
-  const leavePayout = buildPayslip({
-    baseCents: 0,
-    otherCents: 500_000,
-    fields: OTHER_EMPLOYER,
-  });
-
-  test('a late leave payout does not keep the old job current', () => {
-    expect(getIncomeCents([...payslips, leavePayout])).toBe(8_840_000);
-  });
-
-  test('a bonus for the half year does not extend the new job back', () => {
-    const bonus = buildPayslip({
-      periodEnd: '2026-10-31',
-      baseCents: 0,
-      bonusCents: 500_000,
-      fields: { periodStart: '2026-05-01' },
-    });
-
-    expect(getIncomeCents([...payslips, bonus])).toBe(8_840_000);
-  });
-
-  test('the flag has the fingerprint that version 1.0.0 stored', () => {
-    const result = assessFile([...payslips, leavePayout]);
-
-    expect(findFinding(result, 'employerMismatch').fingerprint).toBe(
-      '["warning",true]',
-    );
-  });
 });
 
 test('multiplies monthly commission payslips by 12 beside fortnightly base', () => {
@@ -90,6 +52,18 @@ test('multiplies monthly commission payslips by 12 beside fortnightly base', () 
   );
 });
 
+test('does not dilute overtime with a bonus payslip for the same days', () => {
+  const bonus = buildPayslip({
+    periodEnd: '2026-11-30',
+    baseCents: 0,
+    bonusCents: 500_000,
+    fields: { periodStart: '2026-06-01' },
+  });
+  const payslips = buildFortnights([{}, {}], { overtimeCents: 30_000 });
+
+  expect(getIncomeCents([...payslips, bonus])).toBe(8_580_000);
+});
+
 test('leaves cashed-out leave out of an income statement’s base', () => {
   const statement = buildIncomeStatement({
     fields: { grossPay: 7_500_000 },
@@ -107,6 +81,16 @@ test('leaves out a former business that the applicant’s latest return does not
   ];
 
   expect(getIncomeCents(documents)).toBe(7_800_000);
+});
+
+test('keeps a business loss while the latest return shows turnover and no net', () => {
+  const documents = [
+    buildPayslip(),
+    buildTaxReturn({ financialYear: 2025, businessNetCents: -1_500_000 }),
+    buildTaxReturn({ fields: { businessIncome: 4_000_000 } }),
+  ];
+
+  expect(getIncomeCents(documents)).toBe(6_300_000);
 });
 
 test('counts a company whose return is a year behind the director’s own', () => {

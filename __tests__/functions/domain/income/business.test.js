@@ -161,6 +161,17 @@ describe('profit and loss statements', () => {
     expect(assessBusiness(documents).annualIncomeCents).toBe(17_000_000);
   });
 
+  test.each([
+    ['an earlier', [50, null]],
+    ['a later', [null, 50]],
+  ])('takes the ownership share of %s statement', (description, sharePcts) => {
+    const statements = sharePcts.map((ownershipPct, index) =>
+      buildProfitAndLoss({ financialYear: 2025 + index, ownershipPct }),
+    );
+
+    expect(assessBusiness(statements).annualIncomeCents).toBe(4_500_000);
+  });
+
   test('takes the ownership share of the company’s return', () => {
     const companyReturn = buildCompanyReturn({
       financialYear: 2025,

@@ -18,7 +18,7 @@ function applyEdits(document, changes) {
   return applyChanges(document, changesSchema.parse(changes));
 }
 
-function applyInTurn(document, ...saves) {
+function applyEditSequence(document, ...saves) {
   return saves.reduce(
     (current, changes) => applyEdits(current, changes).document,
     document,
@@ -58,7 +58,7 @@ describe('fields', () => {
   });
 
   test('keeps the engine’s value as the original after a second correction', () => {
-    const document = applyInTurn(
+    const document = applyEditSequence(
       buildPayslip(),
       { fields: { grossPay: '3100' } },
       { fields: { grossPay: '3200' } },
@@ -68,7 +68,7 @@ describe('fields', () => {
   });
 
   test('clears the corrected mark when the original is typed again', () => {
-    const document = applyInTurn(
+    const document = applyEditSequence(
       buildPayslip(),
       { fields: { grossPay: '3100' } },
       { fields: { grossPay: '3000' } },
@@ -206,7 +206,7 @@ describe('lines', () => {
     const payslip = buildPayslip();
     const [line] = payslip.lines;
 
-    const document = applyInTurn(
+    const document = applyEditSequence(
       payslip,
       { lines: [{ ...line, removed: true }] },
       { lines: [line] },
