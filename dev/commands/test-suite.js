@@ -11,13 +11,13 @@ async function runServerTests(filterArgs) {
   await Promise.all([startBackend(), startBundler('web')]);
   // Builds while other tests run. If it fails, the browser test reports the cause.
   buildWebBundle().catch(() => {});
-  return runProgram('npx', ['vitest', 'run', ...filterArgs]);
+  return runProgram('node_modules/.bin/vitest', ['run', ...filterArgs]);
 }
 
 async function runAppTests(filterArgs) {
   await startBackend();
   return runProgram('node', [
-    // React's development build allocates fast enough to fill V8's default young generation many times a second.
+    // React's development build allocates heavily, and a larger young generation is collected less often.
     '--max-semi-space-size=128',
     'node_modules/.bin/jest',
     ...filterArgs,

@@ -2,21 +2,22 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { createWriteStream, mkdirSync } from 'node:fs';
 import path from 'node:path';
+import { createInterface } from 'node:readline';
 import { SetupError } from './prerequisites.js';
 
 const INTERRUPTED_EXIT_CODE = 130;
 
-const runningServices = new Set();
+const runningProcesses = new Set();
 let shutdownPromise = null;
 
-async function stopService(child) {
+async function stopProcess(child) {
   const exitPromise = once(child, 'exit');
   child.kill('SIGINT');
   await exitPromise;
 }
 
 function shutDown(exitCode) {
-  shutdownPromise ??= Promise.all([...runningServices].map(stopService)).then(
+  shutdownPromise ??= Promise.all([...runningProcesses].map(stopProcess)).then(
     () => process.exit(exitCode),
   );
   return shutdownPromise;
@@ -42,9 +43,9 @@ export function startService({
     stdio: ['ignore', 'pipe', 'pipe'],
     detached: true,
   });
-  runningServices.add(child);
+  runningProcesses.add(child);
   child.once('exit', exitCode => {
-    runningServices.delete(child);
+    runningProcesses.delete(child);
     if (!shutdownPromise) {
       console.error(
         `${name} exited with code ${exitCode}. See ${path.relative('.', logFile)}`,
@@ -64,16 +65,24 @@ export function startService({
   });
 }
 
-/** Runs a program in the foreground and resolves with its exit code. */
-export async function runProgram(command, args) {
-  const [exitCode] = await once(
-    spawn(command, args, { stdio: 'inherit' }),
-    'exit',
-  );
+/** Runs a program, prints each line of its output after `linePrefix`, and resolves with its exit code. */
+export async function runProgram(command, args, { env, linePrefix = '' } = {}) {
+  const child = spawn(command, args, {
+    env: { ...process.env, ...env },
+    stdio: ['ignore', 'pipe', 'pipe'],
+  });
+  runningProcesses.add(child);
+  child.once('exit', () => runningProcesses.delete(child));
+  for (const input of [child.stdout, child.stderr]) {
+    createInterface({ input }).on('line', line =>
+      console.log(linePrefix + line),
+    );
+  }
+  const [exitCode] = await once(child, 'close');
   return exitCode ?? 1;
 }
 
-/** Runs a command's `main`, which may return an exit code. Every service stops when it ends, fails or is interrupted. */
+/** Runs a command's `main`, which may return an exit code. Every process that it started stops when it ends, fails or is interrupted. */
 export async function runCommand(main) {
   for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) {
     process.on(signal, () => shutDown(INTERRUPTED_EXIT_CODE));
