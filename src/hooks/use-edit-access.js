@@ -1,6 +1,6 @@
 import { useSession } from '../contexts/session-context';
 import { useIsOnline } from './use-is-online';
-import { usePlan } from './use-plan';
+import { useHasActivePlan } from './use-plan';
 
 function getDisabledReason({ applicant, isOwner, hasActivePlan, isOnline }) {
   if (!isOwner) {
@@ -16,7 +16,7 @@ function getDisabledReason({ applicant, isOwner, hasActivePlan, isOnline }) {
 export function useEditAccess(applicant) {
   const { user } = useSession();
   const isOnline = useIsOnline();
-  const hasActivePlan = usePlan().planStatus === 'active';
+  const hasActivePlan = useHasActivePlan();
   const isOwner = Boolean(applicant) && applicant.ownerId === user?.id;
   const disabledReason = getDisabledReason({
     applicant,

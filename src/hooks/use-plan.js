@@ -49,29 +49,40 @@ function getNote({ data, isError }, isSlow) {
   return isError ? `Can’t reach Attesta to check your plan.${suffix}` : null;
 }
 
-/** Returns the team's plan from PlanService. When that is slow, unreachable or refuses, `note` says so. */
-export function usePlan() {
+function usePlanQueryOptions() {
   const { planService } = useServices();
   const { user } = useSession();
-  const queryClient = useQueryClient();
   const queryKey = queryKeys.team(user?.teamId, 'plan');
-
-  // Each change of the Team record invalidates the plan, so the gate appears in an open app.
-  useTeam();
-  const query = useQuery({
+  return {
     queryKey,
     queryFn: user
       ? () => planService.getStatus(user.teamId).catch(convertRefusal)
       : skipToken,
     gcTime: getGcTime(queryKey),
     staleTime: 0,
-  });
+  };
+}
+
+/** Reads the plan that RootNavigator's `usePlan` keeps current. Unlike `usePlan`, it sends no request when it mounts. */
+export function useHasActivePlan() {
+  const { data } = useQuery({ ...usePlanQueryOptions(), enabled: false });
+  return data?.planStatus === 'active';
+}
+
+/** Returns the team's plan from PlanService. When that is slow, unreachable or refuses, `note` says so. */
+export function usePlan() {
+  const { planService } = useServices();
+  const queryClient = useQueryClient();
+  const queryOptions = usePlanQueryOptions();
+
+  // Each change of the Team record invalidates the plan, so the gate appears in an open app.
+  useTeam();
+  const query = useQuery(queryOptions);
   const refreshMutation = useMutation({
     mutationFn: () =>
       queryClient.prefetchQuery({
-        queryKey,
+        ...queryOptions,
         queryFn: () => planService.refresh().catch(convertRefusal),
-        staleTime: 0,
       }),
   });
   const isSlow = useIsSlow(query.isFetching);
