@@ -53,6 +53,19 @@ test.each([
     [{ bonusCents: 50_000 }, { bonusCents: 50_000 }],
     9_100_000,
   ],
+  [
+    'monthly commission on top of fortnightly base',
+    [
+      {
+        payFrequency: 'monthly',
+        periodEnd: '2026-10-31',
+        baseCents: 0,
+        commissionCents: 300_000,
+      },
+      {},
+    ],
+    11_400_000,
+  ],
 ])('counts %s in the payslips row', (description, optionsList, expected) => {
   const [payslipsRow] = listRows(buildFortnights(optionsList));
 

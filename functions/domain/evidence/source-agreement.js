@@ -12,13 +12,14 @@ import {
   getEarningCents,
   getPaidOn,
 } from '../income/payslip.js';
-import { isOneOffPay } from '../income/variable-pay.js';
+import { isOneOffPay, listAveragedPeriods } from '../income/variable-pay.js';
 import { countPaysElapsed, findYtdPayslip } from '../income/year-to-date.js';
 import {
   formatDollars,
   formatPercentOf,
   isWithinPercent,
   roundToCents,
+  sumExact,
 } from '../money.js';
 
 const TRACEABLE_STATUSES = ['matched', 'partial', 'missing'];
@@ -55,10 +56,19 @@ function annualisePayslips(periods) {
   const regularPeriods = periods.filter(
     period => getRegularCents(period) !== 0 || getOneOffCents(period) === 0,
   );
-  const regularAnnual =
-    regularPeriods.length > 0
-      ? annualiseAverage(regularPeriods, getRegularCents).annual
-      : Big(0);
+  const regularAnnual = sumExact(
+    EARNING_CATEGORIES.filter(
+      category =>
+        !categories.includes(category) &&
+        regularPeriods.some(period => period.amounts[category] !== 0),
+    ).map(
+      category =>
+        annualiseAverage(
+          listAveragedPeriods(regularPeriods, category),
+          period => period.amounts[category],
+        ).annual,
+    ),
+  );
   const oneOffCents = sumBy(periods, getOneOffCents);
   return { annual: regularAnnual.plus(oneOffCents), oneOffCents };
 }

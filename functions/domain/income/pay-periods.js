@@ -42,14 +42,15 @@ function sortByLowestGross(payslips) {
   );
 }
 
-/** An adjustment to a higher version of the pay does not apply to the first, which counts. */
+/** The first of `versions` counts, so an adjustment to a version with another base does not apply. */
 function listAdjustingPayslips(versions, adjustments) {
   return adjustments
     .filter(
       ({ original, effect }) =>
         effect === 'added' &&
         versions.includes(original) &&
-        getTotalEarningCents(original) === getTotalEarningCents(versions[0]),
+        getEarningCents(original, 'base') ===
+          getEarningCents(versions[0], 'base'),
     )
     .map(({ payslip }) => payslip);
 }

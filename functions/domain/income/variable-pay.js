@@ -79,14 +79,25 @@ function listCommissionPeriods(periods) {
     : periods;
 }
 
-/** A bonus or commission payslip for days that regular payslips cover would count those days twice in an average. */
-function listAveragedPeriods(periods, category) {
+/**
+ * The periods over which `category` is averaged. A bonus or commission period that
+ * runs beside the regular ones would count the same days twice.
+ */
+export function listAveragedPeriods(allPeriods, category) {
+  const periods =
+    category === 'commission' ? listCommissionPeriods(allPeriods) : allPeriods;
   const regularPeriods = periods.filter(isRegularPeriod);
+  const isInRegularCycle = period =>
+    regularPeriods.every(
+      regular =>
+        regular.frequency === period.frequency &&
+        !isOverlapping(period, regular),
+    );
   return periods.filter(
     period =>
       isRegularPeriod(period) ||
       period.amounts[category] !== 0 ||
-      regularPeriods.every(regular => !isOverlapping(period, regular)),
+      isInRegularCycle(period),
   );
 }
 
@@ -96,12 +107,7 @@ function listAveragedPeriods(periods, category) {
  * @returns {import('./annualise.js').Calculation}
  */
 export function calculateVariablePay(employer, category, policy) {
-  const periods = listAveragedPeriods(
-    category === 'commission'
-      ? listCommissionPeriods(employer.countedPeriods)
-      : employer.countedPeriods,
-    category,
-  );
+  const periods = listAveragedPeriods(employer.countedPeriods, category);
   const getCents = period => period.amounts[category];
   if (isOneOffPay(periods, category)) {
     return sumWithoutAnnualising(periods, getCents);
