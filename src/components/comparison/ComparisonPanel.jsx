@@ -2,8 +2,6 @@ import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import Check from 'lucide-react-native/icons/check';
 import Columns2 from 'lucide-react-native/icons/columns-2';
 import Plus from 'lucide-react-native/icons/plus';
-import Square from 'lucide-react-native/icons/square';
-import SquareCheck from 'lucide-react-native/icons/square-check';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
@@ -18,17 +16,16 @@ import { Banner } from '../ui/Banner';
 import { BottomSheet } from '../ui/BottomSheet';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
+import { CheckboxField } from '../ui/CheckboxField';
 import { EmptyState } from '../ui/EmptyState';
 import { FilterChip } from '../ui/FilterChip';
-import { Icon } from '../ui/Icon';
 import { ListCard } from '../ui/ListCard';
-import { ListRow } from '../ui/ListRow';
 import { StatusChip } from '../ui/StatusChip';
 import { Text } from '../ui/Text';
 import { ComparisonTable } from './ComparisonTable';
 
 /** Chooses among `items` and compares the chosen ones. `noun` is what the user calls an item. */
-export function ComparisonPanel({ items, noun }) {
+export function ComparisonPanel({ items, noun, onUpload }) {
   const [chosenIds, setChosenIds] = useState(null);
   const [isChoosing, setIsChoosing] = useState(false);
   const selectedItems = chosenIds
@@ -51,7 +48,14 @@ export function ComparisonPanel({ items, noun }) {
         isCentered
         icon={Columns2}
         title="Nothing to compare yet"
-        message={`Comparing needs at least two ${noun}s with figures. Upload more documents to see them side by side.`}
+        message={`Comparing needs at least two ${noun}s with figures.`}
+        action={
+          onUpload && {
+            label: 'Upload documents',
+            icon: Plus,
+            onPress: onUpload,
+          }
+        }
       />
     );
   }
@@ -94,27 +98,15 @@ export function ComparisonPanel({ items, noun }) {
         footer={<Button label="Done" onPress={() => setIsChoosing(false)} />}
       >
         <ListCard>
-          {items.map(item => {
-            const isSelected = selectedItems.includes(item);
-            return (
-              <ListRow
-                key={item.id}
-                role="checkbox"
-                aria-checked={isSelected}
-                size="compact"
-                title={item.period ?? item.title}
-                subtitle={item.period && item.title}
-                leading={
-                  <Icon
-                    icon={isSelected ? SquareCheck : Square}
-                    color={isSelected ? 'primary' : 'borderStrong'}
-                    size={22}
-                  />
-                }
-                onPress={() => toggleItem(item)}
-              />
-            );
-          })}
+          {items.map(item => (
+            <CheckboxField
+              key={item.id}
+              label={item.period ?? item.title}
+              description={item.period && item.title}
+              checked={selectedItems.includes(item)}
+              onChange={() => toggleItem(item)}
+            />
+          ))}
         </ListCard>
       </BottomSheet>
     </>

@@ -68,6 +68,7 @@ export function ComparisonTable({ comparison }) {
 
   const headerStyle = [
     styles.row,
+    hasTitles && styles.titledHeader,
     { height: (hasTitles ? TITLED_HEADER_HEIGHT : HEADER_HEIGHT) * scale },
   ];
   const rowStyle = [styles.row, styles.bodyRow, { height: ROW_HEIGHT * scale }];
@@ -113,13 +114,12 @@ export function ComparisonTable({ comparison }) {
           persistentScrollbar
           snapToInterval={columns.valueWidth}
           decelerationRate="fast"
-
           onContentSizeChange={() =>
             scrollRef.current?.scrollToEnd({ animated: false })
           }
           contentContainerStyle={styles.values}
         >
-          <View aria-hidden style={headerStyle}>
+          <View aria-hidden style={[headerStyle, styles.valueRow]}>
             {items.map(item => (
               <View key={item.id} style={valueStyle}>
                 {hasTitles && (
@@ -155,7 +155,7 @@ export function ComparisonTable({ comparison }) {
               key={row.key}
               accessible
               aria-label={describeRow(row)}
-              style={rowStyle}
+              style={[rowStyle, styles.valueRow]}
             >
               {row.values.map((cents, index) => (
                 <View
@@ -169,7 +169,10 @@ export function ComparisonTable({ comparison }) {
                 >
                   <Text
                     variant="bodySmall"
-                    weight={row.isTotal ? 'semibold' : 'regular'}
+                    weight={
+                      row.isTotal && cents !== null ? 'semibold' : 'regular'
+                    }
+                    color={cents === null ? 'textSecondary' : 'textPrimary'}
                     tabular
                     numberOfLines={1}
                   >
@@ -214,14 +217,14 @@ function describeChange({ differenceCents, percentText, isHighlighted }) {
 
 const useStyles = createThemedStyles(({ colors }) =>
   StyleSheet.create({
-    table: { flexDirection: 'row', paddingRight: spacing.xs },
-
+    table: { flexDirection: 'row' },
     pinned: { borderRightWidth: 1, borderRightColor: colors.border },
-    label: { flex: 1, paddingLeft: spacing.md },
+    label: { flex: 1, paddingLeft: spacing.md, paddingVertical: spacing.xs },
     values: { flexDirection: 'column', flexGrow: 1 },
     row: { flexDirection: 'row', alignItems: 'center' },
     bodyRow: { borderTopWidth: 1, borderTopColor: colors.border },
-
+    valueRow: { paddingRight: spacing.xs },
+    titledHeader: { alignItems: 'flex-end', paddingBottom: 6 },
     cell: {
       flexGrow: 1,
       alignItems: 'flex-end',

@@ -97,7 +97,7 @@ export function DocumentRow({ document, openFlags, access, onPress }) {
   const rowProps = {
     title: document.fileName,
     icon: KIND_ICONS[document.kind],
-    trailing: <StatusChip status={document.status} />,
+    badge: <StatusChip status={document.status} />,
     onPress,
   };
   if (isAnalysed(document)) {

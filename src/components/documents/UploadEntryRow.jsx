@@ -21,7 +21,7 @@ export function UploadEntryRow({ entry, onPress, onRetry }) {
   const rowProps = {
     title: entry.fileName,
     icon: KIND_ICONS[entry.kind],
-    trailing: <StatusChip status={entry.status} />,
+    badge: <StatusChip status={entry.status} />,
     onPress,
   };
   if (entry.status === 'uploading') {

@@ -1,20 +1,13 @@
 import { formatDollars } from '../../../functions/domain/money';
-import { Text } from '../ui/Text';
-import { ValueRow } from '../ui/ValueRow';
+import { ValueChangeRow } from '../ui/ValueChangeRow';
 
 /** The assessed income before and after a change that is not yet saved. */
 export function IncomeChangeRow({ fromCents, toCents }) {
   return (
-    <ValueRow
+    <ValueChangeRow
       label="Assessed income"
-      value={
-        <Text color="textSecondary" tabular>
-          {fromCents !== toCents && `${formatDollars(fromCents)} → `}
-          <Text weight="semibold" tabular>
-            {formatDollars(toCents)}
-          </Text>
-        </Text>
-      }
+      fromText={formatDollars(fromCents)}
+      toText={formatDollars(toCents)}
     />
   );
 }

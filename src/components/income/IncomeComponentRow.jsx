@@ -150,7 +150,7 @@ const useStyles = createThemedStyles(({ colors }) =>
       borderColor: colors.primary,
       backgroundColor: colors.primarySubtle,
     },
-    amount: { minWidth: 70 },
+    amount: { minWidth: 73 },
     steps: {
       gap: spacing.xs,
       marginBottom: spacing.xs,

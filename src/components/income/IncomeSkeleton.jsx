@@ -1,15 +1,14 @@
-import { radii } from '../../theme';
+import { HeroSkeleton } from '../ui/HeroSkeleton';
 import { SkeletonBlock } from '../ui/SkeletonBlock';
 import { SkeletonList } from '../ui/SkeletonList';
-
-const HERO_HEIGHT = 156;
 
 /** The loading state of a screen that starts with the annual total. */
 export function IncomeSkeleton() {
   return (
     <>
-      <SkeletonBlock height={HERO_HEIGHT} radius={radii.hero} />
-      <SkeletonList />
+      <HeroSkeleton height={156} />
+      <SkeletonBlock width={130} height={18} />
+      <SkeletonList rowCount={5} hasIcons={false} />
     </>
   );
 }

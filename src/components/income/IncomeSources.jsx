@@ -65,7 +65,7 @@ const useStyles = createThemedStyles(({ colors }) =>
       justifyContent: 'space-between',
       paddingHorizontal: spacing.card,
       paddingVertical: spacing.md,
-      backgroundColor: colors.background,
+      backgroundColor: colors.surfaceMuted,
     },
   }),
 );

@@ -6,11 +6,11 @@ import {
   formatDollars,
   subtractDisplayedDollars,
 } from '../../../functions/domain/money';
-import { describePolicy } from '../../../functions/domain/policies';
 import { useEditAccess } from '../../hooks/use-edit-access';
 import { useIsLargeText } from '../../hooks/use-is-large-text';
 import { usePolicies } from '../../hooks/use-policies';
 import { spacing } from '../../theme';
+import { PolicySettings } from '../team/PolicySettings';
 import { BottomSheet } from '../ui/BottomSheet';
 import { Card } from '../ui/Card';
 import { ConfirmActionSheet } from '../ui/ConfirmActionSheet';
@@ -18,7 +18,6 @@ import { ListCard } from '../ui/ListCard';
 import { SectionHeader } from '../ui/SectionHeader';
 import { StatusChip } from '../ui/StatusChip';
 import { Text } from '../ui/Text';
-import { ValueRow } from '../ui/ValueRow';
 import { IncomeChangeRow } from './IncomeChangeRow';
 
 /** The applicant's total under each lender policy. A card opens the policy's settings, where the owner can choose it. */
@@ -101,11 +100,7 @@ function PolicySheet({ file, policy, totalCents, currentCents, onClose }) {
       <ListCard>
         <IncomeChangeRow fromCents={currentCents} toCents={totalCents} />
       </ListCard>
-      <ListCard>
-        {describePolicy(policy).map(setting => (
-          <ValueRow key={setting.label} {...setting} />
-        ))}
-      </ListCard>
+      <PolicySettings policy={policy} currentPolicy={file.policy} />
     </>
   );
 

@@ -34,11 +34,13 @@ export function StoredIncome({ applicantQuery, componentsQuery, fallback }) {
         components={sortBy(components, ({ key }) => categoryOrder.indexOf(key))}
         annualIncomeCents={summary.annualIncomeCents}
       />
-      <Banner
-        tone="neutral"
-        icon={Lock}
-        message="Charts, deposits and changes need a connection."
-      />
+      {!componentsQuery.isRefreshing && (
+        <Banner
+          tone="neutral"
+          icon={Lock}
+          message="Charts, deposits and changes need a connection."
+        />
+      )}
     </>
   );
 }

@@ -74,6 +74,7 @@ export function Screen({
             contentContainerStyle={[
               screenContentStyle,
               styles.content,
+              footer && styles.aboveFooter,
               contentStyle,
             ]}
           >
@@ -100,5 +101,6 @@ const useStyles = createThemedStyles(({ colors }) =>
     screen: { flex: 1, backgroundColor: colors.background },
     body: { flex: 1 },
     content: { flexGrow: 1, gap: spacing.gap },
+    aboveFooter: { paddingBottom: spacing.lg },
   }),
 );

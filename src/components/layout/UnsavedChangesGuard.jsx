@@ -11,7 +11,7 @@ import { ConfirmSheet } from '../ui/ConfirmSheet';
 export function UnsavedChangesGuard({
   hasUnsavedChanges,
   onDiscard,
-  message = 'What you entered on this screen hasn’t been saved.',
+  message = 'What you entered here hasn’t been saved.',
 }) {
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState(null);

@@ -6,17 +6,18 @@ import { formatDayAndTime } from '../ui/time-format';
 
 const MARKER_SIZE = 10;
 
-/** One event on the audit timeline. */
+/** One event on the audit timeline. An automatic event is muted, so that people's actions stand out. */
 export function AuditEntry({ event, isLast }) {
   const styles = useStyles();
+  const isAutomatic = event.actorId === null;
   return (
     <View accessible style={styles.entry}>
       <View style={styles.rail}>
-        <View style={styles.marker} />
+        <View style={[styles.marker, isAutomatic && styles.mutedMarker]} />
         {!isLast && <View style={styles.connector} />}
       </View>
       <View style={[styles.texts, !isLast && styles.spacedTexts]}>
-        <Text variant="bodySmall" weight="semibold">
+        <Text variant="bodySmall" weight={isAutomatic ? 'regular' : 'semibold'}>
           {describeAuditEvent(event)}
         </Text>
         <Text variant="caption" color="textSecondary">
@@ -38,6 +39,7 @@ const useStyles = createThemedStyles(({ colors }) =>
       borderColor: colors.accent,
       borderRadius: radii.pill,
     },
+    mutedMarker: { borderColor: colors.borderStrong },
     connector: {
       flex: 1,
       width: 2,

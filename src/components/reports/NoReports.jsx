@@ -5,10 +5,10 @@ import {
   isVerified,
 } from '../../../functions/domain/documents';
 import { formatCount } from '../../../functions/domain/text';
+import { FileRow } from '../documents/FileRow';
 import { KIND_ICONS } from '../documents/kind-icons';
 import { EmptyState } from '../ui/EmptyState';
 import { ListCard } from '../ui/ListCard';
-import { ListRow } from '../ui/ListRow';
 import { StatusChip } from '../ui/StatusChip';
 
 const MAX_LISTED_DOCUMENTS = 2;
@@ -42,7 +42,7 @@ export function NoReports({ applicantId, documents, children }) {
           {awaitingDocuments.slice(0, MAX_LISTED_DOCUMENTS).map(document => {
             const { title, shortPeriod } = describeDocument(document);
             return (
-              <ListRow
+              <FileRow
                 key={document.id}
                 icon={KIND_ICONS[document.kind]}
                 title={title}

@@ -59,7 +59,7 @@ export function PackDocumentRow({
       title={title}
       subtitle={details.filter(Boolean).join(' · ')}
       onPress={onPress}
-      trailing={isSelected && <StatusChip tone="primary" label="Shown" />}
+      badge={isSelected && <StatusChip tone="primary" label="Shown" />}
     >
       {redaction && (
         <View style={styles.status}>

@@ -10,6 +10,7 @@ import { ListRow } from '../ui/ListRow';
 import { Text } from '../ui/Text';
 
 const SEVERITY_TONES = { info: 'info', warning: 'warning', risk: 'danger' };
+const CHEVRON_COLUMN_WIDTH = 30;
 
 /** The values behind a flag. Each opens its document's page, and the difference follows them. */
 export function FlagEvidence({ flag, documents, onOpen }) {
@@ -18,12 +19,13 @@ export function FlagEvidence({ flag, documents, onOpen }) {
   const tone = SEVERITY_TONES[flag.severity];
   if (flag.evidence.length === 0) return null;
 
+  const findDocument = ({ documentId }) =>
+    documents.filter(isAnalysed).find(({ id }) => id === documentId);
+
   return (
     <ListCard>
       {flag.evidence.map((evidence, index) => {
-        const document = documents
-          .filter(isAnalysed)
-          .find(({ id }) => id === evidence.documentId);
+        const document = findDocument(evidence);
         return (
           <ListRow
             key={index}
@@ -50,6 +52,7 @@ export function FlagEvidence({ flag, documents, onOpen }) {
           accessible
           style={[
             styles.difference,
+            flag.evidence.some(findDocument) && styles.alignedWithValues,
             { backgroundColor: colors[`${tone}Subtle`] },
           ]}
         >
@@ -73,4 +76,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.card,
     paddingVertical: 10,
   },
+  alignedWithValues: { paddingRight: spacing.card + CHEVRON_COLUMN_WIDTH },
 });

@@ -90,6 +90,7 @@ export function ReviewFooter({
               loading={save.isSaving}
               disabled={save.isConfirming}
               onPress={save.saveChanges}
+              style={styles.saveButton}
             />
           )}
         </View>
@@ -125,5 +126,6 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   fill: { flex: 1 },
   unsavedBar: { flexWrap: 'wrap', rowGap: 0, marginVertical: -spacing.sm },
+  saveButton: { marginRight: -spacing.sm },
   unsavedText: { flexGrow: 1, paddingVertical: spacing.sm },
 });

@@ -1,7 +1,7 @@
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import { StyleSheet, View } from 'react-native';
 import { useHaptics } from '../../hooks/use-haptics';
-import { radii, spacing } from '../../theme';
+import { createThemedStyles, radii, spacing } from '../../theme';
 import { BottomSheet } from '../ui/BottomSheet';
 import { Button } from '../ui/Button';
 import { PagePreview } from './PagePreview';
@@ -19,6 +19,7 @@ export function RowSheet({
   onClose,
   children,
 }) {
+  const styles = useStyles();
   const haptics = useHaptics();
 
   function applyRow(values) {
@@ -64,8 +65,16 @@ export function RowSheet({
   );
 }
 
-const styles = StyleSheet.create({
-  preview: { height: 80, overflow: 'hidden', borderRadius: radii.control },
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  button: { flexGrow: 1, minWidth: '45%' },
-});
+const useStyles = createThemedStyles(({ colors }) =>
+  StyleSheet.create({
+    preview: {
+      height: 80,
+      overflow: 'hidden',
+      borderWidth: 1,
+      borderColor: colors.border,
+      borderRadius: radii.control,
+    },
+    buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+    button: { flexGrow: 1, minWidth: '48%' },
+  }),
+);

@@ -2,6 +2,12 @@ import { formatCents } from '../../../functions/domain/money';
 import { findEarningsMismatch } from '../../../functions/domain/review';
 import { Banner } from '../ui/Banner';
 
+function describeRisk({ differenceCents }) {
+  return differenceCents
+    ? `See the ${formatCents(Math.abs(differenceCents))} difference`
+    : 'See the evidence behind this risk';
+}
+
 /** Under a document's totals: a correction that left gross pay and earnings apart, and each open risk. */
 export function TotalsNotices({
   document,
@@ -31,7 +37,7 @@ export function TotalsNotices({
             key={flag.id}
             tone="danger"
             title={flag.title}
-            message="See the evidence behind this risk"
+            message={describeRisk(flag)}
             onPress={() => onSelectFlag(flag)}
           />
         ))}

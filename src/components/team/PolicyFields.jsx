@@ -1,5 +1,5 @@
 import { useFormState, useWatch, get } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import {
   BUSINESS_METHOD_LABELS,
   POLICY_CATEGORY_LABELS,
@@ -86,45 +86,51 @@ export function PolicyFields({ control }) {
   );
 }
 
-// The input is too narrow for a message, so the row shows it under the label.
+// The input is too narrow for a message, so it goes under the row.
 function NumberRow({ control, name, label, description, unit }) {
   const isLargeText = useIsLargeText();
   const error = get(useFormState({ control, name }).errors, name);
 
   return (
-    <ListRow
-      size="compact"
-      title={label}
-      subtitle={error ? null : description}
-      trailing={
-        <FormTextField
-          control={control}
-          name={name}
-          showsErrorMessage={false}
-          accessibilityLabel={label}
-          inputMode="numeric"
-          maxLength={3}
-          selectTextOnFocus
-          trailing={
-            unit && (
-              <Text color="textSecondary" style={styles.unit}>
-                {unit}
-              </Text>
-            )
-          }
-          style={isLargeText ? styles.wideField : styles.field}
-          boxStyle={styles.box}
-          inputStyle={styles.input}
-        />
-      }
-    >
-      {error && <FieldError message={error.message} />}
-    </ListRow>
+    <>
+      <ListRow
+        size="compact"
+        title={label}
+        subtitle={description}
+        trailing={
+          <FormTextField
+            control={control}
+            name={name}
+            showsErrorMessage={false}
+            accessibilityLabel={label}
+            inputMode="numeric"
+            maxLength={3}
+            selectTextOnFocus
+            trailing={
+              unit && (
+                <Text color="textSecondary" style={styles.unit}>
+                  {unit}
+                </Text>
+              )
+            }
+            style={isLargeText ? styles.wideField : styles.field}
+            boxStyle={styles.box}
+            inputStyle={styles.input}
+          />
+        }
+      />
+      {error && (
+        <View style={styles.error}>
+          <FieldError message={error.message} />
+        </View>
+      )}
+    </>
   );
 }
 
 const styles = StyleSheet.create({
   sectionHeader: { marginBottom: -spacing.md },
+  error: { paddingHorizontal: spacing.card, paddingBottom: 10 },
   field: { width: 88 },
   wideField: { width: 140 },
   box: { minHeight: heights.touchTarget },

@@ -36,9 +36,9 @@ const useStyles = createThemedStyles(({ colors }) =>
     sheet: {
       position: 'absolute',
       borderWidth: 1,
-      borderColor: colors.border,
+      borderColor: colors.illustrationLine,
       borderRadius: 10,
-      backgroundColor: colors.surface,
+      backgroundColor: colors.illustrationPaper,
       boxShadow: shadows.card,
     },
     backSheet: {
@@ -57,7 +57,11 @@ const useStyles = createThemedStyles(({ colors }) =>
       paddingTop: 14,
       paddingLeft: 12,
     },
-    line: { height: 6, borderRadius: 3, backgroundColor: colors.border },
+    line: {
+      height: 6,
+      borderRadius: 3,
+      backgroundColor: colors.illustrationLine,
+    },
     titleLine: { width: 30, backgroundColor: colors.accent },
     badge: {
       position: 'absolute',

@@ -9,6 +9,7 @@ import { Text } from './Text';
 /**
  * An illustration, a title, a short explanation and one `action` (Button
  * props). `children` follow at full width. `isCentered` fills the free height.
+ * `isCompact` draws an icon tile for the illustration, as a short window does.
  */
 export function EmptyState({
   icon,
@@ -18,13 +19,14 @@ export function EmptyState({
   message,
   action,
   isCentered = false,
+  isCompact = false,
   style,
   children,
 }) {
   const canFitIllustration = useCanFitIllustration();
   return (
     <View style={[styles.container, isCentered && styles.centered, style]}>
-      {canFitIllustration ? (
+      {canFitIllustration && !isCompact ? (
         <DocumentIllustration icon={icon} tone={tone} />
       ) : (
         <IconTile

@@ -10,7 +10,8 @@ import { Text } from './Text';
 /**
  * A row of a ListCard: an `icon` tile or any `leading` view, the title, a
  * `subtitle` (text or nested Text), then `children`. `trailing` is part of the
- * row and moves under the text at large text sizes. `action` is a separate
+ * row; a `badge` sits beside the title alone, which leaves the subtitle the full
+ * width. Both move under the text at large text sizes. `action` is a separate
  * control, kept outside the row's own button so that screen readers reach it.
  * `size`: regular, or compact for menus.
  */
@@ -21,6 +22,7 @@ export function ListRow({
   icon,
   tone = 'primary',
   leading,
+  badge,
   trailing,
   action,
   showChevron = false,
@@ -33,6 +35,16 @@ export function ListRow({
   const isLargeText = useIsLargeText();
   const isCompact = size === 'compact';
 
+  const titleText = (
+    <Text
+      weight={isCompact ? 'medium' : 'semibold'}
+      color={titleColor}
+      numberOfLines={isLargeText ? 4 : 2}
+      style={styles.title}
+    >
+      {title}
+    </Text>
+  );
   const content = (
     <View style={[styles.content, styles[size], action && styles.beforeAction]}>
       {leading}
@@ -44,21 +56,25 @@ export function ListRow({
         />
       )}
       <View style={styles.texts}>
-        <Text
-          weight={isCompact ? 'medium' : 'semibold'}
-          color={titleColor}
-          numberOfLines={isLargeText ? 4 : 2}
-        >
-          {title}
-        </Text>
+        {badge && !isLargeText ? (
+          <View style={styles.titleRow}>
+            {titleText}
+            {badge}
+          </View>
+        ) : (
+          titleText
+        )}
         {subtitle ? (
           <Text variant="bodySmall" color="textSecondary">
             {subtitle}
           </Text>
         ) : null}
         {children}
-        {isLargeText && trailing && (
-          <View style={styles.stackedTrailing}>{trailing}</View>
+        {isLargeText && (badge || trailing) && (
+          <View style={styles.stackedTrailing}>
+            {badge}
+            {trailing}
+          </View>
         )}
       </View>
       {!isLargeText && trailing}
@@ -100,6 +116,16 @@ const styles = StyleSheet.create({
   compact: { minHeight: 52, paddingVertical: 10 },
   beforeAction: { paddingRight: spacing.xs },
   texts: { flex: 1, gap: 2 },
+  title: { flexShrink: 1 },
+  // The margin offsets a badge's extra height, so that rows stay equally tall.
+  titleRow: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.sm,
+    marginTop: -3,
+    marginBottom: -1,
+  },
   stackedTrailing: { alignItems: 'flex-start', marginTop: spacing.xs },
   action: { flexDirection: 'row', alignItems: 'center', paddingRight: 6 },
 });

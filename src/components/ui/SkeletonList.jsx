@@ -5,8 +5,8 @@ import { SkeletonBlock } from './SkeletonBlock';
 
 const TITLE_WIDTH_PERCENTS = [58, 48, 66, 60, 52];
 
-/** The loading state of a ListCard. `hasAvatars` makes the leading blocks round. */
-export function SkeletonList({ rowCount = 4, hasAvatars = false }) {
+/** The loading state of a ListCard. `hasAvatars` makes the icons' blocks round. */
+export function SkeletonList({ rowCount = 4, hasIcons = true, hasAvatars = false }) {
   return (
     <ListCard accessible role="progressbar" aria-label="Loading">
       {Array.from({ length: rowCount }, (_, index) => {
@@ -14,11 +14,13 @@ export function SkeletonList({ rowCount = 4, hasAvatars = false }) {
           TITLE_WIDTH_PERCENTS[index % TITLE_WIDTH_PERCENTS.length];
         return (
           <View key={index} style={styles.row}>
-            <SkeletonBlock
-              width={40}
-              height={40}
-              radius={hasAvatars ? radii.pill : radii.control}
-            />
+            {hasIcons && (
+              <SkeletonBlock
+                width={40}
+                height={40}
+                radius={hasAvatars ? radii.pill : radii.control}
+              />
+            )}
             <View style={styles.texts}>
               <SkeletonBlock width={`${titlePercent}%`} />
               <SkeletonBlock width={`${titlePercent + 12}%`} height={10} />
@@ -36,8 +38,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
+    height: 62,
     paddingHorizontal: spacing.card,
-    paddingVertical: 11,
   },
   texts: { flex: 1, gap: spacing.sm },
 });

@@ -74,13 +74,15 @@ export function CameraPageSheet({
         </>
       }
     >
-      <Image
-        accessible
-        aria-label={`Photo of page ${pageIndex + 1}`}
-        source={{ uri }}
-        resizeMode="contain"
-        style={[styles.preview, { height: height * PREVIEW_HEIGHT_FRACTION }]}
-      />
+      <View style={styles.preview}>
+        <Image
+          accessible
+          aria-label={`Photo of page ${pageIndex + 1}`}
+          source={{ uri }}
+          resizeMode="contain"
+          style={{ height: height * PREVIEW_HEIGHT_FRACTION }}
+        />
+      </View>
     </BottomSheet>
   );
 }
@@ -88,7 +90,7 @@ export function CameraPageSheet({
 const useStyles = createThemedStyles(({ colors }) =>
   StyleSheet.create({
     preview: {
-      width: '100%',
+      padding: spacing.md,
       borderRadius: radii.card,
       backgroundColor: colors.previewBackground,
     },

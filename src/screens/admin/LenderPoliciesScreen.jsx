@@ -4,12 +4,12 @@ import Scale from 'lucide-react-native/icons/scale';
 import { useState } from 'react';
 import {
   BUILT_IN_POLICIES,
-  describePolicy,
   STANDARD_POLICY,
 } from '../../../functions/domain/policies';
 import { ActionFooter } from '../../components/layout/ActionFooter';
 import { Screen } from '../../components/layout/Screen';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
+import { PolicySettings } from '../../components/team/PolicySettings';
 import { Banner } from '../../components/ui/Banner';
 import { BottomSheet } from '../../components/ui/BottomSheet';
 import { Button } from '../../components/ui/Button';
@@ -18,7 +18,6 @@ import { ListCard } from '../../components/ui/ListCard';
 import { ListRow } from '../../components/ui/ListRow';
 import { QueryState } from '../../components/ui/QueryState';
 import { SectionHeader } from '../../components/ui/SectionHeader';
-import { ValueRow } from '../../components/ui/ValueRow';
 import { useOfflineReason } from '../../hooks/use-offline-reason';
 import { usePolicies } from '../../hooks/use-policies';
 
@@ -87,11 +86,7 @@ export function LenderPoliciesScreen({ navigation }) {
             />
           }
         >
-          <ListCard>
-            {describePolicy(viewedPolicy).map(setting => (
-              <ValueRow key={setting.label} {...setting} />
-            ))}
-          </ListCard>
+          <PolicySettings policy={viewedPolicy} />
         </BottomSheet>
       )}
     </Screen>

@@ -8,6 +8,7 @@ import { SentInvitations } from '../../components/team/SentInvitations';
 import { TeamMenu } from '../../components/team/TeamMenu';
 import { TeamNameNotice } from '../../components/team/TeamNameNotice';
 import { CacheNote } from '../../components/ui/CacheNote';
+import { HeroSkeleton } from '../../components/ui/HeroSkeleton';
 import { QueryFallback } from '../../components/ui/QueryState';
 import { SectionHeader } from '../../components/ui/SectionHeader';
 import { SkeletonBlock } from '../../components/ui/SkeletonBlock';
@@ -17,7 +18,7 @@ import { useOfflineReason } from '../../hooks/use-offline-reason';
 import { usePlan } from '../../hooks/use-plan';
 import { useTeamInvitations } from '../../hooks/use-team-invitations';
 import { useTeamMembers } from '../../hooks/use-team-members';
-import { heights, radii } from '../../theme';
+import { heights } from '../../theme';
 
 function getInviteBlocker(plan, takenSeatCount) {
   if (plan.planStatus !== 'active') return 'Inviting needs an active plan.';
@@ -82,7 +83,7 @@ function TeamSections({ members, invitations }) {
 function TeamSkeleton() {
   return (
     <>
-      <SkeletonBlock height={134} radius={radii.hero} />
+      <HeroSkeleton height={134} />
       <SkeletonBlock width={130} height={18} />
       <SkeletonBlock height={heights.input} />
       <SkeletonBlock width={80} height={18} />

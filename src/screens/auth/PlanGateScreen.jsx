@@ -1,3 +1,4 @@
+import CloudOff from 'lucide-react-native/icons/cloud-off';
 import FolderLock from 'lucide-react-native/icons/folder-lock';
 import Lock from 'lucide-react-native/icons/lock';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
@@ -18,6 +19,7 @@ import { formatDayAndTime } from '../../components/ui/time-format';
 import { useSession } from '../../contexts/session-context';
 import { useMembership } from '../../hooks/use-membership';
 import { usePlan } from '../../hooks/use-plan';
+import { useReceivedInvitations } from '../../hooks/use-received-invitations';
 import { useTeam } from '../../hooks/use-team';
 import { spacing } from '../../theme';
 
@@ -44,6 +46,7 @@ export function PlanGateScreen({ navigation }) {
   const { data: team } = useTeam();
   const { ownApplicantCount } = useMembership();
   const plan = usePlan();
+  const hasInvitations = useReceivedInvitations().data?.length > 0;
 
   return (
     <AuthLayout>
@@ -61,7 +64,8 @@ export function PlanGateScreen({ navigation }) {
       <ReceivedInvitations />
       <WaitingUploadsBanner />
       <EmptyState
-        icon={Lock}
+        icon={plan.checkedAt ? Lock : CloudOff}
+        isCompact={hasInvitations}
         titleVariant="titleLarge"
         style={styles.status}
         {...GATE_TEXTS[plan.checkedAt ? plan.planStatus : 'unknown']}
@@ -79,6 +83,7 @@ export function PlanGateScreen({ navigation }) {
         )}
         <Button
           label="Refresh status"
+          variant={hasInvitations ? 'secondary' : 'primary'}
           icon={RefreshCw}
           loading={plan.isRefreshing}
           onPress={() => plan.refresh()}

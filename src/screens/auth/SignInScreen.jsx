@@ -55,6 +55,7 @@ export function SignInScreen({ navigation }) {
           control={form.control}
           name="email"
           label="Work email"
+          placeholder="you@brokerage.com.au"
           icon={Mail}
           inputMode="email"
           autoCapitalize="none"

@@ -9,6 +9,7 @@ import { AuditEntry } from '../../components/reports/AuditEntry';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { ListCardItem } from '../../components/ui/ListCardItem';
 import { QueryState } from '../../components/ui/QueryState';
+import { SkeletonList } from '../../components/ui/SkeletonList';
 import { useApplicant } from '../../hooks/use-applicant';
 import { useAuditEvents } from '../../hooks/use-audit-events';
 import { spacing } from '../../theme';
@@ -34,7 +35,10 @@ export function AuditTrailScreen({ route }) {
         />
       }
     >
-      <QueryState query={auditQuery}>
+      <QueryState
+        query={auditQuery}
+        skeleton={<SkeletonList rowCount={8} hasIcons={false} />}
+      >
         {events => (
           <FlashList
             data={[...events].reverse()}

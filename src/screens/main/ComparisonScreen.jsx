@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 import { getFullName } from '../../../functions/domain/applicants';
 import {
@@ -5,11 +6,13 @@ import {
   listPeriodItems,
 } from '../../../functions/domain/comparison';
 import { ComparisonPanel } from '../../components/comparison/ComparisonPanel';
+import { ComparisonSkeleton } from '../../components/comparison/ComparisonSkeleton';
 import { Screen } from '../../components/layout/Screen';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import { QueryState } from '../../components/ui/QueryState';
 import { SegmentedControl } from '../../components/ui/SegmentedControl';
 import { useApplicantFile } from '../../hooks/use-applicant-file';
+import { useEditAccess } from '../../hooks/use-edit-access';
 import { useIncomeAssessment } from '../../hooks/use-income-assessment';
 
 const MODE_OPTIONS = [
@@ -22,7 +25,7 @@ export function ComparisonScreen({ route }) {
   const subtitle = fileQuery.data && getFullName(fileQuery.data.applicant);
   return (
     <Screen header={<ScreenHeader title="Compare" subtitle={subtitle} />}>
-      <QueryState query={fileQuery}>
+      <QueryState query={fileQuery} skeleton={<ComparisonSkeleton />}>
         {file => <ComparisonModes file={file} />}
       </QueryState>
     </Screen>
@@ -30,7 +33,9 @@ export function ComparisonScreen({ route }) {
 }
 
 function ComparisonModes({ file }) {
-  const { documents } = file;
+  const { applicant, documents } = file;
+  const navigation = useNavigation();
+  const { canUpload } = useEditAccess(applicant);
   const { assessment, depositMatches } = useIncomeAssessment(file);
   const itemsByMode = useMemo(
     () => ({
@@ -42,6 +47,8 @@ function ComparisonModes({ file }) {
   const [mode, setMode] = useState(
     itemsByMode.period.length > 1 ? 'period' : 'document',
   );
+  const openUpload = () =>
+    navigation.navigate('Upload', { applicantId: applicant.id });
 
   return (
     <>
@@ -51,7 +58,12 @@ function ComparisonModes({ file }) {
         value={mode}
         onChange={setMode}
       />
-      <ComparisonPanel key={mode} items={itemsByMode[mode]} noun={mode} />
+      <ComparisonPanel
+        key={mode}
+        items={itemsByMode[mode]}
+        noun={mode}
+        onUpload={canUpload ? openUpload : undefined}
+      />
     </>
   );
 }

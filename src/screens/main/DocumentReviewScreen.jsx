@@ -87,11 +87,11 @@ export function DocumentReviewScreen({ navigation, route }) {
     navigation.navigate('PdfViewer', originalPdfParams);
   }
 
-  const { title, period } = describeDocument(document);
+  const { title, period, shortPeriod } = describeDocument(document);
   const status = getEffectiveStatus(document, now);
   const subtitleParts = isCompact
     ? [isVerified(document) && 'Verified', period]
-    : [period, getFullName(file.applicant)];
+    : [shortPeriod, getFullName(file.applicant)];
   const header = (
     <ScreenHeader
       title={title}

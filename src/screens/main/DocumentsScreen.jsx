@@ -1,3 +1,4 @@
+import Plus from 'lucide-react-native/icons/plus';
 import Upload from 'lucide-react-native/icons/upload';
 import { DocumentList } from '../../components/documents/DocumentList';
 import { Screen } from '../../components/layout/Screen';
@@ -16,9 +17,15 @@ function NoDocuments({ canUpload, onUpload }) {
       message={
         canUpload
           ? 'Add one and Attesta reads the figures.'
-          : 'Documents appear here once they’re uploaded.'
+          : 'Uploaded documents appear here.'
       }
-      action={canUpload && { label: 'Upload documents', onPress: onUpload }}
+      action={
+        canUpload && {
+          label: 'Upload documents',
+          icon: Plus,
+          onPress: onUpload,
+        }
+      }
     />
   );
 }

@@ -82,11 +82,15 @@ export function PageViewerScreen({ navigation, route }) {
         source={source}
         style={[
           styles.preview,
-          !canOpenReview && { marginBottom: insets.bottom },
+          canOpenReview ? styles.aboveFooter : { marginBottom: insets.bottom },
         ]}
       />
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({ preview: { flex: 1 } });
+const styles = StyleSheet.create({
+  preview: { flex: 1 },
+  // The toolbar's border and the footer's overlap as one line.
+  aboveFooter: { marginBottom: -1 },
+});

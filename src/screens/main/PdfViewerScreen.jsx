@@ -71,6 +71,7 @@ export function PdfViewerScreen({ route }) {
             <ProgressBar
               label="Download progress"
               progress={download.progress}
+              trackColor="border"
               style={styles.progress}
             />
           </EmptyState>

@@ -5,6 +5,7 @@ import { getReportBlocker } from '../../../functions/domain/reports';
 import { Screen } from '../../components/layout/Screen';
 import { NoReports } from '../../components/reports/NoReports';
 import { ReportHistory } from '../../components/reports/ReportHistory';
+import { ReportsSkeleton } from '../../components/reports/ReportsSkeleton';
 import { Button } from '../../components/ui/Button';
 import { CacheNote } from '../../components/ui/CacheNote';
 import { QueryState } from '../../components/ui/QueryState';
@@ -68,9 +69,9 @@ export function ReportsScreen({ navigation, route }) {
   if (!applicant) return null;
   return (
     <Screen onRefresh={reportsQuery.refetch}>
-      <QueryState query={reportsQuery}>
+      <QueryState query={reportsQuery} skeleton={<ReportsSkeleton />}>
         {reports => (
-          <QueryState query={documentsQuery}>
+          <QueryState query={documentsQuery} skeleton={<ReportsSkeleton />}>
             {documents => renderReports(reports, documents)}
           </QueryState>
         )}
