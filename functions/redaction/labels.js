@@ -15,9 +15,10 @@ export const TAX_OFFICE_NAME = /\bATO(?![a-z])|tax(ation)?\s*office|\b75556\b/i;
 export const PAYMENT_REFERENCE_LABEL =
   /\bPRN|payment\s*reference\s*number|EFT\s*code/i;
 export const OTHER_NUMBER_LABEL =
-  /\b(ABN|ACN|ARBN|BSB|USI|AFSL|A\/C|acct?|id|ph|tel|fax|card)(?![a-z])|account(?!an|ing)|member|(business|company|\bemp(loyee|loyer|l)?\.?|staff|personnel|payroll|customer|client|agent)\s*(no|num|#)|licen[cs]e|policy|receipt|invoice|phone|mobile|\b\d{3}-\d{3}\s*$/i;
+  /\b(ABN|ACN|ARBN|BSB|USI|AFSL|A\/C|acct?|id|ph|tel|fax|card)(?![a-z])|account(?!an|ing)|(?<!\bby (?:the )?)member|(business|company|\bemp(loyee|loyer|l)?\.?|staff|personnel|payroll|customer|client|agent)\s*(no|num|#)|licen[cs]e|policy|receipt|invoice|phone|mobile|\b\d{3}-\d{3}\s*$/i;
 // The tax office and tax agents use the tax file number as a client identifier.
 export const CLIENT_IDENTIFIER_LABEL = /(\bclient\s*(id|no|number|#)|^id)\W*$/i;
+export const ACCOUNT_NUMBER_LABEL = /\baccount\s*(no|number|#)?\W*$/i;
 
 const TAX_DOCUMENT_TITLE = new RegExp(
   [

@@ -2,6 +2,7 @@ import { distance } from 'fastest-levenshtein';
 import { isValidAbn } from '../domain/abn.js';
 import { listSubstrings, passesChecksum } from './checksum.js';
 import {
+  ACCOUNT_NUMBER_LABEL,
   CLIENT_IDENTIFIER_LABEL,
   hasTaxLabel,
   isCertainLabel,
@@ -31,6 +32,7 @@ const NINE_DIGITS = /(?<!\d)\d{9}(?!\d)/;
  * @property {string} lineText
  * @property {string} textAbove The cells above it, or the heading of its column.
  * @property {boolean} pageHasTaxLabel
+ * @property {boolean} pageHasBsbLabel
  * @property {boolean} isTaxDocument
  */
 
@@ -51,6 +53,7 @@ export function holdsTaxFileNumber(candidate, context) {
   return (
     isLabelledNumber(candidate, context) ||
     isTaxClientIdentifier(candidate, context) ||
+    isTaxAccountNumber(candidate, context) ||
     isUnlabelledNumber(candidate, context)
   );
 }
@@ -96,6 +99,17 @@ function isTaxClientIdentifier(
   return (
     CLIENT_IDENTIFIER_LABEL.test(label) ||
     (CLIENT_IDENTIFIER_LABEL.test(textAbove) && !OTHER_NUMBER_LABEL.test(label))
+  );
+}
+
+// An account with the tax office is numbered by the tax file number. A bank account has a BSB.
+function isTaxAccountNumber({ text, digits, label }, context) {
+  return (
+    context.isTaxDocument &&
+    passesChecksum(digits) &&
+    THREE_GROUPS.test(text) &&
+    ACCOUNT_NUMBER_LABEL.test(label) &&
+    !context.pageHasBsbLabel
   );
 }
 

@@ -67,12 +67,14 @@ function listOccurrences(pages) {
 function listLineOccurrences(page, lines, isTaxDocument) {
   const hasLabelByLine = lines.map(line => hasTaxLabel(line.text));
   const pageHasTaxLabel = hasLabelByLine.includes(true);
+  const pageHasBsbLabel = lines.some(line => /\bBSB\b/i.test(line.text));
   const createOccurrence = (candidate, lineIndex) => {
     const words = getWordsInRange(lines[lineIndex], candidate);
     const context = {
       lineText: lines[lineIndex].text,
       textAbove: getTextAbove(lines, lineIndex, words),
       pageHasTaxLabel,
+      pageHasBsbLabel,
       isTaxDocument,
     };
     return { candidate, context, page, words };
@@ -131,7 +133,13 @@ function listAngledOccurrences(page, isTaxDocument) {
 }
 
 function createLoneTextContext(lineText, isTaxDocument) {
-  return { lineText, textAbove: '', pageHasTaxLabel: false, isTaxDocument };
+  return {
+    lineText,
+    textAbove: '',
+    pageHasTaxLabel: false,
+    pageHasBsbLabel: false,
+    isTaxDocument,
+  };
 }
 
 function listNumbers(occurrences) {

@@ -179,6 +179,16 @@ test.each([
     ['Australian Taxation Office', '', '', '', 'Your reference 123456782'],
     ['123456782'],
   ],
+  [
+    'as the account number of a notice',
+    ['Notice of assessment', 'Account number\t123 456 782'],
+    ['123 456 782'],
+  ],
+  [
+    'after a label that says who provided it',
+    ['TFN provided by member\t123 456 782'],
+    ['123 456 782'],
+  ],
 ])('finds a number %s', async (_, lines, expected) => {
   expect(await findRedactedTexts(lines)).toEqual(expected);
 });
@@ -189,6 +199,10 @@ test.each([
     ['Tax return', '51 123 456 782'],
   ],
   ['an ABN after a label that names both', ['ABN or TFN\t51 824 753 556']],
+  [
+    'a grouped refund account under its BSB',
+    ['Tax return', 'BSB number\t062 000', 'Account number\t123 456 782'],
+  ],
   ['an ACN', ['Company tax return', 'ACN 123 456 782']],
   ['a labelled account number', ['Tax return', 'Account number\t123456782']],
   [
