@@ -48,8 +48,12 @@ function listRuns(words) {
 }
 
 function joinRun(run) {
-  // "T & J" is two initials.
-  if (run.filter(({ text }) => text !== '&').length < MIN_BOX_COUNT) {
+  // "T & J" and "D J & K M" are two people's initials.
+  const parts = run
+    .map(({ text }) => text)
+    .join('')
+    .split('&');
+  if (parts.every(part => part.length < MIN_BOX_COUNT)) {
     return run;
   }
   const pitches = run.slice(1).map((word, index) => getPitch(run[index], word));

@@ -40,6 +40,12 @@ export function findTaxableIncome(items, entityNet) {
       false,
     );
   }
+  if (isUnusedAmendment(best, candidates)) {
+    return buildFigure(
+      [candidates.find(item => item.amount.cents !== 0)],
+      false,
+    );
+  }
   const magnitude = Math.abs(best.amount.cents);
   const others = candidates
     .filter(item => item !== best && item.key === best.key)
@@ -65,6 +71,15 @@ export function findTaxableIncome(items, entityNet) {
   return buildFigure(
     [signed],
     isDoubtful ? false : testLabel(best, candidates),
+  );
+}
+
+// A form prints 0 in its amendment field when nothing was amended.
+function isUnusedAmendment(best, candidates) {
+  return (
+    best.key === 'finalTaxable' &&
+    best.amount.cents === 0 &&
+    candidates.some(item => item.amount.cents !== 0)
   );
 }
 

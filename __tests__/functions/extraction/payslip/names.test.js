@@ -38,6 +38,14 @@ describe('employer', () => {
 });
 
 describe('employee', () => {
+  test('is the "Name" that follows a captioned company name', () => {
+    const { fields } = extractPayslip(
+      'COMPANY\nWattle Freight Pty Ltd\nNAME\nTarni Okafor',
+    );
+
+    expect(fields.employeeName.valueText).toBe('Tarni Okafor');
+  });
+
   test.each([
     'Tarni Okafor, Senior Associate',
     "Tarni Okafor's payslip",

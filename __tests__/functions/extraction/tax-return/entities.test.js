@@ -122,6 +122,30 @@ test('takes the amended taxable income of an amended notice', () => {
   expect(document.values.taxableIncome).toBe('84234.00');
 });
 
+test('marks a taxable income that is printed beside an amended one of 0', () => {
+  const [document] = extractText(
+    'taxReturn',
+    `
+  Individual tax return 2026
+  Taxable income              $84,234
+  Amended taxable income      $0`,
+  );
+
+  expect(document.values.taxableIncome).toBe('84234.00');
+  expect(document.uncertainNames).toContain('taxableIncome');
+});
+
+test('keeps the spaces between the initials of two partners', () => {
+  const [document] = extractText(
+    'taxReturn',
+    `
+  Partnership tax return 2026
+  Name of partnership      A B & C D Okafor`,
+  );
+
+  expect(document.values.taxpayerName).toBe('A B & C D Okafor');
+});
+
 test('separates a notice from the return before it', () => {
   const documents = extractText('taxReturn', ['Tax return 2025–26', NOTICE]);
 

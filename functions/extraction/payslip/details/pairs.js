@@ -8,6 +8,7 @@ import {
   getHeight,
   sliceSpan,
 } from '../../layout/index.js';
+import { hasLegalSuffix } from '../../text/index.js';
 import { DETAIL_LABELS, PARTY_HEADINGS } from '../vocabulary/detail-labels.js';
 
 const MAX_STACK_OFFSET_POINTS = 6;
@@ -106,7 +107,12 @@ function findPartyKey(label) {
     );
     return next && !isLabel(next.text) && !/details$/i.test(next.text);
   };
-  return listCellsAbove(label, MAX_ROWS_BELOW_HEADING)
+  const cellsAbove = listCellsAbove(label, MAX_ROWS_BELOW_HEADING);
+  // "Company" with a company's name under it is a caption, not a heading.
+  if (cellsAbove.length > 0 && hasLegalSuffix(cellsAbove[0].text)) {
+    return undefined;
+  }
+  return cellsAbove
     .filter(cell => !hasValue(cell))
     .map(({ text }) => PARTY_HEADINGS.matchWhole(text)?.key)
     .find(Boolean);
