@@ -22,6 +22,7 @@ export const SERVER_ONLY_PATHS = [
   'rateLimits/record',
   'emailIndex/record',
   'planEvents/record',
+  'policyReassessments/record',
   'applicants/priya/uploads/record',
   'applicants/priya/files/file',
   'applicants/priya/files/file/chunks/0',
