@@ -12,9 +12,9 @@ import { ApplicantRow } from './ApplicantRow';
 // An updated applicant moves to the top, and the scroll position must not follow it.
 const FIXED_SCROLL_POSITION = { disabled: true };
 
-// Each search or filter change renders every drawn row again, so an unscrolled list draws
-// only about two rows past its edge. A scrolled one has FlashList's default for phones.
-const DRAW_DISTANCES = { unscrolled: 50, scrolled: 250 };
+// Each search or filter change renders every drawn row again. At 0, FlashList still draws
+// a header's height of rows past the edge of an unscrolled list. 250 is its default on phones.
+const DRAW_DISTANCES = { unscrolled: 0, scrolled: 250 };
 
 /** A virtualised list of applicants under a scrolling `header`. */
 export function ApplicantList({
