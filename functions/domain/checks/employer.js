@@ -79,6 +79,9 @@ function explainOtherEmployer(employer, primary) {
   if (employer.periods.length === 0)
     return 'A change of job or a trading name usually explains this.';
 
+  if (employer.termination)
+    return `The last pay from ${employer.name} includes a termination payment, as after a change of job, so its default is 0%.`;
+
   const inactive = [employer, primary].find(job => job.inactivity);
   if (inactive && (employer.isCurrent || employer.inactivity))
     return `Their payslips overlap, but those from ${inactive.name} stop months earlier, so its default is 0%.`;

@@ -6,7 +6,7 @@ import {
   createFieldEvidence,
   createFinding,
 } from '../findings.js';
-import { getAnnualBaseCents } from '../income/base-pay.js';
+import { getAnnualBaseCents } from '../income/pay-periods.js';
 import {
   getEarningLines,
   getPreTaxDeductionCents,

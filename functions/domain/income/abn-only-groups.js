@@ -4,9 +4,9 @@ import { isValidAbn } from '../abn.js';
 import { sortBy } from '../collections.js';
 import { getFinancialYear } from '../dates.js';
 import { getCents, getText } from '../documents/index.js';
-import { getAnnualBaseCents } from './base-pay.js';
 import { listPayAdjustments } from './pay-adjustments.js';
 import {
+  getAnnualBaseCents,
   getDateSpan,
   isNextPeriod,
   isOverlapping,

@@ -6,8 +6,7 @@ import {
 } from '../documents/index.js';
 import { roundToCents, sumExact } from '../money.js';
 import { STANDARD_POLICY } from '../policies/index.js';
-import { assessBusiness } from './business.js';
-import { listBusinesses } from './businesses.js';
+import { assessBusinesses } from './business.js';
 import { buildComponent } from './components.js';
 import { listDistinctDocuments } from './distinct-documents.js';
 import { listEmployers } from './employers.js';
@@ -17,6 +16,7 @@ import {
   listMissingValueFindings,
 } from './missing-values.js';
 import { assessOtherIncome } from './other-income.js';
+import { limitOwnerWage } from './owner-wage.js';
 import { assessSalaryWithoutPayslips } from './salary-without-payslips.js';
 import { VARIABLE_CATEGORIES } from './variable-pay.js';
 
@@ -89,16 +89,16 @@ export function assessIncome({
     document => document.id,
   );
   const employment = assessEmployment(context, documents);
-  const businessResults = sortBy(
-    listBusinesses(documents),
-    business => !business.isActive,
-    business => business.sourceKeys[0],
-  ).map(business => assessBusiness(context, business));
+  const businessResults = assessBusinesses(context, documents);
+  const profits = businessResults.map(result => result.profit);
+  const employmentResults = employment.results.map(result =>
+    limitOwnerWage(context, result, { profits, documents }),
+  );
   const results = [
     ...(applicant.type === 'payg'
-      ? [...employment.results, ...businessResults]
-      : [...businessResults, ...employment.results]),
-    ...assessOtherIncome(context, documents),
+      ? [...employmentResults, ...businessResults]
+      : [...businessResults, ...employmentResults]),
+    ...assessOtherIncome(context, documents, profits),
   ];
   const entries = results.flatMap(({ source, drafts }) =>
     drafts.map(draft => buildComponent(context, source, draft)),

@@ -1,13 +1,13 @@
+import { Big } from 'big.js';
 import { PERIODS_PER_YEAR, getCents } from '../documents/index.js';
-import { formatDollars, isWithinPercent } from '../money.js';
+import { formatCents, formatDollars, isWithinPercent } from '../money.js';
+import { findAdvancePay } from './advance-pay.js';
 import { annualiseAmount, annualiseAverage, appendStep } from './annualise.js';
-import { isRegularPeriod } from './pay-periods.js';
-
-const BASE_TOLERANCE_PCT = 1;
-
-export function getAnnualBaseCents(period) {
-  return period.amounts.base * PERIODS_PER_YEAR[period.frequency];
-}
+import {
+  BASE_TOLERANCE_PCT,
+  getAnnualBaseCents,
+  isRegularPeriod,
+} from './pay-periods.js';
 
 function listPrintedSalaries(employer, periods) {
   const listSalaries = documents =>
@@ -36,28 +36,23 @@ function findCorroboration(employer, periods) {
     : `the printed salary of ${formatDollars(salaryCents)}`;
 }
 
-/**
- * Annualises an employer's base pay.
- *
- * @returns {{ calculation: import('./annualise.js').Calculation, periods: object[], isVarying: boolean } | null}
- *   Null when no counted period pays base.
- */
-export function calculateBase(employer) {
-  const periods = employer.countedPeriods.filter(isRegularPeriod);
-  if (periods.every(period => period.amounts.base === 0)) return null;
-
+function annualiseBase(employer, periods) {
   const latest = annualiseAmount(
     periods.at(-1).amounts.base,
     periods.at(-1).frequency,
   );
   if (periods.every(period => latest.annual.eq(getAnnualBaseCents(period)))) {
-    return { calculation: latest, periods, isVarying: false };
+    return { calculation: latest, isVarying: false };
   }
 
   const corroboration = findCorroboration(employer, periods);
   if (corroboration) {
     const step = `The latest base counts, as ${corroboration} agrees within ${BASE_TOLERANCE_PCT}%`;
-    return { calculation: appendStep(latest, step), periods, isVarying: false };
+    return {
+      calculation: appendStep(latest, step),
+      isVarying: false,
+      isCorroborated: true,
+    };
   }
 
   const average = annualiseAverage(periods, period => period.amounts.base);
@@ -68,5 +63,40 @@ export function calculateBase(employer) {
           'Base varies. The latest counts, as it is below the average of the two',
         )
       : appendStep(average, 'Base varies, so the average counts');
-  return { calculation, periods, isVarying: true };
+  return { calculation, isVarying: true };
+}
+
+function annualiseFullCycle({ period, fullBaseCents }) {
+  const { frequency, amounts } = period;
+  const cycleCents = Big(fullBaseCents).div(PERIODS_PER_YEAR[frequency]);
+  return appendStep(
+    { ...annualiseAmount(cycleCents, frequency), annual: Big(fullBaseCents) },
+    `One full period’s base counts, as the payslip with ${formatCents(amounts.base)} pays for more than one period`,
+  );
+}
+
+/**
+ * Annualises an employer's base pay. `advancePay` is the result of `findAdvancePay` when it lowered the amount.
+ *
+ * @returns {{ calculation: import('./annualise.js').Calculation, periods: object[], isVarying: boolean, advancePay?: object } | null}
+ *   Null when no counted period pays base.
+ */
+export function calculateBase(employer) {
+  const periods = employer.countedPeriods.filter(isRegularPeriod);
+  if (periods.every(period => period.amounts.base === 0)) return null;
+
+  const base = annualiseBase(employer, periods);
+  const advancePay = findAdvancePay(periods);
+  if (
+    !advancePay ||
+    base.isCorroborated ||
+    base.calculation.annual.lte(advancePay.fullBaseCents)
+  )
+    return { ...base, periods };
+  return {
+    calculation: annualiseFullCycle(advancePay),
+    periods,
+    isVarying: false,
+    advancePay,
+  };
 }

@@ -1,3 +1,4 @@
+import { sortBy } from '../collections.js';
 import { formatFinancialYear, getFinancialYearRange } from '../dates.js';
 import {
   applyPercent,
@@ -15,8 +16,13 @@ import {
   listBusinessYears,
   selectYears,
 } from './business-years.js';
-import { isProfitAndLoss } from './businesses.js';
-import { resolveInclusion } from './components.js';
+import { isProfitAndLoss, listBusinesses } from './businesses.js';
+import { resolveInclusion, sumIncluded } from './components.js';
+import {
+  REPEATED_PROFIT_REASON,
+  createRepeatedProfitFinding,
+  findSharedProfit,
+} from './repeated-profit.js';
 
 const STRUCTURE_LABELS = {
   companyReturn: 'Company',
@@ -82,15 +88,32 @@ function describeBusiness(business, years) {
     .join(' · ');
 }
 
-/** Assesses one business. Returns `{ source, drafts, findings }`. */
-export function assessBusiness(context, business) {
+function getExclusionReason(business, sharedProfit) {
+  if (!business.isActive) return 'This business may have ceased';
+  return sharedProfit ? REPEATED_PROFIT_REASON : null;
+}
+
+function createSharedProfitFinding({ sourceKeys }, { document, net }, profit) {
+  return createRepeatedProfitFinding(
+    {
+      document,
+      sourceKeys,
+      label: 'Business net',
+      cents: roundToCents(net),
+      location: document.fields.businessNet,
+    },
+    profit,
+  );
+}
+
+/** `entityProfits` are those of which a sole trader's figure may be the applicant's share. */
+function assessBusiness(context, business, entityProfits = []) {
   const { sourceKeys } = business;
   const years = listBusinessYears(context, business);
   const selection = selectYears(years, context.policy);
   const { usedYears } = selection;
-  const exclusionReason = business.isActive
-    ? null
-    : 'This business may have ceased';
+  const sharedProfit = findSharedProfit(years.at(-1), entityProfits);
+  const exclusionReason = getExclusionReason(business, sharedProfit);
   const net = calculateNet(years, selection, context.policy);
   const netInclusion = resolveInclusion(context, {
     sourceKeys,
@@ -112,7 +135,11 @@ export function assessBusiness(context, business) {
       calculation: averageYears(usedYears, key),
       exclusionReason: addBackExclusionReason,
     })),
-  ];
+  ].map(draft => ({
+    ...draft,
+    periodEnd: getFinancialYearRange(usedYears.at(-1).financialYear).periodEnd,
+    documentIds: years.slice(-2).map(year => year.document.id),
+  }));
 
   return {
     source: {
@@ -130,16 +157,43 @@ export function assessBusiness(context, business) {
         documentId: year.document.id,
       })),
     },
-    drafts: drafts.map(draft => ({
-      ...draft,
-      periodEnd: getFinancialYearRange(usedYears.at(-1).financialYear)
-        .periodEnd,
-      documentIds: years.slice(-2).map(year => year.document.id),
-    })),
-    findings: listBusinessFindings({
-      business,
-      years,
-      isCounted: business.isActive || isNetIncluded,
-    }),
+    drafts,
+    findings: [
+      ...listBusinessFindings({
+        business,
+        years,
+        isCounted: !exclusionReason || isNetIncluded,
+      }),
+      sharedProfit &&
+        createSharedProfitFinding(business, years.at(-1), sharedProfit),
+    ].filter(Boolean),
+    profit: {
+      name: business.name,
+      documents: business.documents,
+      year: years.at(-1),
+      included: sumIncluded(context, { source: business, drafts }),
+    },
   };
+}
+
+/** Returns `{ source, drafts, findings, profit }` for each business of `documents`, active ones first. */
+export function assessBusinesses(context, documents) {
+  const businesses = sortBy(
+    listBusinesses(documents),
+    business => !business.isActive,
+    business => business.sourceKeys[0],
+  );
+  const entityResults = new Map(
+    businesses
+      .filter(business => !business.isSoleTrader)
+      .map(business => [business, assessBusiness(context, business)]),
+  );
+  const entityProfits = [...entityResults.values()].map(
+    result => result.profit,
+  );
+  return businesses.map(
+    business =>
+      entityResults.get(business) ??
+      assessBusiness(context, business, entityProfits),
+  );
 }

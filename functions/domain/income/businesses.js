@@ -68,7 +68,7 @@ export function listBusinessNames(document) {
   ].filter(Boolean);
 }
 
-function listBusinessKeys(document) {
+export function listBusinessKeys(document) {
   const keys = listIdentityKeys(
     getText(document, 'abn'),
     listBusinessNames(document),

@@ -1,4 +1,9 @@
-import { applyPercent, formatDollars, roundToCents } from '../money.js';
+import {
+  applyPercent,
+  formatDollars,
+  roundToCents,
+  sumExact,
+} from '../money.js';
 import { POLICY_CATEGORY_LABELS } from '../policies/index.js';
 import { getComponentId } from './source-keys.js';
 
@@ -12,7 +17,10 @@ const CATEGORY_BY_KEY = {
   otherIncome: 'other',
 };
 
-function resolveDefault(policy, { key, exclusionReason, isLoss }) {
+function resolveDefault(
+  policy,
+  { key, exclusionReason, defaultLimit, isLoss },
+) {
   if (exclusionReason) {
     return {
       defaultPct: 0,
@@ -24,6 +32,13 @@ function resolveDefault(policy, { key, exclusionReason, isLoss }) {
     return { defaultPct: 100, defaultReason: 'A loss counts in full' };
   }
   const defaultPct = policy.defaultPcts[key];
+  if (defaultLimit && defaultPct > 0) {
+    const limitedPct = Math.floor((defaultPct * defaultLimit.pct) / 100);
+    return {
+      defaultPct: limitedPct,
+      defaultReason: `${defaultLimit.reason}, so the default is ${limitedPct}%`,
+    };
+  }
   return {
     defaultPct,
     defaultReason: `The ${policy.name} policy’s default is ${defaultPct}%`,
@@ -38,10 +53,17 @@ function resolveDefault(policy, { key, exclusionReason, isLoss }) {
  * any of them applies. If sources with different overrides merge, the lowest wins.
  *
  * @param exclusionReason Why the default is 0% whatever the policy says, or null.
+ * @param defaultLimit `{ pct, reason }` that scales the policy's default, or null.
  */
 export function resolveInclusion(
   { applicant, policy },
-  { sourceKeys, key, exclusionReason = null, isLoss = false },
+  {
+    sourceKeys,
+    key,
+    exclusionReason = null,
+    defaultLimit = null,
+    isLoss = false,
+  },
 ) {
   const aliasIds = sourceKeys.map(sourceKey => getComponentId(sourceKey, key));
   const overridePcts = aliasIds
@@ -50,6 +72,7 @@ export function resolveInclusion(
   const { defaultPct, defaultReason } = resolveDefault(policy, {
     key,
     exclusionReason,
+    defaultLimit,
     isLoss,
   });
   const isOverridden = overridePcts.length > 0;
@@ -77,15 +100,16 @@ function listInclusionSteps(inclusion, annual, included) {
 }
 
 /**
- * Builds a component from a draft `{ key, calculation, periodEnd, documentIds, exclusionReason? }`.
+ * Builds a component from a draft `{ key, calculation, periodEnd, documentIds, exclusionReason?, defaultLimit? }`.
  * The exact `annual` and `included` amounts are returned beside it, so that totals round once.
  */
 export function buildComponent(context, source, draft) {
-  const { key, calculation, exclusionReason } = draft;
+  const { key, calculation, exclusionReason, defaultLimit } = draft;
   const inclusion = resolveInclusion(context, {
     sourceKeys: source.sourceKeys,
     key,
     exclusionReason,
+    defaultLimit,
     isLoss: key === 'businessNet' && calculation.annual.lt(0),
   });
   const included = applyPercent(calculation.annual, inclusion.includePct);
@@ -115,4 +139,11 @@ export function buildComponent(context, source, draft) {
       documentIds: draft.documentIds,
     },
   };
+}
+
+/** The exact cents that the `drafts` of one `source` add to the income. */
+export function sumIncluded(context, { source, drafts }) {
+  return sumExact(
+    drafts.map(draft => buildComponent(context, source, draft).included),
+  );
 }

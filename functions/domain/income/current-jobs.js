@@ -5,10 +5,14 @@ import {
   countSharedDays,
 } from '../dates.js';
 import { getDateSpan } from './pay-periods.js';
-import { DAYS_AFTER_PERIOD_END } from './payslip.js';
+import { DAYS_AFTER_PERIOD_END, getEarningLines } from './payslip.js';
 
 export const MIN_CONCURRENT_DAYS = 14;
 export const MAX_UNPAID_DAYS = 90;
+
+// A leave payout alone is not listed: leave can be cashed out in a job that continues.
+const TERMINATION_PATTERN =
+  /\b(termination|redundancy|severance|lieu of notice|etp)\b/i;
 
 /**
  * The periods that pay for hours, else those that pay commission or an allowance. A leave
@@ -35,6 +39,23 @@ function getLastPayDate(employer) {
   return isLatePayout ? dueDate : period.payDate;
 }
 
+/** The `{ payslip, line }` of a termination payment that no worked period of `periods` follows, or null. */
+export function findTermination(periods) {
+  const lastWorkedEnd = listWorkedPeriods({ periods }).at(-1)?.periodEnd ?? '';
+  const payments = periods
+    .filter(period => period.periodEnd >= lastWorkedEnd)
+    .flatMap(period => period.payslips)
+    .flatMap(payslip =>
+      getEarningLines(payslip, 'other').map(line => ({ payslip, line })),
+    );
+  return (
+    payments.find(
+      ({ line }) =>
+        line.amountCents > 0 && TERMINATION_PATTERN.test(line.label),
+    ) ?? null
+  );
+}
+
 function hasConcurrentSpans(leftPeriods, rightPeriods) {
   return (
     leftPeriods.length > 0 &&
@@ -44,11 +65,25 @@ function hasConcurrentSpans(leftPeriods, rightPeriods) {
   );
 }
 
-/** The primary employer is the recorded one, else the one that last paid for work. */
+/** True when `employer` has no termination, and was still paying for work in the last period of each job that has one. */
+function hasOutlastedTerminations(employer, employers) {
+  const getLastPeriod = job => listWorkedPeriods(job).at(-1);
+  const lastWorkedEnd = getLastPeriod(employer)?.periodEnd ?? '';
+  return employers
+    .filter(job => job.termination)
+    .every(
+      job =>
+        job !== employer &&
+        lastWorkedEnd >= (getLastPeriod(job)?.periodStart ?? ''),
+    );
+}
+
+/** The primary employer is the recorded one, else the one that last paid for work. A terminated job yields to one that outlasts it. */
 export function sortPrimaryFirst(employers) {
   return sortBy(
     employers,
     employer => employer.periods.length > 0,
+    employer => hasOutlastedTerminations(employer, employers),
     employer => employer.isRecorded,
     employer => !employer.isUnnamed,
     getLastPayDate,
@@ -59,8 +94,8 @@ export function sortPrimaryFirst(employers) {
 
 /**
  * Adds `isCurrent` to `employers`, whose first is the primary. That job and those
- * held at the same time are current, unless one stopped paying over MAX_UNPAID_DAYS
- * before another did. Such a job has `inactivity`: `{ lastPeriod, latestPeriodOnFile }`.
+ * held at the same time are current, unless one has a `termination` or stopped paying over
+ * MAX_UNPAID_DAYS before another did. The latter has `inactivity`: `{ lastPeriod, latestPeriodOnFile }`.
  */
 export function markCurrentJobs(employers) {
   const [primary] = employers;
@@ -88,7 +123,7 @@ export function markCurrentJobs(employers) {
         MAX_UNPAID_DAYS;
     return {
       ...employer,
-      isCurrent: isConcurrent && !isInactive,
+      isCurrent: isConcurrent && !isInactive && !employer.termination,
       inactivity: isInactive ? { lastPeriod, latestPeriodOnFile } : null,
       hasOverlappingPayslips: hasConcurrentSpans(
         employer.periods,

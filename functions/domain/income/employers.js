@@ -2,7 +2,11 @@ import { isValidAbn } from '../abn.js';
 import { hasOverlap, sortBy } from '../collections.js';
 import { addCalendarMonths } from '../dates.js';
 import { getText } from '../documents/index.js';
-import { markCurrentJobs, sortPrimaryFirst } from './current-jobs.js';
+import {
+  findTermination,
+  markCurrentJobs,
+  sortPrimaryFirst,
+} from './current-jobs.js';
 import { UNASSIGNED_KEY, groupByEmployer } from './employer-groups.js';
 import { listPayAdjustments } from './pay-adjustments.js';
 import { listPayPeriods } from './pay-periods.js';
@@ -78,6 +82,7 @@ function buildEmployer(
     adjustments,
     periods,
     countedPeriods: periods.filter(period => period.frequency),
+    termination: findTermination(periods),
     outdatedPayslips: payslips.filter(
       payslip => getPaidOn(payslip) < cutoffDate,
     ),

@@ -58,6 +58,19 @@ export function createBaseVariesFinding(employer, periods) {
   });
 }
 
+export function createAdvancePayFinding({ advancePay, calculation }) {
+  const { period, fullBaseCents } = advancePay;
+  return createFinding({
+    code: 'paidInAdvance',
+    severity: 'info',
+    title: 'Payslip covers more than one period',
+    message: `Base pay is ${formatCents(period.amounts.base)} on this payslip, and a full period pays ${formatCents(calculation.amount)}. Leave paid in advance usually explains this, so only a full period’s pay counts. Has the pay risen instead? If so, add the next payslip or an employment letter.`,
+    document: period.payslip,
+    values: [period.amounts.base, fullBaseCents],
+    evidence: [createEarningEvidence(period, 'base')],
+  });
+}
+
 export function createSinglePeriodFinding(employer, period, category) {
   const label = LINE_CATEGORY_LABELS.earning[category];
   return createFinding({
@@ -121,6 +134,26 @@ export function createInactiveJobFinding({ name, sourceKeys, inactivity }) {
     evidence: [lastPeriod, latestPeriodOnFile].map(({ payslip }) =>
       createFieldEvidence(payslip, 'periodEnd'),
     ),
+  });
+}
+
+export function createTerminationFinding({ name, sourceKeys, termination }) {
+  const { payslip, line } = termination;
+  return createFinding({
+    code: 'jobTerminated',
+    severity: 'info',
+    title: 'This looks like a final pay',
+    message: `This payslip pays ${formatCents(line.amountCents)} as “${line.label}”, and no later one from ${name} pays for work, so the job’s default is 0%. Does this job continue? If so, add a later payslip or include it on the Income tab.`,
+    document: payslip,
+    subjects: sourceKeys,
+    values: [line.amountCents],
+    evidence: [
+      createEvidence(payslip, {
+        label: line.label,
+        valueCents: line.amountCents,
+        location: line,
+      }),
+    ],
   });
 }
 

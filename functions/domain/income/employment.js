@@ -6,10 +6,12 @@ import { formatCount } from '../text.js';
 import { appendStep } from './annualise.js';
 import { calculateBase } from './base-pay.js';
 import {
+  createAdvancePayFinding,
   createBaseVariesFinding,
   createInactiveJobFinding,
   createNotItemisedFinding,
   createSinglePeriodFinding,
+  createTerminationFinding,
   findAssumedEmployer,
   findFrequencyMismatch,
 } from './employment-findings.js';
@@ -63,6 +65,7 @@ function assessBase(employer) {
     documentIds: listPayslipIds(base.periods),
     findings: [
       base.isVarying && createBaseVariesFinding(employer, base.periods),
+      base.advancePay && createAdvancePayFinding(base),
       ...unitemisedPeriods.map(createNotItemisedFinding),
     ],
   };
@@ -150,6 +153,7 @@ export function assessEmployer(employer, policy) {
       ...results.flatMap(result => result.findings),
       ...periods.map(findFrequencyMismatch),
       employer.inactivity && createInactiveJobFinding(employer),
+      employer.termination && createTerminationFinding(employer),
       findAssumedEmployer(employer),
     ].filter(Boolean),
   };

@@ -1,4 +1,4 @@
-import { groupBy, sortBy, sumBy } from '../collections.js';
+import { sumBy } from '../collections.js';
 import {
   describeDocument,
   getDocumentPeriod,
@@ -6,52 +6,39 @@ import {
 } from '../documents/index.js';
 import { createEvidence, createFinding } from '../findings.js';
 import { formatDollars, roundToCents } from '../money.js';
-import { listWords } from '../names.js';
 import { annualiseAmount } from './annualise.js';
 import { resolveInclusion } from './components.js';
+import { mapRepeatedEntries } from './repeated-entries.js';
+import {
+  REPEATED_PROFIT_REASON,
+  createRepeatedProfitFinding,
+  findDistributedProfit,
+} from './repeated-profit.js';
 
 const REPEATED_REASON = 'Also entered on another document';
-const YEAR_PATTERN = /\b(FY ?\d{2,4}|20\d\d)([-–/]\d{2,4})?\b/gi;
 
-/** Years are ignored, so that "Rent 2025" and "Rent 2026" are one income. */
-function getIncomeKey({ key, line }) {
-  return `${key}/${listWords(line.label.replace(YEAR_PATTERN, '')).join(' ')}`;
+function buildEntry(document, line) {
+  const calculation = annualiseAmount(line.amountCents, line.frequency);
+  return {
+    document,
+    line,
+    sourceKeys: [`other-${document.id}-${line.id}`],
+    key: line.category === 'other' ? 'otherIncome' : line.category,
+    calculation,
+    annualCents: roundToCents(calculation.annual),
+    periodEnd: getDocumentPeriod(document).periodEnd,
+  };
 }
 
 function listEntries(document) {
   return getLines(document, 'otherIncome')
     .filter(line => line.frequency)
-    .map(line => ({
-      document,
-      line,
-      sourceKeys: [`other-${document.id}-${line.id}`],
-      key: line.category === 'other' ? 'otherIncome' : line.category,
-      calculation: annualiseAmount(line.amountCents, line.frequency),
-      periodEnd: getDocumentPeriod(document).periodEnd,
-    }));
-}
-
-function getAnnualCents(entry) {
-  return roundToCents(entry.calculation.annual);
-}
-
-/** The entries of the latest document. When equal or missing dates leave several candidates, the lowest total wins. */
-function selectCountedEntries(entries) {
-  const latest = sortBy(entries, entry => entry.periodEnd ?? '').at(-1);
-  const candidates = entries.filter(
-    ({ periodEnd }) => periodEnd === null || periodEnd === latest.periodEnd,
-  );
-  const [countedEntries] = sortBy(
-    groupBy(candidates, entry => entry.document.id),
-    documentEntries => sumBy(documentEntries, getAnnualCents),
-  );
-  return countedEntries;
+    .map(line => buildEntry(document, line));
 }
 
 function createRepeatedFinding(context, entry, countedEntries) {
-  const { sourceKeys, key } = entry;
-  const annualCents = getAnnualCents(entry);
-  const countedCents = sumBy(countedEntries, getAnnualCents);
+  const { sourceKeys, key, annualCents } = entry;
+  const countedCents = sumBy(countedEntries, counted => counted.annualCents);
   const { includePct } = resolveInclusion(context, {
     sourceKeys,
     key,
@@ -72,16 +59,42 @@ function createRepeatedFinding(context, entry, countedEntries) {
     evidence: [entry, ...countedEntries].map(shown =>
       createEvidence(shown.document, {
         label: `${shown.line.label}, a year`,
-        valueCents: getAnnualCents(shown),
+        valueCents: shown.annualCents,
         location: shown.line,
       }),
     ),
   });
 }
 
-function assessEntry(context, entry, countedEntries) {
+/** Returns `{ reason, finding }` when the money of `entry` is counted elsewhere, else null. */
+function findExclusion(context, entry, { countedEntries, profits }) {
+  if (countedEntries) {
+    return {
+      reason: REPEATED_REASON,
+      finding: createRepeatedFinding(context, entry, countedEntries),
+    };
+  }
+
+  const { document, line, sourceKeys, annualCents } = entry;
+  const profit = findDistributedProfit(line, profits);
+  if (!profit) return null;
+  return {
+    reason: REPEATED_PROFIT_REASON,
+    finding: createRepeatedProfitFinding(
+      {
+        document,
+        sourceKeys,
+        label: line.label,
+        cents: annualCents,
+        location: line,
+      },
+      profit,
+    ),
+  };
+}
+
+function assessEntry(entry, exclusion) {
   const { document, line, sourceKeys, key, calculation, periodEnd } = entry;
-  const isRepeated = !countedEntries.includes(entry);
   return {
     source: {
       type: 'other',
@@ -95,24 +108,27 @@ function assessEntry(context, entry, countedEntries) {
         calculation,
         periodEnd,
         documentIds: [document.id],
-        exclusionReason: isRepeated ? REPEATED_REASON : null,
+        exclusionReason: exclusion?.reason ?? null,
       },
     ],
-    findings: isRepeated
-      ? [createRepeatedFinding(context, entry, countedEntries)]
-      : [],
+    findings: exclusion ? [exclusion.finding] : [],
   };
 }
 
 /**
- * One source per rent, pension or other income line that the user entered. Lines with
- * one category and label on several documents are one income, which counts once.
+ * One source per rent, pension or other income line that the user entered. A line
+ * defaults to 0% when it repeats another document's, or one of the business `profits`.
  */
-export function assessOtherIncome(context, documents) {
-  return groupBy(documents.flatMap(listEntries), getIncomeKey).flatMap(
-    entries => {
-      const countedEntries = selectCountedEntries(entries);
-      return entries.map(entry => assessEntry(context, entry, countedEntries));
-    },
+export function assessOtherIncome(context, documents, profits) {
+  const entries = documents.flatMap(listEntries);
+  const countedByRepeated = mapRepeatedEntries(entries);
+  return entries.map(entry =>
+    assessEntry(
+      entry,
+      findExclusion(context, entry, {
+        countedEntries: countedByRepeated.get(entry),
+        profits,
+      }),
+    ),
   );
 }

@@ -16,6 +16,9 @@ import {
 } from './payslip.js';
 import { assignPeriodEnds } from './period-assignment.js';
 
+/** Two annualised bases this close are the same pay. */
+export const BASE_TOLERANCE_PCT = 1;
+
 // Month lengths and moved pay days vary the distance between periods; a skipped period doubles it.
 const MAX_CONSECUTIVE_DISTANCE_RATIO = 1.5;
 
@@ -123,6 +126,10 @@ export function listPayPeriods(payslips, adjustments = []) {
     ),
   );
   return sortBy(periods, period => period.periodEnd);
+}
+
+export function getAnnualBaseCents(period) {
+  return period.amounts.base * PERIODS_PER_YEAR[period.frequency];
 }
 
 /** False for a lone bonus, commission or termination payslip, which says nothing about the hours worked. */

@@ -83,6 +83,7 @@ test.each([
     { label: '12 ACACIA ST.' },
     2_000_000,
   ],
+  ['a fuller address', { label: 'Rent, 12 Acacia Street, Ryde' }, 2_000_000],
   ['another label', { label: '14 Acacia St' }, 4_000_000],
   ['another category', { category: 'other' }, 4_000_000],
 ])('assesses a later entry with %s', (description, overrides, expected) => {
@@ -117,3 +118,23 @@ test('adds entries with one label on one document', () => {
 
   expect(assessFile([document]).annualIncomeCents).toBe(4_000_000);
 });
+
+test.each([
+  ['older', '2026-06-30', 4_000_000],
+  ['newer', '2026-11-30', 3_800_000],
+  ['undated and lower', null, 3_800_000],
+])(
+  'counts either two properties or their total when the total is %s',
+  (description, periodEnd, expectedCents) => {
+    const documents = [
+      buildRentStatement(periodEnd, {
+        label: 'Gross rent',
+        amountCents: 3_800_000,
+      }),
+      buildRentStatement('2026-09-30'),
+      buildRentStatement('2026-10-31', { label: '7 Banksia Rd' }),
+    ];
+
+    expect(assessFile(documents).annualIncomeCents).toBe(expectedCents);
+  },
+);

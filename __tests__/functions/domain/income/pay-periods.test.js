@@ -64,7 +64,7 @@ test.each(['overtimeCents', 'bonusCents'])(
 );
 
 test.each([
-  ['weekly', '2026-11-16', ['frequencyMismatch']],
+  ['weekly', '2026-11-16', ['frequencyMismatch', 'paidInAdvance']],
   ['fortnightly', '2026-11-23', ['frequencyMismatch']],
   ['monthly', '2026-11-02', []],
 ])(
