@@ -108,7 +108,10 @@ describe('names in other scripts', () => {
   beforeAll(async () => {
     [firstPage] = await renderPageTexts({
       applicant: buildApplicant({ givenName: 'Nguyễn', familyName: '王' }),
-      preparer: { name: '김민준 कमल กมล', teamName: 'وداد مراد 🏠' },
+      preparer: {
+        name: '김민준 कमल กมล ਕਮਲ கமல',
+        teamName: 'وداد مراد 🏠 שרה כהן',
+      },
     });
   });
 
@@ -117,13 +120,18 @@ describe('names in other scripts', () => {
     ['Chinese', '王'],
     ['Korean', '김민준'],
     ['Devanagari', 'कमल'],
+    ['Gurmukhi', 'ਕਮਲ'],
+    ['Tamil', 'கமல'],
     ['Thai', 'กมล'],
   ])('prints %s', (description, text) => {
     expect(firstPage).toContain(text);
   });
 
-  test('prints Arabic words from right to left', () => {
-    const lettersFromLeft = [...'ودادمراد'].reverse().join('');
+  test.each([
+    ['Arabic', 'ودادمراد'],
+    ['Hebrew', 'שרהכהן'],
+  ])('prints %s words from right to left', (description, letters) => {
+    const lettersFromLeft = [...letters].reverse().join('');
 
     expect(firstPage.replaceAll(' ', '')).toContain(lettersFromLeft);
   });
@@ -135,10 +143,10 @@ describe('names in other scripts', () => {
 
 test('prints and explains the code point of a character that no font has', async () => {
   const pageTexts = await renderPageTexts({
-    preparer: { name: 'க', teamName: 'Kestrel' },
+    preparer: { name: 'ක', teamName: 'Kestrel' },
   });
 
-  expect(pageTexts[0]).toContain('[U+0B95]');
+  expect(pageTexts[0]).toContain('[U+0D9A]');
   expect(pageTexts.at(-1)).toContain('shown by its Unicode number');
 });
 

@@ -1,5 +1,6 @@
 import { createRequire } from 'node:module';
 import { openSync } from 'fontkit';
+import { reorderRightToLeft } from './right-to-left.js';
 
 const { resolve } = createRequire(import.meta.url);
 
@@ -27,6 +28,9 @@ export const FONTS = {
     'noto-sans-devanagari',
     'NotoSansDevanagari',
   ),
+  NotoSansGurmukhi: resolveGoogleFont('noto-sans-gurmukhi', 'NotoSansGurmukhi'),
+  NotoSansHebrew: resolveGoogleFont('noto-sans-hebrew', 'NotoSansHebrew'),
+  NotoSansTamil: resolveGoogleFont('noto-sans-tamil', 'NotoSansTamil'),
   NotoSansThai: resolveGoogleFont('noto-sans-thai', 'NotoSansThai'),
   NotoSansSC: resolveGoogleFont('noto-sans-sc', 'NotoSansSC'),
   NotoSansKR: resolveGoogleFont('noto-sans-kr', 'NotoSansKR'),
@@ -35,9 +39,6 @@ export const FONTS = {
 
 const [PRIMARY_FAMILY] = Object.keys(FONTS);
 const PRINTABLE_ASCII_PATTERN = /^[ -~]*$/;
-const SPACE_WITHIN_ARABIC = /(?<=\p{scx=Arabic}) +(?=\p{scx=Arabic})/gu;
-const ARABIC_NUMBER = /[٠-٩۰-۹٫٬]+/g;
-const NO_BREAK_SPACE = '\u00a0';
 const openedFonts = new Map();
 
 function hasGlyph(family, character) {
@@ -70,21 +71,10 @@ function formatCodePoint(character) {
   return `[U+${character.codePointAt(0).toString(16).toUpperCase().padStart(4, '0')}]`;
 }
 
-/**
- * pdfmake places words from left to right, and fontkit reverses the glyphs of an
- * Arabic word. A phrase therefore becomes one word, with its numbers reversed first.
- */
-function joinArabicPhrases(text) {
-  return text
-    .replace(SPACE_WITHIN_ARABIC, NO_BREAK_SPACE)
-    .replace(ARABIC_NUMBER, digits => [...digits].reverse().join(''));
-}
-
 function splitIntoFontRuns(text) {
   const runs = [];
-  for (const character of joinArabicPhrases(normaliseText(text))) {
-    const family =
-      character === NO_BREAK_SPACE ? runs.at(-1).font : findFamily(character);
+  for (const character of reorderRightToLeft(normaliseText(text))) {
+    const family = findFamily(character);
     const font = family ?? PRIMARY_FAMILY;
     if (runs.at(-1)?.font !== font) runs.push({ text: '', font });
     runs.at(-1).text += family ? character : formatCodePoint(character);
