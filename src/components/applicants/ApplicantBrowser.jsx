@@ -4,6 +4,7 @@ import { useCallback, useMemo, useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { formatCount } from '../../../functions/domain/text';
 import { useSession } from '../../contexts/session-context';
+import { useIsNarrowWindow } from '../../hooks/use-is-narrow-window';
 import { spacing } from '../../theme';
 import { Button } from '../ui/Button';
 import { CacheNote } from '../ui/CacheNote';
@@ -93,6 +94,7 @@ export function ApplicantBrowser({ query, onOpen }) {
 
 function WorkloadHero({ applicants, onOpen }) {
   const { user } = useSession();
+  const isNarrowWindow = useIsNarrowWindow();
   const { reviewCount, nextApplicantId, openFlagCount, readyCount } = useMemo(
     () => summariseWorkload(applicants, user.id),
     [applicants, user.id],
@@ -115,7 +117,7 @@ function WorkloadHero({ applicants, onOpen }) {
             label="Review"
             variant="hero"
             size="medium"
-            trailingIcon={ArrowRight}
+            trailingIcon={isNarrowWindow ? undefined : ArrowRight}
             onPress={() => onOpen(nextApplicantId)}
           />
         )
@@ -125,7 +127,10 @@ function WorkloadHero({ applicants, onOpen }) {
           label: applicants.length === 1 ? 'Applicant' : 'Applicants',
           value: formatInteger(applicants.length),
         },
-        { label: 'Open flags', value: formatInteger(openFlagCount) },
+        {
+          label: openFlagCount === 1 ? 'Open flag' : 'Open flags',
+          value: formatInteger(openFlagCount),
+        },
         { label: 'Ready to report', value: formatInteger(readyCount) },
       ]}
     />

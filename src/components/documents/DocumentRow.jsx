@@ -8,10 +8,10 @@ import { formatCents } from '../../../functions/domain/money';
 import { formatCount, lowerFirst } from '../../../functions/domain/text';
 import { useAction } from '../../hooks/use-action';
 import { useToast } from '../../hooks/use-toast';
+import { AdaptiveListRow } from '../ui/AdaptiveListRow';
 import { StatusChip } from '../ui/StatusChip';
 import { Text } from '../ui/Text';
 import { FailedRow } from './FailedRow';
-import { FileRow } from './FileRow';
 import { KIND_ICONS } from './kind-icons';
 import { RowProgress } from './RowProgress';
 
@@ -103,7 +103,7 @@ export function DocumentRow({ document, openFlags, access, onPress }) {
   if (isAnalysed(document)) {
     const { title, shortPeriod } = describeDocument(document);
     return (
-      <FileRow
+      <AdaptiveListRow
         {...rowProps}
         title={title}
         subtitle={
@@ -119,17 +119,17 @@ export function DocumentRow({ document, openFlags, access, onPress }) {
   const { completedPageCount, totalPageCount } = document.progress ?? {};
   if (totalPageCount > 1) {
     return (
-      <FileRow {...rowProps}>
+      <AdaptiveListRow {...rowProps}>
         <RowProgress
           label="Analysis progress"
           progress={completedPageCount / totalPageCount}
           text={`Page ${Math.min(completedPageCount + 1, totalPageCount)} of ${totalPageCount}`}
         />
-      </FileRow>
+      </AdaptiveListRow>
     );
   }
   return (
-    <FileRow
+    <AdaptiveListRow
       {...rowProps}
       subtitle={
         document.status === 'analysing'

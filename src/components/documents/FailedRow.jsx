@@ -1,14 +1,14 @@
 import FileX from 'lucide-react-native/icons/file-x';
 import { StyleSheet } from 'react-native';
 import { spacing } from '../../theme';
+import { AdaptiveListRow } from '../ui/AdaptiveListRow';
 import { Button } from '../ui/Button';
 import { Text } from '../ui/Text';
-import { FileRow } from './FileRow';
 
 /** The row of a failed upload or analysis. `retry` holds the Retry button's props, for a user who may use it. */
 export function FailedRow({ fileName, reason, retry, onPress }) {
   return (
-    <FileRow
+    <AdaptiveListRow
       icon={FileX}
       tone="danger"
       title={fileName}

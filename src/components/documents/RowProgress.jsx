@@ -7,15 +7,21 @@ import { Text } from '../ui/Text';
 export function RowProgress({ text, ...barProps }) {
   return (
     <View style={styles.row}>
-      <ProgressBar {...barProps} style={styles.bar} />
-      <Text variant="bodySmall" color="textSecondary" tabular>
+      <Text
+        variant="bodySmall"
+        color="textSecondary"
+        tabular
+        style={styles.text}
+      >
         {text}
       </Text>
+      <ProgressBar {...barProps} style={styles.bar} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  text: { minWidth: 30 },
   bar: { flex: 1 },
 });

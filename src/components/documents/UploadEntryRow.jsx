@@ -1,7 +1,7 @@
+import { AdaptiveListRow } from '../ui/AdaptiveListRow';
 import { StatusChip } from '../ui/StatusChip';
 import { formatFileSize, formatFileType } from '../upload/file-labels';
 import { FailedRow } from './FailedRow';
-import { FileRow } from './FileRow';
 import { KIND_ICONS } from './kind-icons';
 import { RowProgress } from './RowProgress';
 
@@ -26,18 +26,18 @@ export function UploadEntryRow({ entry, onPress, onRetry }) {
   };
   if (entry.status === 'uploading') {
     return (
-      <FileRow {...rowProps}>
+      <AdaptiveListRow {...rowProps}>
         <RowProgress
           label="Upload progress"
           color="info"
           progress={entry.progress}
           text={`${Math.floor(entry.progress * 100)}%`}
         />
-      </FileRow>
+      </AdaptiveListRow>
     );
   }
   return (
-    <FileRow
+    <AdaptiveListRow
       {...rowProps}
       tone="neutral"
       subtitle={

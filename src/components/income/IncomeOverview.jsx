@@ -30,6 +30,9 @@ import { SourceChart } from './SourceChart';
 
 const UNCOUNTED_DOCUMENT_CODES = ['valueMissing', 'kindMismatch'];
 
+// The chart under the notice shows the amounts that the full message quotes.
+const SHORT_MESSAGES = { incomeDeclined: 'Only the latest year is counted.' };
+
 /** Findings that explain the total, or say that a document is missing from it. */
 function listExplanatoryFindings(findings) {
   return findings.filter(
@@ -69,7 +72,7 @@ export function IncomeOverview({ file }) {
       key={finding.id}
       tone={finding.severity}
       title={finding.title}
-      message={finding.message}
+      message={SHORT_MESSAGES[finding.code] ?? finding.message}
       onPress={() => openDocument(finding.documentId, finding.id)}
     />
   ));

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Divider } from 'react-native-paper';
 import { formatDollars } from '../../../functions/domain/money';
 import { useIsLargeText } from '../../hooks/use-is-large-text';
+import { useIsNarrowWindow } from '../../hooks/use-is-narrow-window';
 import { spacing } from '../../theme';
 import { Card } from '../ui/Card';
 import { StatusChip } from '../ui/StatusChip';
@@ -26,7 +27,6 @@ function getChipProps({ key, status, differenceText }) {
 
 /** Whether one employer's payslips, year-to-date figure and bank deposits agree. */
 export function ReconciliationCard({ agreement, isNamed }) {
-  const isLargeText = useIsLargeText();
   return (
     <Card style={styles.card}>
       <CardHeading
@@ -36,27 +36,41 @@ export function ReconciliationCard({ agreement, isNamed }) {
       {agreement.rows.map((row, index) => (
         <Fragment key={row.key}>
           {index > 0 && <Divider bold />}
-          <View accessible style={styles.row}>
-            <View style={isLargeText ? styles.stackedTexts : styles.texts}>
-              <Text variant="bodySmall" weight="semibold">
-                {row.label}
-              </Text>
-              <Text variant="caption" color="textSecondary">
-                {row.detail}
-              </Text>
-            </View>
-            {row.valueCents !== null && (
-              <Text weight="semibold" tabular>
-                {formatDollars(row.valueCents)}
-              </Text>
-            )}
-            <View style={styles.chip}>
-              <StatusChip {...getChipProps(row)} />
-            </View>
-          </View>
+          <AgreementRow row={row} />
         </Fragment>
       ))}
     </Card>
+  );
+}
+
+function AgreementRow({ row }) {
+  const isLargeText = useIsLargeText();
+  const isDetailBelow = useIsNarrowWindow() && !isLargeText;
+  const detail = (
+    <Text variant="caption" color="textSecondary">
+      {row.detail}
+    </Text>
+  );
+  return (
+    <View accessible>
+      <View style={styles.row}>
+        <View style={isLargeText ? styles.stackedTexts : styles.texts}>
+          <Text variant="bodySmall" weight="semibold">
+            {row.label}
+          </Text>
+          {!isDetailBelow && detail}
+        </View>
+        {row.valueCents !== null && (
+          <Text weight="semibold" tabular>
+            {formatDollars(row.valueCents)}
+          </Text>
+        )}
+        <View style={styles.chip}>
+          <StatusChip {...getChipProps(row)} />
+        </View>
+      </View>
+      {isDetailBelow && detail}
+    </View>
   );
 }
 

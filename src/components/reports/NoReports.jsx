@@ -5,8 +5,8 @@ import {
   isVerified,
 } from '../../../functions/domain/documents';
 import { formatCount } from '../../../functions/domain/text';
-import { FileRow } from '../documents/FileRow';
 import { KIND_ICONS } from '../documents/kind-icons';
+import { AdaptiveListRow } from '../ui/AdaptiveListRow';
 import { EmptyState } from '../ui/EmptyState';
 import { ListCard } from '../ui/ListCard';
 import { StatusChip } from '../ui/StatusChip';
@@ -42,7 +42,7 @@ export function NoReports({ applicantId, documents, children }) {
           {awaitingDocuments.slice(0, MAX_LISTED_DOCUMENTS).map(document => {
             const { title, shortPeriod } = describeDocument(document);
             return (
-              <FileRow
+              <AdaptiveListRow
                 key={document.id}
                 icon={KIND_ICONS[document.kind]}
                 title={title}

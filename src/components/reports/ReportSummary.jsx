@@ -10,7 +10,7 @@ import { formatDollars } from '../../../functions/domain/money';
 import { compareReports } from '../../../functions/domain/reports';
 import { formatCount } from '../../../functions/domain/text';
 import { useEditAccess } from '../../hooks/use-edit-access';
-import { useIsLargeText } from '../../hooks/use-is-large-text';
+import { useIsCompactLayout } from '../../hooks/use-is-compact-layout';
 import { useShareFile } from '../../hooks/use-share-file';
 import { spacing } from '../../theme';
 import { Button } from '../ui/Button';
@@ -30,7 +30,7 @@ export function ReportSummary({
   onNavigate,
 }) {
   const navigation = useNavigation();
-  const isLargeText = useIsLargeText();
+  const isCompactLayout = useIsCompactLayout();
   const { isOwner } = useEditAccess(applicant);
   const shareFile = useShareFile();
 
@@ -42,7 +42,7 @@ export function ReportSummary({
   return (
     <View style={styles.summary}>
       <View style={styles.heading}>
-        {!isLargeText && <ReportThumbnail />}
+        {!isCompactLayout && <ReportThumbnail />}
         <View accessible style={styles.texts}>
           <View style={styles.spacedRow}>
             <Text weight="semibold">Version {report.version}</Text>
@@ -86,7 +86,7 @@ export function ReportSummary({
           onPress={() =>
             openScreen('PdfViewer', getReportViewerParams(applicant, report))
           }
-          style={styles.button}
+          style={isCompactLayout ? styles.narrowButton : styles.button}
         />
         {isOwner && (
           <Button
@@ -166,6 +166,7 @@ const styles = StyleSheet.create({
   },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   button: { flexGrow: 1, minWidth: '48%' },
+  narrowButton: { flexGrow: 1 },
   changes: { gap: 6 },
   change: { flexDirection: 'row', gap: spacing.md },
 });

@@ -1,11 +1,14 @@
 import FileX from 'lucide-react-native/icons/file-x';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import ScanText from 'lucide-react-native/icons/scan-text';
+import { StyleSheet, View } from 'react-native';
 import { ANALYSIS_TIMEOUT_REASON } from '../../../functions/domain/documents';
 import { useAction } from '../../hooks/use-action';
+import { spacing } from '../../theme';
 import { EmptyState } from '../ui/EmptyState';
 import { ErrorBanner } from '../ui/ErrorBanner';
 import { ProgressBar } from '../ui/ProgressBar';
+import { Text } from '../ui/Text';
 
 /** What review shows for a document that is being analysed again, or whose analysis failed. */
 export function AnalysisState({ document, status, access }) {
@@ -21,11 +24,23 @@ export function AnalysisState({ document, status, access }) {
         message="They will appear here when they’re ready. You can leave this screen."
       >
         {progress?.totalPageCount > 1 && (
-          <ProgressBar
-            label="Pages read"
-            segmentCount={progress.totalPageCount}
-            completedCount={progress.completedPageCount}
-          />
+          <View style={styles.progress}>
+            <ProgressBar
+              label="Pages read"
+              segmentCount={progress.totalPageCount}
+              completedCount={progress.completedPageCount}
+              trackColor="border"
+            />
+            <Text
+              variant="bodySmall"
+              color="textSecondary"
+              align="center"
+              tabular
+            >
+              {progress.completedPageCount} of {progress.totalPageCount} pages
+              read
+            </Text>
+          </View>
         )}
       </EmptyState>
     );
@@ -55,3 +70,7 @@ export function AnalysisState({ document, status, access }) {
     </EmptyState>
   );
 }
+
+const styles = StyleSheet.create({
+  progress: { alignSelf: 'center', gap: spacing.sm, width: 210 },
+});

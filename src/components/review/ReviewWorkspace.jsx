@@ -18,6 +18,7 @@ import { useReviewSelection } from '../../hooks/use-review-selection';
 import { spacing } from '../../theme';
 import { Screen } from '../layout/Screen';
 import { UnsavedChangesGuard } from '../layout/UnsavedChangesGuard';
+import { formatInteger } from '../ui/number-format';
 import { SegmentedControl } from '../ui/SegmentedControl';
 import { DocumentNotices } from './DocumentNotices';
 import { FigureList } from './FigureList';
@@ -190,7 +191,7 @@ function ReviewTabs({ selection, figureCount, openFlagCount }) {
           value: 'figures',
           label: isLargeText
             ? 'Figures'
-            : `Figures · ${figureCount.toLocaleString('en-AU')}`,
+            : `Figures · ${formatInteger(figureCount)}`,
         },
         {
           value: 'flags',

@@ -5,10 +5,10 @@ import { StyleSheet, View } from 'react-native';
 import { formatDate, getLocalDate } from '../../../functions/domain/dates';
 import { useReceivedInvitations } from '../../hooks/use-received-invitations';
 import { spacing } from '../../theme';
+import { AdaptiveListRow } from '../ui/AdaptiveListRow';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { ConfirmActionSheet } from '../ui/ConfirmActionSheet';
-import { ListRow } from '../ui/ListRow';
 import { AcceptInvitationSheet } from './AcceptInvitationSheet';
 
 /** One card for each invitation that the signed-in user can accept or decline. */
@@ -28,7 +28,7 @@ function InvitationCard({ invitation }) {
 
   return (
     <Card padded={false} tone="accent">
-      <ListRow
+      <AdaptiveListRow
         icon={Users}
         title={`Invitation to ${invitation.teamName}`}
         subtitle={`From ${invitation.invitedByName} · expires ${expiryDate}`}

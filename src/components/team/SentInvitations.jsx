@@ -8,11 +8,11 @@ import { formatDate, getLocalDate } from '../../../functions/domain/dates';
 import { isInvitationPending } from '../../../functions/domain/teams/seats';
 import { useAction } from '../../hooks/use-action';
 import { useToast } from '../../hooks/use-toast';
+import { AdaptiveListRow } from '../ui/AdaptiveListRow';
 import { ConfirmActionSheet } from '../ui/ConfirmActionSheet';
 import { FieldError } from '../ui/Field';
 import { IconButton } from '../ui/IconButton';
 import { ListCard } from '../ui/ListCard';
-import { ListRow } from '../ui/ListRow';
 import { SectionHeader } from '../ui/SectionHeader';
 
 export function SentInvitations({ invitations, now }) {
@@ -47,7 +47,7 @@ function InvitationRow({ invitation, isPending }) {
   }
 
   return (
-    <ListRow
+    <AdaptiveListRow
       icon={isPending ? Mail : Clock}
       tone={isPending ? 'neutral' : 'warning'}
       title={email}
@@ -87,6 +87,6 @@ function InvitationRow({ invitation, isPending }) {
           onClose={() => setIsRevoking(false)}
         />
       )}
-    </ListRow>
+    </AdaptiveListRow>
   );
 }

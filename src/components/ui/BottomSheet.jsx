@@ -3,6 +3,7 @@ import { useLayoutEffect, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 import Toast from 'react-native-toast-message';
+import { useCanFitIllustration } from '../../hooks/use-can-fit-illustration';
 import { spacing } from '../../theme';
 import { Banner } from './Banner';
 import { Button } from './Button';
@@ -53,6 +54,7 @@ function SheetContent({
   children,
 }) {
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+  const showsIcon = useCanFitIllustration() && Boolean(icon);
 
   function requestClose() {
     if (isSubmitting) return;
@@ -64,7 +66,7 @@ function SheetContent({
     <SheetSurface label={title} onDismiss={requestClose}>
       <SheetScrollView contentStyle={styles.content}>
         <View style={styles.heading}>
-          {icon && (
+          {showsIcon && (
             <IconTile
               icon={icon}
               tone={tone}
@@ -77,7 +79,7 @@ function SheetContent({
             role="heading"
             variant="title"
             numberOfLines={3}
-            style={!icon && styles.title}
+            style={!showsIcon && !header && styles.title}
           >
             {title}
           </Text>

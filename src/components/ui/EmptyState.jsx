@@ -9,7 +9,8 @@ import { Text } from './Text';
 /**
  * An illustration, a title, a short explanation and one `action` (Button
  * props). `children` follow at full width. `isCentered` fills the free height.
- * `isCompact` draws an icon tile for the illustration, as a short window does.
+ * A short window or `isCompact` drops the illustration; a centred state then
+ * shows an icon tile.
  */
 export function EmptyState({
   icon,
@@ -23,12 +24,11 @@ export function EmptyState({
   style,
   children,
 }) {
-  const canFitIllustration = useCanFitIllustration();
+  const showsIllustration = useCanFitIllustration() && !isCompact;
   return (
     <View style={[styles.container, isCentered && styles.centered, style]}>
-      {canFitIllustration && !isCompact ? (
-        <DocumentIllustration icon={icon} tone={tone} />
-      ) : (
+      {showsIllustration && <DocumentIllustration icon={icon} tone={tone} />}
+      {!showsIllustration && isCentered && (
         <IconTile
           icon={icon}
           tone={tone}

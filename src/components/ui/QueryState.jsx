@@ -43,7 +43,7 @@ export function QueryFallback({
         icon={WifiOff}
         tone="neutral"
         title="Not saved on this phone"
-        message="This will load as soon as you’re back online."
+        message="It will load when you’re back online."
       />
     );
   }

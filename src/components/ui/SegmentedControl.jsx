@@ -16,7 +16,7 @@ import { Text } from './Text';
 const TRACK_PADDING = 3;
 
 // Two or three segments look equal unless a label needs more; four are sized by their labels.
-const MIN_WIDTHS_BY_COUNT = { 2: '49%', 3: '30%' };
+const MIN_WIDTHS_BY_COUNT = { 2: '49%', 3: '28%' };
 
 /**
  * Picks one of `options` (`{ value, label, icon }`). `label` names the group

@@ -65,7 +65,7 @@ export function SheetSurface({ label, onDismiss, children }) {
       <KeyboardAvoidingView
         behavior="padding"
         keyboardVerticalOffset={-insets.bottom}
-        style={[styles.dock, { paddingTop: insets.top + spacing.lg }]}
+        style={[styles.dock, { paddingTop: insets.top + spacing.sm }]}
       >
         <Animated.View
           exiting={SlideOutDown.duration(durationsMs.exit)}

@@ -1,5 +1,5 @@
 import X from 'lucide-react-native/icons/x';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { css, useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
@@ -61,8 +61,12 @@ export function ToastHost() {
 function CountdownToast({ tone, title, message, isVisible, onDismiss }) {
   const styles = useStyles();
   const { colors } = useTheme();
+  const { width } = useWindowDimensions();
   return (
-    <FadeInView aria-hidden={!isVisible} style={styles.toast}>
+    <FadeInView
+      aria-hidden={!isVisible}
+      style={[styles.toast, { width: width - 2 * spacing.screen }]}
+    >
       <IconTile icon={TONE_ICONS[tone]} tone={tone} />
       <View accessible style={styles.texts}>
         <Text weight="semibold" numberOfLines={2}>
@@ -110,7 +114,6 @@ const useStyles = createThemedStyles(({ colors, isDark }) =>
     toast: {
       flexDirection: 'row',
       alignItems: 'center',
-      width: '92%',
       maxWidth: maxWidths.sheet,
       overflow: 'hidden',
       paddingVertical: spacing.md,

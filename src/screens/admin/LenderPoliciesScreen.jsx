@@ -10,13 +10,14 @@ import { ActionFooter } from '../../components/layout/ActionFooter';
 import { Screen } from '../../components/layout/Screen';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import { PolicySettings } from '../../components/team/PolicySettings';
+import { AdaptiveListRow } from '../../components/ui/AdaptiveListRow';
 import { Banner } from '../../components/ui/Banner';
 import { BottomSheet } from '../../components/ui/BottomSheet';
 import { Button } from '../../components/ui/Button';
 import { EmptyState } from '../../components/ui/EmptyState';
+import { ErrorBanner } from '../../components/ui/ErrorBanner';
 import { ListCard } from '../../components/ui/ListCard';
-import { ListRow } from '../../components/ui/ListRow';
-import { QueryState } from '../../components/ui/QueryState';
+import { QueryFallback } from '../../components/ui/QueryState';
 import { SectionHeader } from '../../components/ui/SectionHeader';
 import { useOfflineReason } from '../../hooks/use-offline-reason';
 import { usePolicies } from '../../hooks/use-policies';
@@ -61,16 +62,10 @@ export function LenderPoliciesScreen({ navigation }) {
         tone="neutral"
         message="These two are general settings, not any lender’s policy. Check each lender’s current rules."
       />
-      <QueryState query={query}>
-        {policies => (
-          <TeamPolicies
-            policies={policies.filter(
-              policy => !BUILT_IN_POLICIES.includes(policy),
-            )}
-            onSelect={policy => navigation.navigate('PolicyForm', { policy })}
-          />
-        )}
-      </QueryState>
+      <TeamPolicies
+        query={query}
+        onSelect={policy => navigation.navigate('PolicyForm', { policy })}
+      />
       {viewedPolicy && (
         <BottomSheet
           visible
@@ -93,7 +88,21 @@ export function LenderPoliciesScreen({ navigation }) {
   );
 }
 
-function TeamPolicies({ policies, onSelect }) {
+function TeamPolicies({ query, onSelect }) {
+  if (!query.data && query.error) {
+    return (
+      <ErrorBanner
+        error={query.error}
+        title="We couldn’t load your team’s policies"
+        onRetry={query.refetch}
+      />
+    );
+  }
+  if (!query.data) return <QueryFallback query={query} />;
+
+  const policies = query.data.filter(
+    policy => !BUILT_IN_POLICIES.includes(policy),
+  );
   if (policies.length === 0) {
     return (
       <EmptyState
@@ -115,7 +124,7 @@ function PolicyList({ policies, icon, onSelect }) {
   return (
     <ListCard>
       {policies.map(policy => (
-        <ListRow
+        <AdaptiveListRow
           key={policy.id}
           icon={icon}
           title={policy.name}

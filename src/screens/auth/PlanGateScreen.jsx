@@ -17,6 +17,7 @@ import { IconButton } from '../../components/ui/IconButton';
 import { Text } from '../../components/ui/Text';
 import { formatDayAndTime } from '../../components/ui/time-format';
 import { useSession } from '../../contexts/session-context';
+import { useIsNarrowWindow } from '../../hooks/use-is-narrow-window';
 import { useMembership } from '../../hooks/use-membership';
 import { usePlan } from '../../hooks/use-plan';
 import { useReceivedInvitations } from '../../hooks/use-received-invitations';
@@ -46,6 +47,7 @@ export function PlanGateScreen({ navigation }) {
   const { data: team } = useTeam();
   const { ownApplicantCount } = useMembership();
   const plan = usePlan();
+  const isNarrowWindow = useIsNarrowWindow();
   const hasInvitations = useReceivedInvitations().data?.length > 0;
 
   return (
@@ -66,7 +68,7 @@ export function PlanGateScreen({ navigation }) {
       <EmptyState
         icon={plan.checkedAt ? Lock : CloudOff}
         isCompact={hasInvitations}
-        titleVariant="titleLarge"
+        titleVariant={isNarrowWindow ? 'title' : 'titleLarge'}
         style={styles.status}
         {...GATE_TEXTS[plan.checkedAt ? plan.planStatus : 'unknown']}
       >

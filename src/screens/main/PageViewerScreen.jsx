@@ -13,6 +13,7 @@ import { PagePreview } from '../../components/review/PagePreview';
 import { Button } from '../../components/ui/Button';
 import { QueryState } from '../../components/ui/QueryState';
 import { useApplicantFile } from '../../hooks/use-applicant-file';
+import { spacing } from '../../theme';
 
 /** A document's pages at full size, opened at `source`. Flag evidence from another document sets `canOpenReview`. */
 export function PageViewerScreen({ navigation, route }) {
@@ -52,6 +53,7 @@ export function PageViewerScreen({ navigation, route }) {
                 accessibilityLabel="Open original PDF"
                 variant="text"
                 size="medium"
+                style={styles.originalButton}
                 onPress={() =>
                   navigation.navigate('PdfViewer', originalPdfParams)
                 }
@@ -90,6 +92,7 @@ export function PageViewerScreen({ navigation, route }) {
 }
 
 const styles = StyleSheet.create({
+  originalButton: { marginRight: -spacing.sm },
   preview: { flex: 1 },
   // The toolbar's border and the footer's overlap as one line.
   aboveFooter: { marginBottom: -1 },
