@@ -1,5 +1,5 @@
 // Captures the app's screens in light and dark into screenshots/<device>/.
-//   npm run screenshots -- [--device phone|small|tablet] [SCENE_NAME_PREFIX ...]
+//   npm run screenshots -- [--device phone|small|tablet] [--scheme light|dark] [SCENE_NAME_PREFIX ...]
 // It uses a running `npm run dev`, and otherwise starts what it needs.
 import { readdirSync } from 'node:fs';
 import path from 'node:path';
@@ -14,6 +14,7 @@ import { seedBackend } from '../seed/seed.js';
 import { TEST_LOGINS } from '../seed/test-logins.js';
 
 const SCENES_DIRECTORY = new URL('../screenshots/scenes/', import.meta.url);
+const COLOR_SCHEMES = ['dark', 'light'];
 
 async function loadScenes(namePrefixes) {
   const modules = await Promise.all(
@@ -43,12 +44,20 @@ async function ensureSeed() {
 await runCommand(async () => {
   const { values, positionals } = parseArgs({
     allowPositionals: true,
-    options: { device: { type: 'string', default: 'phone' } },
+    options: {
+      device: { type: 'string', default: 'phone' },
+      scheme: { type: 'string', multiple: true, default: COLOR_SCHEMES },
+    },
   });
   const device = DEVICES[values.device];
   if (!device) {
     throw new SetupError(
       `--device must be one of: ${Object.keys(DEVICES).join(', ')}`,
+    );
+  }
+  if (!values.scheme.every(scheme => COLOR_SCHEMES.includes(scheme))) {
+    throw new SetupError(
+      `--scheme must be one of: ${COLOR_SCHEMES.join(', ')}`,
     );
   }
   const scenes = await loadScenes(positionals);
@@ -62,6 +71,7 @@ await runCommand(async () => {
     const problems = await runScene(scene, {
       browser,
       device,
+      colorSchemes: values.scheme,
       outputDirectory,
     });
     console.log([scene.name, ...problems].join('\n  problem: '));

@@ -1,9 +1,19 @@
 import path from 'node:path';
 import { openApp, signIn } from '../browser/driver.js';
 
-// Light comes last, so the scene continues in it.
-const COLOR_SCHEMES = ['dark', 'light'];
 const TRANSITION_WAIT_MS = 350;
+const IDLE_TIMEOUT_MS = 2_000;
+
+/** Waits until the page has no render pending, which takes longer on a busy machine. */
+function waitForIdle(page) {
+  return page.evaluate(
+    timeout =>
+      new Promise(resolve =>
+        globalThis.requestIdleCallback(() => resolve(), { timeout }),
+      ),
+    IDLE_TIMEOUT_MS,
+  );
+}
 
 /**
  * Runs one scene in a new installation, and returns its problems as text.
@@ -11,10 +21,13 @@ const TRANSITION_WAIT_MS = 350;
  * A scene is `{ name, login, createAccount, search, run }`. It starts signed in
  * as the seeded `login`, or as the account that `createAccount()` returns, or
  * else signed out. `run({ page, account, capture })` drives the app, and each
- * `capture(stateName)` saves the screen in light and dark. A scene that changes
- * data creates its own account.
+ * `capture(stateName)` saves the screen in each of `colorSchemes`. A scene that
+ * changes data creates its own account.
  */
-export async function runScene(scene, { browser, device, outputDirectory }) {
+export async function runScene(
+  scene,
+  { browser, device, colorSchemes, outputDirectory },
+) {
   const problems = new Set();
   const page = await openApp(browser, {
     device,
@@ -24,14 +37,16 @@ export async function runScene(scene, { browser, device, outputDirectory }) {
   const saveScreenshot = suffix =>
     page.screenshot({
       path: path.join(outputDirectory, `${scene.name}-${suffix}.png`),
+      animations: 'disabled',
     });
 
   async function capture(stateName) {
     // A phone has no pointer, so nothing may be hovered.
     await page.mouse.move(0, 0);
-    for (const colorScheme of COLOR_SCHEMES) {
+    for (const colorScheme of colorSchemes) {
       await page.emulateMedia({ colorScheme });
       await page.waitForTimeout(TRANSITION_WAIT_MS);
+      await waitForIdle(page);
       await saveScreenshot(`${stateName}-${colorScheme}`);
     }
   }

@@ -5,6 +5,7 @@ import {
   waitForText,
 } from '../../browser/driver.js';
 import { createAdmin, createMember } from '../../client/accounts.js';
+import { abortRequest, disconnectNetwork, isFunctionUrl } from '../network.js';
 
 export const scenes = [
   {
@@ -40,9 +41,18 @@ export const scenes = [
       await pressControl(page, 'Close');
       await capture('rename-unsaved');
       await pressControl(page, 'Discard');
-      await page.context().setOffline(true);
+      await disconnectNetwork(page);
       await scrollDown(page, 2000);
       await capture('offline');
+    },
+  },
+  {
+    name: 'team-solo',
+    createAccount: () => createAdmin({ planTier: 'individual', seatLimit: 1 }),
+    async run({ page, capture }) {
+      await pressControl(page, 'Team', 'tab');
+      await waitForText(page, 'Members');
+      await capture('empty');
     },
   },
   {
@@ -61,9 +71,16 @@ export const scenes = [
       await pressControl(page, 'Save policy');
       await capture('form');
       await fillField(page, 'Casual weeks a year', '46');
+      await page.route(isFunctionUrl, abortRequest);
+      await pressControl(page, 'Save policy');
+      await waitForText(page, 'We couldn’t reach Attesta');
+      await capture('save-error');
+      await page.unroute(isFunctionUrl);
       await pressControl(page, 'Save policy');
       await waitForText(page, 'Your team’s');
       await capture('full');
+      await disconnectNetwork(page);
+      await capture('offline');
     },
   },
   {
@@ -80,6 +97,9 @@ export const scenes = [
       await pressControl(page, 'Back');
       await pressControl(page, 'Delete account');
       await capture('delete-account');
+      await pressControl(page, 'Close');
+      await disconnectNetwork(page);
+      await capture('offline');
     },
   },
 ];

@@ -3,52 +3,17 @@ import {
   openApplicant,
   pressControl,
   scrollDown,
-  signIn,
   waitForText,
 } from '../../browser/driver.js';
 import { createAdmin, createMember } from '../../client/accounts.js';
 import { TEST_LOGINS } from '../../seed/test-logins.js';
+import { abortRequest, disconnectNetwork, isBackendUrl } from '../network.js';
+import { createAccountWithApplicant } from '../sample-account.js';
 
 const LONGEST_NAME =
   'Wolfeschlegelsteinhausen-Bergerdorff Featherstonehaugh de la Cruz Montgomery III';
 
-/** Calls `handleRoute` for each Firestore request that starts a list query on `collectionName`. */
-function interceptListQuery(page, collectionName, handleRoute) {
-  return page.route('**/Listen/channel*', route => {
-    const body = decodeURIComponent(route.request().postData() ?? '');
-    return body.includes(`"collectionId":"${collectionName}"`)
-      ? handleRoute(route)
-      : route.continue();
-  });
-}
-
 export const scenes = [
-  {
-    name: 'loading',
-    async run({ page, capture }) {
-      // Firestore sends its requests in order, so every later query waits too.
-      await interceptListQuery(page, 'applicants', () => {});
-      await signIn(page, (await createAdmin()).email);
-      await pressControl(page, 'Applicants', 'tab');
-      await capture('applicants');
-      await pressControl(page, 'Team', 'tab');
-      await capture('team');
-    },
-  },
-  {
-    name: 'load-error',
-    async run({ page, capture }) {
-      // Firestore rejects an IN filter whose value is not a list.
-      await interceptListQuery(page, 'applicants', route =>
-        route.continue({
-          postData: route.request().postData().replaceAll('EQUAL', 'IN'),
-        }),
-      );
-      await signIn(page, (await createAdmin()).email);
-      await waitForText(page, 'We couldn’t load this');
-      await capture('applicants');
-    },
-  },
   {
     name: 'applicants',
     login: TEST_LOGINS.admin,
@@ -56,9 +21,10 @@ export const scenes = [
       await waitForText(page, 'Priya Raman');
       await capture('full');
       await page.getByRole('searchbox').fill('Zelda');
+      await waitForText(page, 'No matches');
       await capture('no-matches');
       await pressControl(page, 'Clear search');
-      await page.context().setOffline(true);
+      await disconnectNetwork(page);
       await capture('offline');
       await pressControl(page, 'New applicant');
       await capture('offline-form');
@@ -99,6 +65,21 @@ export const scenes = [
     },
   },
   {
+    name: 'applicant-save',
+    createAccount: createAdmin,
+    async run({ page, capture }) {
+      await waitForText(page, 'No applicants yet');
+      await pressControl(page, 'New applicant');
+      await fillField(page, 'Given name', 'Priya');
+      await fillField(page, 'Family name', 'Raman');
+      await pressControl(page, 'Priya has given consent', 'checkbox');
+      await page.route(isBackendUrl, abortRequest);
+      await pressControl(page, 'Save applicant');
+      await waitForText(page, 'We couldn’t reach Attesta');
+      await capture('error');
+    },
+  },
+  {
     name: 'applicant-access',
     createAccount: createAdmin,
     async run({ page, account, capture }) {
@@ -113,6 +94,21 @@ export const scenes = [
       });
       await waitForText(page, 'Back to applicants');
       await capture('denied');
+    },
+  },
+  {
+    name: 'consent-withdrawn',
+    createAccount: createAccountWithApplicant,
+    async run({ page, account, capture }) {
+      await openApplicant(page, 'Priya Raman');
+      await pressControl(page, 'Upload');
+      await account.callAction('withdrawConsent', {
+        applicantId: account.applicantId,
+      });
+      await waitForText(page, 'Uploads are off');
+      await capture('upload');
+      await pressControl(page, 'Back to documents');
+      await capture('documents');
     },
   },
   {

@@ -6,9 +6,8 @@ import {
   waitForText,
 } from '../../browser/driver.js';
 import { createAdmin, generateEmail } from '../../client/accounts.js';
-import { getInstance } from '../../environment/instance.js';
-
-const isFunctionUrl = url => Number(url.port) === getInstance().ports.functions;
+import { abortRequest, isFunctionUrl, stallRequest } from '../network.js';
+import { createAccountWithApplicant } from '../sample-account.js';
 
 export const scenes = [
   {
@@ -19,19 +18,33 @@ export const scenes = [
       await pressControl(page, 'Sign in with an emailed code');
       await capture('invalid');
 
+      await page.route(isFunctionUrl, abortRequest);
+      await fillField(page, 'Work email', generateEmail());
+      await pressControl(page, 'Sign in with an emailed code');
+      await waitForText(page, 'We couldn’t reach Attesta');
+      await capture('unreachable');
+
+      await page.route(isFunctionUrl, stallRequest);
+      await pressControl(page, 'Try again');
+      await capture('sending');
+    },
+  },
+  {
+    name: 'code-entry',
+    async run({ page, capture }) {
       await requestCode(page, generateEmail());
       await fillField(page, 'Sign-in code', '4829');
-      await capture('code');
+      await capture('typing');
 
-      await page.route(isFunctionUrl, route => route.abort());
+      await page.route(isFunctionUrl, abortRequest);
       await fillField(page, 'Sign-in code', '482917');
       await waitForText(page, 'We couldn’t reach Attesta');
-      await capture('code-unreachable');
+      await capture('unreachable');
 
       await page.unroute(isFunctionUrl);
       await pressControl(page, 'Try again');
       await waitForText(page, 'That code isn’t right');
-      await capture('code-incorrect');
+      await capture('incorrect');
     },
   },
   {
@@ -59,17 +72,28 @@ export const scenes = [
   {
     name: 'plan-gate',
     search: '?plan=expired',
-    async createAccount() {
-      const admin = await createAdmin();
-      await admin.createApplicant();
-      return admin;
-    },
+    createAccount: createAccountWithApplicant,
     async run({ page, capture }) {
       await waitForText(page, 'Client data');
       await capture('expired');
       await pressControl(page, 'Client data');
-      await pressControl(page, /Priya Raman/);
+      await waitForText(page, 'Priya Raman');
       await capture('client-data');
+      await pressControl(page, /Priya Raman/);
+      await capture('client-data-menu');
+      await pressControl(page, 'Delete applicant');
+      await fillField(page, 'Type DELETE to confirm', 'DELETE');
+      await pressControl(page, 'Delete applicant');
+      await waitForText(page, 'No client data');
+      await capture('client-data-empty');
+    },
+  },
+  {
+    name: 'launch',
+    search: '?plan=slow',
+    createAccount: createAdmin,
+    async run({ capture }) {
+      await capture('loading');
     },
   },
   {

@@ -16,8 +16,14 @@ import {
   ORDINARY_EARNINGS,
   renderPayslip,
 } from '../../samples/payslip.js';
+import {
+  disconnectNetwork,
+  isBackendUrl,
+  stallRequest,
+  waitForCacheWrite,
+} from '../network.js';
+import { createAccountWithApplicant } from '../sample-account.js';
 
-const CACHE_WRITE_WAIT_MS = 3_000;
 const PAYS = buildPays({
   earningsByPeriod: [[ORDINARY_EARNINGS], [ORDINARY_EARNINGS]],
 });
@@ -39,13 +45,6 @@ async function renderPhoto(pay) {
     mimeType: 'image/jpeg',
     bytes: await renderPageImage(bytes, { pageNumber: 1, rotation: 0 }),
   };
-}
-
-async function createAccountWithApplicant() {
-  const account = await createAdmin();
-  return Object.assign(account, {
-    applicantId: await account.createApplicant(),
-  });
 }
 
 async function createAccountWithDocuments() {
@@ -84,14 +83,14 @@ export const scenes = [
       await capture('failed');
       await pressControl(page, 'Keep it');
 
-      await page.route('**/uploadDocument*', () => {});
+      await page.route('**/uploadDocument*', stallRequest);
       await pressControl(page, 'Upload');
       await chooseFiles(page, 'Choose files', [await renderPhoto(PAYS[0])]);
       await pressControl(page, 'Upload 1 file');
       await waitForText(page, 'Uploading');
       await scrollDown(page, 200);
       await capture('uploading');
-      await page.context().setOffline(true);
+      await disconnectNetwork(page);
       await waitForText(page, 'Queued');
       await capture('offline');
       await pressControl(page, /Queued/);
@@ -152,14 +151,10 @@ export const scenes = [
     async run({ page, capture }) {
       await openApplicant(page, 'Priya Raman');
       await waitForText(page, 'Still needed');
-      await page.waitForTimeout(CACHE_WRITE_WAIT_MS);
+      await waitForCacheWrite(page);
 
       // After the reload, no request to the backend gets an answer.
-      const appPort = new URL(page.url()).port;
-      await page.route(
-        url => url.port !== appPort,
-        () => {},
-      );
+      await page.route(isBackendUrl, stallRequest);
       await page.reload();
       await waitForText(page, 'Priya Raman');
       await capture('applicants');

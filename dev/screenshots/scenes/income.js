@@ -6,6 +6,7 @@ import {
 } from '../../browser/driver.js';
 import { SAMPLE_APPLICANTS } from '../../seed/sample-applicants.js';
 import { TEST_LOGINS } from '../../seed/test-logins.js';
+import { disconnectNetwork } from '../network.js';
 import { createSampleAccount } from '../sample-account.js';
 
 /** The sample payslips print no commitment, so each gets a study loan within its tax withheld. */
@@ -68,8 +69,7 @@ export const scenes = [
       await pressControl(page, '80%', 'radio');
       await capture('inclusion');
       await pressControl(page, 'Close');
-      await page.context().setOffline(true);
-      await waitForText(page, 'Edits and reports are paused');
+      await disconnectNetwork(page);
       await capture('offline');
     },
   },
@@ -118,7 +118,10 @@ export const scenes = [
       await capture('periods');
       await pressControl(page, 'Documents', 'radio');
       await pressControl(page, 'Add document');
-      await pressControl(page, /Bank statement/, 'checkbox');
+      await page
+        .getByRole('checkbox')
+        .filter({ hasText: 'Bank statement' })
+        .click();
       await capture('choose');
       await pressControl(page, 'Done');
       await capture('annualised');

@@ -1,75 +1,152 @@
 import {
   openApplicant,
   pressControl,
+  signIn,
   waitForText,
 } from '../../browser/driver.js';
+import { createAdmin } from '../../client/accounts.js';
 import { TEST_LOGINS } from '../../seed/test-logins.js';
+import {
+  abortRequest,
+  corruptListQuery,
+  disconnectNetwork,
+  interceptListQuery,
+  isBackendUrl,
+  stallRequest,
+  waitForCacheWrite,
+} from '../network.js';
 
-const APPLICANT_NAME = 'Tom Okafor';
-const CACHE_WRITE_WAIT_MS = 3_000;
+const CACHED_APPLICANT_NAME = 'Tom Okafor';
+const UNCACHED_APPLICANT_NAME = 'Mei-Lin Carver';
+const LOAD_ERROR_TEXT = 'We couldn’t load this';
 
-/** Restarts with only the lists cached, then gives every backend request to `handleRoute`. */
-async function restartWithCachedLists(page, handleRoute) {
-  await openApplicant(page, APPLICANT_NAME);
+/** Restarts with one applicant's lists cached, and none of their documents. */
+async function restartWithCachedLists(page) {
+  await openApplicant(page, CACHED_APPLICANT_NAME);
   await pressControl(page, 'Reports', 'tab');
   await waitForText(page, 'Lender pack');
-  await page.waitForTimeout(CACHE_WRITE_WAIT_MS);
+  await waitForCacheWrite(page);
   await page.reload();
 
-  // Firestore reports a failure after 10 s without a first answer, so it connects before the route is set.
+  // Firestore reports a failure after 10 s without a first answer, so it connects before the scene changes the network.
   await openApplicant(page, 'Sofia Haddad');
   await waitForText(page, 'Still needed');
   await pressControl(page, 'Back');
-  const appPort = new URL(page.url()).port;
-  await page.route(url => url.port !== appPort, handleRoute);
-  await openApplicant(page, APPLICANT_NAME);
 }
 
-async function captureScreens(page, capture) {
-  async function captureScreen(buttonName, stateName) {
-    await pressControl(page, buttonName);
-    await capture(stateName);
-    await pressControl(page, 'Back');
-  }
-
-  await captureScreen(/^Tax return/, 'review');
-  await captureScreen('Compare', 'comparison');
-  await pressControl(page, 'Income', 'tab');
-  await capture('income');
-  await pressControl(page, 'Reports', 'tab');
-  await captureScreen('Generate a new version', 'report-preview');
-  await captureScreen('Lender pack', 'lender-pack');
-  await captureScreen('View audit trail', 'audit-trail');
-  await captureScreen('Open', 'pdf');
-
+/** Opens the screen behind `buttonName`, captures it and goes back. */
+async function captureScreen(page, capture, buttonName, stateName) {
+  await pressControl(page, buttonName);
+  await capture(stateName);
   await pressControl(page, 'Back');
-  await openApplicant(page, 'Sofia Haddad');
+}
+
+async function captureApplicantScreens(page, capture) {
+  await openApplicant(page, CACHED_APPLICANT_NAME);
+  await captureScreen(page, capture, /^Tax return/, 'review');
+  await captureScreen(page, capture, 'Compare', 'comparison');
   await pressControl(page, 'Reports', 'tab');
-  await capture('reports');
+  await captureScreen(page, capture, 'Lender pack', 'lender-pack');
+  await captureScreen(page, capture, 'View audit trail', 'audit-trail');
+  await captureScreen(page, capture, 'Open', 'pdf');
+  await captureScreen(
+    page,
+    capture,
+    'Generate a new version',
+    'report-preview',
+  );
+  await pressControl(page, 'Back');
+
+  await openApplicant(page, UNCACHED_APPLICANT_NAME);
+  for (const tabName of ['Documents', 'Income', 'Reports']) {
+    await pressControl(page, tabName, 'tab');
+    await capture(tabName.toLowerCase());
+  }
 }
 
 export const scenes = [
   {
+    name: 'home-loading',
+    async run({ page, capture }) {
+      // Firestore sends its requests in order, so every later query waits too.
+      await interceptListQuery(page, 'applicants', stallRequest);
+      await signIn(page, (await createAdmin()).email);
+      await pressControl(page, 'Applicants', 'tab');
+      await capture('applicants');
+      await pressControl(page, 'Team', 'tab');
+      await capture('team');
+    },
+  },
+  {
+    name: 'home-load-error',
+    async run({ page, capture }) {
+      await interceptListQuery(page, 'applicants', corruptListQuery);
+      await interceptListQuery(page, 'users', corruptListQuery);
+      await signIn(page, (await createAdmin()).email);
+      await waitForText(page, LOAD_ERROR_TEXT);
+      await capture('applicants');
+      await pressControl(page, 'Team', 'tab');
+      await page.getByRole('button', { name: 'Retry' }).waitFor();
+      await capture('team');
+    },
+  },
+  {
+    name: 'policies-loading',
+    createAccount: createAdmin,
+    async run({ page, capture }) {
+      await pressControl(page, 'Team', 'tab');
+      await interceptListQuery(page, 'policies', stallRequest);
+      await pressControl(page, 'Lender policies');
+      await capture('list');
+    },
+  },
+  {
+    name: 'policies-load-error',
+    createAccount: createAdmin,
+    async run({ page, capture }) {
+      await pressControl(page, 'Team', 'tab');
+      await waitForText(page, 'Lender policies');
+      await page.route(isBackendUrl, abortRequest);
+      await pressControl(page, 'Lender policies');
+      await waitForText(page, 'We couldn’t reach Attesta');
+      await capture('list');
+    },
+  },
+  {
     name: 'applicant-file-loading',
     login: TEST_LOGINS.admin,
     async run({ page, capture }) {
-      await restartWithCachedLists(page, () => {});
-      await captureScreens(page, capture);
+      await restartWithCachedLists(page);
+      await page.route(isBackendUrl, stallRequest);
+      await captureApplicantScreens(page, capture);
     },
   },
   {
     name: 'applicant-file-load-error',
     login: TEST_LOGINS.admin,
     async run({ page, capture }) {
-      await restartWithCachedLists(page, route => route.abort());
-      await captureScreens(page, async stateName => {
-        // The Income tab shows its cached components instead of an error.
-        await waitForText(
-          page,
-          stateName === 'income' ? 'Business net' : 'We couldn’t load this',
-        );
+      await restartWithCachedLists(page);
+      await page.route(isBackendUrl, abortRequest);
+      await captureApplicantScreens(page, async stateName => {
+        await waitForText(page, LOAD_ERROR_TEXT);
         await capture(stateName);
       });
+    },
+  },
+  {
+    name: 'applicant-file-offline',
+    login: TEST_LOGINS.admin,
+    async run({ page, capture }) {
+      await restartWithCachedLists(page);
+      await disconnectNetwork(page);
+      await openApplicant(page, CACHED_APPLICANT_NAME);
+      await captureScreen(page, capture, /^Tax return/, 'review');
+      await captureScreen(page, capture, 'Compare', 'comparison');
+      await pressControl(page, 'Income', 'tab');
+      await capture('income');
+      await pressControl(page, 'Reports', 'tab');
+      await capture('reports');
+      await captureScreen(page, capture, 'View audit trail', 'audit-trail');
     },
   },
 ];

@@ -6,6 +6,7 @@ import {
 } from '../../browser/driver.js';
 import { SAMPLE_APPLICANTS } from '../../seed/sample-applicants.js';
 import { TEST_LOGINS } from '../../seed/test-logins.js';
+import { abortRequest, disconnectNetwork, isFunctionUrl } from '../network.js';
 import { createSampleAccount } from '../sample-account.js';
 
 async function openReports(page, fullName) {
@@ -31,10 +32,16 @@ export const scenes = [
     name: 'reports',
     createAccount: () =>
       createSampleAccount(SAMPLE_APPLICANTS.nurse, { isVerified: true }),
-    async run({ page, capture }) {
+    async run({ page, account, capture }) {
       await openReports(page, 'Priya Raman');
+      await capture('empty');
       await pressControl(page, 'Generate report');
       await waitForText(page, 'Inclusion settings');
+      await page.route(isFunctionUrl, abortRequest);
+      await pressControl(page, 'Generate report');
+      await waitForText(page, 'We couldn’t reach Attesta');
+      await capture('preview-error');
+      await page.unroute(isFunctionUrl);
       await pressControl(page, 'Generate report');
       await pressControl(page, 'Generate a new version');
       await pressControl(page, /^Overtime included at/);
@@ -57,6 +64,19 @@ export const scenes = [
       await pressControl(page, 'View audit trail');
       await waitForText(page, / events$/);
       await capture('audit-trail');
+      await pressControl(page, 'Back');
+
+      await account.callAction('deleteDocument', {
+        applicantId: account.applicantId,
+        documentId: account.documents[0].id,
+      });
+      await pressControl(page, 'Lender pack');
+      await waitForText(page, 'This report’s evidence has changed');
+      await capture('outdated-pack');
+      await pressControl(page, 'Preview a new version');
+      await waitForText(page, 'Inclusion settings');
+      await disconnectNetwork(page);
+      await capture('preview-offline');
     },
   },
   {
@@ -80,8 +100,7 @@ export const scenes = [
       await capture('redacted');
       await drawBox(page);
       await capture('own-box');
-      await page.context().setOffline(true);
-      await waitForText(page, 'Edits and reports are paused');
+      await disconnectNetwork(page);
       await capture('offline');
     },
   },

@@ -9,6 +9,7 @@ import {
 import { writeRecord } from '../../client/emulator-admin.js';
 import { SAMPLE_APPLICANTS } from '../../seed/sample-applicants.js';
 import { TEST_LOGINS } from '../../seed/test-logins.js';
+import { abortRequest, disconnectNetwork, stallRequest } from '../network.js';
 import { createSampleAccount } from '../sample-account.js';
 
 async function openDocument(page, namePattern) {
@@ -85,8 +86,7 @@ export const scenes = [
       await capture('delete');
       await pressControl(page, 'Cancel');
       await pressControl(page, /^Figures/, 'radio');
-      await page.context().setOffline(true);
-      await waitForText(page, 'Edits and reports are paused');
+      await disconnectNetwork(page);
       await capture('offline');
     },
   },
@@ -153,6 +153,43 @@ export const scenes = [
       await findControl(page, 'Check the figures').waitFor();
       await waitForText(page, 'Saved: Weekly');
       await capture('conflict');
+    },
+  },
+  {
+    name: 'review-unavailable',
+    createAccount: () => createSampleAccount(SAMPLE_APPLICANTS.salaried),
+    async run({ page, account, capture }) {
+      const { applicantId, id: documentId } = account.documents.find(
+        ({ kind }) => kind === 'bankStatement',
+      );
+      const recordPath = `applicants/${applicantId}/documents/${documentId}`;
+
+      await page.route('**/downloadPageImage*', abortRequest);
+      await openApplicant(page, 'Lachlan Brandt');
+      await pressControl(page, /^Bank statement/);
+      await waitForText(page, 'We couldn’t load this page');
+      await capture('page-error');
+      await pressControl(page, 'Show full screen');
+      await findControl(page, 'Retry').waitFor();
+      await capture('viewer-error');
+      await page.route('**/downloadPageImage*', stallRequest);
+      await pressControl(page, 'Retry');
+      await capture('viewer-loading');
+      await pressControl(page, 'Back');
+
+      // A real analysis ends too soon to capture.
+      await writeRecord(recordPath, {
+        status: 'analysing',
+        progress: { completedPageCount: 40, totalPageCount: 120 },
+      });
+      await waitForText(page, 'Reading the figures');
+      await capture('analysing');
+      await writeRecord(recordPath, { status: 'failed' });
+      await findControl(page, 'Retry').waitFor();
+      await capture('failed');
+      await account.callAction('deleteDocument', { applicantId, documentId });
+      await waitForText(page, 'This document is gone');
+      await capture('deleted');
     },
   },
 ];
