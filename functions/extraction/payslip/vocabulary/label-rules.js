@@ -106,6 +106,14 @@ export const LABEL_RULES = [
     cashed in, cashed up, encashment, payout, paid out, unused leave, unused annual leave,
     termination, redundancy, lieu of notice, lump sum, ex gratia`,
   ],
+  // The government's Parental Leave Pay passes through payroll for a fixed number of weeks.
+  [
+    'earning',
+    'other',
+    'parental, ppl',
+    'government, govt, gov, centrelink, services australia, commonwealth',
+  ],
+  ['earning', 'other', 'gppl'],
   ['earning', 'allowance', 'incentive allowance'],
   ['earning', 'commission', 'commission, comm, comms, commn, brokerage'],
   [
