@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import {
   getTransactions,
   isLowConfidence,
@@ -18,6 +18,10 @@ function findFlagSource(flag, document) {
     ({ documentId, pageNumber }) =>
       documentId === document.id && pageNumber !== null,
   );
+}
+
+function getItemState(item) {
+  return { tab: 'figures', selectedKey: item?.key, source: { ...item?.value } };
 }
 
 /**
@@ -40,11 +44,6 @@ export function useReviewSelection({ document, flags, initialFlagId }) {
   );
   const items = [...sectionItems, ...transactionItems];
 
-  const getItemState = item => ({
-    tab: 'figures',
-    selectedKey: item?.key,
-    source: { ...item?.value },
-  });
   const getFlagState = flag => ({
     tab: 'flags',
     selectedKey: flag?.id,
@@ -57,11 +56,14 @@ export function useReviewSelection({ document, flags, initialFlagId }) {
   );
   const [viewedKeys, setViewedKeys] = useState([]);
 
-  function selectItem(item, revealRequest) {
-    haptics.playSelection();
-    setState({ ...getItemState(item), revealRequest });
-    setViewedKeys(keys => [...keys, item.key]);
-  }
+  const selectItem = useCallback(
+    (item, revealRequest) => {
+      haptics.playSelection();
+      setState({ ...getItemState(item), revealRequest });
+      setViewedKeys(keys => [...keys, item.key]);
+    },
+    [haptics, setState, setViewedKeys],
+  );
 
   const uncertainItems = [
     ...sectionItems.filter(item => isLowConfidence(item.value)),

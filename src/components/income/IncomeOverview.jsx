@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import Plus from 'lucide-react-native/icons/plus';
-import { Fragment, useMemo } from 'react';
+import { Fragment, memo, useMemo } from 'react';
 import { groupBy } from '../../../functions/domain/collections';
 import {
   compareItems,
@@ -42,7 +42,7 @@ function listExplanatoryFindings(findings) {
 }
 
 /** The Income tab's content for a loaded `file`. */
-export function IncomeOverview({ file }) {
+export const IncomeOverview = memo(function IncomeOverview({ file }) {
   const navigation = useNavigation();
   const { applicant, documents } = file;
   const { canUpload } = useEditAccess(applicant);
@@ -145,4 +145,4 @@ export function IncomeOverview({ file }) {
       <CommitmentList commitments={commitments} />
     </>
   );
-}
+});

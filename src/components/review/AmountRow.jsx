@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { formatDate } from '../../../functions/domain/dates';
 import { FREQUENCY_LABELS } from '../../../functions/domain/documents';
 import { formatCents } from '../../../functions/domain/money';
@@ -18,18 +19,29 @@ function describeLine(line) {
     .join(' · ');
 }
 
-/** A line or transaction of the document. Its amount opens the editor when `onEdit` is given. */
-export function AmountRow({ item, isSelected, onSelect, onEdit }) {
+/** A line or transaction of the document. A press calls `onSelect(item)`, and a press on its amount also calls any `onEdit(row)`. */
+export const AmountRow = memo(function AmountRow({
+  item,
+  isSelected,
+  onSelect,
+  onEdit,
+}) {
   const { target, value: row } = item;
   const label =
     (target === 'line' ? row.label : row.description) || 'No description';
+
+  function editRow() {
+    onSelect(item);
+    onEdit(row);
+  }
+
   return (
     <ReviewRow
       label={label}
       detail={target === 'line' ? describeLine(row) : formatDate(row.date)}
       status={<ValueStatus item={item} />}
       isSelected={isSelected}
-      onSelect={onSelect}
+      onSelect={() => onSelect(item)}
     >
       <ValueButton
         label={label}
@@ -37,8 +49,8 @@ export function AmountRow({ item, isSelected, onSelect, onEdit }) {
           isSigned: target === 'transaction',
         })}
         isStruckOut={row.removed}
-        onPress={onEdit}
+        onPress={onEdit && editRow}
       />
     </ReviewRow>
   );
-}
+});

@@ -75,16 +75,12 @@ export function FigureList({
   }, [revealRequest]);
 
   function renderAmountRow(item, onEdit) {
-    function editRow() {
-      selectItem(item);
-      onEdit(item.value);
-    }
     return (
       <AmountRow
         item={item}
         isSelected={item.key === selectedKey}
-        onSelect={() => selectItem(item)}
-        onEdit={canEdit ? editRow : undefined}
+        onSelect={selectItem}
+        onEdit={canEdit ? onEdit : undefined}
       />
     );
   }

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { isOpen, sortFlags } from '../../../functions/domain/checks';
@@ -64,6 +64,10 @@ export function ReviewWorkspace({
   const save = useDocumentSave({ draft, selection, onConfirmed });
   const [lineEditor, setLineEditor] = useState(null);
   const [transactionEditor, setTransactionEditor] = useState(null);
+  const editTransaction = useCallback(
+    transaction => setTransactionEditor({ transaction }),
+    [],
+  );
 
   const isKeyboardVisible = useKeyboardState(state => state.isVisible);
   const layout = usePageSplitLayout({
@@ -123,9 +127,7 @@ export function ReviewWorkspace({
               fieldProblems={save.fieldProblems}
               canEdit={access.canEdit}
               onEditLine={setLineEditor}
-              onEditTransaction={transaction =>
-                setTransactionEditor({ transaction })
-              }
+              onEditTransaction={editTransaction}
               totalsNotices={
                 <TotalsNotices
                   document={document}
