@@ -157,7 +157,8 @@ function joinWrappedName(page, label, span) {
 /**
  * Lists the ABNs on `pages`. `context` is the text before and above each, and
  * `party` is whom its label (`labelParty`), or else the heading above, is about.
- * @returns {{ abn, isValid, span, row, context, labelParty, party }[]}
+ * `valueAbove` is the text directly over the number.
+ * @returns {{ abn, isValid, span, row, context, valueAbove, labelParty, party }[]}
  */
 export function listAbns(pages) {
   return pages.flatMap(page =>
@@ -175,6 +176,8 @@ export function listAbns(pages) {
           span,
           row,
           context: `${textAbove} ${textBefore}`,
+          valueAbove:
+            findCellAbove(page, { ...span, rowIndex: row.index })?.text ?? '',
           labelParty,
           party: labelParty ?? findPartyAbove(page, label),
         };

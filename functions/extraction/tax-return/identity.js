@@ -4,6 +4,7 @@ import {
   chooseNameField,
   isNamePart,
   joinNameParts,
+  listNameWords,
   listTitleNames,
 } from '../forms/name-choice.js';
 import {
@@ -20,6 +21,7 @@ const NAME_PART_KEYS = ['givenName', 'middleName', 'familyName'];
 const OTHER_PARTIES = ['employer', 'adviser', 'relative'];
 const MIN_NAME_SCORE = 0.7;
 const MIN_EVIDENT_NAME_SCORE = 0.9;
+const NAME_PREFIX = /^(?:[^:]*: )?(?:(?:the )?trustees? for )?/i;
 const SCORES = { entityLabel: 2, label: 1.3 };
 
 // A single word, such as "Partnership", is a label.
@@ -124,6 +126,17 @@ export function findNameFields(pages, { isEntity }) {
   };
 }
 
+// A trust's own name and declaration say "trustee", which otherwise heads another party's details.
+function isUnderOwnName({ party, labelParty, valueAbove }, names) {
+  const getNameKey = text =>
+    listNameWords(text.replace(NAME_PREFIX, '')).join(' ');
+  return (
+    party === 'relative' &&
+    labelParty === null &&
+    names.some(name => name && getNameKey(name) === getNameKey(valueAbove))
+  );
+}
+
 /**
  * Finds the taxpayer's own ABN, never that of a payer, a tax agent or a
  * beneficiary. One in `scheduleRows`, or beside one of `names`, is preferred.
@@ -134,7 +147,8 @@ export function findAbnField(pages, { names, scheduleRows }) {
     ({ row, labelParty }) =>
       scheduleRows.includes(row) && !OTHER_PARTIES.includes(labelParty),
   );
-  const isOwn = ({ party }) => !OTHER_PARTIES.includes(party);
+  const isOwn = abn =>
+    !OTHER_PARTIES.includes(abn.party) || isUnderOwnName(abn, names);
   const candidates = [
     scheduled.filter(isOwn),
     scheduled,

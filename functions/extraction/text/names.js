@@ -15,6 +15,8 @@ const LEGAL_SUFFIX =
 const CAPITALISED_WORD = /^(?:[dlo]['’])?\p{Lu}[\p{L}'’.-]*$/u;
 const STATE_AND_POSTCODE =
   /(?:NSW|VIC|QLD|SA|WA|TAS|NT|ACT|Victoria|Queensland|Tasmania|Wales|Territory)[ ,.]*\d{4}\b/i;
+// OCR reads the bars of a postal barcode as these letters.
+const BARCODE_TEXT = /^[Iil\s]+$/;
 const POSTAL_BOX = /\b(?:G?P\.? ?O\.? ?Box|Locked Bag|Private Bag)/i;
 
 function listLowerCaseWords(text) {
@@ -69,6 +71,7 @@ export function scorePersonName(text) {
   const words = listLowerCaseWords(text);
   const hasNameShape =
     words.length >= 2 &&
+    !BARCODE_TEXT.test(text) &&
     printedWords.length <= MAX_PERSON_WORD_COUNT &&
     words.some(word => word.length > 1 && !TITLES.has(word)) &&
     printedWords.every(

@@ -80,3 +80,51 @@ test.each([
 ])('takes a subject line for the name only when it is one, in %j', text => {
   expect(extractReturn(text).values.taxpayerName).toBe('Ana Silva');
 });
+
+test("reads the ABN under a trust's own name that begins with its trustee", () => {
+  const [{ values }] = extractText(
+    'taxReturn',
+    `
+    Trust tax return 2026
+    Name of trust: The Trustee for Hart Family Trust
+    ABN: 51 824 753 556`,
+  );
+  expect(values.abn).toBe('51824753556');
+});
+
+test("reads the ABN under a trust's own name after the trustee's declaration", () => {
+  const [{ values }] = extractText(
+    'taxReturn',
+    `
+    Trust tax return 2026
+    Trustee declaration
+
+    Name of trust      Hart Family Trust
+    ABN                51 824 753 556`,
+  );
+  expect(values.abn).toBe('51824753556');
+});
+
+test("does not give an individual the ABN of a paying trust that has the individual's name", () => {
+  const { values } = extractReturn(`
+    Name: Ana Silva
+
+    The Trustee for Ana Silva Family Trust
+    ABN 51 824 753 556
+
+    Net business income      $40,000`);
+  expect(values).toMatchObject({
+    taxpayerName: 'Ana Silva',
+    businessNet: '40000.00',
+  });
+  expect(values.abn).toBeUndefined();
+});
+
+test('skips the postal barcode over the addressee', () => {
+  const { values } = extractReturn(`
+    II Il III
+    MS ANA SILVA
+    4 KING STREET
+    PERTH WA 6000`);
+  expect(values.taxpayerName).toBe('MS ANA SILVA');
+});
