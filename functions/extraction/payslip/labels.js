@@ -2,9 +2,11 @@ import { hasLegalSuffix } from '../text/index.js';
 import { memoiseByText } from '../text/memoise.js';
 import {
   AMBIGUOUS_PHRASE,
+  CATEGORY_NAMES,
   SCOPE_WORDS,
   TIMING_WORDS,
   TOTAL_WORDS,
+  WEAK_PHRASE,
   WHOLE_LABELS,
 } from './vocabulary/amount-labels.js';
 import {
@@ -34,8 +36,10 @@ const QUALIFIER =
 /**
  * Says what an amount's label means.
  * @returns {{ label: string, role: string|null, category: string|null, isTotal: boolean, isAmbiguous: boolean,
- *   scope: 'period'|'ytd'|null, timing: 'preTax'|'postTax'|null, isEmpty: boolean }}
- *   `isEmpty` is true when the label has no words besides its scope.
+ *   scope: 'period'|'ytd'|null, timing: 'preTax'|'postTax'|null, isEmpty: boolean,
+ *   namedCategories: string[], isWeakMatch: boolean }}
+ *   `isEmpty` is true when the label has no words besides its scope. `namedCategories` are the
+ *   earnings categories that it names outright, unless a rule for that combination of words decided.
  */
 export const classifyLabel = memoiseByText(readLabel);
 
@@ -66,6 +70,8 @@ function readLabel(text) {
       (role === 'deduction' && !category) ||
       TOTAL_WORDS.matchWithin(name) !== null,
     isAmbiguous: !context && AMBIGUOUS_PHRASE.test(phrase),
+    namedCategories: context ? [] : listNamedCategories(name),
+    isWeakMatch: WEAK_PHRASE.test(phrase),
     scope: (!isAwardYear && scope?.key) || null,
     timing: timing?.key ?? null,
     isEmpty: !/[a-z]/i.test(subject),
@@ -130,6 +136,10 @@ export function getSectionKey(text) {
         isTopLevel: scope !== null,
       }
     : null;
+}
+
+function listNamedCategories(text) {
+  return CATEGORY_NAMES.flatMap(names => names.matchWithin(text)?.key ?? []);
 }
 
 function findScope(text) {

@@ -1,5 +1,6 @@
 import { groupByBlock } from '../amounts.js';
 import { isSummaryRole } from '../labels.js';
+import { MAX_HOURS } from './figure-roles.js';
 import {
   dropRowSubtotals,
   markAnnualSalaries,
@@ -99,8 +100,9 @@ function resolveRole(item, impliedRole) {
     return 'payment';
   }
   if (
-    (role === 'ignored' || role === 'annualSalary') &&
-    (isProduct || isPaidLine(item))
+    ((role === 'ignored' || role === 'annualSalary') &&
+      (isProduct || isPaidLine(item))) ||
+    isWorkedTime(item)
   ) {
     return 'earning';
   }
@@ -148,6 +150,25 @@ function isPaidLine({ label, sectionRole, amount, block }) {
     sectionRole === 'earning' &&
     amount?.column?.bottom > block.top &&
     amount.cents < MIN_ANNUAL_SALARY_CENTS
+  );
+}
+
+// Hours at a rate under "Earnings" are no tax or super, even as "Ordinary - Help Desk".
+function isWorkedTime({
+  role,
+  category,
+  sectionRole,
+  isProduct,
+  namedCategories,
+  hours,
+}) {
+  return (
+    ['tax', 'super'].includes(role) &&
+    category !== 'guarantee' &&
+    sectionRole === 'earning' &&
+    isProduct &&
+    hours.value <= MAX_HOURS &&
+    namedCategories.length > 0
   );
 }
 

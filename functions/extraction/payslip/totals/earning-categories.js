@@ -45,12 +45,20 @@ export function categoriseEarning(item, lines) {
   ) {
     return { category: 'base', isGuess: true };
   }
+  if (hasCompetingCategory(item, category)) {
+    return chooseBetweenCategories(item, category, {
+      hasBaseRate,
+      hasPenaltyRate: hasPenaltyRate || hasMultiplier,
+    });
+  }
   // The largest line of a payslip with no ordinary hours is usually its base, whatever it is called.
   const isMainPay =
     lines.every(line => line.amount.cents <= item.amount.cents) &&
     baseLines.every(line => /leave|lve/i.test(line.label));
   if (category) {
-    const mayBeBase = isMainPay && ['allowance', 'overtime'].includes(category);
+    const mayBeBase =
+      (isMainPay && ['allowance', 'overtime'].includes(category)) ||
+      (hasBaseRate && category === 'allowance');
     return { category, isGuess: item.isAmbiguous || mayBeBase };
   }
   if (hasMultiplier || hasPenaltyRate) {
@@ -76,6 +84,40 @@ export function categoriseEarning(item, lines) {
   return {
     category: isSmall || isAbbreviated ? 'allowance' : 'other',
     isGuess: !isAbbreviated,
+  };
+}
+
+// Back pay and payouts are 'other' whichever category they are for.
+function hasCompetingCategory({ namedCategories }, category) {
+  return (
+    ![null, 'other'].includes(category) &&
+    namedCategories.some(named => named !== category)
+  );
+}
+
+// A category that the label names outright beats one that it only suggests, when the suggestion is
+// weak or the rate agrees. Either choice is a guess, except for ordinary hours at a penalty rate.
+function chooseBetweenCategories(
+  { namedCategories, isWeakMatch },
+  category,
+  { hasBaseRate, hasPenaltyRate },
+) {
+  const competingCategory = namedCategories.find(named => named !== category);
+  if (
+    category === 'overtime' &&
+    competingCategory === 'base' &&
+    hasPenaltyRate
+  ) {
+    return { category, isGuess: isWeakMatch };
+  }
+  const hasMatchingRate =
+    (competingCategory === 'base' && hasBaseRate) ||
+    (competingCategory === 'overtime' && hasPenaltyRate);
+  const isOverridden =
+    !namedCategories.includes(category) && (isWeakMatch || hasMatchingRate);
+  return {
+    category: isOverridden ? competingCategory : category,
+    isGuess: true,
   };
 }
 

@@ -42,3 +42,16 @@ export const AMBIGUOUS_PHRASE =
 export const TOTAL_WORDS = compilePayTerms({
   total: 'total, totals, tot, subtotal, sum',
 });
+
+/** Words that name an earnings category outright, where those of LABEL_RULES may only suggest it. */
+export const CATEGORY_NAMES = Object.entries({
+  base: 'ordinary, ord, normal, base, basic, salary, wages',
+  overtime: 'overtime, o/time, ot, penalty, penalties',
+  allowance: 'allowance',
+  bonus: 'bonus',
+  commission: 'commission',
+}).map(([category, phrases]) => compilePayTerms({ [category]: phrases }));
+
+/** Phrases of LABEL_RULES that can also describe a vehicle, a workplace, a team or a unit of work. */
+export const WEAK_PHRASE =
+  /^(?:dble?|double|late|km|kilometres|car|vehicle|mobile|site|district|remote|camp|comms?)$/;

@@ -1,5 +1,7 @@
 import { addPlurals, compilePayTerms } from './phrases.js';
 
+const ALLOWANCE =
+  'allowance, allow, allce, allw, allwnce, allwce, alwnce, alw, alwc, allc';
 const LOADING = 'loading, load, ldg';
 const LEAVE = 'leave, lve, lv, a/l, lsl, holiday, hol, vacation';
 
@@ -115,6 +117,7 @@ export const LABEL_RULES = [
   ],
   ['earning', 'other', 'gppl'],
   ['earning', 'allowance', 'incentive allowance'],
+  ['earning', 'allowance', 'meal, crib', ALLOWANCE],
   ['earning', 'commission', 'commission, comm, comms, commn, brokerage'],
   [
     'earning',
@@ -133,11 +136,7 @@ export const LABEL_RULES = [
     'overtime',
     'shift allowance, shift allow, shift allce, shift allw, shift alw, shift all',
   ],
-  [
-    'earning',
-    'allowance',
-    'allowance, allow, allce, allw, allwnce, allwce, alwnce, alw, alwc, allc',
-  ],
+  ['earning', 'allowance', ALLOWANCE],
   ['reimbursement', null, 'expense'],
   ['tax', 'payg', 'voluntary', 'tax, payg'],
   [

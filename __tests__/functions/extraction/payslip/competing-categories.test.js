@@ -1,0 +1,75 @@
+import { CONFIDENCE } from '../../../../functions/extraction/layout/index.js';
+import { extractPayslip } from '../../../support/extract-payslip.js';
+
+// Extracts the line `label` of a payslip that adds up and pays ordinary hours at $30.00.
+function extractEarning(label, quantity, rate) {
+  const formatAmount = dollars => `$${dollars.toFixed(2)}`.padStart(10);
+  const amount = quantity * rate;
+  const { lines } = extractPayslip(`
+    Earnings                        Units      Rate    Amount
+    Ordinary hours                  60.00    $30.00  $1800.00
+    ${label.padEnd(30)}${quantity.toFixed(2).padStart(7)}${formatAmount(rate)}${formatAmount(amount)}
+    Gross pay                                      ${formatAmount(1800 + amount)}
+    Tax                                               $300.00
+    Net pay                                        ${formatAmount(1500 + amount)}`);
+  return lines[1];
+}
+
+test.each([
+  ['Ordinary - Dbl Trailer Trip', 4, 25],
+  ['Normal Time Remote Depot', 10, 32],
+  ['Wages - Comms Room', 10, 31],
+])(
+  'prefers base pay to the weak word in %j, marked',
+  (label, quantity, rate) => {
+    expect(extractEarning(label, quantity, rate)).toMatchObject({
+      category: 'base',
+      confidence: CONFIDENCE.uncertain,
+    });
+  },
+);
+
+test('prefers overtime to a suggested allowance at a penalty rate, marked', () => {
+  expect(extractEarning('Overtime as Leading Hand', 3, 48)).toMatchObject({
+    category: 'overtime',
+    confidence: CONFIDENCE.uncertain,
+  });
+});
+
+test.each(['Bonus for Overtime', 'Salary and Commission'])(
+  'marks %j, which names two categories',
+  label => {
+    expect(extractEarning(label, 10, 20).confidence).toBe(CONFIDENCE.uncertain);
+  },
+);
+
+test('marks an allowance that is paid at the ordinary rate', () => {
+  expect(extractEarning('First Aid Course', 4, 30).confidence).toBe(
+    CONFIDENCE.uncertain,
+  );
+});
+
+test('takes ordinary hours at a penalty rate for overtime, unmarked', () => {
+  expect(extractEarning('Ordinary Sunday', 6, 45)).toMatchObject({
+    category: 'overtime',
+    confidence: CONFIDENCE.verified,
+  });
+});
+
+test('takes an overtime meal allowance for an allowance, unmarked', () => {
+  expect(extractEarning('Overtime Meal Allowance', 2, 17)).toMatchObject({
+    category: 'allowance',
+    confidence: CONFIDENCE.verified,
+  });
+});
+
+test.each(['Ordinary - Help Line', 'Ordinary - Retirement Home'])(
+  'keeps the hours of %j among the earnings',
+  label => {
+    expect(extractEarning(label, 10, 30)).toMatchObject({
+      type: 'earning',
+      category: 'base',
+      amountCents: 30_000,
+    });
+  },
+);
