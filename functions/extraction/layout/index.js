@@ -19,7 +19,7 @@ export {
   getBoundingBox,
   indexFields,
 } from './records.js';
-export { buildLayoutPages } from './rows.js';
+export { buildLayoutPages, filterCells } from './rows.js';
 export {
   createSpan,
   getAlignmentError,

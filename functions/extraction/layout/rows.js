@@ -1,4 +1,4 @@
-import { createSpan, getHeight, sliceWord } from './spans.js';
+import { createSpan, getHeight, joinSpans, sliceWord } from './spans.js';
 
 // Both are fractions of the text height.
 const MAX_ROW_SPREAD = 0.6;
@@ -12,6 +12,19 @@ const RULE_PATTERN = /[|│┃║¦]+|[.·…_=─═-]{3,}|^[*#~+]{20,}$/g;
 /** Adds `rows`, each with its `cells`, to the pages that a reader returned. */
 export function buildLayoutPages(pages) {
   return pages.map(page => ({ ...page, rows: buildRows(page) }));
+}
+
+/** Returns `page` with only the cells that `isKept` accepts, and its rows indexed again. */
+export function filterCells(page, isKept) {
+  const rows = page.rows
+    .map(row => row.cells.filter(isKept))
+    .filter(cells => cells.length > 0)
+    .map((cells, index) => ({
+      ...joinSpans(cells),
+      index,
+      cells: cells.map(cell => ({ ...cell, rowIndex: index })),
+    }));
+  return { ...page, rows };
 }
 
 function buildRows(page) {

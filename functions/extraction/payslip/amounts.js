@@ -71,3 +71,8 @@ export function findClosingChanges(changes, gapCents) {
   }
   return null;
 }
+
+/** Reports whether the text of `span` has a figure with two decimals. */
+export function hasAmount(span) {
+  return /\d\.\d\d(?![\d.])/.test(span.text);
+}

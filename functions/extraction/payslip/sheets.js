@@ -1,7 +1,12 @@
-import { buildLayoutPages, splitPaddedCells } from '../layout/index.js';
+import {
+  buildLayoutPages,
+  filterCells,
+  splitPaddedCells,
+} from '../layout/index.js';
 import { readDetailPairs } from './details/pairs.js';
+import { removeLeadingDetails } from './items/detail-panels.js';
 import { readItems } from './items/read-items.js';
-import { separateSidebar } from './items/sidebar.js';
+import { findSidebarCells } from './items/sidebar.js';
 
 const MIN_PAYSLIP_ROW_COUNT = 6;
 const MAX_HEADING_ROW_COUNT = 6;
@@ -64,11 +69,24 @@ export function isComplete(sheets) {
 
 function readSheet(layoutPage) {
   const page = splitPaddedCells(layoutPage);
+  const sidebarCells = findSidebarCells(page);
   return {
     page,
-    items: separateSidebar(page).flatMap(readItems),
-    pairs: readDetailPairs(page),
+    items: separateCells(page, sidebarCells)
+      .map(removeLeadingDetails)
+      .flatMap(readItems),
+    pairs: readDetailPairs(page, sidebarCells),
   };
+}
+
+// Returns `page` without `cells` and a page of `cells` alone, or only `page` when there are none.
+function separateCells(page, cells) {
+  return cells.length > 0
+    ? [
+        filterCells(page, cell => !cells.includes(cell)),
+        filterCells(page, cell => cells.includes(cell)),
+      ]
+    : [page];
 }
 
 function hasItem(sheets, isMatch) {

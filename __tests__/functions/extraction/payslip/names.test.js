@@ -19,6 +19,14 @@ describe('employer', () => {
     expect(extractPayslip(text).fields.employerName.valueText).toBe(expected);
   });
 
+  test('is the labelled employer, not the labelled organisation', () => {
+    const { fields } = extractPayslip(`
+      Organisation      Pathology Services
+      Legal employer    Darling Plains Health Network`);
+
+    expect(fields.employerName.valueText).toBe('Darling Plains Health Network');
+  });
+
   test('joins a wrapped name, marked', () => {
     const { fields } = extractPayslip('Company\nWattle Mutual\nInsurance Ltd');
 

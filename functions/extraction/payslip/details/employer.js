@@ -41,6 +41,8 @@ const MIN_CONFIDENT_LEAD = 0.5;
 const LETTERHEAD_ROW_COUNT = 4;
 const MAX_ROWS_ABOVE_ABN = 4;
 const MIN_LARGE_TEXT_RATIO = 1.2;
+const EXPLICIT_LABEL = /employ|legal/i;
+const UNIT_LABEL = /^(?:organi[sz]ation|business|agency|entity|company)$/i;
 
 /**
  * Builds the employer's name field from labels, legal suffixes and closeness to the employer's
@@ -48,7 +50,7 @@ const MIN_LARGE_TEXT_RATIO = 1.2;
  */
 export function buildEmployerField(pages, pairs, abn) {
   const context = {
-    labelledValues: listFirstValues(pairs, ['employer']),
+    labelledValues: listLabelledValues(pairs),
     // A bare "Name" can stand under either party's heading.
     otherValues: listFirstValues(pairs, [
       'otherParty',
@@ -92,21 +94,44 @@ export function buildEmployerField(pages, pairs, abn) {
   );
 }
 
-// A legal suffix ends a name, so its other line can only be above.
+// Beside a label that says "employer", one such as "Organisation" names a unit of that employer.
+function listLabelledValues(pairs) {
+  const values = listFirstValues(pairs, ['employer']);
+  const hasExplicitLabel = values.some(
+    ({ label, text }) =>
+      EXPLICIT_LABEL.test(label.text) &&
+      isPlausibleValue(text) &&
+      scoreEmployerWording(text) > 0,
+  );
+  const isUnit = ({ label, text }) =>
+    UNIT_LABEL.test(label.text) && !hasLegalSuffix(text);
+  return hasExplicitLabel ? values.filter(value => !isUnit(value)) : values;
+}
+
+// A legal suffix or "Trust" ends a name, so its other line can only be above.
 function joinWrappedLine(name, cell, { labelledValues }) {
-  if (!hasLegalSuffix(name)) {
-    const lower = cell.text.endsWith(name) && findNextLine(cell);
-    return lower && scorePersonName(lower.text) === 0
-      ? `${name} ${lower.text}`
-      : name;
+  if (!hasNameEnding(name)) {
+    return cell.text.endsWith(name) ? joinLowerLines(name, cell) : name;
   }
-  const upper = cell.text.startsWith(name) && findPreviousLine(cell);
+  const startsCell = cell.text.startsWith(name) || name.startsWith(cell.text);
+  const upper = startsCell && findPreviousLine(cell);
   const isFirstLine =
     upper &&
     !hasLegalSuffix(upper.text) &&
     (scorePersonName(upper.text) === 0 ||
       labelledValues.some(value => isSamePosition(value, upper)));
   return isFirstLine ? `${upper.text} ${name}` : name;
+}
+
+function hasNameEnding(name) {
+  return hasLegalSuffix(name) || /\btrust$/i.test(name);
+}
+
+// The second line can have a continuation of its own.
+function joinLowerLines(name, cell) {
+  const lower = findNextLine(cell);
+  const rest = lower && (readBusinessName(lower, 0)?.name ?? lower.text);
+  return rest && scorePersonName(rest) === 0 ? `${name} ${rest}` : name;
 }
 
 function addTradingName(name, pairs) {

@@ -15,17 +15,21 @@ const MAX_STACK_OFFSET_POINTS = 6;
 const MAX_COLUMN_OFFSET_POINTS = 1.5;
 const MAX_ROWS_BELOW_HEADING = 2;
 
-/** Finds the labels of names, dates and terms on a page. Each pair also holds its `page`. */
-export function readDetailPairs(page) {
+/**
+ * Finds the labels of names, dates and terms on a page. Each pair also holds its `page`. A label and
+ * its value are either both among `sidebarCells` or both outside them.
+ */
+export function readDetailPairs(page, sidebarCells) {
+  const isInSidebar = span =>
+    sidebarCells.some(cell => isSamePosition(cell, span));
   return findPairs(page, DETAIL_LABELS).map(({ key, label, values }) => ({
     key: findPartyKey({ ...label, page }) ?? key,
     label,
     page,
-    values: values.map(value =>
-      completeValue(
-        trimToColumn({ rowIndex: label.rowIndex, ...value, page }, label),
-      ),
-    ),
+    values: values
+      .map(value => ({ rowIndex: label.rowIndex, ...value, page }))
+      .filter(value => isInSidebar(value) === isInSidebar(label))
+      .map(value => completeValue(trimToColumn(value, label))),
   }));
 }
 

@@ -3,7 +3,7 @@ import { getHorizontalOverlap, readEntries } from '../../layout/index.js';
 import { findDates } from '../../text/index.js';
 import { markBareAmounts } from './bare-amounts.js';
 import { classifyEntry } from './entry-labels.js';
-import { MAX_HOURS } from './figure-roles.js';
+import { getUnitRole, MAX_HOURS } from './figure-roles.js';
 import { assignFigures } from './figures.js';
 import { getColumnKey, getSectionKey } from '../labels.js';
 import { mergeLeadingColumns } from './leading-columns.js';
@@ -170,7 +170,9 @@ function isHourCount({ label, rate, amount }) {
 // Words such as "YTD" in the label or the section heading take precedence over the column that a figure is under.
 function applyScope(item, wordedScope) {
   const { amount, ytd, block, figures, role } = item;
-  const moneyFigures = figures.filter(figure => figure.isMoney);
+  const moneyFigures = figures.filter(
+    figure => figure.isMoney && getUnitRole(figure) !== 'hours',
+  );
   const onlyMoney = moneyFigures.length === 1 ? moneyFigures[0] : undefined;
   const hasOwnPeriodColumn =
     amount?.column?.key === 'period' && amount.column.bottom > block.top;

@@ -72,6 +72,12 @@ export const DETAIL_LABELS = compilePayTerms({
     employer's abn, employee self service`,
 });
 
+/** Labels of settings that no field holds. Their words and values resemble those of pay items. */
+export const SETTING_LABELS = compilePayTerms({
+  setting: `tax scale, tax code, tax status, tax table, tax treatment, tax free threshold, tfn,
+    tax file number, pay method, payment method, bank, bsb, account, account no, account number`,
+});
+
 export const PARTY_HEADINGS = compilePayTerms({
   employer:
     'employer, employer details, payer, payer details, company, company details, business details',
