@@ -36,9 +36,7 @@ export function RootNavigator() {
     <>
       <StatusBar style={isDark ? 'light' : 'dark'} />
       <NavigationContainer key={flowName} theme={navigationTheme}>
-        <SheetProvider>
-          {createElement(FLOW_LOADERS[flowName]())}
-        </SheetProvider>
+        <SheetProvider>{createElement(FLOW_LOADERS[flowName]())}</SheetProvider>
       </NavigationContainer>
       <ToastHost />
     </>
