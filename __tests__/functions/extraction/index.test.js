@@ -9,16 +9,20 @@ function typesetPayslip(periodEnd, pageNumber) {
 }
 
 test.each(['payslip', 'bankStatement', 'taxReturn', 'other'])(
-  'gives a blank %s one document with empty fields',
+  'gives a blank %s one empty document',
   kind => {
     const { documents } = extractFromPages(
       { pages: [typesetPage('')] },
       { kind },
     );
 
-    expect(documents.map(({ fields, lines }) => ({ fields, lines }))).toEqual([
-      { fields: {}, lines: [] },
-    ]);
+    expect(
+      documents.map(({ fields, lines, transactions }) => ({
+        fields,
+        lines,
+        transactions,
+      })),
+    ).toEqual([{ fields: {}, lines: [], transactions: [] }]);
   },
 );
 

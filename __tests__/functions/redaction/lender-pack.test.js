@@ -221,7 +221,13 @@ describe('buildLenderPack', () => {
       },
     ];
 
-    const pack = await buildPack({ bytes: await buildPdf(TAX_RETURN), boxes });
+    // With no label, only the box can remove the number.
+    const bytes = await buildPdf(INCOME + drawText('123456782', 200, 684));
+    expect(await dumpObjects(await buildPack({ bytes }))).toMatch(
+      TAX_FILE_NUMBER_BYTES,
+    );
+
+    const pack = await buildPack({ bytes, boxes });
 
     expect(await dumpObjects(pack)).not.toMatch(TAX_FILE_NUMBER_BYTES);
   });

@@ -1,3 +1,4 @@
+import { CONFIDENCE } from '../../../../functions/extraction/layout/index.js';
 import { extractText } from '../../../support/extract-text.js';
 
 function extractLetter(body, options) {
@@ -68,7 +69,7 @@ test.each([
 ])('finds the annual base salary in "%s"', body => {
   expect(extractLetter(body).fields.annualSalary).toMatchObject({
     valueCents: 7_800_000,
-    confidence: 0.9,
+    confidence: CONFIDENCE.printed,
   });
 });
 
@@ -80,7 +81,7 @@ test.each([
 ])('marks the salary that it works out from "%s"', (body, valueCents) => {
   expect(extractLetter(body).fields.annualSalary).toMatchObject({
     valueCents,
-    confidence: 0.6,
+    confidence: CONFIDENCE.uncertain,
   });
 });
 

@@ -206,8 +206,8 @@ describe('profit and loss', () => {
 });
 
 test('takes no figures from an unrecognised document', () => {
-  expect(extractOther('Rates notice\nAmount due   $1,200.00')).toMatchObject({
-    subtype: 'otherEvidence',
-    values: {},
-  });
+  const { subtype, values } = extractOther(
+    'Rates notice\nAmount due   $1,200.00',
+  );
+  expect({ subtype, values }).toEqual({ subtype: 'otherEvidence', values: {} });
 });

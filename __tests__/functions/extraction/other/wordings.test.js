@@ -1,3 +1,4 @@
+import { CONFIDENCE } from '../../../../functions/extraction/layout/index.js';
 import { extractText } from '../../../support/extract-text.js';
 
 test('takes the gross that the other earnings sum to', () => {
@@ -41,7 +42,7 @@ test('confirms a profit that balances a two-sided account', () => {
     Total        200,000.00`,
   );
   expect(fields.businessNet).toMatchObject({
-    valueCents: 9000000,
-    confidence: 0.99,
+    valueCents: 9_000_000,
+    confidence: CONFIDENCE.verified,
   });
 });

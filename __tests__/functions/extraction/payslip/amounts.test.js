@@ -1,3 +1,4 @@
+import { CONFIDENCE } from '../../../../functions/extraction/layout/index.js';
 import {
   extractPayslip,
   listLineAmounts,
@@ -49,17 +50,27 @@ describe('earnings categories', () => {
     ).toBe(expected);
   });
 
-  test('marks a line whose category is a guess for checking', () => {
-    expect(
-      extractSecondLine(`${'ZQ7 Special'.padEnd(58)}120.00`).confidence,
-    ).toBe(0.6);
+  test('marks only the line whose category is a guess', () => {
+    const { lines } = extractPayslip(`
+      Ordinary hours      3,040.00
+      ZQ7 Special           120.00
+      Gross pay           3,160.00`);
+
+    expect(lines.map(line => line.confidence)).toEqual([
+      CONFIDENCE.verified,
+      CONFIDENCE.uncertain,
+    ]);
   });
 
   test('takes gross with no earnings lines for base pay, marked for checking', () => {
     const { lines } = extractPayslip('Gross pay   $3,000.00');
 
     expect(lines).toMatchObject([
-      { category: 'base', amountCents: 300_000, confidence: 0.6 },
+      {
+        category: 'base',
+        amountCents: 300_000,
+        confidence: CONFIDENCE.uncertain,
+      },
     ]);
   });
 });

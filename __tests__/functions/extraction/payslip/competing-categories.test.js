@@ -73,3 +73,16 @@ test.each(['Ordinary - Help Line', 'Ordinary - Retirement Home'])(
     });
   },
 );
+
+test('marks the category of penalties that are paid on leave', () => {
+  const { lines } = extractPayslip(`
+    Ordinary hours            3,000.00
+    Penalty Rates on Leave      200.00
+    Gross pay                 3,200.00
+    Tax                         700.00
+    Net pay                   2,500.00`);
+  expect(lines[1]).toMatchObject({
+    category: 'overtime',
+    confidence: CONFIDENCE.uncertain,
+  });
+});

@@ -1,3 +1,4 @@
+import { CONFIDENCE } from '../../../../functions/extraction/layout/index.js';
 import { extractPayslip } from '../../../support/extract-payslip.js';
 
 const PAY = `
@@ -15,7 +16,7 @@ describe('totals', () => {
   test('does not verify a column of zeros', () => {
     expect(
       getConfidence('grossPay', 'Gross   0.00\nTax     0.00\nNet     0.00'),
-    ).toBe(0.6);
+    ).toBe(CONFIDENCE.uncertain);
   });
 
   test('does not take a second printing of gross for net pay', () => {
@@ -34,7 +35,7 @@ describe('totals', () => {
       Tax          6,000.00
       Net         24,000.00`;
 
-    expect(getConfidence('grossPay', text)).toBe(0.6);
+    expect(getConfidence('grossPay', text)).toBe(CONFIDENCE.uncertain);
   });
 
   test('marks a labelled total that is far from balancing', () => {
@@ -43,7 +44,7 @@ describe('totals', () => {
         'grossPay',
         'Gross   30,000.00\nTax        600.00\nNet      2,400.00',
       ),
-    ).toBe(0.6);
+    ).toBe(CONFIDENCE.uncertain);
   });
 
   test('marks a gross that leaves out an allowance paid after tax', () => {
@@ -54,13 +55,16 @@ describe('totals', () => {
       Meal allowance      50.00
       Net              2,450.00`;
 
-    expect(getConfidence('grossPay', text)).toBe(0.6);
+    expect(getConfidence('grossPay', text)).toBe(CONFIDENCE.uncertain);
   });
 
   test('marks digital earnings that do not add up', () => {
     const { lines } = extractPayslip(PAY.replace('  400.00', '  460.00'));
 
-    expect(lines[1]).toMatchObject({ amountCents: 46_000, confidence: 0.6 });
+    expect(lines[1]).toMatchObject({
+      amountCents: 46_000,
+      confidence: CONFIDENCE.uncertain,
+    });
   });
 });
 
@@ -76,7 +80,7 @@ describe('unknown labels', () => {
 
     expect(fields.taxWithheld).toMatchObject({
       valueCents: 70_000,
-      confidence: 0.6,
+      confidence: CONFIDENCE.uncertain,
     });
   });
 
@@ -87,7 +91,7 @@ describe('unknown labels', () => {
       ZQ7          80.00
       Net       2,320.00`;
 
-    expect(getConfidence('taxWithheld', text)).toBe(0.6);
+    expect(getConfidence('taxWithheld', text)).toBe(CONFIDENCE.uncertain);
   });
 });
 
@@ -108,7 +112,7 @@ describe('year-to-date gross', () => {
         'ytdGross',
         `${PAY}\n  Gross YTD    34,000.00\n  YTD gross    30,600.00`,
       ),
-    ).toBe(0.6);
+    ).toBe(CONFIDENCE.uncertain);
   });
 
   test('is marked when an unknown column is exactly a year of this pay', () => {
@@ -118,7 +122,7 @@ describe('year-to-date gross', () => {
       Tax         600.00    15,600.00
       Net       2,400.00    62,400.00`;
 
-    expect(getConfidence('ytdGross', text)).toBe(0.6);
+    expect(getConfidence('ytdGross', text)).toBe(CONFIDENCE.uncertain);
   });
 
   test('is not taken from the base of a percentage', () => {

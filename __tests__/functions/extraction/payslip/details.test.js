@@ -1,3 +1,4 @@
+import { CONFIDENCE } from '../../../../functions/extraction/layout/index.js';
 import { extractPayslip } from '../../../support/extract-payslip.js';
 
 function readField(name, text, options) {
@@ -36,7 +37,7 @@ describe('period and frequency', () => {
       'Pay frequency: Weekly\nPay period: 02/11/2026 - 15/11/2026',
     );
 
-    expect(fields.payFrequency.confidence).toBe(0.6);
+    expect(fields.payFrequency.confidence).toBe(CONFIDENCE.uncertain);
   });
 
   test('marks a weekly pay with the hours of a fortnight for checking', () => {
@@ -44,7 +45,7 @@ describe('period and frequency', () => {
       'Week ending 15/11/2026\nNormal   76.00   40.00   3040.00',
     );
 
-    expect(fields.payFrequency.confidence).toBe(0.6);
+    expect(fields.payFrequency.confidence).toBe(CONFIDENCE.uncertain);
   });
 
   test('derives the first day from the last and the frequency', () => {
@@ -87,7 +88,7 @@ describe('period and frequency', () => {
 
     expect(fields[name]).toMatchObject({
       valueText: '2026-11-09',
-      confidence: 0.6,
+      confidence: CONFIDENCE.uncertain,
     });
   });
 
@@ -113,6 +114,24 @@ describe('period and frequency', () => {
     expect(
       readField('startDate', 'Start date: 02/11/2026\nEnd date: 15/11/2026'),
     ).toBeUndefined();
+  });
+
+  test('derives the end of a monthly period from its start', () => {
+    const { fields } = extractPayslip(
+      'Period start: 01/11/2026\nPay frequency: Monthly',
+    );
+
+    expect(fields.periodEnd.valueText).toBe('2026-11-30');
+  });
+
+  test('takes the second date of a combined label, and marks it', () => {
+    const { fields } = extractPayslip(
+      'Run / Pay Date    16.11.2026 / 18.11.2026',
+    );
+    expect(fields.payDate).toMatchObject({
+      valueText: '2026-11-18',
+      confidence: CONFIDENCE.uncertain,
+    });
   });
 });
 
@@ -167,12 +186,14 @@ describe('employer and employee', () => {
   ])('reads the employment basis from "%s"', (text, expected) => {
     expect(readField('employmentBasis', text)).toBe(expected);
   });
-});
 
-test('derives the end of a monthly period from its start', () => {
-  const { fields } = extractPayslip(
-    'Period start: 01/11/2026\nPay frequency: Monthly',
-  );
-
-  expect(fields.periodEnd.valueText).toBe('2026-11-30');
+  test('marks the only ABN when it is alone under a table of super funds', () => {
+    const { fields } = extractPayslip(
+      'Meridale Super Fund    1,640.96\nABN 51 824 753 556',
+    );
+    expect(fields.employerAbn).toMatchObject({
+      valueText: '51824753556',
+      confidence: CONFIDENCE.uncertain,
+    });
+  });
 });

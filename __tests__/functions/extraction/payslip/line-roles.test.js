@@ -1,3 +1,4 @@
+import { CONFIDENCE } from '../../../../functions/extraction/layout/index.js';
 import {
   extractPayslip,
   listLineAmounts,
@@ -50,7 +51,9 @@ test('does not mark base pay that is named by its grade', () => {
     Earnings            Amount
     Level 4           3,040.00
     Gross pay         3,040.00`);
-  expect(lines).toMatchObject([{ category: 'base', confidence: 0.99 }]);
+  expect(lines).toMatchObject([
+    { category: 'base', confidence: CONFIDENCE.verified },
+  ]);
 });
 
 test('counts "Base rate" in the amount column as earnings', () => {

@@ -1,3 +1,4 @@
+import { CONFIDENCE } from '../../../../functions/extraction/layout/index.js';
 import {
   extractPayslip,
   listLineAmounts,
@@ -31,7 +32,7 @@ test('verifies totals that add up', () => {
 
   expect(
     [grossPay, taxWithheld, netPay].map(field => field.confidence),
-  ).toEqual([0.99, 0.99, 0.99]);
+  ).toEqual(Array(3).fill(CONFIDENCE.verified));
 });
 
 test.each([
@@ -45,11 +46,11 @@ test.each([
   ['tax total', 'taxWithheld', { tax: '950.00' }, 95_000],
   ['net', 'netPay', { net: '3,050.00' }, 305_000],
 ])(
-  'returns a digital %s that does not add up, with confidence',
+  'returns a digital %s that does not add up as printed, unmarked',
   (_, name, changes, expected) => {
     expect(extractPayslip(printPayslip(changes)).fields[name]).toMatchObject({
       valueCents: expected,
-      confidence: 0.78,
+      confidence: CONFIDENCE.likely,
     });
   },
 );
@@ -70,7 +71,10 @@ test('marks an OCR total that does not add up for checking', () => {
     textSource: 'ocr',
   });
 
-  expect(fields.netPay).toMatchObject({ valueCents: 210_000, confidence: 0.6 });
+  expect(fields.netPay).toMatchObject({
+    valueCents: 210_000,
+    confidence: CONFIDENCE.uncertain,
+  });
 });
 
 test('marks OCR earnings that do not add up for checking', () => {
@@ -78,7 +82,10 @@ test('marks OCR earnings that do not add up for checking', () => {
     textSource: 'ocr',
   });
 
-  expect(lines[1]).toMatchObject({ amountCents: 46_000, confidence: 0.6 });
+  expect(lines[1]).toMatchObject({
+    amountCents: 46_000,
+    confidence: CONFIDENCE.uncertain,
+  });
 });
 
 test('marks gross for checking when it is printed with two different values', () => {
@@ -86,7 +93,7 @@ test('marks gross for checking when it is printed with two different values', ()
     `Total earnings: $3,900.00\n${printPayslip()}`,
   );
 
-  expect(fields.grossPay.confidence).toBe(0.6);
+  expect(fields.grossPay.confidence).toBe(CONFIDENCE.uncertain);
 });
 
 test('restores a minus sign that OCR lost, when gross proves it', () => {
@@ -103,12 +110,12 @@ test('marks a year-to-date gross below this pay for checking', () => {
     `${printPayslip()}\n    YTD gross     1,400.00`,
   );
 
-  expect(fields.ytdGross.confidence).toBe(0.6);
+  expect(fields.ytdGross.confidence).toBe(CONFIDENCE.uncertain);
 });
 
 test.each([
-  ['text', 0.9],
-  ['ocr', 0.4],
+  ['text', CONFIDENCE.printed],
+  ['ocr', CONFIDENCE.doubtful],
 ])(
   'gives an ABN that fails its checksum in %s a confidence of %s',
   (textSource, expected) => {

@@ -1,3 +1,4 @@
+import { CONFIDENCE } from '../../../../functions/extraction/layout/index.js';
 import { extractPayslip } from '../../../support/extract-payslip.js';
 
 describe('employer', () => {
@@ -32,7 +33,7 @@ describe('employer', () => {
 
     expect(fields.employerName).toMatchObject({
       valueText: 'Wattle Mutual Insurance Ltd',
-      confidence: 0.6,
+      confidence: CONFIDENCE.uncertain,
     });
   });
 
@@ -42,6 +43,17 @@ describe('employer', () => {
     );
 
     expect(fields.employerName.valueText).toBe('Wattle Freight Pty Ltd');
+  });
+
+  test('joins the line over a legal name, marked', () => {
+    const { fields } = extractPayslip(
+      'Southern Cross Transport\nHoldings Pty Ltd',
+    );
+
+    expect(fields.employerName).toMatchObject({
+      valueText: 'Southern Cross Transport Holdings Pty Ltd',
+      confidence: CONFIDENCE.uncertain,
+    });
   });
 });
 
@@ -78,7 +90,7 @@ describe('employee', () => {
 
     expect(fields.employeeName).toMatchObject({
       valueText: 'Tarni Frances Okafor',
-      confidence: 0.6,
+      confidence: CONFIDENCE.uncertain,
     });
   });
 
@@ -89,24 +101,20 @@ describe('employee', () => {
 
     expect(fields.employeeName.valueText).toBe('Tarni Okafor');
   });
-});
 
-test('marks a labelled employee whose name is in lower case', () => {
-  const { fields } = extractPayslip('Employee: tarni okafor');
-
-  expect(fields.employeeName).toMatchObject({
-    valueText: 'tarni okafor',
-    confidence: 0.4,
+  test('is the greeted person, not the sender of an email', () => {
+    const { fields } = extractPayslip(
+      'Peter Voss\n\nLeilani Nakamura\n\nHi Leilani,\n\nRegards,\nPeter Voss',
+    );
+    expect(fields.employeeName.valueText).toBe('Leilani Nakamura');
   });
-});
 
-test('joins the line over a legal name, marked', () => {
-  const { fields } = extractPayslip(
-    'Southern Cross Transport\nHoldings Pty Ltd',
-  );
+  test('is marked when printed in lower case', () => {
+    const { fields } = extractPayslip('Employee: tarni okafor');
 
-  expect(fields.employerName).toMatchObject({
-    valueText: 'Southern Cross Transport Holdings Pty Ltd',
-    confidence: 0.6,
+    expect(fields.employeeName).toMatchObject({
+      valueText: 'tarni okafor',
+      confidence: CONFIDENCE.doubtful,
+    });
   });
 });

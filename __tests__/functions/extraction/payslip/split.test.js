@@ -1,3 +1,4 @@
+import { CONFIDENCE } from '../../../../functions/extraction/layout/index.js';
 import {
   extractPayslipPages,
   listLineAmounts,
@@ -103,7 +104,7 @@ test('marks a page with two pays that it cannot separate', () => {
     `${printPayslip('15/11/2026')}\n\nFortnight ending 01/11/2026\nNet pay   2,400.00`,
   ]);
 
-  expect(fields.periodEnd.confidence).toBe(0.6);
+  expect(fields.periodEnd.confidence).toBe(CONFIDENCE.uncertain);
 });
 
 describe('a payslip with more pages than are read', () => {
@@ -122,7 +123,7 @@ describe('a payslip with more pages than are read', () => {
       'Bonus   500.00',
     ]);
 
-    expect(fields.grossPay.confidence).toBe(0.6);
+    expect(fields.grossPay.confidence).toBe(CONFIDENCE.uncertain);
   });
 });
 

@@ -1,3 +1,4 @@
+import { CONFIDENCE } from '../../../../functions/extraction/layout/index.js';
 import { extractReturn } from '../../../support/extract-text.js';
 
 const TWO_SCHEDULES = `
@@ -54,7 +55,7 @@ test.each([
   const { fields } = extractReturn(body);
   expect(fields.businessNet).toMatchObject({
     valueText: '55000.00',
-    confidence: 0.6,
+    confidence: CONFIDENCE.uncertain,
   });
 });
 
@@ -75,7 +76,7 @@ test.each([
   [
     'Salary   60,000\nTotal income   60,000\nTotal expenses   2,000\nNet income   58,000',
   ],
-])('does not take salary less deductions for a business', body => {
+])('does not take salary less deductions for a business in %j', body => {
   expect(extractReturn(body).values).toEqual({
     financialYear: '2026',
     salaryAndWages: '60000.00',

@@ -1,3 +1,4 @@
+import { CONFIDENCE } from '../../../../functions/extraction/layout/index.js';
 import { extractText } from '../../../support/extract-text.js';
 
 const ATO_FORM = `
@@ -57,12 +58,12 @@ const AGENT_SUMMARY = `
   Total expenses                  21,000      28,000
   Net profit (loss)                9,000     (8,000)`;
 
-function extractReturn(pageTexts, options) {
+function extractFirstReturn(pageTexts, options) {
   return extractText('taxReturn', pageTexts, options)[0];
 }
 
 test('reads the ATO form', () => {
-  expect(extractReturn(ATO_FORM)).toMatchObject({
+  expect(extractFirstReturn(ATO_FORM)).toMatchObject({
     subtype: 'individualReturn',
     uncertainNames: [],
     values: {
@@ -81,7 +82,7 @@ test('reads the ATO form', () => {
 });
 
 test("reads this year's column of an agent's summary", () => {
-  expect(extractReturn(AGENT_SUMMARY)).toMatchObject({
+  expect(extractFirstReturn(AGENT_SUMMARY)).toMatchObject({
     uncertainNames: [],
     values: {
       taxpayerName: 'Thandiwe Okafor',
@@ -97,13 +98,15 @@ test("reads this year's column of an agent's summary", () => {
 });
 
 test("takes no interest from last year's column or from a rental property", () => {
-  expect(extractReturn(AGENT_SUMMARY).values.interestExpense).toBeUndefined();
+  expect(
+    extractFirstReturn(AGENT_SUMMARY).values.interestExpense,
+  ).toBeUndefined();
 });
 
 test('signs a loss whose marker OCR missed', () => {
   const form = ATO_FORM.replaceAll(' / L', '');
 
-  const { values } = extractReturn(form, { textSource: 'ocr' });
+  const { values } = extractFirstReturn(form, { textSource: 'ocr' });
 
   expect(values.businessNet).toBe('-8000.00');
 });
@@ -114,14 +117,14 @@ test('returns a result that income less expenses contradicts as printed, and mar
     '9,000 .00    9,000 .00',
   );
 
-  expect(extractReturn(form).fields.businessNet).toMatchObject({
+  expect(extractFirstReturn(form).fields.businessNet).toMatchObject({
     valueCents: 900_000,
-    confidence: 0.6,
+    confidence: CONFIDENCE.uncertain,
   });
 });
 
 test('sums the gross payments of a myTax print without allowances', () => {
-  const { values } = extractReturn(`
+  const { values } = extractFirstReturn(`
   Tax return 2025–26
   Salary, wages, allowances, tips, bonuses etc.
   Payer's name       Harbour Freight Pty Ltd
@@ -137,7 +140,7 @@ test('sums the gross payments of a myTax print without allowances', () => {
 });
 
 test('sums salary that is listed by employer', () => {
-  const { values } = extractReturn(`
+  const { values } = extractFirstReturn(`
   2026 Individual tax return
   Salary and wages
   Employer                      Gross    Tax withheld
@@ -149,7 +152,7 @@ test('sums salary that is listed by employer', () => {
 });
 
 test('does not take the wages that a business paid as salary', () => {
-  const { values } = extractReturn(`
+  const { values } = extractFirstReturn(`
   Individual tax return 2026
   Total business income     200,000
   Salaries and wages         90,000
@@ -160,7 +163,7 @@ test('does not take the wages that a business paid as salary', () => {
 });
 
 test('reads answers that are printed one character to a box', () => {
-  const { values } = extractReturn(`
+  const { values } = extractFirstReturn(`
   Tax return for individuals 2026
   Surname or family name    D  E     L  U  C  A
   First given name          A  N  N  A
@@ -175,7 +178,7 @@ test('reads answers that are printed one character to a box', () => {
 test('gives a return without a business no business fields', () => {
   const [personalPart] = ATO_FORM.split('Business and professional');
 
-  expect(Object.keys(extractReturn(personalPart).values)).toEqual([
+  expect(Object.keys(extractFirstReturn(personalPart).values)).toEqual([
     'taxpayerName',
     'financialYear',
     'taxableIncome',
@@ -194,8 +197,4 @@ test('splits a file that holds two years', () => {
     { lastPage: 2, values: { financialYear: '2025' } },
     { firstPage: 3, values: { financialYear: '2026' } },
   ]);
-});
-
-test('returns one empty document for a blank page', () => {
-  expect(extractText('taxReturn', '')).toMatchObject([{ fields: {} }]);
 });

@@ -55,6 +55,15 @@ describe('parseDate', () => {
       expect(parseDate(text)).toBeNull();
     },
   );
+
+  test.each([
+    ['the first day of March 2021', '2021-03-01'],
+    ['Twenty-Third of July, 2024', '2024-07-23'],
+    ['thirtieth of June two thousand and twenty-six', '2026-06-30'],
+    ['4th May twenty nineteen', '2019-05-04'],
+  ])('reads the date in words "%s"', (text, expected) => {
+    expect(parseDate(text)).toBe(expected);
+  });
 });
 
 describe('findDates', () => {
@@ -156,13 +165,4 @@ describe('findFinancialYears', () => {
   test.each(['2011-12-05', '2020-2026', '2026'])('ignores "%s"', text => {
     expect(findFinancialYears(text)).toEqual([]);
   });
-});
-
-test.each([
-  ['the first day of March 2021', '2021-03-01'],
-  ['Twenty-Third of July, 2024', '2024-07-23'],
-  ['thirtieth of June two thousand and twenty-six', '2026-06-30'],
-  ['4th May twenty nineteen', '2019-05-04'],
-])('reads the date in words "%s"', (text, expected) => {
-  expect(parseDate(text)).toBe(expected);
 });
