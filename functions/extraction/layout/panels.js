@@ -12,14 +12,12 @@ export function dropOtherPanelCells(cells, figures, nearRows, lowerTokens) {
     return cells;
   }
   const extent = { left: cells.at(-1).left, right: figures.at(-1).right };
-  const findStartIndex = edges =>
-    cells.findIndex(cell =>
-      edges.some(edge => Math.abs(cell.left - edge) <= MAX_EDGE_OFFSET_POINTS),
-    );
+  const startsAtEdge = edges => cell =>
+    edges.some(edge => Math.abs(cell.left - edge) <= MAX_EDGE_OFFSET_POINTS);
   const startIndexes = [
-    listEdgesAbove(extent, nearRows),
-    listEdgesBelow(lowerTokens),
-  ].map(findStartIndex);
+    cells.findIndex(startsAtEdge(listEdgesAbove(cells[0], extent, nearRows))),
+    cells.findLastIndex(startsAtEdge(listEdgesBelow(lowerTokens))),
+  ];
   return cells.slice(
     Math.max(countHeadings(cells, lowerTokens), ...startIndexes),
   );
@@ -55,7 +53,7 @@ function countHeadings(cells, lowerTokens) {
   return count > 1 ? count : 0;
 }
 
-function listEdgesAbove(extent, nearRows) {
+function listEdgesAbove(firstCell, extent, nearRows) {
   for (const { entries, columns } of nearRows) {
     const entry = findNeighbour(entries, extent);
     if (entry) {
@@ -65,8 +63,10 @@ function listEdgesAbove(extent, nearRows) {
       column => getHorizontalOverlap(column, extent) > 0,
     );
     if (title) {
+      // A heading to the left of `firstCell` is the title of another panel.
       const isHeaderRow = columns.some(
-        column => column !== title && column.key,
+        column =>
+          column !== title && column.key && column.right > firstCell.left,
       );
       return [(isHeaderRow ? columns[0] : title).left];
     }

@@ -2,6 +2,7 @@ import { hasLegalSuffix } from '../text/index.js';
 import { memoiseByText } from '../text/memoise.js';
 import {
   AMBIGUOUS_PHRASE,
+  BASIS_PHRASE,
   CATEGORY_NAMES,
   SCOPE_WORDS,
   TIMING_WORDS,
@@ -34,12 +35,19 @@ const QUALIFIER =
   /(?<=\w\W+)(?:(?:inc|incl|includes|including|ex|excl|excludes|excluding)\b|exempt from|net of|no (?:super|loading)|non[- ]super|(?:not )?subject to|(?:before|after) (?:salary|deductions|sacrifice|packaging)|(?:\d+(?:\.\d+)? ?% )?(?:on|of) (?:gross|taxable|ordinary|OTE)).*/i;
 
 /**
+ * A second earnings category that a label supports, beside that of its first matching rule.
+ * @typedef {object} Competition
+ * @property {string} competingCategory
+ * @property {'named'|'suggested'|'weak'} matchStrength How the label supports the rule's category:
+ *   by one of CATEGORY_NAMES, by another phrase, or only by a WEAK_PHRASE.
+ */
+
+/**
  * Says what an amount's label means.
  * @returns {{ label: string, role: string|null, category: string|null, isTotal: boolean, isAmbiguous: boolean,
  *   scope: 'period'|'ytd'|null, timing: 'preTax'|'postTax'|null, isEmpty: boolean,
- *   namedCategories: string[], isWeakMatch: boolean }}
- *   `isEmpty` is true when the label has no words besides its scope. `namedCategories` are the
- *   earnings categories that it names outright, unless a rule for that combination of words decided.
+ *   competition: Competition|null }}
+ *   `isEmpty` is true when the label has no words besides its scope.
  */
 export const classifyLabel = memoiseByText(readLabel);
 
@@ -70,8 +78,8 @@ function readLabel(text) {
       (role === 'deduction' && !category) ||
       TOTAL_WORDS.matchWithin(name) !== null,
     isAmbiguous: !context && AMBIGUOUS_PHRASE.test(phrase),
-    namedCategories: context ? [] : listNamedCategories(name),
-    isWeakMatch: WEAK_PHRASE.test(phrase),
+    competition:
+      role === 'earning' && category && !context ? findCompetition(name) : null,
     scope: (!isAwardYear && scope?.key) || null,
     timing: timing?.key ?? null,
     isEmpty: !/[a-z]/i.test(subject),
@@ -138,8 +146,44 @@ export function getSectionKey(text) {
     : null;
 }
 
-function listNamedCategories(text) {
-  return CATEGORY_NAMES.flatMap(names => names.matchWithin(text)?.key ?? []);
+// A category that is only suggested does not compete with one that is named: "Weekend bonus".
+function findCompetition(text) {
+  const [match] = listRules(text);
+  const namedCategories = CATEGORY_NAMES.flatMap(
+    names => names.matchWithin(text)?.key ?? [],
+  );
+  const isNamed = namedCategories.includes(match.category);
+  const competingCategory = [
+    ...namedCategories,
+    ...(isNamed ? [] : listSuggestedCategories(text, match)),
+  ].find(category => category !== match.category);
+  if (!competingCategory) {
+    return null;
+  }
+  const unnamedStrength = isWeakMatch(text, match) ? 'weak' : 'suggested';
+  return {
+    competingCategory,
+    matchStrength: isNamed ? 'named' : unnamedStrength,
+  };
+}
+
+function isWeakMatch(text, match) {
+  return (
+    WEAK_PHRASE.test(match.phrase) &&
+    findEarningCategory(removeMatch(text, match)) !== match.category
+  );
+}
+
+// Lists the categories of the words outside `match`. A BASIS_PHRASE competes only with a weak match.
+function listSuggestedCategories(text, match) {
+  return listRules(removeMatch(text, match))
+    .filter(
+      ({ role, phrase }) => role === 'earning' && !WEAK_PHRASE.test(phrase),
+    )
+    .filter(
+      ({ phrase }) => isWeakMatch(text, match) || !BASIS_PHRASE.test(phrase),
+    )
+    .map(({ category }) => category);
 }
 
 function findScope(text) {

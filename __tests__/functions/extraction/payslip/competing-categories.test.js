@@ -19,6 +19,7 @@ test.each([
   ['Ordinary - Dbl Trailer Trip', 4, 25],
   ['Normal Time Remote Depot', 10, 32],
   ['Wages - Comms Room', 10, 31],
+  ['Casual - Site Office', 10, 33],
 ])(
   'prefers base pay to the weak word in %j, marked',
   (label, quantity, rate) => {
@@ -56,6 +57,17 @@ test('takes ordinary hours at a penalty rate for overtime, unmarked', () => {
   });
 });
 
+test.each([
+  ['Used Car Comm', 'commission'],
+  ['Part Time Evening', 'overtime'],
+  ['Casual Late Evening', 'overtime'],
+])('finds no competing category in %j', (label, category) => {
+  expect(extractEarning(label, 10, 5)).toMatchObject({
+    category,
+    confidence: CONFIDENCE.verified,
+  });
+});
+
 test('takes an overtime meal allowance for an allowance, unmarked', () => {
   expect(extractEarning('Overtime Meal Allowance', 2, 17)).toMatchObject({
     category: 'allowance',
@@ -63,16 +75,17 @@ test('takes an overtime meal allowance for an allowance, unmarked', () => {
   });
 });
 
-test.each(['Ordinary - Help Line', 'Ordinary - Retirement Home'])(
-  'keeps the hours of %j among the earnings',
-  label => {
-    expect(extractEarning(label, 10, 30)).toMatchObject({
-      type: 'earning',
-      category: 'base',
-      amountCents: 30_000,
-    });
-  },
-);
+test.each([
+  'Ordinary - Help Line',
+  'Ordinary - Retirement Home',
+  'Normal - Packaging Shed',
+])('keeps the hours of %j among the earnings', label => {
+  expect(extractEarning(label, 10, 30)).toMatchObject({
+    type: 'earning',
+    category: 'base',
+    amountCents: 30_000,
+  });
+});
 
 test('marks the category of penalties that are paid on leave', () => {
   const { lines } = extractPayslip(`

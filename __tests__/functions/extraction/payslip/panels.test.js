@@ -89,6 +89,21 @@ describe('super', () => {
     expect(fields.superannuation.valueCents).toBe(23_115);
   });
 
+  test('is not a figure of the third panel when its title is a row lower', () => {
+    const { fields } = extractPayslip(`
+      Year to date                                         Balances
+      Gross   $20,000.00      Employer super               Recreation   88.40
+      Tax      $3,000.00      This pay        $231.15      Sick         30.00`);
+    expect(fields.superannuation.valueCents).toBe(23_115);
+  });
+
+  test('does not take its label from a note in the panel on its left', () => {
+    const { fields } = extractPayslip(`
+      Year to date            Notes                Super
+      Gross   $20,000.00      HELP debt declared   This pay     $231.15`);
+    expect(fields.superannuation.valueCents).toBe(23_115);
+  });
+
   test('is never a figure printed in hours', () => {
     const { fields } = extractPayslip(`
       Coastal Super      88.40 hrs

@@ -11,6 +11,7 @@ import {
 } from './magnitudes.js';
 import { inferUnknownLabels } from './unknown-labels.js';
 
+const WORKED_TIME = /^(?:ordinary|normal|overtime)\b/i;
 const LINE_ROLES = new Set([
   'earning',
   'deduction',
@@ -153,22 +154,24 @@ function isPaidLine({ label, sectionRole, amount, block }) {
   );
 }
 
-// Hours at a rate under "Earnings" are no tax or super, even as "Ordinary - Help Desk".
+// Hours at a rate under "Earnings" are earnings whatever work they name: "Ordinary - Help Desk".
 function isWorkedTime({
+  label,
   role,
   category,
   sectionRole,
   isProduct,
-  namedCategories,
   hours,
+  amount,
 }) {
   return (
-    ['tax', 'super'].includes(role) &&
+    ['tax', 'super', 'deduction', 'net'].includes(role) &&
     category !== 'guarantee' &&
     sectionRole === 'earning' &&
+    WORKED_TIME.test(label) &&
     isProduct &&
     hours.value <= MAX_HOURS &&
-    namedCategories.length > 0
+    amount.cents > 0
   );
 }
 

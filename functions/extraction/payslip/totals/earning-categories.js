@@ -45,8 +45,13 @@ export function categoriseEarning(item, lines) {
   ) {
     return { category: 'base', isGuess: true };
   }
-  if (hasCompetingCategory(item, category)) {
-    return chooseBetweenCategories(item, category, {
+  // Back pay and payouts are 'other' whichever category they are for.
+  if (
+    item.competition &&
+    category === item.labelCategory &&
+    category !== 'other'
+  ) {
+    return chooseBetweenCategories(item.competition, category, {
       hasBaseRate,
       hasPenaltyRate: hasPenaltyRate || hasMultiplier,
     });
@@ -87,34 +92,26 @@ export function categoriseEarning(item, lines) {
   };
 }
 
-// Back pay and payouts are 'other' whichever category they are for.
-function hasCompetingCategory({ namedCategories }, category) {
-  return (
-    ![null, 'other'].includes(category) &&
-    namedCategories.some(named => named !== category)
-  );
-}
-
-// A category that the label names outright beats one that it only suggests, when the suggestion is
-// weak or the rate agrees. Either choice is a guess, except for ordinary hours at a penalty rate.
+// The competing category wins when the label only suggests `category`, and does so weakly or against
+// the rate. Either choice is a guess, except for ordinary hours at a penalty rate.
 function chooseBetweenCategories(
-  { namedCategories, isWeakMatch },
+  { competingCategory, matchStrength },
   category,
   { hasBaseRate, hasPenaltyRate },
 ) {
-  const competingCategory = namedCategories.find(named => named !== category);
   if (
     category === 'overtime' &&
     competingCategory === 'base' &&
     hasPenaltyRate
   ) {
-    return { category, isGuess: isWeakMatch };
+    return { category, isGuess: matchStrength === 'weak' };
   }
   const hasMatchingRate =
     (competingCategory === 'base' && hasBaseRate) ||
     (competingCategory === 'overtime' && hasPenaltyRate);
   const isOverridden =
-    !namedCategories.includes(category) && (isWeakMatch || hasMatchingRate);
+    matchStrength === 'weak' ||
+    (matchStrength === 'suggested' && hasMatchingRate);
   return {
     category: isOverridden ? competingCategory : category,
     isGuess: true,

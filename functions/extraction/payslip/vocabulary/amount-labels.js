@@ -1,3 +1,4 @@
+import { ALLOWANCE } from './label-rules.js';
 import { compilePayTerms } from './phrases.js';
 
 /** Labels that have this meaning only when nothing else is in them. */
@@ -45,9 +46,9 @@ export const TOTAL_WORDS = compilePayTerms({
 
 /** Words that name an earnings category outright, where those of LABEL_RULES may only suggest it. */
 export const CATEGORY_NAMES = Object.entries({
-  base: 'ordinary, ord, normal, base, basic, salary, wages',
+  base: 'ordinary, ord, normal, base, basic, salary, wages, retainer, leave',
   overtime: 'overtime, o/time, ot, penalty, penalties',
-  allowance: 'allowance',
+  allowance: ALLOWANCE,
   bonus: 'bonus',
   commission: 'commission',
 }).map(([category, phrases]) => compilePayTerms({ [category]: phrases }));
@@ -55,3 +56,6 @@ export const CATEGORY_NAMES = Object.entries({
 /** Phrases of LABEL_RULES that can also describe a vehicle, a workplace, a team or a unit of work. */
 export const WEAK_PHRASE =
   /^(?:dble?|double|late|km|kilometres|car|vehicle|mobile|site|district|remote|camp|comms?)$/;
+
+/** Phrases of LABEL_RULES for base pay that also prefix the pay items of every other category. */
+export const BASIS_PHRASE = /^(?:casual|permanent|part time|full time)$/;

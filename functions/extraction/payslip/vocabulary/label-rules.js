@@ -1,6 +1,6 @@
 import { addPlurals, compilePayTerms } from './phrases.js';
 
-const ALLOWANCE =
+export const ALLOWANCE =
   'allowance, allow, allce, allw, allwnce, allwce, alwnce, alw, alwc, allc';
 const LOADING = 'loading, load, ldg';
 const LEAVE = 'leave, lve, lv, a/l, lsl, holiday, hol, vacation';
