@@ -80,6 +80,14 @@ test('the cached rows do not wait for a write to the device', async () => {
   expect(screen.getByText('Priya Raman')).toBeOnTheScreen();
 });
 
+test('the cached rows do not wait for the upload queue', async () => {
+  device.files.listQueueFiles = createPendingPromise;
+
+  await launchApp();
+
+  expect(screen.getByText('Priya Raman')).toBeOnTheScreen();
+});
+
 test('the cache is read while the fonts load', async () => {
   useFonts.mockReturnValue([false, null]);
   const getItem = jest.spyOn(device.asyncStorage, 'getItem');

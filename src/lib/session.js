@@ -20,13 +20,10 @@ async function openSession(services, userId) {
   const persistence = startCachePersistence({ queryClient, storage, userId });
   const uploadQueue = createUploadQueue(services, userId);
   const savedDrafts = createSavedDrafts(services);
-  const steps = [
-    persistence.restored,
-    uploadQueue.start(),
-    savedDrafts.loadRecords(),
-  ];
+  const steps = [persistence.restored, savedDrafts.loadRecords()];
   await Promise.all(steps.map(step => step.catch(diagnostics.reportError)));
-  // The first screen does not wait for this write. Storage runs it before any later removal.
+  // The first screen does not wait for these. The queue and the storage each run later calls after them.
+  uploadQueue.start().catch(diagnostics.reportError);
   storage.setItem(USER_ID_STORAGE_NAME, userId).catch(diagnostics.reportError);
   const stopWatchingDeletions = watchDeletedApplicants(services, {
     uploadQueue,
