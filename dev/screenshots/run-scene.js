@@ -18,11 +18,12 @@ function waitForIdle(page) {
 /**
  * Runs one scene in a new installation, and returns its problems as text.
  *
- * A scene is `{ name, login, createAccount, search, run }`. It starts signed in
- * as the seeded `login`, or as the account that `createAccount()` returns, or
- * else signed out. `run({ page, account, capture })` drives the app, and each
- * `capture(stateName)` saves the screen in each of `colorSchemes`. A scene that
- * changes data creates its own account.
+ * A scene is `{ name, login, createAccount, search, expectedError, run }`. It
+ * starts signed in as the seeded `login`, or as the account that
+ * `createAccount()` returns, or else signed out. `run({ page, account, capture })`
+ * drives the app, and each `capture(stateName)` saves the screen in each of
+ * `colorSchemes`. A console error is a problem unless it matches the pattern
+ * `expectedError`. A scene that changes data creates its own account.
  */
 export async function runScene(
   scene,
@@ -32,7 +33,9 @@ export async function runScene(
   const page = await openApp(browser, {
     device,
     search: scene.search,
-    onProblem: problem => problems.add(problem),
+    onProblem(problem) {
+      if (!scene.expectedError?.test(problem)) problems.add(problem);
+    },
   });
   const saveScreenshot = suffix =>
     page.screenshot({

@@ -22,7 +22,7 @@ export const heights = {
 };
 
 /** On a tablet, a single column of content stops growing at these widths. */
-export const maxWidths = { content: 640, sheet: 520, auth: 460 };
+export const maxWidths = { content: 640, toast: 520, auth: 460 };
 
 export const shadows = {
   card: '0 2px 8px #1e1b4b0a',

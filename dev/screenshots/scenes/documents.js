@@ -16,6 +16,7 @@ import {
   ORDINARY_EARNINGS,
   renderPayslip,
 } from '../../samples/payslip.js';
+import { TEST_LOGINS } from '../../seed/test-logins.js';
 import {
   disconnectNetwork,
   isBackendUrl,
@@ -102,6 +103,15 @@ export const scenes = [
     },
   },
   {
+    name: 'documents-seeded',
+    login: TEST_LOGINS.admin,
+    async run({ page, capture }) {
+      await openApplicant(page, 'Mei-Lin Carver');
+      await waitForText(page, 'Evidence checklist');
+      await capture('unreviewed');
+    },
+  },
+  {
     name: 'upload',
     createAccount: createAccountWithApplicant,
     async run({ page, capture }) {
@@ -132,6 +142,8 @@ export const scenes = [
       ]);
       await waitForText(page, 'Max 20 MB');
       await capture('files');
+      await disconnectNetwork(page);
+      await capture('offline');
     },
   },
   {

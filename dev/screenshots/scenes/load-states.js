@@ -91,6 +91,16 @@ export const scenes = [
     },
   },
   {
+    name: 'account-load-error',
+    expectedError: /Could not reach Cloud Firestore backend/,
+    async run({ page, capture }) {
+      await page.route('**/Listen/channel*', abortRequest);
+      await signIn(page, (await createAdmin()).email);
+      await waitForText(page, 'We couldn’t load your account');
+      await capture('gate');
+    },
+  },
+  {
     name: 'policies-loading',
     createAccount: createAdmin,
     async run({ page, capture }) {

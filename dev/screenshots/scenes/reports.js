@@ -50,6 +50,9 @@ export const scenes = [
       await waitForText(page, 'Overtime included at 80%');
       await pressControl(page, 'Close message');
       await capture('preview');
+      await pressControl(page, 'Show results');
+      await scrollDown(page, 300);
+      await capture('preview-checks');
       await scrollDown(page, 3000);
       await capture('preview-notes');
       await pressControl(page, 'Generate report');

@@ -91,6 +91,25 @@ export const scenes = [
     },
   },
   {
+    name: 'review-flags',
+    createAccount: () => createSampleAccount(SAMPLE_APPLICANTS.nurse),
+    async run({ page, capture }) {
+      await openApplicant(page, 'Priya Raman');
+      await openDocument(page, /^Payslip.*flags/);
+      await pressControl(page, /^Flags/, 'radio');
+      await pressControl(page, /^Resolve: /);
+      await fillField(
+        page,
+        'Note (required)',
+        '$500 goes to her offset account.',
+      );
+      await pressControl(page, 'Resolve flag');
+      await pressControl(page, 'Close message');
+      await scrollDown(page, 2000);
+      await capture('decided');
+    },
+  },
+  {
     name: 'review-other-kinds',
     login: TEST_LOGINS.admin,
     async run({ page, capture }) {

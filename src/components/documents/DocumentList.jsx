@@ -76,7 +76,10 @@ export function DocumentList({
         data={items}
         keyExtractor={item => item.id}
         renderItem={renderItem}
-        contentContainerStyle={contentStyle}
+        contentContainerStyle={[
+          contentStyle,
+          items.length === 0 && styles.empty,
+        ]}
         maintainVisibleContentPosition={{ disabled: true }}
         refreshControl={<PullToRefresh onRefresh={documentsQuery.refetch} />}
         ListHeaderComponent={
@@ -115,5 +118,6 @@ export function DocumentList({
 }
 
 const styles = StyleSheet.create({
+  empty: { flexGrow: 1 },
   note: { marginTop: spacing.sm, paddingHorizontal: 2 },
 });

@@ -2,8 +2,11 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles, maxWidths, spacing } from '../../theme';
 
-/** The bar for a screen's main action. Pass it as the `footer` of a Screen. */
-export function ActionFooter({ style, children }) {
+/**
+ * The bar for a screen's main action. Pass it as the `footer` of a Screen.
+ * `panelWidth` puts the content under a side panel of that width.
+ */
+export function ActionFooter({ panelWidth, children }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   return (
@@ -13,7 +16,14 @@ export function ActionFooter({ style, children }) {
         { paddingBottom: Math.max(insets.bottom, spacing.md) },
       ]}
     >
-      <View style={[styles.content, style]}>{children}</View>
+      <View
+        style={[
+          styles.content,
+          panelWidth && { alignSelf: 'flex-end', width: panelWidth },
+        ]}
+      >
+        {children}
+      </View>
     </View>
   );
 }

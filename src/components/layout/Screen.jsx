@@ -17,13 +17,13 @@ const CARET_CLEARANCE = 104;
  * Returns the padding and maximum width of a screen's content, for a list that
  * scrolls by itself. It clears the home indicator, or the tab bar's docked button.
  */
-export function useScreenContentStyle({ isWide = false } = {}) {
+export function useScreenContentStyle() {
   const insets = useSafeAreaInsets();
   const isInTab = use(BottomTabBarHeightContext) !== undefined;
   return {
     alignSelf: 'center',
     width: '100%',
-    maxWidth: isWide ? undefined : maxWidths.content,
+    maxWidth: maxWidths.content,
     paddingHorizontal: spacing.screen,
     paddingTop: spacing.gap,
     paddingBottom: spacing.lg + (isInTab ? heights.fab / 2 : insets.bottom),
@@ -39,7 +39,6 @@ export function Screen({
   header,
   footer,
   scrollable = true,
-  isWide = false,
   onRefresh,
   scrollRef,
   contentStyle,
@@ -47,7 +46,7 @@ export function Screen({
 }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const screenContentStyle = useScreenContentStyle({ isWide });
+  const screenContentStyle = useScreenContentStyle();
   const [footerHeight, setFooterHeight] = useState(0);
 
   return (

@@ -86,6 +86,7 @@ export function LenderPackEditor({
           report={report}
           extraBoxes={extraBoxes}
           disabledReason={disabledReason}
+          panelWidth={layout.panelStyle.width}
         />
       }
     >

@@ -13,7 +13,12 @@ import { ErrorBanner } from '../ui/ErrorBanner';
 import { ProgressBar } from '../ui/ProgressBar';
 
 /** Has the server build the pack, then shares or opens it. A pack is reused until `extraBoxes` changes. */
-export function LenderPackFooter({ report, extraBoxes, disabledReason }) {
+export function LenderPackFooter({
+  report,
+  extraBoxes,
+  disabledReason,
+  panelWidth,
+}) {
   const navigation = useNavigation();
   const createLenderPack = useAction('createLenderPack');
   const shareFile = useShareFile();
@@ -49,7 +54,7 @@ export function LenderPackFooter({ report, extraBoxes, disabledReason }) {
   }
 
   return (
-    <ActionFooter>
+    <ActionFooter panelWidth={panelWidth}>
       {!isPending && (
         <ErrorBanner error={createLenderPack.error ?? shareFile.error} />
       )}

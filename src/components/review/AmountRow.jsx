@@ -9,8 +9,9 @@ import { ValueStatus } from './ValueStatus';
 
 function describeLine(line) {
   const hasRate = line.hours !== null && line.rateCents !== null;
+  const categoryLabel = getLineCategoryLabel(line);
   return [
-    getLineCategoryLabel(line),
+    categoryLabel !== line.label && categoryLabel,
     hasRate && `${line.hours} × ${formatCents(line.rateCents)}`,
     FREQUENCY_LABELS[line.frequency],
     line.isPreTax && 'Before tax',

@@ -21,6 +21,7 @@ export function ReviewFooter({
   save,
   access,
   isKeyboardVisible,
+  panelWidth,
   onDone,
 }) {
   const isPending = save.isSaving || save.isConfirming;
@@ -67,7 +68,7 @@ export function ReviewFooter({
   }
 
   return (
-    <ActionFooter>
+    <ActionFooter panelWidth={panelWidth}>
       {!isKeyboardVisible && (
         <ErrorBanner error={save.error} title="Nothing was saved" />
       )}

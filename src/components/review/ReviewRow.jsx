@@ -5,7 +5,7 @@ import { FieldError } from '../ui/Field';
 import { PressableScale } from '../ui/PressableScale';
 import { Text } from '../ui/Text';
 
-const CONTROL_WIDTH = 136;
+const CONTROL_WIDTH = 132;
 
 /**
  * The layout of one value under review: a label that shows the value on the page

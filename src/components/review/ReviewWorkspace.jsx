@@ -86,6 +86,7 @@ export function ReviewWorkspace({
           save={save}
           access={access}
           isKeyboardVisible={isKeyboardVisible}
+          panelWidth={layout.panelStyle.width}
           onDone={onDone}
         />
       }
@@ -211,6 +212,5 @@ function ReviewTabs({ selection, figureCount, openFlagCount }) {
 
 const styles = StyleSheet.create({
   panel: { gap: spacing.gap, paddingTop: spacing.gap },
-
   tabs: { marginHorizontal: spacing.screen },
 });

@@ -123,7 +123,7 @@ const useStyles = createThemedStyles(({ colors }) =>
       justifyContent: 'flex-end',
       pointerEvents: 'box-none',
     },
-    frame: { flexShrink: 1, width: '100%', maxWidth: maxWidths.sheet },
+    frame: { flexShrink: 1, width: '100%', maxWidth: maxWidths.content },
     panel: {
       flexShrink: 1,
       borderTopLeftRadius: radii.sheet,

@@ -114,7 +114,7 @@ const useStyles = createThemedStyles(({ colors, isDark }) =>
     toast: {
       flexDirection: 'row',
       alignItems: 'center',
-      maxWidth: maxWidths.sheet,
+      maxWidth: maxWidths.toast,
       overflow: 'hidden',
       paddingVertical: spacing.md,
       paddingLeft: spacing.card,

@@ -13,7 +13,7 @@ import { PagePreview } from '../../components/review/PagePreview';
 import { Button } from '../../components/ui/Button';
 import { QueryState } from '../../components/ui/QueryState';
 import { useApplicantFile } from '../../hooks/use-applicant-file';
-import { spacing } from '../../theme';
+import { createThemedStyles, spacing } from '../../theme';
 
 /** A document's pages at full size, opened at `source`. Flag evidence from another document sets `canOpenReview`. */
 export function PageViewerScreen({ navigation, route }) {
@@ -23,6 +23,7 @@ export function PageViewerScreen({ navigation, route }) {
     source,
     canOpenReview = false,
   } = route.params;
+  const styles = useStyles();
   const insets = useSafeAreaInsets();
   const fileQuery = useApplicantFile(applicantId);
   const document = fileQuery.data?.documents
@@ -84,16 +85,21 @@ export function PageViewerScreen({ navigation, route }) {
         source={source}
         style={[
           styles.preview,
-          canOpenReview ? styles.aboveFooter : { marginBottom: insets.bottom },
+          canOpenReview
+            ? styles.aboveFooter
+            : { borderBottomWidth: insets.bottom },
         ]}
       />
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({
-  originalButton: { marginRight: -spacing.sm },
-  preview: { flex: 1 },
-  // The toolbar's border and the footer's overlap as one line.
-  aboveFooter: { marginBottom: -1 },
-});
+const useStyles = createThemedStyles(({ colors }) =>
+  StyleSheet.create({
+    originalButton: { marginRight: -spacing.sm },
+    // The bottom border extends the toolbar under the home indicator.
+    preview: { flex: 1, borderColor: colors.surface },
+    // The toolbar's border and the footer's overlap as one line.
+    aboveFooter: { marginBottom: -1 },
+  }),
+);
