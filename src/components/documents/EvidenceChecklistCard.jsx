@@ -159,7 +159,7 @@ const useStyles = createThemedStyles(({ colors }) =>
       paddingRight: spacing.xs,
     },
     onlyColumn: { width: '100%' },
-    leftColumn: { width: '48%' },
+    leftColumn: { flexGrow: 1, width: '48%' },
     rightColumn: { width: '51%' },
     missing: {
       gap: 10,

@@ -60,7 +60,7 @@ const useStyles = createThemedStyles(({ colors }) =>
       paddingVertical: 7,
     },
     selected: { backgroundColor: colors.primarySubtle },
-    inline: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+    inline: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
     stacked: { gap: 6, paddingVertical: spacing.xs },
     texts: { justifyContent: 'center', gap: 1 },
     inlineTexts: { flex: 1, minHeight: heights.touchTarget },

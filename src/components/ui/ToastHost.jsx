@@ -120,7 +120,7 @@ const useStyles = createThemedStyles(({ colors, isDark }) =>
       paddingLeft: spacing.card,
       paddingRight: spacing.xs,
       borderWidth: 1,
-      borderColor: colors.border,
+      borderColor: isDark ? colors.borderStrong : colors.border,
       borderRadius: radii.card,
       // A shadow cannot lift it above dark cards, so a lighter surface does.
       backgroundColor: isDark ? colors.surfaceMuted : colors.surface,
