@@ -8,7 +8,7 @@ import { getDateSpan } from './pay-periods.js';
 import { DAYS_AFTER_PERIOD_END, getEarningLines } from './payslip.js';
 
 export const MIN_CONCURRENT_DAYS = 14;
-export const MAX_UNPAID_DAYS = 90;
+const MAX_UNPAID_DAYS = 90;
 
 // A leave payout alone is not listed: leave can be cashed out in a job that continues.
 const TERMINATION_PATTERN =
