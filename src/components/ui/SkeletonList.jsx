@@ -6,7 +6,11 @@ import { SkeletonBlock } from './SkeletonBlock';
 const TITLE_WIDTH_PERCENTS = [58, 48, 66, 60, 52];
 
 /** The loading state of a ListCard. `hasAvatars` makes the icons' blocks round. */
-export function SkeletonList({ rowCount = 4, hasIcons = true, hasAvatars = false }) {
+export function SkeletonList({
+  rowCount = 4,
+  hasIcons = true,
+  hasAvatars = false,
+}) {
   return (
     <ListCard accessible role="progressbar" aria-label="Loading">
       {Array.from({ length: rowCount }, (_, index) => {
