@@ -17,6 +17,7 @@ import { IconButton } from '../../components/ui/IconButton';
 import { Text } from '../../components/ui/Text';
 import { formatDayAndTime } from '../../components/ui/time-format';
 import { useSession } from '../../contexts/session-context';
+import { useApplicants } from '../../hooks/use-applicants';
 import { useIsNarrowWindow } from '../../hooks/use-is-narrow-window';
 import { useMembership } from '../../hooks/use-membership';
 import { usePlan } from '../../hooks/use-plan';
@@ -46,6 +47,8 @@ export function PlanGateScreen({ navigation }) {
   const { user } = useSession();
   const { data: team } = useTeam();
   const { ownApplicantCount } = useMembership();
+  const { error: applicantsError } = useApplicants();
+  const mayHaveClientData = ownApplicantCount > 0 || Boolean(applicantsError);
   const plan = usePlan();
   const isNarrowWindow = useIsNarrowWindow();
   const hasInvitations = useReceivedInvitations().data?.length > 0;
@@ -91,7 +94,7 @@ export function PlanGateScreen({ navigation }) {
           onPress={() => plan.refresh()}
         />
         <View style={styles.links}>
-          {ownApplicantCount > 0 && (
+          {mayHaveClientData && (
             <Button
               label="Client data"
               icon={FolderLock}
