@@ -16,6 +16,13 @@ export function abortRequest(route) {
   return route.abort();
 }
 
+/** A route handler that replaces each byte of the response's body with zero. */
+export async function corruptResponse(route) {
+  const response = await route.fetch();
+  const { length } = await response.body();
+  await route.fulfill({ response, body: Buffer.alloc(length) });
+}
+
 /** A route handler that makes Firestore refuse a list query: it rejects an IN filter whose value is not a list. */
 export function corruptListQuery(route) {
   return route.continue({

@@ -9,6 +9,8 @@ import { createAdmin, generateEmail } from '../../client/accounts.js';
 import { abortRequest, isFunctionUrl, stallRequest } from '../network.js';
 import { createAccountWithApplicant } from '../sample-account.js';
 
+const COMMIT_URL = /documents:commit/;
+
 export const scenes = [
   {
     name: 'sign-in',
@@ -54,6 +56,13 @@ export const scenes = [
       await signIn(page, email);
       await fillField(page, 'Full name', 'Joel Fraser');
       await capture('name');
+
+      await page.route(COMMIT_URL, abortRequest);
+      await pressControl(page, 'Continue');
+      await waitForText(page, 'We couldn’t reach Attesta');
+      await capture('name-error');
+
+      await page.unroute(COMMIT_URL);
       await pressControl(page, 'Continue');
       await waitForText(page, 'You don’t have a plan yet');
       await capture('no-plan');

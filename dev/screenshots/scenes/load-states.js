@@ -5,16 +5,19 @@ import {
   waitForText,
 } from '../../browser/driver.js';
 import { createAdmin } from '../../client/accounts.js';
+import { writeRecord } from '../../client/emulator-admin.js';
 import { TEST_LOGINS } from '../../seed/test-logins.js';
 import {
   abortRequest,
   corruptListQuery,
+  corruptResponse,
   disconnectNetwork,
   interceptListQuery,
   isBackendUrl,
   stallRequest,
   waitForCacheWrite,
 } from '../network.js';
+import { createAccountWithApplicant } from '../sample-account.js';
 
 const CACHED_APPLICANT_NAME = 'Tom Okafor';
 const UNCACHED_APPLICANT_NAME = 'Mei-Lin Carver';
@@ -64,6 +67,11 @@ async function captureApplicantScreens(page, capture) {
   }
 }
 
+async function openClientData(page) {
+  await signIn(page, (await createAccountWithApplicant()).email);
+  await pressControl(page, 'Client data');
+}
+
 export const scenes = [
   {
     name: 'home-loading',
@@ -98,6 +106,53 @@ export const scenes = [
       await signIn(page, (await createAdmin()).email);
       await waitForText(page, 'We couldn’t load your account');
       await capture('gate');
+    },
+  },
+  {
+    name: 'render-error',
+    createAccount: createAccountWithApplicant,
+    expectedError: /Objects are not valid as a React child/,
+    async run({ page, account, capture }) {
+      await waitForText(page, 'Priya Raman');
+      await writeRecord(`teams/${account.teamId}`, {
+        name: { isNotText: true },
+      });
+      await waitForText(page, 'Something went wrong');
+      await capture('recovery');
+    },
+  },
+  {
+    name: 'client-data-load-error',
+    search: '?plan=expired',
+    async run({ page, capture }) {
+      await interceptListQuery(page, 'applicants', corruptListQuery);
+      await openClientData(page);
+      await waitForText(page, LOAD_ERROR_TEXT);
+      await capture('list');
+    },
+  },
+  {
+    name: 'client-data-offline',
+    search: '?plan=expired',
+    async run({ page, capture }) {
+      await openClientData(page);
+      await waitForText(page, 'Priya Raman');
+      await disconnectNetwork(page);
+      await capture('list');
+    },
+  },
+  {
+    name: 'pdf',
+    login: TEST_LOGINS.admin,
+    async run({ page, capture }) {
+      await page.route(/downloadFile/, corruptResponse);
+      await openApplicant(page, CACHED_APPLICANT_NAME);
+      await pressControl(page, 'Reports', 'tab');
+      await pressControl(page, 'Open');
+      await waitForText(page, 'We couldn’t show this PDF');
+      await capture('render-error');
+      await disconnectNetwork(page);
+      await capture('offline');
     },
   },
   {
