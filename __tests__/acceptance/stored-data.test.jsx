@@ -46,6 +46,13 @@ function waitForEviction(device) {
   );
 }
 
+// When an update makes the rules refuse a document's listener, the emulator omits the
+// end-of-snapshot message that Firestore guarantees, and the SDK withholds the other
+// changes of that commit. This write changes no field, and makes the emulator send it.
+function flushUserSnapshot(userId) {
+  return writeRecord(`users/${userId}`, {});
+}
+
 describe('a restart', () => {
   test('keeps the session', async () => {
     const device = await launchAndCache();
@@ -121,6 +128,7 @@ describe('cached data is dropped', () => {
     const device = await launchAndCache({ account: member });
 
     await account.callAction('removeMember', { userId: member.userId });
+    await flushUserSnapshot(member.userId);
 
     expect(
       await screen.findByText('You don’t have a plan yet'),
