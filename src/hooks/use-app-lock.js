@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { usePreferences } from '../contexts/preferences-context';
 import { useServices } from '../contexts/services-context';
@@ -18,6 +18,7 @@ export function useAppLock() {
     isBiometricLockEnabled,
   );
   const [isInBackground, setIsInBackground] = useState(false);
+  const backgroundedAtMs = useRef(null);
   // The end of a session turns the setting off, even while the app is locked.
   if (isCheckRequired && !isBiometricLockEnabled) {
     setIsCheckRequired(false);
@@ -34,20 +35,19 @@ export function useAppLock() {
   );
 
   useEffect(() => {
-    let backgroundedAtMs = null;
     return appState.subscribe(state => {
       if (state === 'background') {
-        backgroundedAtMs ??= Date.now();
+        backgroundedAtMs.current ??= Date.now();
         setIsInBackground(true);
-      } else if (state === 'active' && backgroundedAtMs !== null) {
+      } else if (state === 'active' && backgroundedAtMs.current !== null) {
         // The absolute value also locks when the clock was set back.
         if (
-          Math.abs(Date.now() - backgroundedAtMs) > GRACE_PERIOD_MS &&
+          Math.abs(Date.now() - backgroundedAtMs.current) > GRACE_PERIOD_MS &&
           isBiometricLockEnabled
         ) {
           setIsCheckRequired(true);
         }
-        backgroundedAtMs = null;
+        backgroundedAtMs.current = null;
         setIsInBackground(false);
       }
     });

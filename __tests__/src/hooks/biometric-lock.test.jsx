@@ -44,6 +44,19 @@ test('a session that ended while locked leaves no check for the next sign-in', (
   expect(device.biometrics.authenticate).not.toHaveBeenCalled();
 });
 
+test('turning the setting on in the background leaves no cover on return', () => {
+  usePreferences.mockReturnValue({ isBiometricLockEnabled: false });
+  useSession.mockReturnValue({ status: 'signedIn' });
+  const { result, rerender } = renderOnDevice(useAppLock);
+  act(() => device.setAppState('background'));
+  usePreferences.mockReturnValue({ isBiometricLockEnabled: true });
+  rerender();
+
+  act(() => device.setAppState('active'));
+
+  expect(result.current.isLocked).toBe(false);
+});
+
 test('the setting becomes available on return from enrolling a fingerprint', async () => {
   usePreferences.mockReturnValue({ isBiometricLockEnabled: false });
   device.biometrics.isEnrolled.mockResolvedValueOnce(false);
