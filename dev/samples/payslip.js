@@ -25,6 +25,10 @@ export const ORDINARY_EARNINGS = {
   amountCents: 300_000,
 };
 
+function calculateTaxCents(grossCents) {
+  return Math.round((grossCents * TAX_RATE) / 100) * 100;
+}
+
 function countEarlierPays(payDate) {
   const yearStart = parseISO(`${getFinancialYear(payDate) - 1}-07-01`);
   return Math.floor(
@@ -54,7 +58,7 @@ export function buildPays({
       (sum, line) => sum + line.amountCents,
       0,
     );
-    const taxCents = Math.round((grossCents * TAX_RATE) / 100) * 100;
+    const taxCents = calculateTaxCents(grossCents);
     const earlierPayCount = countEarlierPays(payDate);
     if (index === 0 || earlierPayCount === 0) {
       ytdCents = earlierPayCount * grossCents;
@@ -119,6 +123,10 @@ export async function renderPayslip(pay) {
     formatPrintedAmount(pay.superCents),
   ]);
   writer.writePair(['Year-to-date gross', formatPrintedAmount(pay.ytdCents)]);
+  writer.writePair([
+    'Year-to-date tax',
+    formatPrintedAmount(calculateTaxCents(pay.ytdCents)),
+  ]);
   return {
     kind: 'payslip',
     fileName: `Payslip ${pay.payDate}.pdf`,
