@@ -160,9 +160,7 @@ test('sign-out asks about a waiting upload, then wipes the device', async () => 
   await pressControl('Sign out');
   await pressControl('Sign out anyway');
 
-  await waitFor(() =>
-    expect(screen.queryByText('Settings')).not.toBeOnTheScreen(),
-  );
+  await screen.findByLabelText('Work email');
   const { asyncStorage, secureStore, files } = device;
   expect([
     ...asyncStorage.items,

@@ -37,6 +37,15 @@ async function launchAtDocuments() {
   return device;
 }
 
+// An analysis could otherwise finish before the Documents list has reconnected.
+function delayUploadsUntilListIsLive({ files }) {
+  const { uploadQueueFile } = files;
+  jest.spyOn(files, 'uploadQueueFile').mockImplementation(async (...args) => {
+    await screen.findByText(/^\d+ of \d+ verified$/);
+    return uploadQueueFile(...args);
+  });
+}
+
 test('acceptance check 3: a 25 MB PDF is rejected before upload with "Max 20 MB"', async () => {
   const device = await launchAtDocuments();
   await pressControl('Upload');
@@ -76,6 +85,7 @@ test('acceptance check 4: two fortnightly $3,000 payslips need review and annual
 
 test('acceptance check 9: a photo queued offline moves to analysing on reconnect', async () => {
   const device = await launchAtDocuments();
+  delayUploadsUntilListIsLive(device);
   device.setOnline(false);
 
   await uploadFiles(device, [PHOTO], 'Take a photo');

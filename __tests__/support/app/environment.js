@@ -15,6 +15,13 @@ class XMLHttpRequest extends NodeXMLHttpRequest {
   }
 }
 
+// A long render can outlast a server's keep-alive timeout, and the next request would use the closed socket.
+function fetchWithoutKeepAlive(url, options) {
+  const headers = new Headers(options?.headers);
+  headers.set('Connection', 'close');
+  return fetch(url, { ...options, headers });
+}
+
 /** The React Native environment, with Node's networking kept aside for setup.js. The preset replaces it with stubs. */
 module.exports = class NetworkedEnvironment extends ReactNativeEnvironment {
   timers = [];
@@ -28,7 +35,7 @@ module.exports = class NetworkedEnvironment extends ReactNativeEnvironment {
       this.global.process.env.RNTL_SKIP_AUTO_CLEANUP = 'true';
     }
     Object.assign(this.global, {
-      nodeNetworking: { fetch, XMLHttpRequest },
+      nodeNetworking: { fetch: fetchWithoutKeepAlive, XMLHttpRequest },
       setTimeout: this.trackTimers(setTimeout),
       setInterval: this.trackTimers(setInterval),
     });
