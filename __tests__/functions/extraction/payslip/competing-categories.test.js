@@ -44,6 +44,27 @@ test.each(['Bonus for Overtime', 'Salary and Commission'])(
   },
 );
 
+test.each([
+  'Ordinary - Retro Diner',
+  'Normal Hours - Arrears Team',
+  'Wages - Cable Termination',
+])('marks the other pay %j, whose word can name a workplace', label => {
+  expect(extractEarning(label, 10, 30)).toMatchObject({
+    category: 'other',
+    confidence: CONFIDENCE.uncertain,
+  });
+});
+
+test.each(['Retro Pay', 'Salary Arrears', 'Back Pay Ordinary'])(
+  'takes %j for other pay, unmarked',
+  label => {
+    expect(extractEarning(label, 10, 30)).toMatchObject({
+      category: 'other',
+      confidence: CONFIDENCE.verified,
+    });
+  },
+);
+
 test('marks an allowance that is paid at the ordinary rate', () => {
   expect(extractEarning('First Aid Course', 4, 30).confidence).toBe(
     CONFIDENCE.uncertain,

@@ -7,6 +7,8 @@ const RATE_RATIO_TOLERANCE = 0.01;
 const PENALTY_MULTIPLIER =
   /(?<![\d.$]|(?:level|grade|step|band) )(?:1\.[2-9]\d*|2\.[05]0*|[x×t] ?2|2 ?[x×]|(?:1[5-9]|2\d)\d ?%|1\/2)(?![\d./]| ?h)/i;
 const PENALTY_DAY = /pub(?:lic)?\.? ?hol|\bp\/?h(?:ol)?\b|\b(?:sat|sun)/i;
+// Payrolls append a workplace or team after a separator: "Ordinary - Arrears Team".
+const NAME_SUFFIX = /[-–(@:] ?[a-z]+ [a-z]+/i;
 const PENALTY_ON_LEAVE =
   /^(?=.*\b(?:penalt|pens?\b|overtime|shift))(?=.*\b(?:leave|lve|a\/l|lsl)\b)/i;
 
@@ -46,6 +48,13 @@ export function categoriseEarning(item, lines) {
     return { category: 'base', isGuess: true };
   }
   // Back pay and payouts are 'other' whichever category they are for.
+  if (
+    category === 'other' &&
+    item.competition?.matchStrength === 'weak' &&
+    NAME_SUFFIX.test(item.label)
+  ) {
+    return { category, isGuess: true };
+  }
   if (
     item.competition &&
     category === item.labelCategory &&

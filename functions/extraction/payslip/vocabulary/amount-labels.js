@@ -55,7 +55,7 @@ export const CATEGORY_NAMES = Object.entries({
 
 /** Phrases of LABEL_RULES that can also describe a vehicle, a workplace, a team or a unit of work. */
 export const WEAK_PHRASE =
-  /^(?:dble?|double|late|km|kilometres|car|vehicle|mobile|site|district|remote|camp|comms?)$/;
+  /^(?:dble?|double|late|km|kilometres|car|vehicle|mobile|site|district|remote|camp|comms?|retro|arrears|termination)$/;
 
 /** Phrases of LABEL_RULES for base pay that also prefix the pay items of every other category. */
 export const BASIS_PHRASE = /^(?:casual|permanent|part time|full time)$/;
