@@ -1,19 +1,20 @@
 import { Big } from 'big.js';
 import { listUnique, sumBy } from '../collections.js';
 import { formatDate, getFinancialYear } from '../dates.js';
-import { getCents } from '../documents/index.js';
 import {
   createEvidence,
   createFieldEvidence,
   createFinding,
 } from '../findings.js';
 import { isNextPeriod } from '../income/pay-periods.js';
+import { getGrossCents, listPossiblePayDates } from '../income/payslip.js';
 import {
-  getGrossCents,
-  getPaidOn,
-  listPossiblePayDates,
-} from '../income/payslip.js';
-import { countPaysElapsed, findYtdPayslip } from '../income/year-to-date.js';
+  countPaysElapsed,
+  findYtdPayslip,
+  getYtdCents,
+  isIncludedIn,
+  measureYtdAdvance,
+} from '../income/year-to-date.js';
 import {
   formatCents,
   formatPercentOf,
@@ -34,24 +35,16 @@ import {
 export const YTD_TOLERANCE_PCT = 5;
 const NO_YTD = skipSubject('No year-to-date gross is printed');
 
-function getYtdCents(payslip) {
-  return getCents(payslip, 'ytdGross');
-}
-
 function isUncertain(payslip) {
   const { ytdGross, grossPay, payDate } = payslip.fields;
   return hasUncertainReading(payslip, [ytdGross, grossPay, payDate]);
 }
 
-/** True when the year to date printed on `ytdPayslip` should already include `payslip`. */
-function isIncludedIn(payslip, ytdPayslip) {
-  if (getPaidOn(payslip) !== getPaidOn(ytdPayslip))
-    return getPaidOn(payslip) < getPaidOn(ytdPayslip);
-  return (getYtdCents(payslip) ?? Infinity) <= getYtdCents(ytdPayslip);
-}
-
 function explainMismatch(employer, ytdCents, payCount) {
-  const { periods } = employer;
+  const { periods, unpaidPeriods } = employer;
+  if (unpaidPeriods)
+    return 'This job does not pay every period, which is the likely cause.';
+
   const average = Big(
     sumBy(
       periods.flatMap(period => period.payslips),
@@ -126,22 +119,10 @@ export function checkYtdAgreement({ employers }) {
 }
 
 function compareAdvance(earlierPeriod, laterPeriod) {
-  const [earlier, later] = [earlierPeriod, laterPeriod].map(period =>
-    period.payslips.find(payslip => getYtdCents(payslip) !== null),
-  );
-  if (!earlier || !later) return NO_YTD;
+  const advance = measureYtdAdvance(earlierPeriod, laterPeriod);
+  if (!advance) return NO_YTD;
 
-  // An off-cycle pay of either period can fall between the two year-to-date figures.
-  const paidBetween = [
-    ...earlierPeriod.payslips,
-    ...laterPeriod.payslips,
-  ].filter(
-    payslip =>
-      payslip === later ||
-      (isIncludedIn(payslip, later) && !isIncludedIn(payslip, earlier)),
-  );
-  const grossCents = sumBy(paidBetween, getGrossCents);
-  const advanceCents = getYtdCents(later) - getYtdCents(earlier);
+  const { earlier, later, grossCents, advanceCents } = advance;
   if (isWithinOneDollar(advanceCents, grossCents)) return PASSED;
 
   // Year to date restarts when the last period of June is paid in July.

@@ -12,6 +12,7 @@ import {
   getEarningCents,
   getPaidOn,
 } from '../income/payslip.js';
+import { applyUnpaidPeriods } from '../income/unpaid-periods.js';
 import { isOneOffPay, listAveragedPeriods } from '../income/variable-pay.js';
 import { countPaysElapsed, findYtdPayslip } from '../income/year-to-date.js';
 import {
@@ -48,7 +49,8 @@ function describeAnnualGross({ annual, oneOffCents }) {
 }
 
 /** Annual gross with one-off pay counted once. A period with only one-off pay is left out of the average. */
-function annualisePayslips(periods) {
+function annualisePayslips(employer) {
+  const periods = employer.countedPeriods;
   const categories = listOneOffCategories(periods);
   const getOneOffCents = period =>
     sumBy(categories, category => period.amounts[category]);
@@ -56,6 +58,11 @@ function annualisePayslips(periods) {
   const regularPeriods = periods.filter(
     period => getRegularCents(period) !== 0 || getOneOffCents(period) === 0,
   );
+  const annualiseCategory = category =>
+    annualiseAverage(
+      listAveragedPeriods(regularPeriods, category),
+      period => period.amounts[category],
+    );
   const regularAnnual = sumExact(
     EARNING_CATEGORIES.filter(
       category =>
@@ -63,10 +70,7 @@ function annualisePayslips(periods) {
         regularPeriods.some(period => period.amounts[category] !== 0),
     ).map(
       category =>
-        annualiseAverage(
-          listAveragedPeriods(regularPeriods, category),
-          period => period.amounts[category],
-        ).annual,
+        applyUnpaidPeriods(annualiseCategory(category), employer).annual,
     ),
   );
   const oneOffCents = sumBy(periods, getOneOffCents);
@@ -161,7 +165,7 @@ export function compareSources({ applicant, documents, depositMatches }) {
     .filter(employer => employer.countedPeriods.length > 0)
     .map(employer => {
       const [sourceKey] = employer.sourceKeys;
-      const payslipGross = annualisePayslips(employer.countedPeriods);
+      const payslipGross = annualisePayslips(employer);
       return {
         sourceKey,
         name: employer.name,

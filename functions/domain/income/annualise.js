@@ -46,6 +46,16 @@ export function appendStep(calculation, step) {
   return { ...calculation, steps: [...calculation.steps, step] };
 }
 
+/** @returns {Calculation} `calculation` for `count` of every `totalCount` parts of the year, with `reason` as its last step. */
+export function scaleCalculation(calculation, { count, totalCount, reason }) {
+  const annual = calculation.annual.times(count).div(totalCount);
+  const summary = `${calculation.summary} × ${count}/${totalCount}`;
+  return appendStep(
+    { ...calculation, annual, summary },
+    `${reason} = ${formatDollars(annual)}`,
+  );
+}
+
 /** @returns {Calculation} */
 export function annualiseAmount(cents, frequency) {
   const multiplier = PERIODS_PER_YEAR[frequency];

@@ -16,6 +16,7 @@ import {
   getEmploymentSourceKey,
   listIdentityKeys,
 } from './source-keys.js';
+import { markUnpaidPeriods } from './unpaid-periods.js';
 
 const MAX_PAYSLIP_AGE_MONTHS = 12;
 
@@ -101,5 +102,5 @@ export function listEmployers(applicant, documents) {
     documents.filter(isEmploymentDocument),
     applicant,
   ).map(group => buildEmployer(group, applicant));
-  return markCurrentJobs(sortPrimaryFirst(employers));
+  return markUnpaidPeriods(markCurrentJobs(sortPrimaryFirst(employers)));
 }

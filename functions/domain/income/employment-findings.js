@@ -14,15 +14,8 @@ import {
 } from '../findings.js';
 import { formatCents } from '../money.js';
 import { formatCount, lowerFirst } from '../text.js';
-import {
-  getCycleDayCount,
-  getEarningLines,
-  getPrintedPeriod,
-  hasBase,
-} from './payslip.js';
-
-// Months and half-months vary in length by this much.
-const PERIOD_TOLERANCE_DAYS = 2;
+import { hasCycleLength } from './pay-periods.js';
+import { getEarningLines, getPrintedPeriod, hasBase } from './payslip.js';
 
 function findPayslipWith(period, category) {
   return (
@@ -71,6 +64,29 @@ export function createAdvancePayFinding({ advancePay, calculation }) {
   });
 }
 
+export function createUnpaidPeriodsFinding({
+  name,
+  sourceKeys,
+  unpaidPeriods,
+}) {
+  const { paidCount, periodCount, latestGap } = unpaidPeriods;
+  return createFinding({
+    code: 'unpaidPeriods',
+    severity: 'warning',
+    title: 'Not paid every period',
+    message: `Between these payslips, year to date shows no pay from ${name} in ${periodCount - paidCount} of ${periodCount} periods, so the annual amount is lower in proportion. A roster, irregular shifts or unpaid leave usually explains this. Is every period paid now? If so, newer payslips will raise the proportion.`,
+    document: latestGap.later,
+    subjects: sourceKeys,
+    fieldNames: ['ytdGross'],
+    values: [paidCount, periodCount],
+    evidence: [
+      createFieldEvidence(latestGap.earlier, 'ytdGross'),
+      createFieldEvidence(latestGap.later, 'grossPay'),
+      createFieldEvidence(latestGap.later, 'ytdGross'),
+    ],
+  });
+}
+
 export function createSinglePeriodFinding(employer, period, category) {
   const label = LINE_CATEGORY_LABELS.earning[category];
   return createFinding({
@@ -101,12 +117,10 @@ export function createNotItemisedFinding({ payslip, amounts }) {
 /** A finding when the printed period's length does not fit the frequency that multiplies its pay, else null. */
 export function findFrequencyMismatch({ payslip, frequency }) {
   const period = getPrintedPeriod(payslip);
-  if (!period || !hasBase(payslip)) return null;
-
-  const dayCount = countPeriodDays(period);
-  if (Math.abs(dayCount - getCycleDayCount(frequency)) <= PERIOD_TOLERANCE_DAYS)
+  if (!period || !hasBase(payslip) || hasCycleLength({ ...period, frequency }))
     return null;
 
+  const dayCount = countPeriodDays(period);
   const fieldNames = ['payFrequency', 'periodStart', 'periodEnd'];
   return createFinding({
     code: 'frequencyMismatch',

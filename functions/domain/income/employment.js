@@ -1,9 +1,8 @@
 import { sumBy } from '../collections.js';
 import { WEEKS_PER_YEAR } from '../dates.js';
 import { FREQUENCY_LABELS, getLines } from '../documents/index.js';
-import { formatDollars } from '../money.js';
 import { formatCount } from '../text.js';
-import { appendStep } from './annualise.js';
+import { appendStep, scaleCalculation } from './annualise.js';
 import { calculateBase } from './base-pay.js';
 import {
   createAdvancePayFinding,
@@ -12,11 +11,13 @@ import {
   createNotItemisedFinding,
   createSinglePeriodFinding,
   createTerminationFinding,
+  createUnpaidPeriodsFinding,
   findAssumedEmployer,
   findFrequencyMismatch,
 } from './employment-findings.js';
 import { describePayItems } from './pay-items.js';
 import { listPayslipIds } from './pay-periods.js';
+import { applyUnpaidPeriods } from './unpaid-periods.js';
 import {
   NON_BASE_CATEGORIES,
   VARIABLE_CATEGORIES,
@@ -32,24 +33,18 @@ function applyCasualWeeks(calculation, employer, { casualWeeksPerYear }) {
   ) {
     return calculation;
   }
-  const annual = calculation.annual
-    .times(casualWeeksPerYear)
-    .div(WEEKS_PER_YEAR);
-  return {
-    ...calculation,
-    annual,
-    summary: `${calculation.summary} × ${casualWeeksPerYear}/${WEEKS_PER_YEAR}`,
-    steps: [
-      ...calculation.steps,
-      `Casual work counts for ${casualWeeksPerYear} of ${WEEKS_PER_YEAR} weeks = ${formatDollars(annual)}`,
-    ],
-  };
+  return scaleCalculation(calculation, {
+    count: casualWeeksPerYear,
+    totalCount: WEEKS_PER_YEAR,
+    reason: `Casual work counts for ${casualWeeksPerYear} of ${WEEKS_PER_YEAR} weeks`,
+  });
 }
 
 function assessBase(employer) {
   const base = calculateBase(employer);
   if (!base) return null;
 
+  const calculation = applyUnpaidPeriods(base.calculation, employer);
   const unitemisedPeriods = base.periods.filter(
     period => getLines(period.payslip, 'earning').length === 0,
   );
@@ -57,9 +52,9 @@ function assessBase(employer) {
     key: 'base',
     calculation:
       unitemisedPeriods.length === 0
-        ? base.calculation
+        ? calculation
         : appendStep(
-            base.calculation,
+            calculation,
             'Gross pay is taken as base where no earnings are itemised',
           ),
     documentIds: listPayslipIds(base.periods),
@@ -152,6 +147,9 @@ export function assessEmployer(employer, policy) {
     findings: [
       ...results.flatMap(result => result.findings),
       ...periods.map(findFrequencyMismatch),
+      employer.isCurrent &&
+        employer.unpaidPeriods &&
+        createUnpaidPeriodsFinding(employer),
       employer.inactivity && createInactiveJobFinding(employer),
       employer.termination && createTerminationFinding(employer),
       findAssumedEmployer(employer),

@@ -77,6 +77,7 @@ function findReversedPayslip(reversal, payslips) {
     payslip => getBaseCents(payslip) === -getBaseCents(reversal),
     payslip => countDaysBetween(getPaidOn(payslip), getPaidOn(reversal)),
     getBaseCents,
+    payslip => getCents(payslip, 'ytdGross') ?? Infinity,
   ).at(-1);
 }
 

@@ -2,9 +2,15 @@ import { groupBy, groupBySharedKeys, sortBy, sumBy } from '../collections.js';
 import {
   addCalendarDays,
   countDaysBetween,
+  countPeriodDays,
   countSharedDays,
 } from '../dates.js';
-import { PERIODS_PER_YEAR, getText, isVerified } from '../documents/index.js';
+import {
+  PERIODS_PER_YEAR,
+  getCents,
+  getText,
+  isVerified,
+} from '../documents/index.js';
 import {
   EARNING_CATEGORIES,
   getCycleDayCount,
@@ -21,6 +27,9 @@ export const BASE_TOLERANCE_PCT = 1;
 
 // Month lengths and moved pay days vary the distance between periods; a skipped period doubles it.
 const MAX_CONSECUTIVE_DISTANCE_RATIO = 1.5;
+
+// Months and half-months vary in length by this much.
+const PERIOD_TOLERANCE_DAYS = 2;
 
 /** Off-cycle payslips repeat each other when the amount, or the pay date and categories, are equal. */
 function groupOffCycleVersions(payslips) {
@@ -42,6 +51,7 @@ function sortByLowestGross(payslips) {
     ),
     payslip => !isVerified(payslip),
     payslip => getText(payslip, 'periodStart') ?? '',
+    payslip => getCents(payslip, 'ytdGross') ?? Infinity,
   );
 }
 
@@ -135,6 +145,14 @@ export function getAnnualBaseCents(period) {
 /** False for a lone bonus, commission or termination payslip, which says nothing about the hours worked. */
 export function isRegularPeriod({ amounts, grossCents }) {
   return grossCents === 0 || amounts.base !== 0 || amounts.overtime > 0;
+}
+
+/** True when `period` is as long as one cycle of its `frequency`. */
+export function hasCycleLength(period) {
+  return (
+    Math.abs(countPeriodDays(period) - getCycleDayCount(period.frequency)) <=
+    PERIOD_TOLERANCE_DAYS
+  );
 }
 
 /** The `{ periodStart, periodEnd }` that `periods`, oldest first, cover. */

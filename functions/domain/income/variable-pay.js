@@ -14,6 +14,7 @@ import {
   listPayPeriods,
 } from './pay-periods.js';
 import { getEarningCents, hasBase } from './payslip.js';
+import { applyUnpaidPeriods } from './unpaid-periods.js';
 import { countPaysElapsed } from './year-to-date.js';
 
 export const VARIABLE_CATEGORIES = [
@@ -119,7 +120,7 @@ export function calculateVariablePay(employer, category, policy) {
           sumWithoutAnnualising(periods, getCents),
           'Not multiplied, as there are gaps between the payslips',
         )
-      : annualiseAverage(periods, getCents);
+      : applyUnpaidPeriods(annualiseAverage(periods, getCents), employer);
   if (policy.variablePayMethod === 'payslips') return fromPayslips;
   return (
     annualiseYtd(employer, category) ??

@@ -1,4 +1,4 @@
-import { listUnique, sortBy } from '../collections.js';
+import { listUnique, sortBy, sumBy } from '../collections.js';
 import {
   countDaysBetween,
   getFinancialYear,
@@ -6,7 +6,7 @@ import {
   splitDate,
 } from '../dates.js';
 import { getCents, getText } from '../documents/index.js';
-import { listPossiblePayDates } from './payslip.js';
+import { getGrossCents, getPaidOn, listPossiblePayDates } from './payslip.js';
 
 const DAYS_BETWEEN_PAYS = { weekly: 7, fortnightly: 14, fourWeekly: 28 };
 const LAST_DAY_OF_FIRST_HALF = 15;
@@ -44,12 +44,47 @@ function findStartDate(employer, period) {
     .find(startDate => startDate && startDate <= period.periodEnd);
 }
 
+export function getYtdCents(payslip) {
+  return getCents(payslip, 'ytdGross');
+}
+
 /** The period's payslip with the highest printed year-to-date gross, or undefined. */
 export function findYtdPayslip(period) {
   return sortBy(
-    period.payslips.filter(payslip => getCents(payslip, 'ytdGross') !== null),
-    payslip => getCents(payslip, 'ytdGross'),
+    period.payslips.filter(payslip => getYtdCents(payslip) !== null),
+    getYtdCents,
   ).at(-1);
+}
+
+/** True when the year to date printed on `ytdPayslip` should already include `payslip`. */
+export function isIncludedIn(payslip, ytdPayslip) {
+  if (getPaidOn(payslip) !== getPaidOn(ytdPayslip))
+    return getPaidOn(payslip) < getPaidOn(ytdPayslip);
+  return (getYtdCents(payslip) ?? Infinity) <= getYtdCents(ytdPayslip);
+}
+
+/**
+ * Compares the year to date of two periods, or returns null when either prints none. It rises by
+ * `advanceCents` from the payslip `earlier` to `later`, and the periods' payslips explain `grossCents`.
+ */
+export function measureYtdAdvance(earlierPeriod, laterPeriod) {
+  const [earlier, later] = [earlierPeriod, laterPeriod].map(period =>
+    period.payslips.find(payslip => getYtdCents(payslip) !== null),
+  );
+  if (!earlier || !later) return null;
+
+  // An off-cycle pay of either period can fall between the two year-to-date figures.
+  const paidBetween = [
+    ...earlierPeriod.payslips,
+    ...laterPeriod.payslips,
+  ].filter(
+    payslip =>
+      payslip === later ||
+      (isIncludedIn(payslip, later) && !isIncludedIn(payslip, earlier)),
+  );
+  const grossCents = sumBy(paidBetween, getGrossCents);
+  const advanceCents = getYtdCents(later) - getYtdCents(earlier);
+  return { earlier, later, grossCents, advanceCents };
 }
 
 function countPaysTo(payDate, { periodEnd, frequency }, startDate) {
