@@ -11,7 +11,11 @@ async function runServerTests(filterArgs) {
   await Promise.all([startBackend(), startBundler('web')]);
   // Builds while other tests run. If it fails, the browser test reports the cause.
   buildWebBundle().catch(() => {});
-  return runProgram('node_modules/.bin/vitest', ['run', ...filterArgs]);
+  return runProgram('node_modules/.bin/vitest', ['run', ...filterArgs], {
+    // With several idle threads, glibc can lose a wake-up (its bug 25847). A module
+    // import then never finishes, and Vitest has no timeout for imports.
+    env: { UV_THREADPOOL_SIZE: 1 },
+  });
 }
 
 async function runAppTests(filterArgs) {
