@@ -128,3 +128,13 @@ export async function openApplicant(page, fullName) {
   await page.getByRole('button', { name: fullName }).first().click();
   await findControl(page, 'Documents', 'tab').waitFor();
 }
+
+/** Opens a row of the Documents tab and waits for its first page. */
+export async function openDocument(page, namePattern) {
+  await pressControl(page, namePattern);
+  await page
+    .getByLabel(/^Page 1 of /)
+    .filter({ visible: true })
+    .first()
+    .waitFor();
+}

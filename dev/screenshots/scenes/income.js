@@ -1,13 +1,18 @@
 import {
   openApplicant,
+  openDocument,
   pressControl,
   scrollDown,
   waitForText,
 } from '../../browser/driver.js';
+import { buildPays, renderPayslip } from '../../samples/payslip.js';
 import { SAMPLE_APPLICANTS } from '../../seed/sample-applicants.js';
 import { TEST_LOGINS } from '../../seed/test-logins.js';
 import { disconnectNetwork } from '../network.js';
-import { createSampleAccount } from '../sample-account.js';
+import {
+  createAccountWithApplicant,
+  createSampleAccount,
+} from '../sample-account.js';
 
 /** The sample payslips print no commitment, so each gets a study loan within its tax withheld. */
 async function createStudyLoanAccount() {
@@ -40,6 +45,18 @@ async function createLossYearAccount() {
       fields: { salaryAndWages: '64000' },
     });
   }
+  return account;
+}
+
+/** Three payslips for alternate fortnights, whose year to date shows no pay between them. */
+async function createRosterAccount() {
+  const account = await createAccountWithApplicant();
+  const payDates = ['2026-07-08', '2026-08-05', '2026-09-02'];
+  const files = payDates.map((lastPayDate, index) => {
+    const [pay] = buildPays({ lastPayDate });
+    return renderPayslip({ ...pay, ytdCents: pay.grossCents * (index + 1) });
+  });
+  await account.uploadAndAnalyse(account.applicantId, await Promise.all(files));
   return account;
 }
 
@@ -131,6 +148,21 @@ export const scenes = [
       await pressControl(page, 'Compare');
       await waitForText(page, 'Nothing to compare yet');
       await capture('empty');
+    },
+  },
+  {
+    name: 'income-roster',
+    createAccount: createRosterAccount,
+    async run({ page, capture }) {
+      await openIncome(page, 'Priya Raman');
+      await pressControl(page, /^Base/);
+      await capture('steps');
+      await pressControl(page, 'Documents', 'tab');
+      await openDocument(page, /^Payslip.*3 flags/);
+      await pressControl(page, /^Flags/, 'radio');
+      await capture('flags');
+      await pressControl(page, /^Resolve: Not paid/);
+      await capture('evidence');
     },
   },
 ];

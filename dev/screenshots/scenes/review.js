@@ -2,6 +2,7 @@ import {
   fillField,
   findControl,
   openApplicant,
+  openDocument,
   pressControl,
   scrollDown,
   waitForText,
@@ -11,15 +12,6 @@ import { SAMPLE_APPLICANTS } from '../../seed/sample-applicants.js';
 import { TEST_LOGINS } from '../../seed/test-logins.js';
 import { abortRequest, disconnectNetwork, stallRequest } from '../network.js';
 import { createSampleAccount } from '../sample-account.js';
-
-async function openDocument(page, namePattern) {
-  await pressControl(page, namePattern);
-  await page
-    .getByLabel(/^Page 1 of /)
-    .filter({ visible: true })
-    .first()
-    .waitFor();
-}
 
 /** The samples read perfectly, so the results of a poor photo are written over their payslips. */
 async function createUncertainAccount() {

@@ -64,17 +64,13 @@ export function createAdvancePayFinding({ advancePay, calculation }) {
   });
 }
 
-export function createUnpaidPeriodsFinding({
-  name,
-  sourceKeys,
-  unpaidPeriods,
-}) {
+export function createUnpaidPeriodsFinding({ sourceKeys, unpaidPeriods }) {
   const { paidCount, periodCount, latestGap } = unpaidPeriods;
   return createFinding({
     code: 'unpaidPeriods',
     severity: 'warning',
     title: 'Not paid every period',
-    message: `Between these payslips, year to date shows no pay from ${name} in ${periodCount - paidCount} of ${periodCount} periods, so the annual amount is lower in proportion. A roster, irregular shifts or unpaid leave usually explains this. Is every period paid now? If so, newer payslips will raise the proportion.`,
+    message: `Year to date shows no pay in ${periodCount - paidCount} of ${periodCount} periods between these payslips, so income is reduced to match. A roster or unpaid leave usually explains this.`,
     document: latestGap.later,
     subjects: sourceKeys,
     fieldNames: ['ytdGross'],
